@@ -1,0 +1,114 @@
+import fc from 'fast-check';
+import { describe, expect, it } from 'vitest';
+
+import { containsPhoneNumber } from './phone';
+
+const NUMBERS = [
+  '01712345678',
+  '0171 2345678',
+  '0171/2345678',
+  '0171 / 234 56 78',
+  '0171-234-5678',
+  '0171 – 2345678',
+  '0171.23.45.678',
+  '0 1 7 1 2 3 4 5 6 7 8',
+  '01 71 23 45 67 8',
+  '0176 23456789',
+  '0151 23456789',
+  '+49 171 2345678',
+  '+ 49 171 2345678',
+  '+491712345678',
+  '(+49) 171 2345678',
+  '0049 171 2345678',
+  '+49 (0) 171 2345678',
+  '+49 (0)89 / 12 34 56-78',
+  '(030) 1234567',
+  '030 123456',
+  '089/123456-0',
+  '0211-1234 567',
+  '0 62 21 / 12 34 56',
+  '08031 4455',
+  '0800 1234567',
+  '0664 1234567',
+  '+43 664 123 45 67',
+  '01 5123456',
+  '01/512 34 56',
+  '0043 1 512 34 56',
+  '079 123 45 67',
+  '044.668.18.00',
+  '+41 (0)44 668 18 00',
+  '+48 512 345 678',
+  '+90 532 123 45 67',
+  '+380 50 123 4567',
+  '+1 (213) 373-4253',
+  'wa.me/491712345678',
+  '０１７１ ２３４５６７８',
+  '\u202a+49\u00a0171\u00a02345678\u202c',
+];
+
+const OTHER_FIGURES = [
+  '2.500-3.000 €',
+  '2500-3000 €',
+  '2.050 - 3.050 €',
+  '30.080 - 42.500 EUR',
+  '43.650-45.000 €',
+  '41750-45000 €',
+  "CHF 4'050-5'200",
+  '14,05-16,50 €/h',
+  '+25 % 2500-3000 €',
+  '08:00-16:30',
+  '06.00-14.00 Uhr',
+  '06.00 - 14.00 / 14.00 - 22.00',
+  '0800-1630 Uhr',
+  '0600-1400 / 1400-2200 / 2200-0600',
+  '06-14 / 14-22 / 22-06 Uhr',
+  '01.03.2027',
+  '06.03.2027 40 Stunden',
+  '06. 03. 2027',
+  '06.03.27 - 08.04.27',
+  '01.03.-15.04.2027',
+  '03.-07.05.2027',
+  '04/05/2027',
+  '2027-03-04 08:30',
+  '03/2019 - 08/2023',
+  '03/19-08/23',
+  '2019-2023',
+  '01067 Dresden',
+  '10115 Berlin',
+  'Hauptstr. 12, 04109 Leipzig',
+  'Am Markt 112 04109 Leipzig',
+  'PLZ 04103-04357',
+  'DIN EN ISO 9606-1',
+  'DE89 3704 0044 0532 0130 00',
+];
+
+describe('containsPhoneNumber', () => {
+  it.each(NUMBERS)('finds %s', (number) => {
+    expect(containsPhoneNumber(number)).toBe(true);
+    expect(containsPhoneNumber(`Ruf mich an, Tel.${number}. Danke!`)).toBe(true);
+  });
+
+  it.each(OTHER_FIGURES)('passes over %s', (figure) => {
+    expect(containsPhoneNumber(figure)).toBe(false);
+  });
+
+  it('finds a number right beside another figure', () => {
+    fc.assert(
+      fc.property(fc.constantFrom(...NUMBERS), fc.constantFrom(...OTHER_FIGURES), (number, figure) => {
+        expect(containsPhoneNumber(`${figure} ${number}`)).toBe(true);
+        expect(containsPhoneNumber(`${number} ${figure}`)).toBe(true);
+      }),
+      { seed: 1, numRuns: 500 },
+    );
+  });
+
+  it('makes no number out of two figures in a row', () => {
+    const pairs = OTHER_FIGURES.flatMap((first) => OTHER_FIGURES.map((second) => `${first}\n${second}`));
+    expect(pairs.filter(containsPhoneNumber)).toEqual([]);
+  });
+
+  it('is quiet for text without figures', () => {
+    expect(containsPhoneNumber('')).toBe(false);
+    expect(containsPhoneNumber('Wann kannst du anfangen?')).toBe(false);
+  });
+});
