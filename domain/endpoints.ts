@@ -1,0 +1,118 @@
+import type {
+  PublicKeyCredentialCreationOptionsJSON,
+  PublicKeyCredentialRequestOptionsJSON,
+} from '@simplewebauthn/server';
+import type { Skill } from './catalogue/skills';
+import type { Place, Point } from './geo';
+import type { PushTokenInput, SettingsChange, UnsubscribeLink } from './schemas/account';
+import type { ApplicantsQuery, DeclineInput, DeclineManyInput, SeenApplicants } from './schemas/application';
+import type { CodeAnswer, CodeRequest } from './schemas/auth';
+import type { MessagesQuery } from './schemas/chat';
+import type { CompanyInput } from './schemas/company';
+import type { JobChange, JobInput } from './schemas/job';
+import type { PageQuery } from './schemas/paging';
+import type { NewPasskey, PasskeyAnswer } from './schemas/passkey';
+import type { PlaceQuery } from './schemas/place';
+import type { ProfileInput } from './schemas/profile';
+import type { ReportInput, Subject } from './schemas/safety';
+import type { SwipeInput, UndoSkipInput } from './schemas/swipe';
+import type {
+  Account,
+  Badges,
+  Block,
+  Company,
+  Operator,
+  Passkey,
+  PasskeyChallenge,
+  SeekerProfile,
+  SignedIn,
+} from './types/account';
+import type { Applicant, Application, OwnApplication, Swipe, VisibleSeeker } from './types/application';
+import type { Conversation, MessagePage } from './types/chat';
+import type { JobCard, JobDetail, JobPosting, Opportunities } from './types/job';
+import type { List, Page } from './types/list';
+
+/** The HTTP contract. The server's routes and the app's client are both typed by it. */
+export interface Endpoints {
+  'GET /health': { reply: { status: 'ok' } };
+  'GET /operator': { reply: Operator };
+  'GET /skills': { reply: List<Skill> };
+  'GET /logos/:id': { reply: ArrayBuffer };
+  'GET /.well-known/apple-app-site-association': { reply: object };
+  'GET /.well-known/assetlinks.json': { reply: object[] };
+  'POST /places/geocode': { body: PlaceQuery; reply: List<Place> };
+  'POST /places/nearest': { body: Point; reply: Place };
+  'POST /mail/unsubscribe': { query: UnsubscribeLink; reply: void };
+
+  'POST /auth/code': { body: CodeRequest; reply: void };
+  'POST /auth/verify': { body: CodeAnswer; reply: SignedIn };
+  'POST /auth/passkey/options': { reply: PasskeyChallenge<PublicKeyCredentialRequestOptionsJSON> };
+  'POST /auth/passkey/verify': { body: PasskeyAnswer; reply: SignedIn };
+  'POST /auth/refresh': { reply: { token: string } };
+  'POST /auth/sign-out': { reply: void };
+  'POST /auth/sign-out-everywhere': { reply: void };
+
+  'GET /me': { reply: Account };
+  'PATCH /me': { body: SettingsChange; reply: Account };
+  'DELETE /me': { reply: void };
+  'GET /me/export': { reply: ArrayBuffer };
+  'GET /me/badges': { reply: Badges };
+  'GET /me/opportunities': { reply: Opportunities };
+  'PUT /me/profile': { body: ProfileInput; reply: SeekerProfile };
+  'PUT /me/company': { body: CompanyInput; reply: Company };
+  'PUT /me/company/logo': { body: ArrayBuffer; reply: Company };
+  'DELETE /me/company/logo': { reply: Company };
+  'GET /me/passkeys': { reply: List<Passkey> };
+  'POST /me/passkeys/options': { reply: PasskeyChallenge<PublicKeyCredentialCreationOptionsJSON> };
+  'POST /me/passkeys': { body: NewPasskey; reply: Passkey };
+  'DELETE /me/passkeys/:id': { reply: void };
+  'PUT /push-tokens': { body: PushTokenInput; reply: void };
+  'DELETE /push-tokens': { reply: void };
+
+  'GET /jobs/suggested': { reply: List<JobCard> };
+  'GET /jobs/:id/detail': { reply: JobDetail };
+  'POST /swipes': { body: SwipeInput; reply: Swipe };
+  'POST /swipes/undo': { body: UndoSkipInput; reply: void };
+  'GET /applications': { query: PageQuery; reply: Page<OwnApplication> };
+  'POST /applications/seen': { reply: void };
+  'POST /applications/:id/withdraw': { reply: Application };
+
+  'GET /jobs': { query: PageQuery; reply: Page<JobPosting> };
+  'POST /jobs': { body: JobInput; reply: JobPosting };
+  'GET /jobs/:id': { reply: JobPosting };
+  'PATCH /jobs/:id': { body: JobChange; reply: JobPosting };
+  'DELETE /jobs/:id': { reply: JobPosting };
+  'GET /jobs/:id/applicants': { query: ApplicantsQuery; reply: Page<Applicant> };
+  'POST /jobs/:id/applicants/seen': { body: SeenApplicants; reply: void };
+  'POST /jobs/:id/applicants/decline': { body: DeclineManyInput; reply: List<Application> };
+  'POST /applications/:id/accept': { reply: Application };
+  'POST /applications/:id/decline': { body: DeclineInput; reply: Application };
+  'GET /seekers/:id': { reply: VisibleSeeker & { userId: string } };
+
+  'GET /conversations': { query: PageQuery; reply: Page<Conversation> };
+  'GET /conversations/:id': { reply: Conversation };
+  'POST /conversations/:id/end': { reply: Conversation };
+  'GET /conversations/:id/messages': { query: MessagesQuery; reply: MessagePage };
+  'GET /messages/:id/calendar': { reply: ArrayBuffer };
+
+  'POST /reports': { body: ReportInput; reply: { id: string; createdAt: string } };
+  'GET /blocks': { query: PageQuery; reply: Page<Block> };
+  'POST /blocks': { body: Subject; reply: Block };
+  'DELETE /blocks/:id': { reply: void };
+}
+
+export type Endpoint = keyof Endpoints;
+export type ReplyOf<E extends Endpoint> = Endpoints[E]['reply'];
+export type BodyOf<E extends Endpoint> = Endpoints[E] extends { body: infer Body } ? Body : undefined;
+export type QueryOf<E extends Endpoint> = Endpoints[E] extends { query: infer Query } ? Query : undefined;
+
+/** What a call carries: the path's `id`, the body and the query, each where the endpoint has one. */
+export type InputOf<E extends Endpoint> = Omit<Endpoints[E], 'reply'> &
+  (E extends `${string}:id${string}` ? { id: string } : unknown);
+
+type Method = 'get' | 'post' | 'put' | 'patch' | 'delete';
+
+export function splitEndpoint(endpoint: Endpoint): { method: Method; path: string } {
+  const space = endpoint.indexOf(' ');
+  return { method: endpoint.slice(0, space).toLowerCase() as Method, path: endpoint.slice(space + 1) };
+}

@@ -1,0 +1,23 @@
+import type { InferType } from 'yup';
+import { LIMITS, SIGN_IN_CODE } from '@/domain/limits';
+import { LOCALES, ROLES } from '@/domain/vocabulary';
+import { choice, line, record, string } from './fields';
+import { problem } from './problems';
+
+// Unlike yup's own pattern, this takes umlaut domains and wants a dot in the domain.
+const EMAIL = /^[\w!#$%&'*+/=?^`{|}~-]+(\.[\w!#$%&'*+/=?^`{|}~-]+)*@([\p{L}\d-]+\.)+[\p{L}\d-]{2,}$/u;
+
+const email = line(LIMITS.email)
+  .transform((value: unknown) => (typeof value === 'string' ? value.toLowerCase() : value))
+  .matches(EMAIL, { message: problem('email'), excludeEmptyString: true });
+
+const code = string((typed) => typed.replace(/[\s-]/g, '')).matches(
+  new RegExp(`^\\d{${SIGN_IN_CODE.digits}}$`),
+  problem('code'),
+);
+
+export const codeRequestSchema = record({ email, locale: choice(LOCALES).optional() });
+export type CodeRequest = InferType<typeof codeRequestSchema>;
+
+export const codeAnswerSchema = record({ email, code, role: choice(ROLES).optional() });
+export type CodeAnswer = InferType<typeof codeAnswerSchema>;

@@ -1,0 +1,123 @@
+import * as yup from 'yup';
+import { LIMITS, type Range } from '@/domain/limits';
+import { type FieldProblem, problem } from './problems';
+
+const UNSTORABLE = /(?![\t\n])[\p{Cc}\p{Cs}]/u;
+const INVISIBLE_ONLY = /^[\s\p{Cf}]*$/u;
+export const ID_PATTERN = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/;
+
+const REQUIRED = problem('required');
+const INVALID = problem('invalid');
+
+type Text = yup.StringSchema<string>;
+type List<T> = yup.ArraySchema<T[], yup.AnyObject>;
+type ObjectOf<Shape extends yup.ObjectShape> = ReturnType<typeof yup.object<yup.AnyObject, Shape>>;
+
+// yup turns 5 into "5" and "5" into 5. Handing back the original makes a wrong type an error.
+const uncoerced = (_coerced: unknown, original: unknown): unknown => original;
+
+export function string(tidy: (typed: string) => string = (typed) => typed): Text {
+  return yup
+    .string()
+    .transform((_coerced, original: unknown) => (typeof original === 'string' ? tidy(original) : original))
+    .typeError(INVALID)
+    .nonNullable(REQUIRED)
+    .defined(REQUIRED);
+}
+
+function text({ min, max }: Range, tidy: (typed: string) => string): Text {
+  return string((typed) => (INVISIBLE_ONLY.test(typed) ? '' : tidy(typed).trim())).test({
+    name: 'text',
+    skipAbsent: true,
+    test: (value, { createError }) => {
+      const length = [...value].length;
+      if (length > max) return createError({ message: problem(`too_long:${max}`) });
+      if (length < min) return createError({ message: length ? problem(`too_short:${min}`) : REQUIRED });
+      return !UNSTORABLE.test(value) || createError({ message: problem('bad_characters') });
+    },
+  });
+}
+
+export function line(length: Range): Text {
+  return text(length, (typed) => typed.normalize().replace(/\s+/g, ' '));
+}
+
+export function paragraphs(length: Range): Text {
+  return text(length, (typed) => typed.replace(/\r\n|[\r\v\f]/g, '\n'));
+}
+
+/** A text that may be left out; left empty, it becomes null. */
+export function optional(schema: Text): yup.StringSchema<string | null | undefined> {
+  return schema.transform((value: unknown) => (value === '' ? null : value)).notRequired();
+}
+
+export function id(): Text {
+  return string().matches(ID_PATTERN, INVALID);
+}
+
+export function clientId(): Text {
+  return line(LIMITS.clientId);
+}
+
+export function choice<T extends string>(options: readonly T[]): yup.StringSchema<T> {
+  return string().oneOf(options, INVALID);
+}
+
+export function instant(): Text {
+  return string()
+    .datetime({ allowOffset: true, message: INVALID })
+    .test({ name: 'real-date', message: INVALID, skipAbsent: true, test: (value) => Date.parse(value) > 0 });
+}
+
+export function number({ min, max }: Range): yup.NumberSchema<number> {
+  return yup
+    .number()
+    .transform(uncoerced)
+    .typeError(INVALID)
+    .min(min, problem(`too_small:${min}`))
+    .max(max, problem(`too_big:${max}`))
+    .required(REQUIRED);
+}
+
+export function integer(range: Range): yup.NumberSchema<number> {
+  return number(range).integer(INVALID);
+}
+
+export function flag(): yup.BooleanSchema<boolean> {
+  return yup.boolean().transform(uncoerced).typeError(INVALID).required(REQUIRED);
+}
+
+/** A list without repeats. */
+export function set<T>(
+  entry: yup.Schema<T>,
+  { min, max }: Range,
+  whenEmpty: FieldProblem = 'required',
+): List<T> {
+  return yup
+    .array(entry)
+    .transform((value: unknown) => (Array.isArray(value) ? [...new Set(value)].slice(0, max + 1) : value))
+    .typeError(INVALID)
+    .min(min, whenEmpty)
+    .max(max, problem(`too_many:${max}`))
+    .required(whenEmpty);
+}
+
+/** An object that refuses unknown keys. */
+export function record<Shape extends yup.ObjectShape>(shape: Shape): ObjectOf<Shape> {
+  return yup
+    .object(shape)
+    .transform((value: unknown, _original, schema: yup.AnyObjectSchema) =>
+      // yup takes a key such as "constructor" for one of its own fields and throws, so it never sees one.
+      value && schema.isType(value)
+        ? Object.fromEntries(Object.entries(value).filter(([key]) => Object.hasOwn(schema.fields, key)))
+        : value,
+    )
+    .typeError(INVALID)
+    .nonNullable(INVALID)
+    .test('known-keys', (_value, { originalValue, schema, path, createError }) => {
+      const unknown = Object.keys(originalValue ?? {}).find((key) => !Object.hasOwn(schema.fields, key));
+      if (unknown === undefined) return true;
+      const key = unknown.slice(0, 40);
+      return createError({ path: path ? `${path}.${key}` : key, message: problem('unknown_field') });
+    }) as ObjectOf<Shape>;
+}

@@ -1,0 +1,47 @@
+import type { InterviewChoice, InterviewProposal, OtherTimesRequest } from '@/domain/schemas/chat';
+import type { List } from './list';
+
+/** Messages never change, so a proposal is open exactly while no later message carries an interview step. */
+export type InterviewStep = InterviewProposal | (InterviewChoice & { place: string }) | OtherTimesRequest;
+
+export interface Message {
+  id: string;
+  conversationId: string;
+  seq: number;
+  senderId: string;
+  clientId: string;
+  body: string;
+  interview: InterviewStep | null;
+  /** The sender has deleted their account. */
+  erased: boolean;
+  sentAt: string;
+  readAt: string | null;
+}
+
+export interface MessagePage extends List<Message> {
+  /** More lie in the direction asked for: newer ones with `after`, else older ones. */
+  hasMore: boolean;
+}
+
+export interface Conversation {
+  id: string;
+  applicationId: string | null;
+  seekerId: string;
+  employerUserId: string;
+  active: boolean;
+  lastMessageAt: string;
+  jobId: string;
+  jobTitle: string;
+  counterpart: { userId: string; name: string; logoUrl: string | null; deleted: boolean };
+  lastMessage: Message | null;
+  unreadCount: number;
+  /** The other side has read the user's messages up to this `seq`. */
+  counterpartReadUpTo: number;
+}
+
+export interface ReadReceipt {
+  conversationId: string;
+  upTo: number;
+  readerId: string;
+  readAt: string;
+}

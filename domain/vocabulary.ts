@@ -1,0 +1,56 @@
+export const LOCALES = ['de', 'en'] as const;
+export type Locale = (typeof LOCALES)[number];
+
+export const ROLES = ['seeker', 'employer'] as const;
+export type Role = (typeof ROLES)[number];
+
+export const AREAS = [
+  'logistics',
+  'manufacturing',
+  'trades',
+  'hospitality',
+  'retail',
+  'office',
+  'service',
+  'other',
+] as const;
+export type Area = (typeof AREAS)[number];
+
+export const JOB_TYPES = ['flexible', 'permanent'] as const;
+export type JobType = (typeof JOB_TYPES)[number];
+
+export const JOB_TYPE_PREFERENCES = [...JOB_TYPES, 'both'] as const;
+export type JobTypePreference = (typeof JOB_TYPE_PREFERENCES)[number];
+
+export const JOB_STATUSES = ['draft', 'open', 'closed'] as const;
+export type JobStatus = (typeof JOB_STATUSES)[number];
+
+export const SWIPE_DIRECTIONS = ['right', 'left'] as const;
+export type SwipeDirection = (typeof SWIPE_DIRECTIONS)[number];
+
+export const APPLICATION_STATUSES = ['pending', 'matched', 'declined', 'withdrawn', 'closed'] as const;
+export type ApplicationStatus = (typeof APPLICATION_STATUSES)[number];
+
+export const APPLICANT_STATUSES = ['pending', 'matched', 'declined', 'closed'] as const;
+export type ApplicantStatus = (typeof APPLICANT_STATUSES)[number];
+
+export const APPLICANT_SORTS = ['fit', 'distance', 'date'] as const;
+export type ApplicantSort = (typeof APPLICANT_SORTS)[number];
+
+export const DECLINE_REASONS = ['position_filled', 'skills_missing', 'too_far', 'others_fit_better'] as const;
+export type DeclineReason = (typeof DECLINE_REASONS)[number];
+
+export const REPLY_SPEEDS = ['day', 'three_days', 'week', 'slow'] as const;
+export type ReplySpeed = (typeof REPLY_SPEEDS)[number];
+
+export const REPORT_REASONS = ['spam', 'abuse', 'fake', 'other'] as const;
+export type ReportReason = (typeof REPORT_REASONS)[number];
+
+export const NOTICE_KINDS = ['application', 'reminder', 'match', 'decline', 'job_closed', 'message'] as const;
+export type NoticeKind = (typeof NOTICE_KINDS)[number];
+
+export const PLATFORMS = ['ios', 'android', 'web'] as const;
+export type DevicePlatform = (typeof PLATFORMS)[number];
+
+/** What the server stores and sends for a deleted account's name and messages. The app translates it. */
+export const DELETED_USER = 'Deleted user';
