@@ -1,0 +1,54 @@
+import type { Country } from './countries';
+import { fold, isLinkingWord } from './place-names';
+
+export interface Token {
+  text: string;
+  kind: 'word' | 'houseNumber' | 'postcode';
+  /** Follows a comma, a bracket or a word such as "in" or "bei". */
+  startsPhrase: boolean;
+}
+
+export interface Address {
+  tokens: Token[];
+  country: Country | undefined;
+}
+
+const MAX_LENGTH = 300;
+const COUNTRY_NAMES: [Country, RegExp][] = [
+  ['DE', /\b(?:deutschland|germany)\b|(?<!\d ?)\bd(?= ?\d{4})|\bd(?= ?[-–] ?\d{4})|\bde(?=\W*(?:\d{4}|$))/g],
+  ['AT', /\b(?:osterreich|austria)\b|(?<!\d ?)\ba(?= ?\d{4})|\ba(?= ?[-–] ?\d{4}\b)|\bat(?=\W*(?:\d{4}|$))/g],
+  ['CH', /\b(?:(?<!sche[nr]? )schweiz|switzerland|suisse)\b|\bch(?=\W*(?:\d{4}|$))/g],
+];
+const STREET_ENDING = /(?:strasse|str|street|weg|platz|pl|gasse|allee|damm|ring|ufer|chaussee|markt|kai)$/;
+/** A house number takes its letter with it: "12 b". */
+const PIECE = /\d{4,}|\d+(?: ?[a-h]\b)?|\p{L}+|[,;(\n]/gu;
+
+export function endsStreetName(token: Token | undefined): boolean {
+  return token !== undefined && STREET_ENDING.test(token.text);
+}
+
+/** "Straße" or "Platz" on its own, so the word before it belongs to the street too. */
+export function isStreetType(token: Token | undefined): boolean {
+  return token?.text.replace(STREET_ENDING, '') === '';
+}
+
+function kindOf(piece: string): Token['kind'] | undefined {
+  if (/^\d{4,5}$/.test(piece)) return 'postcode';
+  if (/^\d/.test(piece)) return 'houseNumber';
+  return /^\p{L}/u.test(piece) && !isLinkingWord(piece) ? 'word' : undefined;
+}
+
+export function parseAddress(query: string): Address {
+  const folded = fold(query.replace(/[^\S\n]+/g, ' ').slice(0, MAX_LENGTH))
+    .trim()
+    .replace(/\bnrw\b/, 'westfalen')
+    .replace(/^(\d\d) (\d{3})\b/, '$1$2');
+  const [country, countryName] = COUNTRY_NAMES.find(([, name]) => folded.match(name)) ?? [];
+  const pieces: string[] = (countryName ? folded.replace(countryName, ',') : folded).match(PIECE) ?? [];
+  const kinds = pieces.map(kindOf);
+  const tokens = pieces.flatMap((text, at) => {
+    const kind = kinds[at];
+    return kind ? [{ text, kind, startsPhrase: !kinds[at - 1] }] : [];
+  });
+  return { tokens, country };
+}
