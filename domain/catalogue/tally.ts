@@ -12,6 +12,10 @@ export class Tally<Key> {
     return this.weights.get(key) ?? 0;
   }
 
+  forEach(visit: (key: Key, weight: number) => void): void {
+    this.weights.forEach((weight, key) => visit(key, weight));
+  }
+
   forEachShare(visit: (key: Key, share: number) => void): void {
     this.weights.forEach((weight, key) => visit(key, weight / this.total));
   }

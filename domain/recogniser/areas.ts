@@ -1,4 +1,4 @@
-import { OCCUPATIONS } from '@/domain/catalogue/occupations';
+import { OCCUPATIONS, type Occupation } from '@/domain/catalogue/occupations';
 import { findSkills, type Skill } from '@/domain/catalogue/skills';
 import { Tally } from '@/domain/catalogue/tally';
 import type { Area } from '@/domain/vocabulary';
@@ -31,4 +31,10 @@ export function areasForSkills(ids: readonly string[]): Area[] {
   const ranked = votes.ranked();
   const best = Math.max(...ranked.map((area) => votes.of(area)));
   return ranked.filter((area) => votes.of(area) >= best * SHARE_OF_BEST_AREA);
+}
+
+/** A named job tells more about the area than single skills do. */
+export function areasOfWork(occupations: Occupation[], skillIds: string[]): Area[] {
+  const main = occupations.flatMap(({ areas }) => areas.slice(0, 1));
+  return [...new Set([...main, ...areasForSkills(skillIds), ...occupations.flatMap(({ areas }) => areas)])];
 }

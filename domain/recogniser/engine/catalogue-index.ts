@@ -1,0 +1,107 @@
+import { OCCUPATIONS, type Occupation } from '@/domain/catalogue/occupations';
+import { SKILL_ENTRIES } from '@/domain/catalogue/skill-entries';
+import type { Locale } from '@/domain/vocabulary';
+import { familyOf } from '../language/families';
+import { searchable } from '../language/spelling';
+import { tokenise, type Token } from '../language/tokens';
+import { append } from './append';
+import { Lexicon } from './lexicon';
+import { PhraseBook } from './phrase-book';
+import { Speller } from './speller';
+
+export interface CatalogueIndex {
+  lexicon: Lexicon;
+  speller: Speller;
+  /** The meanings are skill ids. */
+  skills: PhraseBook<string>;
+  titles: PhraseBook<Occupation>;
+  occupationsBySkill: Map<string, Occupation[]>;
+  /** For search: each skill's labels, and all its names, as lines that start with a space. */
+  skillNames: { id: string; labels: string; names: string }[];
+}
+
+const SLICE_MS = 4;
+
+const index: CatalogueIndex = {
+  lexicon: new Lexicon(),
+  speller: new Speller(),
+  skills: new PhraseBook(),
+  titles: new PhraseBook(),
+  occupationsBySkill: new Map(),
+  skillNames: [],
+};
+
+function joinsWords({ role }: Token): boolean {
+  return role === 'and' || role === 'comma';
+}
+
+/** Articles and prepositions are optional, unless a single word would be left: "check in" is not "check". */
+function neededWords(tokens: Token[]): string[] {
+  const words = tokens.filter((token) => !joinsWords(token) && token.text !== '.');
+  const needed = words.filter(
+    ({ role, inCapitals }, at) =>
+      inCapitals || at === words.length - 1 || (role !== 'link' && role !== 'place'),
+  );
+  return (needed.length > 1 ? needed : words).map(({ text }) => text);
+}
+
+/** Learns a phrase's words now. Filing it has to wait until all words are known, since compounds split into them. */
+function learn<Meaning>(
+  book: PhraseBook<Meaning>,
+  meaning: Meaning,
+  text: string,
+  locale: Locale,
+): () => void {
+  const tokens = tokenise(text);
+  const isList = tokens.some(joinsWords);
+  const words = neededWords(tokens);
+  const stems = words.map((word) => index.lexicon.learn(word, locale));
+  words.forEach((word) => index.speller.learn(word));
+  return () => {
+    const parts = stems.flatMap((whole, word) =>
+      index.lexicon.settle(whole).map((stem) => ({ stem, family: familyOf(stem), word })),
+    );
+    book.add({ meaning, words, parts, isList });
+  };
+}
+
+function searchLines(names: string[]): string {
+  return `${names.map((name) => `\n ${searchable(name)}`).join('')}\n`;
+}
+
+function* buildSteps(): Generator<void, void> {
+  const filings: (() => void)[] = [];
+  for (const { id, labelDe, labelEn, synonymsDe, synonymsEn } of Object.values(SKILL_ENTRIES).flat()) {
+    for (const text of [labelDe, ...synonymsDe]) filings.push(learn(index.skills, id, text, 'de'));
+    for (const text of [labelEn, ...synonymsEn]) filings.push(learn(index.skills, id, text, 'en'));
+    const labels = searchLines([labelDe, labelEn]);
+    index.skillNames.push({ id, labels, names: labels + searchLines([...synonymsDe, ...synonymsEn]) });
+    yield;
+  }
+  for (const occupation of OCCUPATIONS) {
+    for (const text of occupation.titlesDe) filings.push(learn(index.titles, occupation, text, 'de'));
+    for (const text of occupation.titlesEn) filings.push(learn(index.titles, occupation, text, 'en'));
+    for (const id of occupation.skills) append(index.occupationsBySkill, id, occupation);
+    yield;
+  }
+  for (const file of filings) yield file();
+}
+
+const remainingSteps = buildSteps();
+
+/** Builds on until the given time, and tells whether the index is complete. */
+function buildUntil(time: number): boolean {
+  while (!remainingSteps.next().done) {
+    if (Date.now() >= time) return false;
+  }
+  return true;
+}
+
+export function completeIndex(): CatalogueIndex {
+  buildUntil(Infinity);
+  return index;
+}
+
+export async function buildIndexInSlices(): Promise<void> {
+  while (!buildUntil(Date.now() + SLICE_MS)) await new Promise((resume) => setTimeout(resume, 0));
+}

@@ -1,0 +1,33 @@
+import { GENERAL_ACTIVITIES } from '../language/general-words';
+import type { Match, Piece } from './matches';
+import type { Word } from './readings';
+
+export interface Chosen<Meaning> extends Match<Meaning> {
+  /** Its words without those that it shares with a better match. */
+  ownWords: Word[];
+}
+
+/**
+ * Settles overlaps, best match first. In a second round a match may share words, as long as it explains
+ * one more: "putze" serves twice in "ich putze Büros und Fenster".
+ */
+export function selectMatches<Meaning>(matches: Match<Meaning>[]): Chosen<Meaning>[] {
+  const ranked = [...matches].sort((a, b) => b.score - a.score);
+  const taken = new Set<Word>();
+  const chosen: Chosen<Meaning>[] = [];
+  const isFree = ({ word }: Piece): boolean => !taken.has(word);
+
+  function take(match: Match<Meaning>): void {
+    chosen.push({ ...match, ownWords: match.words.filter((word) => !taken.has(word)) });
+    match.words.forEach((word) => taken.add(word));
+  }
+
+  for (const match of ranked) if (!match.spansList && match.pieces.every(isFree)) take(match);
+  for (const match of ranked)
+    if (match.pieces.some((piece) => isFree(piece) && saysSomething(piece))) take(match);
+  return chosen;
+}
+
+function saysSomething({ stem, word }: Piece): boolean {
+  return word.role === 'content' && !GENERAL_ACTIVITIES.has(stem);
+}

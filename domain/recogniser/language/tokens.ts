@@ -1,0 +1,51 @@
+import { roleOf, VERB_PARTICLES, type Role } from './grammar';
+import { plainSpelling } from './spelling';
+
+export interface Token {
+  text: string;
+  role: Role;
+  /** "MAG" and "IT" are something else than "mag" and "it". */
+  inCapitals: boolean;
+  /** As "-überwachung" in "Terminplanung, -überwachung". */
+  lacksStart: boolean;
+}
+
+const GENDER_NOTE = /\(?\b[mwfdx](?: ?[/|,] ?[mwfdxi]\b){1,3}\)?|\((?:all genders|gn\*?)\)/gi;
+const GENDER_ENDING = /(?:[*:_]|\/-?)(?:innen|in|frau|mann|r|e|n)(?![a-zäöüß])|\((?:innen|in|r|e)\)/g;
+const SHORTENED = /\b(?:z\. ?b|u\. ?a|ca|bzw|inkl|ggf|evtl|usw|etc|e\. ?g)\./gi;
+const CLIPPED_ADJECTIVE = /\b(kaufm|techn|med|gepr|staatl|u)\./gi;
+const PREFIX = `(?:${VERB_PARTICLES.join('|')}|be|ent|ver|de|im|ex)`;
+const SHARED_VERB = new RegExp(`\\b(${PREFIX})(?:- ?(?:und|oder|u|&|/) ?)(${PREFIX})([a-zäöüß]{3,})`, 'gi');
+const LETTER = 'a-zA-Z0-9À-ÖØ-öø-ɏ\\u0300-\\u036f';
+const PIECE = new RegExp(`(?: -)?[${LETTER}]+(?:['’\`´][a-zA-Z]+)?|[,/&+()•]|[.!?;:\\n]`, 'g');
+
+function toToken(piece: string): Token {
+  const lacksStart = piece.startsWith(' -');
+  const word = lacksStart ? piece.slice(2) : piece;
+  const text = plainSpelling(word);
+  const inCapitals = word.length > 1 && word.length < 5 && /^[A-Z]+$/.test(word);
+  return { text, role: roleOfPiece(text), inCapitals, lacksStart };
+}
+
+function roleOfPiece(text: string): Role {
+  if ('.!?;:\n'.includes(text)) return 'stop';
+  if ('()•'.includes(text)) return 'comma';
+  return '/&+'.includes(text) ? 'and' : roleOf(text);
+}
+
+export function tokenise(text: string): Token[] {
+  const cleaned = /[^a-zA-ZäöüÄÖÜß ]/.test(text)
+    ? text
+        .replace(GENDER_NOTE, ' ')
+        .replace(GENDER_ENDING, '')
+        .replace(SHORTENED, ',')
+        .replace(CLIPPED_ADJECTIVE, '$1 ')
+        .replace(/\bi['’`´]m\b/gi, 'i am')
+        .replace(SHARED_VERB, '$1$3 und $2$3')
+    : text;
+  return (cleaned.match(PIECE) ?? [])
+    .map(toToken)
+    .map((token, index, tokens) =>
+      token.text === 'am' && tokens[index - 1]?.text === 'i' ? { ...token, role: 'auxiliary' } : token,
+    );
+}

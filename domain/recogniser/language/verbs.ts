@@ -1,0 +1,33 @@
+import type { Locale } from '@/domain/vocabulary';
+import { VERB_PARTICLES } from './grammar';
+import { wordGroups } from './spelling';
+
+const GERMAN_IRREGULAR = wordGroups(`nehmen nommen nimmt nimmst nahm, schneiden schnitten schnitt,
+  schreiben schrieben schrieb, schleifen schliffen, giessen gossen, schliessen schlossen, ziehen zogen zog,
+  helfen holfen hilft hilfst half, binden bunden, biegen bogen, wiegen wogen, heben hoben, melken molken,
+  streichen strichen strich, sprechen sprochen spricht sprichst, fahren fuhr faehrt faehrst,
+  waschen wusch waescht, tragen trug traegt traegst, laden lud laedt laedst, lesen liest, messen misst,
+  reissen rissen, treiben trieben, werben worben, weisen wiesen, halten hielt haelt haeltst,
+  geben gibt gibst, bringen bracht, sitzen sessen sass, stehen standen, schmelzen schmolzen,
+  flechten flochten, reiten ritten, senden sandt, fangen faengt faengst, schieben schoben, brennen brannt`);
+const GERMAN_IRREGULAR_END = new RegExp(`(?:${[...GERMAN_IRREGULAR.keys()].join('|')})$`);
+const INFIX = new RegExp(
+  `^(${VERB_PARTICLES.join('|')}|gross|instand|staub|sauber|bereit)?(?:ge|zu)(?=.{3,}(?:t|en)$)`,
+);
+
+const ENGLISH_IRREGULAR = wordGroups(`drive drove driven, sell sold, build built, make made, take took taken,
+  write wrote written, teach taught, lay laid, lead led, keep kept, feed fed, sweep swept, speak spoke spoken,
+  buy bought, dig dug, grow grew grown, hang hung, run ran, deal dealt, sew sewn, draw drew drawn,
+  do did done, give gave given, send sent, mow mown`);
+
+/** Infinitives that a word may be a form of. Most guesses are no words; the caller keeps those it knows. */
+export function possibleInfinitives(word: string, locale: Locale): string[] {
+  if (locale === 'en') return [ENGLISH_IRREGULAR.get(word) ?? []].flat();
+  const guesses = [word, word.replace(INFIX, '$1')].flatMap((form) => [
+    form.replace(GERMAN_IRREGULAR_END, (end) => GERMAN_IRREGULAR.get(end) ?? end),
+    form.replace(/(...)e?t(?:en?)?$/, '$1en').replace(/een$/, 'en'),
+    form.replace(/(...)st$/, '$1en').replace(/een$/, 'en'),
+    form.replace(/le$/, 'eln'),
+  ]);
+  return [...new Set(guesses)].filter((guess) => guess !== word);
+}
