@@ -54,6 +54,8 @@ export function containsPhoneNumber(text: string): boolean {
     .filter(([, numberStart]) => numberStart)
     .flatMap(({ index }) => candidatesAtStart(plain.slice(index)));
   return [...new Set(candidates)].some((digits) =>
-    HOME_COUNTRIES.some((country) => isValidPhoneNumber(digits, country)),
+    digits.startsWith('+')
+      ? isValidPhoneNumber(digits)
+      : HOME_COUNTRIES.some((country) => isValidPhoneNumber(digits, country)),
   );
 }

@@ -17,8 +17,7 @@ export interface MatchedArea extends PostalArea {
 
 export const PENALTY_KM = { sameName: 0, otherName: 3, shortName: 8, partOfName: 15 };
 const NEIGHBOURS_EACH_WAY = 5;
-const MAX_KM_FROM_NEIGHBOURS = 35;
-const MAX_KM_FROM_OWN_POSITION = 10;
+const MAX_KM = { fromOwnPosition: 10, fromNeighbours: 35, ifUnmistakable: 70 };
 
 /** The areas with the closest codes in the same postal zone, which is to say with the same two first digits. */
 export function neighboursOf<Area extends PostalArea>(areas: Area[], at: number): Area[] {
@@ -54,46 +53,82 @@ function kmToNeighbours(point: Point, neighbours: Point[][]): number {
   return second ?? closest ?? 0;
 }
 
+function withoutNamesake(candidates: Match[]): Settlement | undefined {
+  const exact = candidates.filter(({ penaltyKm }) => penaltyKm <= PENALTY_KM.otherName);
+  const [only, ...namesakes] = new Set(exact.map(({ settlement }) => settlement));
+  return namesakes.length === 0 ? only : undefined;
+}
+
+function bestMatch(
+  candidates: Match[],
+  kmOff: (match: Match) => number,
+  maxKm: (match: Match) => number,
+): Match | undefined {
+  // Postcodes are named after the bigger of two namesakes nearby, and not after a section of a town.
+  const sizeBonus = ({ isSection, population }: Settlement): number =>
+    isSection ? 0 : 2 * Math.log(population + 500);
+  return minBy(
+    candidates.filter((match) => kmOff(match) <= maxKm(match)),
+    (match) => kmOff(match) + match.penaltyKm - sizeBonus(match.settlement),
+  );
+}
+
+function matchByPosition(candidates: Match[], position: Point): Match | undefined {
+  return bestMatch(
+    candidates,
+    ({ settlement }) => distanceKm(position, settlement),
+    () => MAX_KM.fromOwnPosition,
+  );
+}
+
+function matchByNeighbours(
+  candidates: Match[],
+  ownPoints: Point[],
+  neighbours: Point[][],
+): Match | undefined {
+  return bestMatch(
+    candidates,
+    ({ settlement }) =>
+      kmToNeighbours(settlement, [ownPoints.filter((point) => point !== settlement), ...neighbours]),
+    ({ penaltyKm }) => MAX_KM.fromNeighbours - penaltyKm,
+  );
+}
+
 /** Joins one country's postal names to settlements, choosing among namesakes by where the neighbours lie. */
 export function matchNames(areas: PostalArea[], settlements: Settlement[]): MatchedArea[] {
   const candidatesFor = candidateFinder(settlements);
+  const areasByName = indexBy(areas, ({ localities }) => localities.map(({ name }) => name));
   const certainPoints = new Map(
-    areas.map((area) => {
-      const withoutNamesakes = area.localities.flatMap(({ name }) => {
-        const exact = candidatesFor(name).filter(({ penaltyKm }) => penaltyKm <= PENALTY_KM.otherName);
-        const distinct = [...new Set(exact.map(({ settlement }) => settlement))];
-        return distinct.length === 1 ? distinct : [];
-      });
-      return [area, [...area.landmarks, ...withoutNamesakes]];
-    }),
+    areas.map((area) => [
+      area,
+      [
+        ...area.landmarks,
+        ...area.localities.flatMap(({ name }) => withoutNamesake(candidatesFor(name)) ?? []),
+      ],
+    ]),
   );
+  const pointsOf = (area: PostalArea): Point[] => certainPoints.get(area) ?? [];
+
+  /** An island lies far from the next postcodes, so a name that both sources hold only once gets more room. */
+  function matchOutlier(name: string, neighbours: Point[][]): Match | undefined {
+    const settlement = areasByName.get(name)?.length === 1 && withoutNamesake(candidatesFor(name));
+    return settlement &&
+      settlement.name === name &&
+      kmToNeighbours(settlement, neighbours) <= MAX_KM.ifUnmistakable
+      ? { settlement, penaltyKm: PENALTY_KM.sameName }
+      : undefined;
+  }
 
   return areas.map((area, at) => {
-    const surroundings = [area, ...neighboursOf(areas, at)].map((other) => certainPoints.get(other) ?? []);
-    const localities = area.localities.map(({ name, position }) => {
-      const kmOff = ({ settlement }: Match): number =>
-        position
-          ? distanceKm(position, settlement)
-          : kmToNeighbours(
-              settlement,
-              [...surroundings, area.landmarks].map((points) =>
-                points.filter((point) => point !== settlement),
-              ),
-            );
-      const plausible = candidatesFor(name).filter((match) =>
-        position
-          ? kmOff(match) <= MAX_KM_FROM_OWN_POSITION
-          : kmOff(match) + match.penaltyKm <= MAX_KM_FROM_NEIGHBOURS,
-      );
-      // Postcodes are named after the bigger of two namesakes nearby, and not after a section of a town.
-      const sizeBonus = ({ settlement }: Match): number =>
-        settlement.isSection ? 0 : 2 * Math.log(settlement.population + 500);
-      return {
-        name,
-        position,
-        match: minBy(plausible, (match) => kmOff(match) + match.penaltyKm - sizeBonus(match)),
-      };
-    });
+    const neighbours = [area.landmarks, ...neighboursOf(areas, at).map(pointsOf)];
+    const localities = area.localities.map(({ name, position }) => ({
+      name,
+      position,
+      match: position
+        ? matchByPosition(candidatesFor(name), position)
+        : (matchByNeighbours(candidatesFor(name), pointsOf(area), neighbours) ??
+          matchOutlier(name, neighbours)),
+    }));
     return { ...area, localities };
   });
 }

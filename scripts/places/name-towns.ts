@@ -57,7 +57,7 @@ export function nameTowns(
     [...postalNames].map(([settlement, name]) => [settlement, toOwnTown(settlement, name)]),
   );
   const byMunicipality = indexBy([...towns], ([{ municipality }]) => [municipality]);
-  const taken = new Set([...towns].map(([{ municipality }, { name }]) => municipality + nameKey(name)));
+  const taken = new Set([...towns].map(([{ region }, { name }]) => region + nameKey(name)));
 
   for (const settlement of settlements) {
     const { country, isSection, municipality, population } = settlement;
@@ -67,8 +67,8 @@ export function nameTowns(
     const town = parent
       ? toDistrict(settlement, parent)
       : { ...toOwnTown(settlement), isDistrict: isSection };
-    if (!town || taken.has(municipality + nameKey(town.name))) continue;
-    taken.add(municipality + nameKey(town.name));
+    if (!town || taken.has(town.region + nameKey(town.name))) continue;
+    taken.add(town.region + nameKey(town.name));
     towns.set(settlement, town);
   }
   return towns;

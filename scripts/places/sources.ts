@@ -4,7 +4,8 @@ import path from 'node:path';
 
 import type { Point } from '@/domain/geo';
 import { type Country, isCountry } from '@/server/features/places/countries';
-import { indexBy } from '@/server/features/places/place-names';
+import { indexBy } from '@/server/features/places/index-by';
+import { nameWords } from '@/server/features/places/place-names';
 
 /** A populated place as GeoNames knows it. */
 export interface Settlement extends Point {
@@ -25,9 +26,11 @@ export interface PostalArea {
   landmarks: Point[];
 }
 
+type TownsByCode = Record<string, string[]>;
+
 interface Station {
   location?: { latitude: number; longitude: number };
-  address?: { zipcode?: string };
+  address?: { zipcode?: string; city?: string };
 }
 
 interface SwissLocality {
@@ -70,9 +73,24 @@ export function readSettlements(): Settlement[] {
   return readFileSync(file, 'utf8').split('\n').flatMap(toSettlement);
 }
 
+/**
+ * Villages that merged lost their postcodes, which people still type and their stations still carry. An
+ * unknown code beside a town that has postcodes today is only a typing error.
+ */
+function formerPostcodes(stations: Station[], current: TownsByCode): TownsByCode {
+  const firstWord = (name: string): string | undefined => nameWords(name)[0];
+  const currentTowns = new Set(Object.values(current).flat().map(firstWord));
+  return Object.fromEntries(
+    stations.flatMap(({ address: { zipcode = '', city } = {} }) =>
+      /^\d{5}$/.test(zipcode) && city && !currentTowns.has(firstWord(city)) ? [[zipcode, [city]]] : [],
+    ),
+  );
+}
+
 function readGermanAreas(): PostalArea[] {
-  const names: Record<string, string[]> = load('postleitzahlen/data/plz.full.json');
+  const current: TownsByCode = load('postleitzahlen/data/plz.full.json');
   const stations: Station[] = load('db-stations/data.json');
+  const names = { ...formerPostcodes(stations, current), ...current };
   const stationsByCode = indexBy(stations, ({ address }) => (address?.zipcode ? [address.zipcode] : []));
   return Object.entries(names).map(([code, towns]) => ({
     code,

@@ -81,7 +81,9 @@ for (const { lat, lng } of spots) spotIndex.add(lng, lat);
 spotIndex.finish();
 
 export function nearestPlace({ lat, lng }: Point): Place | undefined {
-  const [spot] = around(spotIndex, lng, lat, 1, MAX_KM_TO_NEAREST).map((id) => spots[id]);
+  const [nearest] = around(spotIndex, lng, lat, 1, MAX_KM_TO_NEAREST).map((id) => spots[id]);
+  // A suburb without coordinates of its own lies on its town's, and the town comes first among the spots.
+  const spot = nearest && spots[Math.min(...spotIndex.within(nearest.lng, nearest.lat, 0))];
   return spot && place(townLabel('towns' in spot ? spot.towns[0] : spot), spot);
 }
 

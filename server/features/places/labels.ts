@@ -24,10 +24,8 @@ export function townLabel(town: Town): string {
   const namesakes = townsWithKey(nameKey(town.name));
   if (withoutTinyNamesakes(namesakes).every((other) => other === town)) return nameWithNotes(town);
   const region = regionName(town);
-  const sharesRegion = namesakes.some(
-    (other) => other !== town && other.name === town.name && regionName(other) === region,
-  );
-  return nameWithNotes(town, region, sharesRegion ? codesOf(town)[0] : undefined);
+  const biggestInRegion = namesakes.find((other) => other.name === town.name && regionName(other) === region);
+  return nameWithNotes(town, region, town === biggestInRegion ? undefined : codesOf(town)[0]);
 }
 
 export function postcodeLabel(code: string, town: Town): string {

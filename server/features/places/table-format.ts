@@ -66,11 +66,15 @@ function readTown(row: string): Town {
   };
 }
 
-function readPostcode(row: string, towns: Town[]): Postcode {
+const hasAny = (towns: Town[]): towns is Postcode['towns'] => towns.length > 0;
+
+function readPostcode(row: string, allTowns: Town[]): Postcode {
   const [code, lat, lng, ...rowNumbers] = row.split('|');
-  const [biggest, ...others] = rowNumbers.flatMap((rowNumber) => towns[Number(rowNumber)] ?? []);
-  if (!code || !biggest) throw new Error(`The place table has a broken postcode: ${row}`);
-  return { code, lat: Number(lat), lng: Number(lng), towns: [biggest, ...others] };
+  const towns = rowNumbers.map((rowNumber) => allTowns[Number(rowNumber)]);
+  if (!code || !towns.every((town) => town !== undefined) || !hasAny(towns)) {
+    throw new Error(`The place table has a broken postcode: ${row}`);
+  }
+  return { code, lat: Number(lat), lng: Number(lng), towns };
 }
 
 export function fromRows(rows: Rows): Table {

@@ -38,19 +38,22 @@ function endOfAdditions(town: Town, tokens: Token[], from: number): number {
   return end < 0 ? tokens.length : end;
 }
 
+/** Every town whose name stands in the address. A repeated name counts where it stands last. */
 export function findMentions({ tokens, country }: Address): Mention[] {
-  const mentions: Mention[] = [];
+  const spans = new Map<string, { start: number; end: number }>();
   for (const start of tokens.keys()) {
     let key = '';
     for (const [offset, { kind, text }] of tokens.slice(start, start + MAX_NAME_WORDS).entries()) {
       if (kind !== 'word') break;
       key += text;
-      for (const town of townsWithKey(key)) {
-        mentions.push({ town, start, end: endOfAdditions(town, tokens, start + offset + 1) });
-      }
+      spans.set(key, { start, end: start + offset + 1 });
     }
   }
-  return mentions.filter(({ town }) => !country || town.country === country);
+  return [...spans].flatMap(([key, { start, end }]) =>
+    townsWithKey(key)
+      .filter((town) => !country || town.country === country)
+      .map((town) => ({ town, start, end: endOfAdditions(town, tokens, end) })),
+  );
 }
 
 /**
