@@ -1,0 +1,63 @@
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { format } from 'date-fns/format';
+import { formatDistanceToNowStrict } from 'date-fns/formatDistanceToNowStrict';
+import { de } from 'date-fns/locale/de';
+import { enGB } from 'date-fns/locale/en-GB';
+import type { Locale } from '@/domain/vocabulary';
+import { i18n, useLocale } from './i18n';
+
+type Moment = Date | string | number;
+
+export interface Format {
+  /** 14:05 */
+  time: (moment: Moment) => string;
+  /** 7 January 2027 */
+  date: (moment: Moment) => string;
+  /** Today, Yesterday, Monday or 7 January 2027 */
+  day: (moment: Moment) => string;
+  /** 14:05, Yesterday, Mon or 07/01/2027 */
+  timestamp: (moment: Moment) => string;
+  /** Thursday, 7 January 2027 at 14:05 */
+  dateTime: (moment: Moment) => string;
+  /** just now, or 3 days ago */
+  ago: (moment: Moment) => string;
+  /** 2.5 km, or 12 km */
+  km: (distance: number) => string;
+  number: (value: number) => string;
+}
+
+const MINUTE_MS = 60_000;
+
+function createFormat(language: Locale): Format {
+  const locale = { de, en: enGB }[language];
+  const t = i18n.getFixedT(language);
+  const numbers = new Intl.NumberFormat(locale.code, { maximumFractionDigits: 1 });
+  const write = (moment: Moment, pattern: string): string => format(moment, pattern, { locale });
+
+  const byAge = (moment: Moment, today: string, weekdayPattern: string, datePattern: string): string => {
+    const days = differenceInCalendarDays(Date.now(), moment);
+    if (days === 0) return today;
+    if (days === 1) return t('yesterday');
+    return write(moment, days > 1 && days < 7 ? weekdayPattern : datePattern);
+  };
+
+  return {
+    time: (moment) => write(moment, 'p'),
+    date: (moment) => write(moment, 'PPP'),
+    day: (moment) => byAge(moment, t('today'), 'cccc', 'PPP'),
+    timestamp: (moment) => byAge(moment, write(moment, 'p'), 'ccc', 'P'),
+    dateTime: (moment) => write(moment, 'PPPPp'),
+    ago: (moment) =>
+      Date.now() - new Date(moment).getTime() < MINUTE_MS
+        ? t('justNow')
+        : formatDistanceToNowStrict(moment, { locale, addSuffix: true, roundingMethod: 'floor' }),
+    km: (distance) => `${numbers.format(distance < 10 ? distance : Math.round(distance))}\u00a0km`,
+    number: (value) => numbers.format(value),
+  };
+}
+
+const FORMATS: Record<Locale, Format> = { de: createFormat('de'), en: createFormat('en') };
+
+export function useFormat(): Format {
+  return FORMATS[useLocale()];
+}

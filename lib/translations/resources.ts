@@ -1,0 +1,16 @@
+import { common } from './screens/common';
+import { errors } from './screens/errors';
+import { problems } from './screens/problems';
+
+export const namespaces = {
+  common,
+  errors,
+  problems,
+};
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    defaultNS: 'common';
+    resources: { [Name in keyof typeof namespaces]: (typeof namespaces)[Name]['en'] };
+  }
+}
