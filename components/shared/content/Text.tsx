@@ -1,0 +1,50 @@
+import type { ReactElement } from 'react';
+import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { colors } from '@/components/shared/theme/colors';
+import type { ColorName } from '@/components/shared/theme/tones';
+
+const WEIGHTS = {
+  regular: 'font-normal',
+  medium: 'font-medium',
+  semibold: 'font-semibold',
+  bold: 'font-bold',
+} as const;
+
+const VARIANTS = {
+  display: { size: 'text-2xl', weight: 'bold' },
+  title: { size: 'text-xl', weight: 'bold' },
+  cardTitle: { size: 'text-lg/6', weight: 'bold' },
+  body: { size: 'text-base', weight: 'regular' },
+  label: { size: 'text-sm', weight: 'semibold' },
+  small: { size: 'text-sm', weight: 'regular' },
+  caption: { size: 'text-xs', weight: 'regular' },
+  micro: { size: 'text-[11px]/[14px]', weight: 'medium' },
+} as const;
+
+interface TextProps extends NativeTextProps {
+  variant?: keyof typeof VARIANTS;
+  weight?: keyof typeof WEIGHTS;
+  color?: ColorName;
+  /** Makes it a heading of this level for screen readers. The look stays the variant's. */
+  heading?: 1 | 2 | 3;
+}
+
+export function Text({
+  variant = 'body',
+  weight = VARIANTS[variant].weight,
+  color = 'ink',
+  heading,
+  className = '',
+  style,
+  ...props
+}: TextProps): ReactElement {
+  return (
+    <NativeText
+      role={heading && 'heading'}
+      aria-level={heading}
+      className={`min-w-0 max-w-full shrink ${VARIANTS[variant].size} ${WEIGHTS[weight]} ${className}`}
+      style={[{ color: colors[color] }, style]}
+      {...props}
+    />
+  );
+}

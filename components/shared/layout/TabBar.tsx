@@ -1,0 +1,58 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Wordmark } from '@/components/shared/brand/Wordmark';
+import { shadows } from '@/components/shared/theme/shadows';
+import { type Tab, TabItem } from './TabItem';
+import { useIsWide } from './use-is-wide';
+
+export function TabBar({
+  tabs,
+  state,
+  navigation,
+  insets,
+}: BottomTabBarProps & { tabs: readonly Tab[] }): ReactElement {
+  const wide = useIsWide();
+
+  const items = state.routes.map((route, index) => {
+    const tab = tabs.find(({ name }) => name === route.name);
+    const selected = index === state.index;
+    const open = (): void => {
+      const event = navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
+      if (!selected && !event.defaultPrevented) navigation.navigate(route.name, route.params);
+    };
+    return tab && <TabItem key={route.key} tab={tab} selected={selected} onPress={open} />;
+  });
+
+  if (wide) {
+    return (
+      <View
+        role="navigation"
+        className="w-60 border-r border-hairline bg-surface"
+        style={{ paddingTop: insets.top, paddingLeft: insets.left }}
+      >
+        <View className="h-[60px] justify-center px-5">
+          <Wordmark height={32} />
+        </View>
+        <View role="tablist" aria-orientation="vertical" className="gap-1 p-3">
+          {items}
+        </View>
+      </View>
+    );
+  }
+
+  return (
+    <View role="navigation" className="bg-page">
+      <View
+        role="tablist"
+        className="flex-row rounded-t-[20px] bg-surface"
+        style={[
+          shadows.bar,
+          { paddingBottom: insets.bottom, paddingLeft: insets.left, paddingRight: insets.right },
+        ]}
+      >
+        {items}
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,58 @@
+import type { ReactElement, ReactNode } from 'react';
+import { Modal, Platform, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { KeyboardAvoidingView } from '@/components/shared/layout/keyboard';
+import { colors } from '@/components/shared/theme/colors';
+import { Backdrop } from './Backdrop';
+import { Rise } from './Rise';
+
+const PLACEMENTS = {
+  dialog: { frame: 'justify-center p-4', width: 'max-w-[420px]', corners: 'rounded-3xl', rise: 16 },
+  panel: { frame: 'justify-center p-10', width: 'max-w-[560px]', corners: 'rounded-3xl', rise: 16 },
+  sheet: { frame: 'justify-end pt-6', width: 'max-w-[640px]', corners: 'rounded-t-3xl', rise: 240 },
+} as const;
+
+interface OverlayProps {
+  visible: boolean;
+  label: string;
+  placement: keyof typeof PLACEMENTS;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/** A panel on a scrim. Modal holds and restores the focus, and reports Escape and Android's back button. */
+export function Overlay({ visible, label, placement, onClose, children }: OverlayProps): ReactElement | null {
+  const { top, bottom } = useSafeAreaInsets();
+  const { frame, width, corners, rise } = PLACEMENTS[placement];
+  const homeBar = placement === 'sheet' ? { paddingBottom: bottom } : { marginBottom: bottom };
+  if (!visible) return null;
+
+  // In a browser, Modal is no dialog and holds no focus until its own animation has ended.
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={label}
+      animationType={Platform.OS === 'web' ? 'none' : 'fade'}
+      supportedOrientations={['portrait', 'landscape']}
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={{ flex: 1, paddingTop: top, backgroundColor: colors.scrim }}
+      >
+        <View className={`flex-1 items-center ${frame}`} onAccessibilityEscape={onClose}>
+          <Backdrop onPress={onClose} />
+          <View className={`w-full shrink ${width}`}>
+            <Rise distance={rise}>
+              <View className={`shrink overflow-hidden bg-surface ${corners}`} style={homeBar}>
+                {children}
+              </View>
+            </Rise>
+          </View>
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}

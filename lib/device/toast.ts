@@ -1,0 +1,7 @@
+import Toast from 'react-native-toast-message';
+
+export type ToastKind = 'success' | 'info' | 'error';
+
+export function showToast(kind: ToastKind, text: string): void {
+  Toast.show({ type: kind, text1: text, visibilityTime: kind === 'error' ? 6000 : 3500 });
+}
