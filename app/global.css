@@ -1,0 +1,15 @@
+@tailwind base;
+@tailwind components;
+@tailwind utilities;
+
+@layer base {
+  input::placeholder,
+  textarea::placeholder {
+    color: theme('colors.placeholder');
+  }
+
+  :focus-visible {
+    outline: 2px solid theme('colors.action');
+    outline-offset: 2px;
+  }
+}

@@ -1,0 +1,35 @@
+<!doctype html>
+<html lang="de">
+  <head>
+    <meta charset="utf-8" />
+    <meta
+      name="viewport"
+      content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
+    />
+    <title>Kannwas</title>
+    <meta
+      name="description"
+      content="Sag, was du kannst, und finde Jobs in deiner Nähe. Ohne Lebenslauf, ohne Anschreiben."
+    />
+    <style id="expo-reset">
+      html,
+      body,
+      #root {
+        height: 100%;
+      }
+      body {
+        overflow: hidden;
+      }
+      #root {
+        display: flex;
+      }
+    </style>
+  </head>
+  <body>
+    <noscript>
+      <p>Kannwas braucht JavaScript. Bitte schalte es in deinem Browser ein.</p>
+      <p lang="en">Kannwas needs JavaScript. Please turn it on in your browser.</p>
+    </noscript>
+    <div id="root"></div>
+  </body>
+</html>
