@@ -2,9 +2,13 @@ import type { PushPayload } from './events';
 
 export const UNSUBSCRIBE_PATH = '/unsubscribe';
 
+export function chatPath(conversationId: string): string {
+  return `/chat/${conversationId}`;
+}
+
 /** The screen that a notification, or its line in a mail, opens. */
 export function noticePath({ kind, jobId, conversationId }: Omit<PushPayload, 'jobTitle'>): string {
-  if (conversationId) return `/chat/${conversationId}`;
+  if (conversationId) return chatPath(conversationId);
   if (kind === 'application' || kind === 'reminder') return `/employer/job/${jobId}/applicants`;
   return '/seeker/applications';
 }

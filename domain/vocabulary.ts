@@ -3,6 +3,7 @@ export type Locale = (typeof LOCALES)[number];
 
 export const ROLES = ['seeker', 'employer'] as const;
 export type Role = (typeof ROLES)[number];
+export const OTHER_ROLE = { seeker: 'employer', employer: 'seeker' } as const;
 
 export const AREAS = [
   'logistics',

@@ -11,7 +11,9 @@ const INVALID = problem('invalid');
 
 type Text = yup.StringSchema<string>;
 type List<T> = yup.ArraySchema<T[], yup.AnyObject>;
-type ObjectOf<Shape extends yup.ObjectShape> = ReturnType<typeof yup.object<yup.AnyObject, Shape>>;
+type ObjectOf<Shape extends yup.ObjectShape> = ReturnType<
+  ReturnType<typeof yup.object<yup.AnyObject, Shape>>['nonNullable']
+>;
 
 // yup turns 5 into "5" and "5" into 5. Handing back the original makes a wrong type an error.
 const uncoerced = (_coerced: unknown, original: unknown): unknown => original;
@@ -59,7 +61,7 @@ export function clientId(): Text {
   return line(LIMITS.clientId);
 }
 
-export function choice<T extends string>(options: readonly T[]): yup.StringSchema<T> {
+export function choice<const T extends string>(options: readonly T[]): yup.StringSchema<T> {
   return string().oneOf(options, INVALID);
 }
 
@@ -119,5 +121,5 @@ export function record<Shape extends yup.ObjectShape>(shape: Shape): ObjectOf<Sh
       if (unknown === undefined) return true;
       const key = unknown.slice(0, 40);
       return createError({ path: path ? `${path}.${key}` : key, message: problem('unknown_field') });
-    }) as ObjectOf<Shape>;
+    });
 }

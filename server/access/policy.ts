@@ -1,0 +1,61 @@
+import { eq, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
+import type { Role } from '@/domain/vocabulary';
+import { applications } from '@/server/db/schema/applications';
+import { conversations } from '@/server/db/schema/chat';
+import { jobs } from '@/server/db/schema/jobs';
+import { companies } from '@/server/db/schema/profiles';
+import { blocks } from '@/server/db/schema/safety';
+import { subquery } from '@/server/db/sql';
+import { Refusal } from '@/server/errors';
+
+// Who may reach which row, as conditions for the queries behind both REST and sockets. A row that fails its
+// condition is never loaded, so an unknown id and a forbidden one look alike.
+
+type UserId = string | SQLWrapper;
+
+export function orForbidden<Row>([row]: Row[]): Row {
+  if (row === undefined) throw new Refusal('forbidden');
+  return row;
+}
+
+function companyOf(employerId: UserId): SQL {
+  return subquery(
+    sql`select ${companies.id} from ${companies} where ${companies.ownerUserId} = ${employerId}`,
+  );
+}
+
+export function ownsJob(employerId: UserId): SQL {
+  return sql`(${jobs.companyId} = ${companyOf(employerId)} and ${jobs.deletedAt} is null)`;
+}
+
+/** A block hides a company's jobs from a seeker, whichever of the two made it. */
+export function jobIsOpenTo(seekerId: UserId): SQL<boolean> {
+  return sql`(${jobs.status} = 'open' and not ${jobs.suspended} and ${jobs.companyId} <> all (array(
+    select ${companies.id} from ${blocks} join ${companies} on ${companies.ownerUserId} = ${blocks.employerUserId}
+    where ${blocks.seekerId} = ${seekerId})))`;
+}
+
+export const jobIsReadableByApplicants = sql<boolean>`(${jobs.deletedAt} is null and ${jobs.status} <> 'draft'
+  and not ${jobs.takenDown} and not ${jobs.suspended})`;
+
+export function jobIsReadableBy(seekerId: UserId): SQL {
+  return sql`(${jobIsOpenTo(seekerId)} or ${jobIsReadableByApplicants} and exists (
+    select from ${applications} where ${applications.jobId} = ${jobs.id} and ${applications.seekerId} = ${seekerId}))`;
+}
+
+export function isPartyToApplication({ id, role }: { id: UserId; role: Role }): SQL {
+  return role === 'seeker' ? eq(applications.seekerId, id) : eq(applications.companyId, companyOf(id));
+}
+
+export function isListedApplicantOf(employerId: UserId): SQL {
+  return sql`(${applications.status} <> 'withdrawn' and ${applications.seekerId} <> all (array(
+    select ${blocks.seekerId} from ${blocks} where ${blocks.blockerId} = ${employerId})))`;
+}
+
+/** An application shows its seeker's profile to the employer while it is pending or its chat is active. */
+export const applicationShowsProfile = sql<boolean>`(${applications.status} = 'pending' or coalesce(
+  (select ${conversations.active} from ${conversations} where ${conversations.applicationId} = ${applications.id}), false))`;
+
+export function isPartyToConversation({ id, role }: { id: UserId; role: Role }): SQL {
+  return eq(role === 'seeker' ? conversations.seekerId : conversations.employerUserId, id);
+}

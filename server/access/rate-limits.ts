@@ -1,0 +1,57 @@
+import { getTableName } from 'drizzle-orm';
+import ipaddr from 'ipaddr.js';
+import type pg from 'pg';
+import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
+import { rateLimits } from '@/server/db/schema/cluster';
+import { Refusal } from '@/server/errors';
+import type { Keys } from '@/server/keys';
+
+type Spend = (key: string) => Promise<void>;
+
+export interface RateLimits {
+  requestsOfUser: Spend;
+  reportsOfUser: Spend;
+  codesOfIp: Spend;
+  signInsOfIp: Spend;
+}
+
+const CODES_PER_HOUR = 100;
+const SIGN_IN_TRIES_PER_MINUTE = 600;
+const REPORTS_PER_HOUR = 30;
+
+/** One IPv6 subscriber holds a whole /64. */
+function network(ip: string): string {
+  if (!ipaddr.isValid(ip)) return ip;
+  return ipaddr.process(ip).toByteArray().slice(0, 8).join('.');
+}
+
+export function createRateLimits(pool: pg.Pool, keys: Keys, requestsPerMinute: number): RateLimits {
+  const limit = (keyPrefix: string, points: number, duration: number): Spend => {
+    const limiter = new RateLimiterPostgres({
+      storeClient: pool,
+      storeType: 'pool',
+      tableName: getTableName(rateLimits),
+      tableCreated: true,
+      clearExpiredByTimeout: false,
+      keyPrefix,
+      points,
+      duration,
+    });
+    return async (key) => {
+      await limiter.consume(key).catch((outcome: unknown) => {
+        if (!(outcome instanceof RateLimiterRes)) throw outcome;
+        throw new Refusal('rate_limited', { retryAfterSeconds: Math.ceil(outcome.msBeforeNext / 1000) });
+      });
+    };
+  };
+  const byIp =
+    (spend: Spend): Spend =>
+    (ip) =>
+      spend(keys.hash('network address', network(ip)));
+  return {
+    requestsOfUser: limit('requests', requestsPerMinute, 60),
+    reportsOfUser: limit('reports', REPORTS_PER_HOUR, 3600),
+    codesOfIp: byIp(limit('codes', CODES_PER_HOUR, 3600)),
+    signInsOfIp: byIp(limit('sign-ins', SIGN_IN_TRIES_PER_MINUTE, 60)),
+  };
+}

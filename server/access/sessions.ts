@@ -1,0 +1,96 @@
+import { addDays } from 'date-fns/addDays';
+import { and, eq, gt, type SQL, sql } from 'drizzle-orm';
+import { jwtVerify, SignJWT } from 'jose';
+import { RETENTION_DAYS } from '@/domain/limits';
+import type { TokenClaims } from '@/domain/types/account';
+import type { Role } from '@/domain/vocabulary';
+import type { Context } from '@/server/context';
+import { prepared } from '@/server/db/client';
+import { sessions } from '@/server/db/schema/accounts';
+import { only } from '@/server/db/sql';
+import { Refusal } from '@/server/errors';
+import type { Work } from '@/server/work';
+
+export interface Actor {
+  id: string;
+  role: Role;
+}
+
+export interface SessionUser extends Actor {
+  sessionId: string;
+}
+
+function nextExpiry(ctx: Context): Date {
+  return addDays(ctx.clock(), RETENTION_DAYS.session);
+}
+
+function signToken(ctx: Context, user: SessionUser): Promise<string> {
+  return new SignJWT({ sid: user.sessionId, role: user.role })
+    .setProtectedHeader({ alg: 'HS256' })
+    .setSubject(user.id)
+    .setIssuedAt(ctx.clock())
+    .setExpirationTime(nextExpiry(ctx))
+    .sign(ctx.keys.session);
+}
+
+export async function startSession({ ctx, db, now }: Work, user: Actor): Promise<string> {
+  const session = only(
+    await db
+      .insert(sessions)
+      .values({ userId: user.id, createdAt: now, expiresAt: nextExpiry(ctx).toISOString() })
+      .returning(),
+  );
+  return signToken(ctx, { id: user.id, role: user.role, sessionId: session.id });
+}
+
+export async function extendSession(ctx: Context, user: SessionUser): Promise<string> {
+  await ctx.db
+    .update(sessions)
+    .set({ expiresAt: nextExpiry(ctx).toISOString() })
+    .where(eq(sessions.id, user.sessionId));
+  return signToken(ctx, user);
+}
+
+async function endSessions(work: Work, which: SQL): Promise<void> {
+  const ended = await work.db.delete(sessions).where(which).returning({ id: sessions.id });
+  work.afterCommit(() => work.ctx.realtime.disconnect(ended.map(({ id }) => id)));
+}
+
+export function endSession(work: Work, sessionId: string): Promise<void> {
+  return endSessions(work, eq(sessions.id, sessionId));
+}
+
+export function endAllSessions(work: Work, userId: string): Promise<void> {
+  return endSessions(work, eq(sessions.userId, userId));
+}
+
+/** Says whose token this is, not whether its session still lives. */
+export async function readToken(ctx: Context, token: unknown): Promise<SessionUser> {
+  if (typeof token !== 'string') throw new Refusal('unauthorized');
+  const { payload } = await jwtVerify<TokenClaims>(token, ctx.keys.session, {
+    algorithms: ['HS256'],
+    currentDate: ctx.clock(),
+  }).catch(() => {
+    throw new Refusal('unauthorized');
+  });
+  return { id: payload.sub, role: payload.role, sessionId: payload.sid };
+}
+
+const liveSession = prepared((db) =>
+  db
+    .select({ id: sessions.id })
+    .from(sessions)
+    .where(and(eq(sessions.id, sql.placeholder('id')), gt(sessions.expiresAt, sql.placeholder('now'))))
+    .prepare('live_session'),
+);
+
+export async function requireLiveSession(ctx: Context, user: SessionUser): Promise<void> {
+  const [session] = await liveSession(ctx.db).execute({ id: user.sessionId, now: ctx.clock().toISOString() });
+  if (!session) throw new Refusal('unauthorized');
+}
+
+/** The gate of every signed-in request and socket event. */
+export async function admit(ctx: Context, user: SessionUser): Promise<void> {
+  await requireLiveSession(ctx, user);
+  await ctx.rateLimits.requestsOfUser(user.id);
+}

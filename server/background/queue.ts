@@ -1,0 +1,28 @@
+import { sql } from 'drizzle-orm';
+import type { Work } from '@/server/work';
+
+/** The background tasks that a request can queue, with their payloads. */
+export interface QueuedTasks {
+  mail_digest: { userId: string };
+  rate_reply_speed: { companyId: string };
+}
+
+interface QueuedJob<Payload> {
+  payload: Payload;
+  /** While a job with this key waits, no second one is added and its time stays. */
+  key?: string;
+  runAt?: Date;
+}
+
+/** Queues in the caller's transaction, so a job exists exactly if its event does. */
+export async function enqueue<Task extends keyof QueuedTasks>(
+  { db }: Work,
+  task: Task,
+  jobs: QueuedJob<QueuedTasks[Task]>[],
+): Promise<void> {
+  if (jobs.length === 0) return;
+  await db.execute(sql`
+    select count(graphile_worker.add_job(
+      ${task}, job.payload, run_at => job."runAt", job_key => ${task} || ':' || job.key, job_key_mode => 'preserve_run_at'))
+    from json_to_recordset(${JSON.stringify(jobs)}) as job(payload json, key text, "runAt" timestamptz)`);
+}

@@ -1,0 +1,46 @@
+import type pg from 'pg';
+import { createRateLimits, type RateLimits } from './access/rate-limits';
+import type { Config } from './config';
+import { createPool, type Db, dbOf } from './db/client';
+import type { PushGateway } from './features/notifications/push-gateway';
+import { loadSkillCodes, type SkillCodes } from './features/skills/skill-codes';
+import { deriveKeys, type Keys } from './keys';
+import type { Logger } from './log';
+import type { Mailer } from './mail/mailer';
+import { createRealtime, type Realtime } from './realtime/realtime';
+
+/** What an entry point hands in: the real parts in production, stand-ins in development and tests. */
+export interface Parts {
+  config: Config;
+  log: Logger;
+  clock: () => Date;
+  mailer: Mailer;
+  createPush: (db: Db, realtime: Realtime) => PushGateway;
+}
+
+export interface Context extends Omit<Parts, 'createPush'> {
+  pool: pg.Pool;
+  db: Db;
+  keys: Keys;
+  skillCodes: SkillCodes;
+  rateLimits: RateLimits;
+  realtime: Realtime;
+  push: PushGateway;
+}
+
+/** Needs a migrated database. */
+export async function openContext({ createPush, ...parts }: Parts): Promise<Context> {
+  const { config, log } = parts;
+  const pool = createPool(config.databaseUrl, config.poolSize, log);
+  const db = dbOf(pool);
+  const keys = await deriveKeys(config.secret);
+  const skillCodes = await loadSkillCodes(db);
+  const realtime = createRealtime(config.databaseUrl, log);
+  const rateLimits = createRateLimits(pool, keys, config.requestsPerMinute);
+  return { ...parts, pool, db, keys, skillCodes, rateLimits, realtime, push: createPush(db, realtime) };
+}
+
+export async function closeContext(ctx: Context): Promise<void> {
+  await ctx.realtime.close();
+  await ctx.pool.end();
+}

@@ -1,0 +1,23 @@
+import { DrizzleQueryError } from 'drizzle-orm';
+import pg from 'pg';
+
+// Connection trouble, rollbacks, exhausted resources, shutdowns and a standby that only reads.
+const PASSING_STATE = /^(08|40|53|57|25006)/;
+const LOST_CONNECTION = /connection|timeout/i;
+
+/** Drizzle's wrapper quotes the query's parameters, so only what it wraps may be looked at. */
+export function driverError(error: unknown): unknown {
+  return error instanceof DrizzleQueryError ? error.cause : error;
+}
+
+export function isDeadlock(error: unknown): boolean {
+  const cause = driverError(error);
+  return cause instanceof pg.DatabaseError && cause.code === '40P01';
+}
+
+export function isOutage(error: unknown): boolean {
+  const cause = driverError(error);
+  if (cause instanceof pg.DatabaseError) return PASSING_STATE.test(cause.code ?? '');
+  if (cause instanceof AggregateError) return cause.errors.some(isOutage);
+  return cause instanceof Error && ('syscall' in cause || LOST_CONNECTION.test(cause.message));
+}

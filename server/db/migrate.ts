@@ -1,0 +1,25 @@
+import { fileURLToPath, URL } from 'node:url';
+import { sql } from 'drizzle-orm';
+import { migrate as applyMigrations } from 'drizzle-orm/node-postgres/migrator';
+import { runMigrations } from 'graphile-worker';
+import pg from 'pg';
+import { numberNewSkills } from '@/server/features/skills/skill-codes';
+import { type Logger, workerLogger } from '@/server/log';
+import { dbOf } from './client';
+
+const migrationsFolder = fileURLToPath(new URL('migrations', import.meta.url));
+
+/** Processes that start together take turns; the lock ends with the connection. */
+export async function migrate(databaseUrl: string, log: Logger): Promise<void> {
+  const client = new pg.Client({ connectionString: databaseUrl, connectionTimeoutMillis: 10_000 });
+  await client.connect();
+  try {
+    const db = dbOf(client);
+    await db.execute(sql`select pg_advisory_lock(hashtext('kannwas migrations'))`);
+    await applyMigrations(db, { migrationsFolder });
+    await runMigrations({ connectionString: databaseUrl, logger: workerLogger(log) });
+    await numberNewSkills(db);
+  } finally {
+    await client.end();
+  }
+}

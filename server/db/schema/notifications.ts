@@ -1,0 +1,34 @@
+import { index, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import { sessions, users } from './accounts';
+import { instant, noticeKind, platform } from './columns';
+
+export const pushTokens = pgTable(
+  'push_tokens',
+  {
+    sessionId: uuid()
+      .primaryKey()
+      .references(() => sessions.id, { onDelete: 'cascade' }),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id),
+    token: text().notNull(),
+    platform: platform().notNull(),
+    updatedAt: instant().notNull(),
+  },
+  (token) => [index('push_tokens_user').on(token.userId)],
+);
+
+/** Events that wait for a user's next mail, which leaves out those that were seen meanwhile. */
+export const notices = pgTable(
+  'notices',
+  {
+    userId: uuid()
+      .notNull()
+      .references(() => users.id),
+    kind: noticeKind().notNull(),
+    /** The conversation for a message, else the application. */
+    subjectId: uuid().notNull(),
+    createdAt: instant().notNull(),
+  },
+  (notice) => [primaryKey({ name: 'notices_once', columns: [notice.userId, notice.kind, notice.subjectId] })],
+);

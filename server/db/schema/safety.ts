@@ -1,0 +1,77 @@
+import { index, pgEnum, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import { users } from './accounts';
+import { instant, reportReason } from './columns';
+import { jobs } from './jobs';
+
+export const reportOutcome = pgEnum('report_outcome', ['upheld', 'dismissed']);
+export const moderationKind = pgEnum('moderation_kind', [
+  'resolve_report',
+  'take_down_job',
+  'suspend',
+  'restore',
+]);
+
+export const blocks = pgTable(
+  'blocks',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    blockerId: uuid()
+      .notNull()
+      .references(() => users.id),
+    seekerId: uuid()
+      .notNull()
+      .references(() => users.id),
+    employerUserId: uuid()
+      .notNull()
+      .references(() => users.id),
+    createdAt: instant().notNull(),
+  },
+  (block) => [
+    uniqueIndex('blocks_once').on(block.seekerId, block.employerUserId, block.blockerId),
+    index('blocks_employer').on(block.employerUserId),
+    index('blocks_blocker').on(block.blockerId, block.createdAt, block.id),
+  ],
+);
+
+export const reports = pgTable(
+  'reports',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    reporterId: uuid()
+      .notNull()
+      .references(() => users.id),
+    targetUserId: uuid()
+      .notNull()
+      .references(() => users.id),
+    jobId: uuid().references(() => jobs.id),
+    clientId: text(),
+    reason: reportReason().notNull(),
+    note: text(),
+    evidence: text(),
+    outcome: reportOutcome(),
+    createdAt: instant().notNull(),
+    resolvedAt: instant(),
+  },
+  (report) => [
+    uniqueIndex('reports_client').on(report.reporterId, report.clientId),
+    index('reports_target').on(report.targetUserId),
+  ],
+);
+
+export const moderationActions = pgTable(
+  'moderation_actions',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    kind: moderationKind().notNull(),
+    targetUserId: uuid()
+      .notNull()
+      .references(() => users.id),
+    jobId: uuid().references(() => jobs.id),
+    reportId: uuid().references(() => reports.id, { onDelete: 'set null' }),
+    reason: text(),
+    /** The system account that ran the command. */
+    operator: text().notNull(),
+    createdAt: instant().notNull(),
+  },
+  (action) => [index('moderation_actions_target').on(action.targetUserId)],
+);

@@ -1,0 +1,48 @@
+import { eq } from 'drizzle-orm';
+import type { SettingsChange } from '@/domain/schemas/account';
+import type { Account } from '@/domain/types/account';
+import type { Db } from '@/server/db/client';
+import { users } from '@/server/db/schema/accounts';
+import { companies, seekerProfiles } from '@/server/db/schema/profiles';
+import { only } from '@/server/db/sql';
+import { Refusal } from '@/server/errors';
+import { companyFields } from '@/server/features/companies/company';
+import { profileFields } from '@/server/features/profiles/profile';
+import type { Work } from '@/server/work';
+
+export async function readAccount(db: Db, userId: string): Promise<Account> {
+  const { email, ...account } = only(
+    await db
+      .select({
+        id: users.id,
+        authId: users.authId,
+        role: users.role,
+        email: users.email,
+        locale: users.locale,
+        notifyApplications: users.notifyApplications,
+        notifyMessages: users.notifyMessages,
+        notifyByEmail: users.notifyByEmail,
+        createdAt: users.createdAt,
+        profile: profileFields,
+        company: companyFields,
+      })
+      .from(users)
+      .leftJoin(seekerProfiles, eq(seekerProfiles.userId, users.id))
+      .leftJoin(companies, eq(companies.ownerUserId, users.id))
+      .where(eq(users.id, userId)),
+  );
+  if (email === null) throw new Refusal('unauthorized');
+  return { email, ...account };
+}
+
+export async function changeSettings(
+  { db, emit }: Work,
+  userId: string,
+  change: SettingsChange,
+): Promise<Account> {
+  if (Object.keys(change).length > 0) {
+    await db.update(users).set(change).where(eq(users.id, userId));
+    emit([userId], 'data:stale', { topic: 'account' });
+  }
+  return readAccount(db, userId);
+}

@@ -1,0 +1,44 @@
+import type { ApplicationStatus, NoticeKind } from '@/domain/vocabulary';
+import { enqueue } from '@/server/background/queue';
+import { type Notice, notify } from '@/server/features/notifications/notify';
+import type { Work } from '@/server/work';
+import type { ChangedApplication } from './application';
+
+const NOTICE_OF_STATUS: Record<ApplicationStatus, NoticeKind | null> = {
+  pending: 'application',
+  matched: 'match',
+  declined: 'decline',
+  closed: 'job_closed',
+  withdrawn: null,
+};
+
+function noticeOf({
+  id,
+  status,
+  seekerId,
+  employerUserId,
+  jobId,
+  jobTitle,
+  conversationId,
+}: ChangedApplication): Notice[] {
+  const kind = NOTICE_OF_STATUS[status];
+  const userId = status === 'pending' ? employerUserId : seekerId;
+  return kind ? [{ userId, subjectId: id, payload: { kind, jobId, jobTitle, conversationId } }] : [];
+}
+
+export function showChanges(work: Work, changes: ChangedApplication[]): void {
+  for (const { employerUserId, jobTitle, ...application } of changes) {
+    work.emit([application.seekerId, employerUserId], 'application:update', application);
+  }
+}
+
+export async function announceStatus(work: Work, changes: ChangedApplication[]): Promise<void> {
+  showChanges(work, changes);
+  await notify(work, changes.flatMap(noticeOf));
+  const companyIds = new Set(changes.flatMap(({ companyId }) => companyId ?? []));
+  await enqueue(
+    work,
+    'rate_reply_speed',
+    [...companyIds].map((companyId) => ({ payload: { companyId }, key: companyId })),
+  );
+}

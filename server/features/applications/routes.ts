@@ -1,0 +1,62 @@
+import {
+  applicantsQuerySchema,
+  declineManySchema,
+  declineSchema,
+  seenApplicantsSchema,
+} from '@/domain/schemas/application';
+import { pageQuerySchema } from '@/domain/schemas/paging';
+import { type Route, route } from '@/server/http/route';
+import { transactAs } from '@/server/work';
+import { declineMany, listApplicants, markApplicantsSeen, readSeeker } from './applicants';
+import { listOwnApplications, markNewsSeen } from './own-applications';
+import { decide } from './settle';
+
+export const applicationRoutes: Route[] = [
+  route('GET /applications', { for: 'seeker', query: pageQuerySchema }, ({ ctx, user, query }) =>
+    listOwnApplications(ctx.db, user.id, query.cursor),
+  ),
+
+  route('POST /applications/seen', { for: 'seeker' }, ({ ctx, user }) =>
+    transactAs(ctx, user, (work) => markNewsSeen(work, user.id)),
+  ),
+
+  route('POST /applications/:id/withdraw', { for: 'seeker' }, ({ ctx, user, id }) =>
+    transactAs(ctx, user, (work) => decide(work, user, id, { status: 'withdrawn' })),
+  ),
+
+  route('POST /applications/:id/accept', { for: 'employer' }, ({ ctx, user, id }) =>
+    transactAs(ctx, user, (work) => decide(work, user, id, { status: 'matched' })),
+  ),
+
+  route(
+    'POST /applications/:id/decline',
+    { for: 'employer', body: declineSchema },
+    ({ ctx, user, id, body }) =>
+      transactAs(ctx, user, (work) =>
+        decide(work, user, id, { status: 'declined', declineReason: body.reason }),
+      ),
+  ),
+
+  route(
+    'GET /jobs/:id/applicants',
+    { for: 'employer', query: applicantsQuerySchema },
+    ({ ctx, user, id, query }) => listApplicants(ctx.db, user.id, id, query),
+  ),
+
+  route(
+    'POST /jobs/:id/applicants/seen',
+    { for: 'employer', body: seenApplicantsSchema },
+    ({ ctx, user, id, body }) =>
+      transactAs(ctx, user, (work) => markApplicantsSeen(work, user.id, id, body.applicationIds)),
+  ),
+
+  route(
+    'POST /jobs/:id/applicants/decline',
+    { for: 'employer', body: declineManySchema },
+    async ({ ctx, user, id, body }) => ({
+      items: await transactAs(ctx, user, (work) => declineMany(work, user.id, id, body)),
+    }),
+  ),
+
+  route('GET /seekers/:id', { for: 'employer' }, ({ ctx, user, id }) => readSeeker(ctx.db, user, id)),
+];

@@ -1,0 +1,67 @@
+import { randomUUID } from 'node:crypto';
+import { and, eq, type SQL, sql } from 'drizzle-orm';
+import type { Application } from '@/domain/types/application';
+import type { ApplicationStatus, DeclineReason } from '@/domain/vocabulary';
+import { isPartyToApplication, orForbidden } from '@/server/access/policy';
+import type { Actor } from '@/server/access/sessions';
+import { applications } from '@/server/db/schema/applications';
+import { conversations } from '@/server/db/schema/chat';
+import { Refusal } from '@/server/errors';
+import type { Work } from '@/server/work';
+import { announceStatus } from './announce';
+import {
+  applicationFields,
+  type ChangedApplication,
+  changedApplicationFields,
+  isPending,
+} from './application';
+import { CONCEALED } from './skill-fit';
+
+interface Outcome {
+  status: Exclude<ApplicationStatus, 'pending'>;
+  declineReason?: DeclineReason | null;
+}
+
+async function openChat({ db, now }: Work, match: ChangedApplication): Promise<ChangedApplication> {
+  const { id: applicationId, jobId, seekerId, employerUserId } = match;
+  const id = randomUUID();
+  await db
+    .insert(conversations)
+    .values({ id, applicationId, jobId, seekerId, employerUserId, lastMessageAt: now });
+  return { ...match, conversationId: id };
+}
+
+/** The only way out of "pending". Of racing outcomes the first commit wins, since the others then find no row. */
+export async function settle(work: Work, which: SQL, outcome: Outcome): Promise<void> {
+  const { status } = outcome;
+  const isAnswer = status === 'matched' || status === 'declined';
+  const settled = await work.db
+    .update(applications)
+    .set({
+      ...outcome,
+      ...(status !== 'matched' && CONCEALED),
+      ...(isAnswer && { seenAt: sql`coalesce(${applications.seenAt}, ${work.now})` }),
+      hasNews: status !== 'withdrawn',
+      updatedAt: work.now,
+    })
+    .where(and(which, isPending))
+    .returning(changedApplicationFields);
+  await announceStatus(
+    work,
+    status === 'matched' ? await Promise.all(settled.map((match) => openChat(work, match))) : settled,
+  );
+}
+
+/** Repeating the outcome that won succeeds; any other is a conflict. */
+export async function decide(
+  work: Work,
+  user: Actor,
+  applicationId: string,
+  outcome: Outcome,
+): Promise<Application> {
+  const which = sql`${eq(applications.id, applicationId)} and ${isPartyToApplication(user)}`;
+  await settle(work, which, outcome);
+  const application = orForbidden(await work.db.select(applicationFields).from(applications).where(which));
+  if (application.status !== outcome.status) throw new Refusal('already_decided');
+  return application;
+}

@@ -1,0 +1,45 @@
+import { and, eq, gt } from 'drizzle-orm';
+import type { CodeAnswer } from '@/domain/schemas/auth';
+import type { SignedIn } from '@/domain/types/account';
+import type { Locale } from '@/domain/vocabulary';
+import { startSession } from '@/server/access/sessions';
+import type { Context } from '@/server/context';
+import { deletedAddresses, users } from '@/server/db/schema/accounts';
+import { only } from '@/server/db/sql';
+import { Refusal } from '@/server/errors';
+import { readAccount } from '@/server/features/account/account';
+import { transact, type Work } from '@/server/work';
+import { redeemCode } from './codes';
+
+type UserRow = typeof users.$inferSelect;
+
+/** The caller holds a lock on the user's row, so that no suspension or deletion can miss the new session. */
+export async function signIn(work: Work, user: UserRow): Promise<SignedIn> {
+  if (user.suspendedAt) throw new Refusal('account_suspended');
+  return { token: await startSession(work, user), user: await readAccount(work.db, user.id) };
+}
+
+async function register(
+  { ctx, db, now }: Work,
+  { email, role }: CodeAnswer,
+  locale: Locale,
+): Promise<UserRow> {
+  const recentlyDeleted = and(
+    eq(deletedAddresses.addressHash, ctx.keys.hash('address', email)),
+    gt(deletedAddresses.expiresAt, now),
+  );
+  if (await db.$count(deletedAddresses, recentlyDeleted)) throw new Refusal('account_deleted');
+  if (!role) throw new Refusal('role_required');
+  return only(await db.insert(users).values({ email, role, locale, createdAt: now }).returning());
+}
+
+export async function signInWithCode(ctx: Context, answer: CodeAnswer): Promise<SignedIn> {
+  const signedIn = await transact(ctx, async (work) => {
+    const locale = await redeemCode(work, answer.email, answer.code);
+    if (!locale) return undefined;
+    const [known] = await work.db.select().from(users).where(eq(users.email, answer.email)).for('share');
+    return signIn(work, known ?? (await register(work, answer, locale)));
+  });
+  if (!signedIn) throw new Refusal('wrong_code');
+  return signedIn;
+}

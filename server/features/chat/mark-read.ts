@@ -1,0 +1,39 @@
+import { and, between, eq, ne } from 'drizzle-orm';
+import type { ReadMark } from '@/domain/schemas/chat';
+import { orForbidden } from '@/server/access/policy';
+import type { Actor } from '@/server/access/sessions';
+import { conversations, messages } from '@/server/db/schema/chat';
+import type { Work } from '@/server/work';
+import { lockConversation } from './lock-conversation';
+
+/** Gives the reader's mark, which only rises and never passes the last message. */
+export async function markRead({ db, now, emit }: Work, reader: Actor, mark: ReadMark): Promise<number> {
+  const { conversationId } = mark;
+  const conversation = orForbidden(await lockConversation(db, reader, conversationId));
+  const readUpTo = `${reader.role}ReadUpTo` as const;
+  const unread = `${reader.role}Unread` as const;
+  const upTo = Math.min(mark.upTo, conversation.lastSeq);
+  if (upTo <= conversation[readUpTo]) return conversation[readUpTo];
+
+  const { rowCount } = await db
+    .update(messages)
+    .set({ readAt: now })
+    .where(
+      and(
+        eq(messages.conversationId, conversationId),
+        between(messages.seq, conversation[readUpTo] + 1, upTo),
+        ne(messages.senderId, reader.id),
+      ),
+    );
+  await db
+    .update(conversations)
+    .set({ [readUpTo]: upTo, [unread]: conversation[unread] - (rowCount ?? 0) })
+    .where(eq(conversations.id, conversationId));
+  emit([conversation.seekerId, conversation.employerUserId], 'message:read', {
+    conversationId,
+    upTo,
+    readerId: reader.id,
+    readAt: now,
+  });
+  return upTo;
+}

@@ -1,0 +1,54 @@
+import { messageSchema, messagesQuerySchema, readMarkSchema } from '@/domain/schemas/chat';
+import { pageQuerySchema } from '@/domain/schemas/paging';
+import { FileReply, type Route, route } from '@/server/http/route';
+import { type SocketEvent, socketEvent } from '@/server/realtime/socket-event';
+import { transact, transactAs } from '@/server/work';
+import { interviewCalendar } from './calendar';
+import { endConversations, isOwnConversation, listConversations, readConversation } from './conversations';
+import { listMessages } from './history';
+import { markRead } from './mark-read';
+import { sendMessage } from './send-message';
+
+export const chatRoutes: Route[] = [
+  route('GET /conversations', { for: 'signed-in', query: pageQuerySchema }, ({ ctx, user, query }) =>
+    listConversations(ctx.db, user, query.cursor),
+  ),
+
+  route('GET /conversations/:id', { for: 'signed-in' }, ({ ctx, user, id }) =>
+    readConversation(ctx.db, user, id),
+  ),
+
+  route('POST /conversations/:id/end', { for: 'signed-in' }, ({ ctx, user, id }) =>
+    transactAs(ctx, user, async (work) => {
+      await endConversations(work, isOwnConversation(user, id));
+      return readConversation(work.db, user, id);
+    }),
+  ),
+
+  route(
+    'GET /conversations/:id/messages',
+    { for: 'signed-in', query: messagesQuerySchema },
+    ({ ctx, user, id, query }) => listMessages(ctx.db, user, id, query),
+  ),
+
+  route(
+    'GET /messages/:id/calendar',
+    { for: 'signed-in' },
+    async ({ ctx, user, id }) =>
+      new FileReply(await interviewCalendar(ctx, user, id), {
+        type: 'text/calendar',
+        downloadAs: 'interview.ics',
+      }),
+  ),
+];
+
+// The conversation's own lock lines these up with a deletion, so they need none on the account.
+export const chatEvents: SocketEvent[] = [
+  socketEvent('message:send', messageSchema, async (ctx, user, input) => ({
+    message: await transact(ctx, (work) => sendMessage(work, user, input)),
+  })),
+
+  socketEvent('message:read', readMarkSchema, async (ctx, user, mark) => ({
+    upTo: await transact(ctx, (work) => markRead(work, user, mark)),
+  })),
+];

@@ -1,0 +1,49 @@
+import { and, eq, isNull, ne, or } from 'drizzle-orm';
+import type { LockStrength } from 'drizzle-orm/pg-core';
+import type { CompanyInput } from '@/domain/schemas/company';
+import type { Company } from '@/domain/types/account';
+import { jobs } from '@/server/db/schema/jobs';
+import { companies } from '@/server/db/schema/profiles';
+import { columnsExcept, only } from '@/server/db/sql';
+import { Refusal } from '@/server/errors';
+import { locate } from '@/server/features/places/locate';
+import type { Work } from '@/server/work';
+
+export const companyFields = columnsExcept(companies, 'replySpeed');
+
+export async function lockCompany(
+  { db }: Work,
+  ownerUserId: string,
+  strength: LockStrength,
+): Promise<Company> {
+  const [company] = await db
+    .select(companyFields)
+    .from(companies)
+    .where(eq(companies.ownerUserId, ownerUserId))
+    .for(strength);
+  if (!company) throw new Refusal('company_required');
+  return company;
+}
+
+export async function saveCompany(
+  { db, emit }: Work,
+  ownerUserId: string,
+  input: CompanyInput,
+): Promise<Company> {
+  const { label: placeLabel, lat, lng } = locate(input);
+  const values = { ...input, placeLabel, lat, lng };
+  const company = only(
+    await db
+      .insert(companies)
+      .values({ ownerUserId, ...values })
+      .onConflictDoUpdate({ target: companies.ownerUserId, set: values })
+      .returning(companyFields),
+  );
+  const followsCompany = and(eq(jobs.companyId, company.id), isNull(jobs.address), isNull(jobs.deletedAt));
+  await db
+    .update(jobs)
+    .set({ placeLabel, lat, lng })
+    .where(and(followsCompany, or(ne(jobs.lat, lat), ne(jobs.lng, lng), ne(jobs.placeLabel, placeLabel))));
+  emit([ownerUserId], 'data:stale', { topic: 'account' });
+  return company;
+}

@@ -1,0 +1,31 @@
+import { companySchema } from '@/domain/schemas/company';
+import { FileReply, type Route, route } from '@/server/http/route';
+import { transactAs } from '@/server/work';
+import { saveCompany } from './company';
+import { readLogo, reencodeLogo, setLogo } from './logo';
+
+export const companyRoutes: Route[] = [
+  route('PUT /me/company', { for: 'employer', body: companySchema }, ({ ctx, user, body }) =>
+    transactAs(ctx, user, (work) => saveCompany(work, user.id, body)),
+  ),
+
+  route('PUT /me/company/logo', { for: 'employer', body: 'image' }, async ({ ctx, user, body }) => {
+    const image = await reencodeLogo(body);
+    return transactAs(ctx, user, (work) => setLogo(work, user.id, image));
+  }),
+
+  route('DELETE /me/company/logo', { for: 'employer' }, ({ ctx, user }) =>
+    transactAs(ctx, user, (work) => setLogo(work, user.id, null)),
+  ),
+
+  // Public, since an image tag sends no token. The id is random and changes with each upload.
+  route(
+    'GET /logos/:id',
+    { for: 'public' },
+    async ({ ctx, id }) =>
+      new FileReply(await readLogo(ctx.db, id), {
+        type: 'image/webp',
+        cacheControl: 'private, max-age=604800, immutable',
+      }),
+  ),
+];

@@ -1,0 +1,54 @@
+import { count, desc, eq, sql } from 'drizzle-orm';
+import type { Opportunities } from '@/domain/types/job';
+import type { Area } from '@/domain/vocabulary';
+import type { Context } from '@/server/context';
+import { prepared } from '@/server/db/client';
+import { jobs } from '@/server/db/schema/jobs';
+import { seekerProfiles as seeker, skillCodes } from '@/server/db/schema/profiles';
+import { candidateKm as km, nearbyCandidates, sharesRequiredSkill } from './candidates';
+import { MIN_SCORE, niceHeld, requiredHeld, score } from './score';
+
+const SKILLS_SHOWN = 5;
+
+// Within one list, every missing skill is worth the same, so a job is scored once for each list.
+const openingCodes = sql`(
+  case when ${score({ km, required: sql`${requiredHeld} + 1` })} >= ${MIN_SCORE} then ${jobs.requiredCodes} else '{}' end
+  + case when ${score({ km, nice: sql`${niceHeld} + 1` })} >= ${MIN_SCORE} then ${jobs.niceCodes} else '{}' end
+) - ${seeker.skillCodes}`;
+
+const jobsBySkill = prepared((db) =>
+  db
+    .select({ skillId: skillCodes.skillId, jobs: sql<number>`opened.jobs` })
+    .from(
+      sql`(select code, count(*)::int as jobs from (
+        select unnest(${openingCodes}) as code
+        ${nearbyCandidates(sql`${seeker.areas}`, sql`true`)} and ${score({ km })} < ${MIN_SCORE}) opening
+      group by code) opened`,
+    )
+    .innerJoin(skillCodes, eq(skillCodes.code, sql`opened.code`))
+    .orderBy(desc(sql`opened.jobs`), sql`${skillCodes.skillId} collate "C"`)
+    .limit(SKILLS_SHOWN)
+    .prepare('jobs_by_skill'),
+);
+
+const otherAreas = sql`array(select unnest(enum_range(null::area)) except select unnest(${seeker.areas}))`;
+
+const jobsByArea = prepared((db) =>
+  db
+    .select({ area: sql<Area>`area`, jobs: count() })
+    .from(
+      sql`(select ${jobs.area} ${nearbyCandidates(otherAreas, sharesRequiredSkill)} and ${score({ km })} >= ${MIN_SCORE}) opened`,
+    )
+    .groupBy(sql`area`)
+    .orderBy(desc(count()), sql`area`)
+    .prepare('jobs_by_area'),
+);
+
+export async function findOpportunities(ctx: Context, seekerId: string): Promise<Opportunities> {
+  const values = { seekerId, now: ctx.clock().toISOString() };
+  const [skills, areas] = await Promise.all([
+    jobsBySkill(ctx.db).execute(values),
+    jobsByArea(ctx.db).execute(values),
+  ]);
+  return { skills, areas };
+}

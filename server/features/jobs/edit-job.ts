@@ -1,0 +1,102 @@
+import { and, eq } from 'drizzle-orm';
+import { type JobChange, type JobInput, skillsOverlap } from '@/domain/schemas/job';
+import type { Company } from '@/domain/types/account';
+import type { JobPosting } from '@/domain/types/job';
+import { applications } from '@/server/db/schema/applications';
+import { jobs } from '@/server/db/schema/jobs';
+import { only } from '@/server/db/sql';
+import { Refusal } from '@/server/errors';
+import { settle } from '@/server/features/applications/settle';
+import { refreshSkillFit } from '@/server/features/applications/skill-fit';
+import { lockCompany } from '@/server/features/companies/company';
+import { locate } from '@/server/features/places/locate';
+import { encodeSkills } from '@/server/features/skills/skill-codes';
+import { invalidInput } from '@/server/validate';
+import type { Work } from '@/server/work';
+import { type JobRow, postingFields, requireOwnJob } from './postings';
+
+function placeOf(
+  change: JobChange,
+  company: Company,
+): Pick<JobRow, 'address' | 'placeLabel' | 'lat' | 'lng'> {
+  if (!change.address && change.lat === undefined && change.lng === undefined) {
+    return { address: null, placeLabel: company.placeLabel, lat: company.lat, lng: company.lng };
+  }
+  const { label, lat, lng } = locate(change);
+  return { address: change.address ?? label, placeLabel: label, lat, lng };
+}
+
+function codesOf(
+  { ctx }: Work,
+  { requiredSkills, niceSkills }: Pick<JobRow, 'requiredSkills' | 'niceSkills'>,
+): Pick<JobRow, 'requiredCodes' | 'niceCodes'> {
+  if (skillsOverlap(requiredSkills, niceSkills)) throw invalidInput({ niceSkills: 'skills_overlap' });
+  return {
+    requiredCodes: encodeSkills(ctx.skillCodes, requiredSkills, 'requiredSkills'),
+    niceCodes: encodeSkills(ctx.skillCodes, niceSkills, 'niceSkills'),
+  };
+}
+
+export async function createJob(work: Work, employerId: string, input: JobInput): Promise<JobPosting> {
+  const { db, now } = work;
+  // The lock also lines up a retry behind its first try.
+  const company = await lockCompany(work, employerId, 'no key update');
+  if (input.clientId) {
+    const [first] = await db
+      .select(postingFields)
+      .from(jobs)
+      .where(and(eq(jobs.companyId, company.id), eq(jobs.clientId, input.clientId)));
+    if (first) return first;
+  }
+  const job = {
+    ...input,
+    ...codesOf(work, input),
+    ...placeOf(input, company),
+    companyId: company.id,
+    createdAt: now,
+  };
+  work.emit([employerId], 'data:stale', { topic: 'jobs' });
+  return only(await db.insert(jobs).values(job).returning(postingFields));
+}
+
+/** The caller holds the job's row lock, so no application can land on it as it closes. */
+export async function updateLockedJob(
+  work: Work,
+  employerId: string,
+  jobId: string,
+  values: Partial<typeof jobs.$inferInsert>,
+): Promise<JobPosting> {
+  if (values.status === 'closed') await settle(work, eq(applications.jobId, jobId), { status: 'closed' });
+  work.emit([employerId], 'data:stale', { topic: 'jobs' });
+  return only(await work.db.update(jobs).set(values).where(eq(jobs.id, jobId)).returning(postingFields));
+}
+
+export async function changeJob(
+  work: Work,
+  employerId: string,
+  jobId: string,
+  change: JobChange,
+): Promise<JobPosting> {
+  await requireOwnJob(work.db, employerId, jobId);
+  const company = await lockCompany(work, employerId, 'share');
+  const job = await requireOwnJob(work.db, employerId, jobId, 'no key update');
+  if (job.takenDown) throw new Refusal('job_taken_down');
+
+  const moves =
+    change.lat !== undefined ||
+    change.lng !== undefined ||
+    (change.address !== undefined && change.address !== job.address);
+  const values = {
+    ...change,
+    ...codesOf(work, { ...job, ...change }),
+    ...(moves && placeOf(change, company)),
+  };
+  const posting = await updateLockedJob(work, employerId, jobId, values);
+  if (change.requiredSkills || change.niceSkills) await refreshSkillFit(work, eq(applications.jobId, jobId));
+  return posting;
+}
+
+export async function deleteJob(work: Work, employerId: string, jobId: string): Promise<JobPosting> {
+  await requireOwnJob(work.db, employerId, jobId, 'no key update');
+  return updateLockedJob(work, employerId, jobId, { status: 'closed', deletedAt: work.now });
+}

@@ -1,0 +1,76 @@
+import { and, eq, type SQL, sql } from 'drizzle-orm';
+import type { LockStrength } from 'drizzle-orm/pg-core';
+import type { JobPosting } from '@/domain/types/job';
+import type { Page } from '@/domain/types/list';
+import { orForbidden, ownsJob } from '@/server/access/policy';
+import type { Db } from '@/server/db/client';
+import { keyset, toPage } from '@/server/db/paging';
+import { applications } from '@/server/db/schema/applications';
+import { jobs } from '@/server/db/schema/jobs';
+import { subquery } from '@/server/db/sql';
+import { isPending, isUnseenApplicant } from '@/server/features/applications/application';
+
+export type JobRow = typeof jobs.$inferSelect;
+
+export const jobSummaryFields = {
+  id: jobs.id,
+  companyId: sql<string>`${jobs.companyId}`,
+  title: jobs.title,
+  area: jobs.area,
+  jobType: jobs.jobType,
+  requiredSkills: jobs.requiredSkills,
+  niceSkills: jobs.niceSkills,
+  payText: jobs.payText,
+  hoursText: jobs.hoursText,
+  placeLabel: jobs.placeLabel,
+  createdAt: jobs.createdAt,
+};
+
+function countApplicants(which: SQL): SQL<number> {
+  return subquery(
+    sql`select count(*)::int from ${applications} where ${applications.jobId} = ${jobs.id} and ${which}`,
+  );
+}
+
+export const postingFields = {
+  ...jobSummaryFields,
+  description: jobs.description,
+  address: jobs.address,
+  lat: jobs.lat,
+  lng: jobs.lng,
+  status: jobs.status,
+  takenDown: jobs.takenDown,
+  waitingApplicants: countApplicants(isPending),
+  newApplicants: countApplicants(isUnseenApplicant),
+};
+
+const newestFirst = keyset(jobs.createdAt, jobs.id);
+
+function isOwnJob(employerId: string, jobId: string): SQL | undefined {
+  return and(eq(jobs.id, jobId), ownsJob(employerId));
+}
+
+export async function listPostings(db: Db, employerId: string, cursor?: string): Promise<Page<JobPosting>> {
+  return toPage(
+    await db
+      .select({ ...postingFields, cursor: newestFirst.cursor })
+      .from(jobs)
+      .where(and(ownsJob(employerId), newestFirst.after(cursor)))
+      .orderBy(...newestFirst.order)
+      .limit(newestFirst.limit),
+  );
+}
+
+export async function readPosting(db: Db, employerId: string, jobId: string): Promise<JobPosting> {
+  return orForbidden(await db.select(postingFields).from(jobs).where(isOwnJob(employerId, jobId)));
+}
+
+export async function requireOwnJob(
+  db: Db,
+  employerId: string,
+  jobId: string,
+  lock?: LockStrength,
+): Promise<JobRow> {
+  const query = db.select().from(jobs).where(isOwnJob(employerId, jobId));
+  return orForbidden(await (lock ? query.for(lock) : query));
+}

@@ -1,0 +1,15 @@
+import { pushTokenSchema } from '@/domain/schemas/account';
+import { type Route, route } from '@/server/http/route';
+
+export const notificationRoutes: Route[] = [
+  route('PUT /push-tokens', { for: 'signed-in', body: pushTokenSchema }, ({ ctx, user, body }) =>
+    ctx.push.register({
+      ...body,
+      userId: user.id,
+      sessionId: user.sessionId,
+      updatedAt: ctx.clock().toISOString(),
+    }),
+  ),
+
+  route('DELETE /push-tokens', { for: 'signed-in' }, ({ ctx, user }) => ctx.push.unregister(user.sessionId)),
+];

@@ -1,0 +1,47 @@
+import type { BodyOf, Endpoint, QueryOf, ReplyOf } from '@/domain/endpoints';
+import type { Role } from '@/domain/vocabulary';
+import type { SessionUser } from '@/server/access/sessions';
+import type { Context } from '@/server/context';
+import type { Validator } from '@/server/validate';
+
+export type Audience = 'public' | 'signed-in' | Role;
+
+export class FileReply {
+  constructor(
+    readonly content: Buffer | string,
+    readonly options: { type: string; downloadAs?: string; cacheControl?: string },
+  ) {}
+}
+
+interface Call<E extends Endpoint, A extends Audience> {
+  ctx: Context;
+  user: A extends 'public' ? undefined : SessionUser;
+  id: E extends `${string}:id${string}` ? string : undefined;
+  body: BodyOf<E> extends ArrayBuffer ? Buffer : BodyOf<E>;
+  query: QueryOf<E>;
+  ip: string;
+}
+
+type Schemas<E extends Endpoint> = (BodyOf<E> extends undefined
+  ? unknown
+  : { body: BodyOf<E> extends ArrayBuffer ? 'image' : Validator<BodyOf<E>> }) &
+  (QueryOf<E> extends undefined ? unknown : { query: Validator<QueryOf<E>> });
+
+type Reply<E extends Endpoint> = ReplyOf<E> extends ArrayBuffer ? FileReply : ReplyOf<E>;
+
+export interface Route {
+  endpoint: Endpoint;
+  for: Audience;
+  body?: Validator<unknown> | 'image';
+  query?: Validator<unknown>;
+  handle(call: Record<keyof Call<Endpoint, Audience>, unknown>): unknown;
+}
+
+/** The types make a route name its audience and bring a schema for each input of its endpoint. */
+export function route<E extends Endpoint, A extends Audience>(
+  endpoint: E,
+  rules: { for: A } & Schemas<E>,
+  handle: (call: Call<E, A>) => Reply<E> | Promise<Reply<E>>,
+): Route {
+  return { endpoint, ...rules, handle };
+}

@@ -1,0 +1,56 @@
+import { promisify } from 'node:util';
+import express, { type Request, type RequestHandler, type Response } from 'express';
+import { LOGO_LIMITS } from '@/domain/limits';
+import { ID_PATTERN, record } from '@/domain/schemas/fields';
+import { admit, readToken, type SessionUser } from '@/server/access/sessions';
+import type { Context } from '@/server/context';
+import { Refusal } from '@/server/errors';
+import { validate } from '@/server/validate';
+import { FileReply, type Route } from './route';
+
+const parseJson = promisify(express.json({ limit: '64kb', inflate: false }));
+const parseBytes = promisify(express.raw({ limit: LOGO_LIMITS.bytes, inflate: false, type: () => true }));
+const noFields = record({});
+
+async function identify(ctx: Context, route: Route, request: Request): Promise<SessionUser | undefined> {
+  if (route.for === 'public') return undefined;
+  const user = await readToken(ctx, request.headers.authorization?.match(/^Bearer (.+)$/i)?.[1]);
+  await admit(ctx, user);
+  if (route.for !== 'signed-in' && route.for !== user.role) throw new Refusal('forbidden');
+  return user;
+}
+
+async function readBody(route: Route, request: Request, response: Response): Promise<unknown> {
+  if (request.method === 'GET') return undefined;
+  if (route.body === 'image') {
+    await parseBytes(request, response);
+    return request.body ?? Buffer.alloc(0);
+  }
+  await parseJson(request, response);
+  return validate(route.body ?? noFields, request.body ?? {});
+}
+
+function send(response: Response, reply: unknown): void {
+  if (reply instanceof FileReply) {
+    const { type, downloadAs, cacheControl } = reply.options;
+    if (downloadAs) response.attachment(downloadAs);
+    if (cacheControl) response.set('Cache-Control', cacheControl);
+    response.type(type).send(reply.content);
+  } else if (reply === undefined) {
+    response.status(204).end();
+  } else {
+    response.json(reply);
+  }
+}
+
+export function serveRoute(ctx: Context, route: Route): RequestHandler<{ id?: string }> {
+  return async (request, response) => {
+    response.set('Cache-Control', 'no-store');
+    const user = await identify(ctx, route, request);
+    const { id } = request.params;
+    if (id !== undefined && !ID_PATTERN.test(id)) throw new Refusal('forbidden');
+    const query = route.query && validate(route.query, request.query);
+    const body = await readBody(route, request, response);
+    send(response, await route.handle({ ctx, user, id, body, query, ip: request.ip ?? '' }));
+  };
+}

@@ -1,0 +1,34 @@
+import { accountRoutes } from './features/account/routes';
+import { applicationRoutes } from './features/applications/routes';
+import { authRoutes } from './features/auth/routes';
+import { chatEvents, chatRoutes } from './features/chat/routes';
+import { companyRoutes } from './features/companies/routes';
+import { discoverRoutes } from './features/discover/routes';
+import { jobRoutes } from './features/jobs/routes';
+import { notificationRoutes } from './features/notifications/routes';
+import { placeRoutes } from './features/places/routes';
+import { profileRoutes } from './features/profiles/routes';
+import { siteRoutes } from './features/site/routes';
+import { skillRoutes } from './features/skills/routes';
+import { swipeRoutes } from './features/swipes/routes';
+import type { Route } from './http/route';
+import type { SocketEvent } from './realtime/socket-event';
+
+export const ROUTES: Route[] = [
+  // Before the job routes, whose /jobs/:id would take /jobs/suggested.
+  ...discoverRoutes,
+  ...swipeRoutes,
+  ...chatRoutes,
+  ...applicationRoutes,
+  ...jobRoutes,
+  ...accountRoutes,
+  ...profileRoutes,
+  ...companyRoutes,
+  ...notificationRoutes,
+  ...authRoutes,
+  ...placeRoutes,
+  ...skillRoutes,
+  ...siteRoutes,
+];
+
+export const SOCKET_EVENTS: SocketEvent[] = chatEvents;

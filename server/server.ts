@@ -1,0 +1,46 @@
+import { once } from 'node:events';
+import { createServer, type ServerResponse } from 'node:http';
+import type { AddressInfo } from 'node:net';
+import { closeContext, type Context, openContext, type Parts } from './context';
+import { startWorker } from './background/worker';
+import { migrate } from './db/migrate';
+import { createApp, type WebHosting } from './http/app';
+import { serveSockets } from './realtime/serve-sockets';
+
+export interface RunningServer {
+  ctx: Context;
+  port: number;
+  /** Finishes the requests, socket events and jobs under way, then lets go of everything. */
+  stop: () => Promise<void>;
+}
+
+export async function startServer(parts: Parts, webHosting: WebHosting = {}): Promise<RunningServer> {
+  await migrate(parts.config.databaseUrl, parts.log);
+  const ctx = await openContext(parts);
+  const stopWorker = await startWorker(ctx);
+  // Longer than a proxy's usual minute, so that the proxy is the one to close an idle connection.
+  const httpServer = createServer({ keepAliveTimeout: 65_000 }, createApp(ctx, webHosting));
+  const drainSockets = serveSockets(ctx, httpServer);
+
+  const answering = new Set<ServerResponse>();
+  httpServer.on('request', (_request, response) => {
+    answering.add(response.once('close', () => answering.delete(response)));
+  });
+
+  const stop = async (): Promise<void> => {
+    httpServer.close();
+    await Promise.all([
+      drainSockets(),
+      stopWorker(),
+      ...[...answering].map((response) => once(response, 'close')),
+    ]);
+    httpServer.closeAllConnections();
+    await closeContext(ctx);
+  };
+
+  await once(httpServer.listen(parts.config.port, parts.config.host), 'listening').catch(async (error) => {
+    await stop();
+    throw error;
+  });
+  return { ctx, port: (httpServer.address() as AddressInfo).port, stop };
+}

@@ -1,0 +1,80 @@
+import { and, eq, isNull, sql } from 'drizzle-orm';
+import type { Context } from './context';
+import { type Db, dbOf, prepared } from './db/client';
+import { isDeadlock } from './db/failures';
+import { users } from './db/schema/accounts';
+import { Refusal } from './errors';
+import type { Realtime } from './realtime/realtime';
+
+/** One transaction. Its events and effects go out after the commit, and never after a rollback. */
+export interface Work {
+  ctx: Context;
+  db: Db;
+  now: string;
+  emit: Realtime['emit'];
+  /** An effect is not waited for, and its failure fails no request. */
+  afterCommit: (effect: () => unknown) => void;
+}
+
+type Task<T> = (work: Work) => Promise<T>;
+
+const DEADLOCK_RETRIES = 2;
+
+async function attempt<T>(ctx: Context, task: Task<T>): Promise<T> {
+  const effects: (() => unknown)[] = [];
+  const afterCommit: Work['afterCommit'] = (effect) => effects.push(effect);
+  const emit: Work['emit'] = (userIds, event, payload) =>
+    afterCommit(() => ctx.realtime.emit(userIds, event, payload));
+
+  // Drizzle's own transaction() never gives its connection back when BEGIN fails.
+  const client = await ctx.pool.connect();
+  let reusable = false;
+  try {
+    await client.query('begin');
+    const result = await task({ ctx, db: dbOf(client), now: ctx.clock().toISOString(), emit, afterCommit });
+    await client.query('commit');
+    reusable = true;
+    for (const effect of effects) {
+      Promise.resolve()
+        .then(effect)
+        .catch((err: unknown) => ctx.log.warn({ err }, 'effect failed after the commit'));
+    }
+    return result;
+  } catch (error) {
+    if (error instanceof Refusal) {
+      await client.query('rollback');
+      reusable = true;
+    }
+    throw error;
+  } finally {
+    client.release(!reusable);
+  }
+}
+
+export async function transact<T>(ctx: Context, task: Task<T>): Promise<T> {
+  for (let retries = 0; ; retries++) {
+    try {
+      return await attempt(ctx, task);
+    } catch (error) {
+      if (!isDeadlock(error) || retries === DEADLOCK_RETRIES) throw error;
+    }
+  }
+}
+
+const holdAccount = prepared((db) =>
+  db
+    .select({ id: users.id })
+    .from(users)
+    .where(and(eq(users.id, sql.placeholder('id')), isNull(users.deletedAt), isNull(users.suspendedAt)))
+    .for('share')
+    .prepare('hold_account'),
+);
+
+/** A transaction that a deletion, suspension or block of this user must wait for, so it leaves nothing behind. */
+export function transactAs<T>(ctx: Context, user: { id: string }, task: Task<T>): Promise<T> {
+  return transact(ctx, async (work) => {
+    const [live] = await holdAccount(work.db).execute({ id: user.id });
+    if (!live) throw new Refusal('unauthorized');
+    return task(work);
+  });
+}
