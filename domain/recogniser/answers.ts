@@ -24,7 +24,7 @@ function withoutGreeting(text: string): string {
 
 function after(text: string, cue: RegExp): string | undefined {
   const found = cue.exec(text);
-  return found ? text.slice(found.index + found[0].length) : undefined;
+  return (found && text.slice(found.index + found[0].length)) || undefined;
 }
 
 export function readFirstName(text: string): string | null {
@@ -49,12 +49,9 @@ function readOptions<Option extends string>(
   const named = tokens.flatMap((token, at) =>
     options.filter((option) => patterns[option].test(token.text)).map((option) => ({ option, at })),
   );
-  const stances = stancesOf(
-    tokens,
-    named.map(({ at }) => [at]),
-  );
+  const stanceOf = stancesOf(tokens, named, ({ at }) => [at]);
   const where = (isDenied: boolean): Option[] =>
-    named.filter((_, at) => (stances[at] === 'denied') === isDenied).map(({ option }) => option);
+    named.filter((name) => (stanceOf(name) === 'denied') === isDenied).map(({ option }) => option);
   return { wanted: where(false), unwanted: where(true) };
 }
 

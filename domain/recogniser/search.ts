@@ -1,7 +1,7 @@
 import { distance } from 'fastest-levenshtein';
 import { findSkills, type Skill } from '@/domain/catalogue/skills';
 import { Tally } from '@/domain/catalogue/tally';
-import { completeIndex, type CatalogueIndex } from './engine/catalogue-index';
+import { completeIndex, nameIndex, type NameIndex } from './engine/catalogue-index';
 import { skillEvidence } from './engine/guess-skill';
 import { readWords } from './engine/readings';
 import { searchable } from './language/spelling';
@@ -23,7 +23,7 @@ function rankOf(typed: string, words: string[], labels: string, names: string): 
   return words.every((word) => word.length >= SHORTEST_INSIDE_A_WORD || names.includes(` ${word}`)) ? 1 : 0;
 }
 
-function byName(typed: string, { skillNames, occupationsBySkill }: CatalogueIndex): string[] {
+function byName(typed: string, { skillNames, occupationsBySkill }: NameIndex): string[] {
   const ranks = new Tally<string>();
   const words = typed.split(' ');
   for (const { id, labels, names } of skillNames) {
@@ -33,7 +33,7 @@ function byName(typed: string, { skillNames, occupationsBySkill }: CatalogueInde
   return ranks.ranked();
 }
 
-function byMistypedStart(typed: string, { skillNames }: CatalogueIndex): string[] {
+function byMistypedStart(typed: string, { skillNames }: NameIndex): string[] {
   if (typed.length < SHORTEST_WITH_A_SLIP) return [];
   const rest = typed.slice(2);
   const isClose = (name: string): boolean =>
@@ -48,18 +48,21 @@ function byMistypedStart(typed: string, { skillNames }: CatalogueIndex): string[
     .map(({ id }) => id);
 }
 
-/** Skills for a search field, best first: names that hold the text, what it means, then what comes close. */
+function byMeaning(query: string, typed: string): string[] {
+  const index = completeIndex();
+  const { skills, suggested } = recognise(query);
+  const understood = [...skills, ...suggested].map(({ id }) => id);
+  return [
+    ...understood,
+    ...byMistypedStart(typed, index),
+    ...skillEvidence(readWords(query, index), index).ranked(),
+  ];
+}
+
+/** Skills for a search field, best first: those whose names hold the text, or else what it means or comes close to. */
 export function searchSkills(query: string, limit: number): Skill[] {
   const typed = searchable(query);
   if (!typed) return [];
-  const index = completeIndex();
-  const ids = byName(typed, index);
-  if (ids.length < limit) {
-    const { skills, suggested } = recognise(query);
-    ids.splice(1, 0, ...skills.map(({ id }) => id));
-    ids.push(...suggested.map(({ id }) => id));
-  }
-  if (ids.length === 0)
-    ids.push(...byMistypedStart(typed, index), ...skillEvidence(readWords(query, index), index).ranked());
-  return findSkills(ids).slice(0, limit);
+  const named = byName(typed, nameIndex());
+  return findSkills(named.length > 0 ? named : byMeaning(query, typed)).slice(0, limit);
 }

@@ -1,5 +1,6 @@
 import { OCCUPATIONS, type Occupation } from '@/domain/catalogue/occupations';
 import { SKILL_ENTRIES } from '@/domain/catalogue/skill-entries';
+import { SKILLS } from '@/domain/catalogue/skills';
 import type { Locale } from '@/domain/vocabulary';
 import { familyOf } from '../language/families';
 import { searchable } from '../language/spelling';
@@ -20,7 +21,7 @@ export interface CatalogueIndex {
   skillNames: { id: string; labels: string; names: string }[];
 }
 
-const SLICE_MS = 4;
+const SLICE_MS = 6;
 
 const index: CatalogueIndex = {
   lexicon: new Lexicon(),
@@ -70,18 +71,24 @@ function searchLines(names: string[]): string {
 }
 
 function* buildSteps(): Generator<void, void> {
+  for (const occupation of OCCUPATIONS) {
+    for (const id of occupation.skills) append(index.occupationsBySkill, id, occupation);
+    yield;
+  }
+  for (const { id, labelDe, labelEn, synonyms } of SKILLS) {
+    const labels = searchLines([labelDe, labelEn]);
+    index.skillNames.push({ id, labels, names: labels + searchLines(synonyms) });
+    yield;
+  }
   const filings: (() => void)[] = [];
   for (const { id, labelDe, labelEn, synonymsDe, synonymsEn } of Object.values(SKILL_ENTRIES).flat()) {
     for (const text of [labelDe, ...synonymsDe]) filings.push(learn(index.skills, id, text, 'de'));
     for (const text of [labelEn, ...synonymsEn]) filings.push(learn(index.skills, id, text, 'en'));
-    const labels = searchLines([labelDe, labelEn]);
-    index.skillNames.push({ id, labels, names: labels + searchLines([...synonymsDe, ...synonymsEn]) });
     yield;
   }
   for (const occupation of OCCUPATIONS) {
     for (const text of occupation.titlesDe) filings.push(learn(index.titles, occupation, text, 'de'));
     for (const text of occupation.titlesEn) filings.push(learn(index.titles, occupation, text, 'en'));
-    for (const id of occupation.skills) append(index.occupationsBySkill, id, occupation);
     yield;
   }
   for (const file of filings) yield file();
@@ -95,6 +102,14 @@ function buildUntil(time: number): boolean {
     if (Date.now() >= time) return false;
   }
   return true;
+}
+
+export type NameIndex = Pick<CatalogueIndex, 'skillNames' | 'occupationsBySkill'>;
+
+/** The small first part of the index, so that a search by name need not wait for the rest. */
+export function nameIndex(): NameIndex {
+  while (index.skillNames.length < SKILLS.length) remainingSteps.next();
+  return index;
 }
 
 export function completeIndex(): CatalogueIndex {

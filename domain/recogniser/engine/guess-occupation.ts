@@ -9,6 +9,7 @@ const WEIGHT = { head: 1.5, modifier: 1, farModifier: 0.7, general: 0.35 };
 const WEIGHT_OF_SKILL_WORDS = 0.5;
 const WEIGHT_OF_ACTIVITY = 0.3;
 const WEIGHT_OF_AREA = 1.5;
+const HEAD_START = 0.2;
 
 /** The occupations that a stem points to, through their titles and through the words for their skills. */
 function occupationsFor(
@@ -22,6 +23,7 @@ function occupationsFor(
   ] as const) {
     if (form === undefined) continue;
     titles.meaningsOf(form)?.forEach((occupation, uses) => occupations.add(occupation, weight * uses));
+    if (GENERAL_PERSONS.has(stem)) break;
     skills.meaningsOf(form)?.forEach((id, uses) => {
       const users = occupationsBySkill.get(id) ?? [];
       const each = (weight * uses * WEIGHT_OF_SKILL_WORDS) / Math.sqrt(users.length);
@@ -33,18 +35,26 @@ function occupationsFor(
 
 function weightOf(stem: string, stepsFromHead: number): number {
   if (GENERAL_PERSONS.has(stem) || GENERAL_ACTIVITIES.has(stem)) return WEIGHT.general;
+  if (stem === 'OPERATOR') return WEIGHT.farModifier;
   if (stepsFromHead === 0) return WEIGHT.head;
   return stepsFromHead === 1 ? WEIGHT.modifier : WEIGHT.farModifier;
 }
 
+interface UnlistedTitle {
+  stems: string[];
+  headIndex: number;
+  /** What the head means without the words around it, if the catalogue lists that. */
+  ofHeadAlone: Occupation | undefined;
+}
+
 /** The occupation closest to a title that the catalogue lacks. Each stem votes for occupations and their areas. */
 export function guessOccupation(
-  stems: string[],
-  headIndex: number,
+  { stems, headIndex, ofHeadAlone }: UnlistedTitle,
   index: CatalogueIndex,
 ): Occupation | undefined {
   const votes = new Tally<Occupation>();
   const areaVotes = new Tally<Area | undefined>();
+  if (ofHeadAlone) votes.add(ofHeadAlone, HEAD_START);
   stems.forEach((stem, at) => {
     const occupations = occupationsFor(stem, index);
     // A stem that the catalogue uses once proves less than one that it uses often.

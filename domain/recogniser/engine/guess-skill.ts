@@ -8,10 +8,13 @@ import { likeliestStems, type Word } from './readings';
 const ROLES_IN_A_TERM: Role[] = ['content', 'and', 'comma', 'link', 'place'];
 const MOST_WORDS = 5;
 const GENERAL_WEIGHT = 0.35;
-const LEAST_EVIDENCE = 0.45;
+const WEIGHT_OF_OWN_NAME = 0.25;
+const LEAST_EVIDENCE = 0.35;
 const FEWEST_LETTERS = 7;
+const ACTIVITY_ENDING = /(?:ung|ungen|ieren|tion|erei|schutz|verkehr|pflege|handel|sicherheit)$/;
 
-function isTechnicalTerm(words: Word[]): boolean {
+/** A few words that make no sentence and hold nothing of small talk. */
+export function isTechnicalTerm(words: Word[]): boolean {
   const content = words.filter(({ role }) => role === 'content').map(({ text }) => text);
   return (
     content.length <= MOST_WORDS &&
@@ -25,10 +28,12 @@ function isTechnicalTerm(words: Word[]): boolean {
 /** How strongly the single stems of a text point to each skill. General words only add to what others began. */
 export function skillEvidence(words: Word[], { skills, lexicon }: CatalogueIndex): Tally<string> {
   const content = words.filter(({ role, text }) => role === 'content' && !EVERYDAY_WORDS.has(text));
-  const stems = [...new Set(content.flatMap((word) => likeliestStems(word, lexicon)))];
+  const stems = [...new Set(content.flatMap((word) => likeliestStems(word, lexicon, content)))];
   const evidence = new Tally<string>();
   for (const stem of stems.filter((candidate) => !GENERAL_ACTIVITIES.has(candidate))) {
     skills.meaningsOf(stem)?.forEachShare((id, share) => evidence.add(id, Math.sqrt(share)));
+    const named = skills.meaningAlone(stem);
+    if (named) evidence.add(named, WEIGHT_OF_OWN_NAME);
   }
   for (const stem of stems.filter((candidate) => GENERAL_ACTIVITIES.has(candidate))) {
     skills.meaningsOf(stem)?.forEachShare((id, share) => {
@@ -38,13 +43,27 @@ export function skillEvidence(words: Word[], { skills, lexicon }: CatalogueIndex
   return evidence;
 }
 
+function soundsLikeWork({ text, readings }: Word): boolean {
+  return ACTIVITY_ENDING.test(text) || readings.some((stems) => GENERAL_ACTIVITIES.has(stems.at(-1) ?? ''));
+}
+
 /**
  * The skill that a bare technical term most likely means, when the catalogue lacks the term but uses its parts.
- * Sentences get no such guess: there, an unknown word is more often no skill at all.
+ * Unless the term sounds like work, its parts must agree: "Dachrinnen" passes, "Kopfschmerzen" does not.
  */
-export function guessSkill(words: Word[], index: CatalogueIndex): string | undefined {
-  if (!isTechnicalTerm(words)) return undefined;
+export function guessSkill(words: Word[], index: CatalogueIndex, among?: string[]): string | undefined {
   const evidence = skillEvidence(words, index);
-  const [best] = evidence.ranked();
-  return best !== undefined && evidence.of(best) >= LEAST_EVIDENCE ? best : undefined;
+  if (among) return evidence.ranked().find((id) => among.includes(id));
+  const content = words.filter(({ role }) => role === 'content');
+  const pointsTo = (id: string, { readings }: Word): boolean =>
+    readings.some((stems) => {
+      const startsWithItsName = index.skills.meaningAlone(stems[0] ?? '') === id;
+      return stems
+        .map((stem) => index.skills.meaningsOf(stem))
+        .every((uses) => uses && (startsWithItsName || uses.of(id) > 0));
+    });
+  return evidence
+    .ranked()
+    .filter((id) => evidence.of(id) >= LEAST_EVIDENCE)
+    .find((id) => content.some(soundsLikeWork) || content.every((word) => pointsTo(id, word)));
 }

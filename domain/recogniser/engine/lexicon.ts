@@ -1,24 +1,31 @@
+import { Tally } from '@/domain/catalogue/tally';
 import type { Locale } from '@/domain/vocabulary';
-import { GENERAL_STEMS, SHORT_PARTS } from '../language/general-words';
-import { stemOf } from '../language/stems';
+import { FAMILY_MEMBERS } from '../language/families';
+import { GENERAL_ACTIVITIES, GENERAL_PERSONS, SHORT_PARTS } from '../language/general-words';
+import { isEnglishStem, stemOf } from '../language/stems';
 
 const LINKING_ELEMENT = /(?:e?s|e?n|e|er|ungs)$/;
 const BARE_PREFIX =
-  /^(?:ver|vor|ein|aus|auf|ent|zer|mit|nach|ueber|unter|durch|an?ge|ab?ge|(?:ein|aus|auf|vor|zu|um)(?:ge|be))$/;
+  /^(?:ver|vor|ein|aus|auf|ent|zer|mit|nach|ueber|unter|durch|an?ge|ab?ge|(?:ein|aus|auf|vor|nach|zu|um)(?:ge|be))$/;
 const SHORTEST_PART = 4;
+const USES_OF_UNKNOWN = 0.01;
 const SHORTEST_HEAD_OF_UNKNOWN = 6;
 
 /** The words that the catalogue uses, and how compounds fall into them. */
 export class Lexicon {
   private readonly stemsByWord = { de: new Map<string, string>(), en: new Map<string, string>() };
-  private readonly generalStems = new Set(GENERAL_STEMS);
-  private readonly stems = new Set(GENERAL_STEMS);
+  private readonly uses = new Tally<string>();
   private readonly partsByStem = new Map<string, string[]>();
+
+  constructor() {
+    for (const stem of [...GENERAL_ACTIVITIES, ...GENERAL_PERSONS, ...SHORT_PARTS, ...FAMILY_MEMBERS])
+      this.uses.add(stem, 1);
+  }
 
   learn(word: string, locale: Locale): string {
     const stem = this.stem(word, locale);
     this.stemsByWord[locale].set(word, stem);
-    this.stems.add(stem);
+    this.uses.add(stem, 1);
     return stem;
   }
 
@@ -27,7 +34,7 @@ export class Lexicon {
     const parts = this.parts(stem);
     this.partsByStem.set(stem, parts);
     for (const part of parts) {
-      this.stems.add(part);
+      if (!this.hasStem(part)) this.uses.add(part, USES_OF_UNKNOWN);
       if (!this.partsByStem.has(part)) this.partsByStem.set(part, [part]);
     }
     return parts;
@@ -42,44 +49,50 @@ export class Lexicon {
   }
 
   hasStem(stem: string): boolean {
-    return this.stems.has(stem);
+    return this.uses.of(stem) > 0;
   }
 
-  /** The stems in a compound, its head last. The first may be unknown if the head is beyond doubt. */
+  /** The stems in a compound, its head last. */
   parts(stem: string): string[] {
-    const settled = this.partsByStem.get(stem);
-    if (settled) return settled;
-    let withUnknownStart: string[] | undefined;
+    return this.partsByStem.get(stem) ?? this.bestCut(stem)?.flatMap((part) => this.parts(part)) ?? [stem];
+  }
+
+  /** The cut into the most used words: Reise-Plan, not Reis-EPLAN. The modifier may be unknown if the head is beyond doubt. */
+  private bestCut(stem: string): [modifier: string, head: string] | undefined {
+    let best: [string, string] | undefined;
+    let bestUses = 0;
     for (let cut = 3; cut <= stem.length - 3; cut++) {
       const head = stem.slice(cut);
-      if (!this.isPart(head)) continue;
       const start = stem.slice(0, cut);
-      if (BARE_PREFIX.test(start)) continue;
+      if (!this.isPart(head) || BARE_PREFIX.test(start)) continue;
       const modifier = this.modifierStem(start);
-      if (this.isPart(modifier)) return [...this.parts(modifier), ...this.parts(head)];
-      if (cut >= SHORTEST_PART && (head.length >= SHORTEST_HEAD_OF_UNKNOWN || this.generalStems.has(head))) {
-        withUnknownStart ??= [...this.parts(modifier), ...this.parts(head)];
-      }
+      const isSureHead =
+        head.length >= SHORTEST_HEAD_OF_UNKNOWN || GENERAL_PERSONS.has(head) || GENERAL_ACTIVITIES.has(head);
+      const unknownUses = cut >= SHORTEST_PART && isSureHead ? USES_OF_UNKNOWN : 0;
+      const uses = this.isPart(modifier) ? this.uses.of(modifier) * this.uses.of(head) : unknownUses;
+      if (uses <= bestUses) continue;
+      best = [modifier, head];
+      bestUses = uses;
     }
-    return withUnknownStart ?? [stem];
+    return best;
   }
 
   /** The longest known word that an unknown one starts with: "beton" in "betonberger". */
   knownStart(stem: string): string | undefined {
     for (let cut = stem.length - 2; cut > SHORTEST_PART; cut--) {
-      if (this.stems.has(stem.slice(0, cut))) return stem.slice(0, cut);
+      if (this.hasStem(stem.slice(0, cut))) return stem.slice(0, cut);
     }
     const shortest = stem.slice(0, SHORTEST_PART);
-    return stem.length >= 2 * SHORTEST_PART && this.stems.has(shortest) ? shortest : undefined;
+    return stem.length >= 2 * SHORTEST_PART && this.hasStem(shortest) ? shortest : undefined;
   }
 
   private isPart(stem: string): boolean {
-    return stem.length >= SHORTEST_PART ? this.stems.has(stem) : SHORT_PARTS.has(stem);
+    return stem.length >= SHORTEST_PART ? this.hasStem(stem) : SHORT_PARTS.has(stem);
   }
 
   private modifierStem(start: string): string {
     const word = start.toLowerCase();
-    if (word !== start) return this.stem(word, 'en');
+    if (isEnglishStem(start)) return this.stem(word, 'en');
     const stem = this.stem(word.replace(/(ung|ion|heit|keit|schaft|taet)s$/, '$1'), 'de');
     if (this.isPart(stem)) return stem;
     return [word, word.replace(LINKING_ELEMENT, '')].find((form) => this.isPart(form)) ?? stem;

@@ -37,7 +37,7 @@ const PENALTY = {
   partial: 0.35,
   laterReading: 0.01,
 };
-const VERBATIM_BONUS = 0.2;
+const BONUS = { verbatim: 0.2, word: 0.05 };
 
 /** The pieces of each clause, by their family. */
 function clausesOf(words: Word[]): Map<string, Piece[]>[] {
@@ -123,7 +123,8 @@ function judge<Meaning>(phrase: Phrase<Meaning>, pieces: Piece[], text: Word[]):
   );
   const score =
     pieces.length +
-    Number(isVerbatim) * VERBATIM_BONUS -
+    words.length * BONUS.word +
+    Number(isVerbatim) * BONUS.verbatim -
     related * PENALTY.relatedWord -
     contentBetween * PENALTY.wordBetween -
     between.length * PENALTY.distance -

@@ -1,10 +1,13 @@
 import type { Occupation } from '@/domain/catalogue/occupations';
-import { AMBIGUOUS_WORDS, EVERYDAY_WORDS } from '../language/everyday-words';
+import { findSkill } from '@/domain/catalogue/skills';
 import { stancesOf, type Stance } from '../language/scope';
 import { activityOf } from '../language/stems';
 import type { CatalogueIndex } from './catalogue-index';
-import { guessSkill } from './guess-skill';
+import { guessSkill, isTechnicalTerm } from './guess-skill';
 import { findMatches, type Match } from './matches';
+import { isIntroduced } from './persons';
+import type { PhraseBook } from './phrase-book';
+import { isAboutWork, isChanceMatch, isSureMatch, type Finding } from './plausibility';
 import { readWords, type Word } from './readings';
 import { selectMatches } from './select';
 import { findTitles, type Title } from './titles';
@@ -20,105 +23,111 @@ export interface Mentions {
   occupations: Mention<Occupation>[];
 }
 
-interface NamedSkill {
+interface NamedSkill extends Finding {
   id: string;
-  words: Word[];
 }
 
-function byPosition(a: { words: Word[] }, b: { words: Word[] }): number {
+const DEFINING_SKILLS = 3;
+
+function byPosition(a: Finding, b: Finding): number {
   return (a.words[0]?.position ?? 0) - (b.words[0]?.position ?? 0);
 }
 
-function isChanceMatch({ words, isVerbatim }: Match<unknown>): boolean {
-  const [word] = words;
-  if (!word || words.length > 1) return false;
-  return word.role === 'content' ? EVERYDAY_WORDS.has(word.text) && !isVerbatim : !word.inCapitals;
+function contains(outer: Word[], inner: Word[]): boolean {
+  return inner.every((word) => outer.includes(word));
 }
 
-function isAmbiguous({ words }: { words: Word[] }): boolean {
-  return (
-    words.every(({ text, inCapitals }) => AMBIGUOUS_WORDS.has(text) && !inCapitals) && words.length === 1
-  );
+function plausibleMatches<Meaning>(book: PhraseBook<Meaning>, text: Word[]): Match<Meaning>[] {
+  return findMatches(book, text).filter((match) => !isChanceMatch(match, text));
 }
 
-/** Words inside a title name a skill only if that job has it: "data entry clerk", but not "Kassenwart". */
-function isPartOfTitle({ words, phrase, isVerbatim }: Match<string>, titles: Title[]): boolean {
-  const title = titles.find((candidate) => words.every((word) => candidate.words.includes(word)));
+/** Words inside a title name a skill only if that job has it, as in "data entry clerk". */
+function isOnlyPartOfTitle({ words, phrase, isVerbatim }: Match<string>, titles: Title[]): boolean {
+  const title = titles.find((candidate) => contains(candidate.words, words));
   if (!title || title.isGuessed || (isVerbatim && words.length === title.words.length)) return false;
   return !title.occupation.skills.includes(phrase.meaning);
 }
 
+/** In "Büros putzen" the office is what gets cleaned, not the job. */
+function isOnlyPartOfSkill({ words }: Title, skills: Match<string>[]): boolean {
+  return skills.some((skill) => skill.words.length > words.length && contains(skill.words, words));
+}
+
 /** A Schweißer can weld: the skill that a title names when its head is read as an activity. */
 function skillInTitle({ words, head, occupation }: Title, index: CatalogueIndex): NamedSkill[] {
+  const toActivity = (stems: string[]): string[] => [
+    ...stems.slice(0, -1),
+    ...stems.slice(-1).map((stem) => activityOf(stem) ?? stem),
+  ];
   const asActivity = words.map((word, position) => ({
     ...word,
     position,
-    readings: word.readings.map((stems) =>
-      stems.map((stem, at) => (word === head && at === stems.length - 1 ? (activityOf(stem) ?? stem) : stem)),
-    ),
+    readings: word === head ? [...word.readings.map(toActivity), ...word.readings] : word.readings,
   }));
   const fitting = findMatches(index.skills, asActivity).filter(({ phrase }) =>
     occupation.skills.includes(phrase.meaning),
   );
   return selectMatches(fitting)
     .slice(0, 1)
-    .map(({ phrase }) => ({ id: phrase.meaning, words }));
+    .map(({ phrase }) => ({ id: phrase.meaning, words, isSure: false }));
+}
+
+/** Asked for their job, many name only its field: "Fernverkehr", "Metallverarbeitung". */
+function occupationOfField(skillId: string, { occupationsBySkill }: CatalogueIndex): Occupation[] {
+  const rankIn = ({ skills }: Occupation): number => skills.indexOf(skillId);
+  const defined = (occupationsBySkill.get(skillId) ?? []).filter(
+    (occupation) => rankIn(occupation) < DEFINING_SKILLS && occupation.areas[0] === findSkill(skillId)?.area,
+  );
+  return defined.sort((a, b) => rankIn(a) - rankIn(b)).slice(0, 1);
+}
+
+function readBareTerm(words: Word[], found: Mentions, titles: Title[], index: CatalogueIndex): Mentions {
+  const claim = <Meaning>(meaning: Meaning): Mention<Meaning> => ({ meaning, stance: 'claimed' });
+  if (found.skills.length === 0) {
+    const field = titles.find((title) => title.words.length === words.length);
+    const guess = titles.some(({ head }) => head)
+      ? undefined
+      : guessSkill(words, index, field?.occupation.skills);
+    return guess ? { ...found, skills: [claim(guess)] } : found;
+  }
+  const [skillId, ...others] = new Set(found.skills.map(({ meaning }) => meaning));
+  const isNoun = !words.some(({ text }) => /(?:[^t]en|[el][rl]n|schein)$/.test(text));
+  if (!skillId || others.length > 0 || titles.length > 0 || !isNoun) return found;
+  return { ...found, occupations: occupationOfField(skillId, index).map(claim) };
+}
+
+function withStances(words: Word[], skills: NamedSkill[], titles: Title[]): Mentions {
+  const stanceOf = stancesOf(words, [...skills, ...titles], (found) =>
+    found.words.map(({ position }) => position),
+  );
+  return {
+    skills: skills.map((skill) => ({ meaning: skill.id, stance: stanceOf(skill) })),
+    occupations: titles.map((title) => ({ meaning: title.occupation, stance: stanceOf(title) })),
+  };
 }
 
 export function findMentions(text: string, index: CatalogueIndex): Mentions {
   const words = readWords(text, index);
-  const skillMatches = findMatches(index.skills, words).filter((match) => !isChanceMatch(match));
-  const titleMatches = findMatches(index.titles, words).filter((match) => !isChanceMatch(match));
-
-  const possibleTitles = findTitles(titleMatches, words, index);
-  const possibleSkills = selectMatches(skillMatches.filter((match) => !isPartOfTitle(match, possibleTitles)));
-  const isAboutWork =
-    [...possibleTitles, ...possibleSkills].some((found) => !isAmbiguous(found)) || speaksOfAbility(words);
-  if (!isAboutWork && possibleSkills.length + possibleTitles.length > 0)
-    return { skills: [], occupations: [] };
-
-  // In "Büros putzen" the office is what gets cleaned, not the job.
-  const inLongerSkill = (title: Title): boolean =>
-    possibleSkills.some(
-      (skill) =>
-        skill.words.length > title.words.length && title.words.every((word) => skill.words.includes(word)),
-    );
-  const persons = possibleTitles.filter(({ head }) => head).sort(byPosition);
-  const titles = [
-    ...persons,
-    ...possibleTitles.filter((title) => !title.head && !inLongerSkill(title)).sort(byPosition),
-  ];
-
-  const skills: NamedSkill[] = [
-    ...possibleSkills.map(({ phrase, ownWords }) => ({ id: phrase.meaning, words: ownWords })),
+  const possibleTitles = findTitles(plausibleMatches(index.titles, words), words, index).sort(byPosition);
+  const matches = selectMatches(
+    plausibleMatches(index.skills, words).filter((match) => !isOnlyPartOfTitle(match, possibleTitles)),
+  );
+  const realTitles = possibleTitles.filter(
+    (title) => isIntroduced(title.words, words) || !isOnlyPartOfSkill(title, matches),
+  );
+  const persons = realTitles.filter(({ head }) => head);
+  const titles = [...persons, ...realTitles.filter(({ head }) => !head)];
+  const skills = [
+    ...matches.map((match) => ({
+      id: match.phrase.meaning,
+      words: match.ownWords,
+      isSure: isSureMatch(match),
+    })),
     ...persons.flatMap((title) => skillInTitle(title, index)),
   ].sort(byPosition);
-  const guess =
-    skills.length === 0 && persons.every(({ isGuessed }) => isGuessed) ? guessSkill(words, index) : undefined;
-  if (guess && persons.every(({ occupation }) => occupation.skills.includes(guess)))
-    skills.push({ id: guess, words });
 
-  const stances = stancesOf(
-    words,
-    [...skills, ...titles].map((found) => found.words.map(({ position }) => position)),
-  );
-  return {
-    skills: skills.map(({ id }, at) => ({ meaning: id, stance: stances[at] ?? 'claimed' })),
-    occupations: titles.map(({ occupation }, at) => ({
-      meaning: occupation,
-      stance: stances[skills.length + at] ?? 'claimed',
-    })),
-  };
-}
-
-function speaksOfAbility(words: Word[]): boolean {
-  const content = words.filter(({ role }) => role === 'content');
-  const isBareList = words.every(({ role }) => ['content', 'and', 'comma', 'stop'].includes(role));
-  return (
-    words.some(({ text }) =>
-      /^(?:gearbeitet|erfahrung|kenntnisse|kenne|gelernt|worked|experience)$/.test(text),
-    ) ||
-    (content.every(({ text }) => AMBIGUOUS_WORDS.has(text)) &&
-      (isBareList || words.some(({ text }) => text === 'kann')))
-  );
+  if (isTechnicalTerm(words)) return readBareTerm(words, withStances(words, skills, titles), titles, index);
+  return isAboutWork(words, [...skills, ...titles])
+    ? withStances(words, skills, titles)
+    : { skills: [], occupations: [] };
 }

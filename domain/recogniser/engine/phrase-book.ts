@@ -1,7 +1,8 @@
 import { Tally } from '@/domain/catalogue/tally';
+import { familyOf } from '../language/families';
 import { append } from './append';
 
-export interface PhrasePart {
+interface PhrasePart {
   stem: string;
   family: string;
   /** Which word of the phrase it comes from. */
@@ -32,6 +33,13 @@ export class PhraseBook<Meaning> {
 
   startingWith(family: string): Phrase<Meaning>[] {
     return this.byFirstFamily.get(family) ?? [];
+  }
+
+  /** What the stem means as a phrase of its own, if it is one. */
+  meaningAlone(stem: string): Meaning | undefined {
+    return this.startingWith(familyOf(stem)).find(
+      ({ parts }) => parts.length === 1 && parts[0]?.stem === stem,
+    )?.meaning;
   }
 
   /** What the phrases with this stem mean, weighted by how much of each phrase it makes up. */

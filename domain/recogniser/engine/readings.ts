@@ -1,7 +1,7 @@
-import type { Locale } from '@/domain/vocabulary';
+import { LOCALES, type Locale } from '@/domain/vocabulary';
 import { EVERYDAY_WORDS } from '../language/everyday-words';
 import { VERB_PARTICLES } from '../language/grammar';
-import { genderless } from '../language/stems';
+import { activityOf, genderless, isEnglishStem } from '../language/stems';
 import { tokenise, type Token } from '../language/tokens';
 import { possibleInfinitives } from '../language/verbs';
 import type { CatalogueIndex } from './catalogue-index';
@@ -16,50 +16,65 @@ export interface Word extends Token {
   isCorrected: boolean;
 }
 
-const LANGUAGES: Locale[] = ['de', 'en'];
+const PARTICIPLE = /ge.{3,}(?:t|[^t]en)$/;
 const LONGEST_WORD = 50;
+const SHORTEST_GUESSED_FORM = 9;
 const FARTHEST_PARTICLE = 8;
 
-function knownReadings(text: string, lexicon: Lexicon): Reading[] {
-  const languages = LANGUAGES.filter((locale) => lexicon.hasWord(text, locale));
-  const mayBeVerbForm =
-    languages.length === 0 ? !EVERYDAY_WORDS.has(text) : /ge.{3,}(?:t|[^t]en)$/.test(text);
-  const stems = (languages.length > 0 ? languages : LANGUAGES).flatMap((locale) =>
-    [text, ...(mayBeVerbForm || locale === 'en' ? possibleInfinitives(text, locale) : [])].map((form) =>
-      lexicon.stem(form, locale),
-    ),
+function isListed(text: string, lexicon: Lexicon): boolean {
+  return LOCALES.some((locale) => lexicon.hasWord(text, locale));
+}
+
+function knownStems(text: string, locale: Locale, lexicon: Lexicon): string[] {
+  const stem = lexicon.stem(text, locale);
+  const mayBeVerbForm = locale === 'en' || !lexicon.hasStem(stem) || PARTICIPLE.test(text);
+  const infinitives = mayBeVerbForm ? possibleInfinitives(text, locale) : [];
+  return [stem, ...infinitives.map((form) => lexicon.stem(form, locale))].filter((guess) =>
+    lexicon.hasStem(guess),
   );
-  return [...new Set(stems)].filter((stem) => lexicon.hasStem(stem)).map((stem) => lexicon.parts(stem));
+}
+
+function knownReadings(text: string, lexicon: Lexicon): Reading[] {
+  const listedIn = LOCALES.filter((locale) => lexicon.hasWord(text, locale));
+  const stems = (listedIn.length > 0 ? listedIn : LOCALES).flatMap((locale) =>
+    knownStems(text, locale, lexicon),
+  );
+  return [...new Set(stems)].map((stem) => lexicon.parts(stem));
 }
 
 function correction(text: string, { speller }: CatalogueIndex): string | undefined {
-  const longForms = [genderless(text), ...possibleInfinitives(text, 'de')].filter((form) => form.length > 8);
-  for (const form of new Set([text, ...longForms])) {
-    const corrected = speller.correct(form);
+  for (const form of new Set([text, genderless(text), ...possibleInfinitives(text, 'de')])) {
+    const isShortGuess = form !== text && form.length < SHORTEST_GUESSED_FORM;
+    const corrected = isShortGuess ? speller.soundingLike(form) : speller.correct(form);
     if (corrected) return corrected;
   }
   return undefined;
 }
 
-/** Tries the surest explanation first: a known word, a compound of known words, a typo, a known head. */
+function isAgentOfKnownActivity(stem: string, lexicon: Lexicon): boolean {
+  return lexicon.hasStem(activityOf(stem) ?? '');
+}
+
+/** Tries the surest explanation first: a known word, a misspelling, a compound of known words, a typo, a known head. */
 function readWord(token: Token, position: number, index: CatalogueIndex): Word {
-  const { lexicon } = index;
+  const { lexicon, speller } = index;
   const { text, role } = token;
   const word: Word = { ...token, position, readings: [], isCorrected: false };
-  if (text.length > LONGEST_WORD) return word;
+
+  if (text.length > LONGEST_WORD || (role !== 'content' && !isListed(text, lexicon))) return word;
   word.readings = knownReadings(text, lexicon);
-  if (word.readings.length > 0 || role !== 'content' || EVERYDAY_WORDS.has(text)) return word;
+  if (word.readings.length > 0 || EVERYDAY_WORDS.has(text)) return word;
 
-  const splits = LANGUAGES.map((locale) => lexicon.parts(lexicon.stem(text, locale)));
-  const compounds = splits.filter((parts) => parts.every((part) => lexicon.hasStem(part)));
-  if (compounds.length > 0) return { ...word, readings: compounds };
-
-  const corrected = correction(text, index);
-  if (!corrected) return { ...word, readings: splits };
+  const splits = LOCALES.map((locale) => lexicon.parts(lexicon.stem(text, locale)));
+  const wellFormed = splits.filter((parts) =>
+    parts.every((part) => lexicon.hasStem(part) || isAgentOfKnownActivity(part, lexicon)),
+  );
+  const corrected = wellFormed.length > 0 ? speller.soundingLike(text) : correction(text, index);
+  if (!corrected) return { ...word, readings: wellFormed.length > 0 ? wellFormed : splits };
   return { ...word, text: corrected, readings: knownReadings(corrected, lexicon), isCorrected: true };
 }
 
-/** Dictation and learners write "fork lift" and "Buch Haltung". Compounds that split anyway need no joining. */
+/** Dictation and learners break words apart. Halves that are known words match without being joined. */
 function joinBrokenWords(tokens: Token[], lexicon: Lexicon): Token[] {
   const joined: Token[] = [];
   for (const token of tokens) {
@@ -68,9 +83,8 @@ function joinBrokenWords(tokens: Token[], lexicon: Lexicon): Token[] {
     const isBroken =
       previous?.role === 'content' &&
       token.role === 'content' &&
-      LANGUAGES.some(
-        (locale) => lexicon.hasWord(text, locale) && lexicon.parts(lexicon.stem(text, locale)).length === 1,
-      );
+      isListed(text, lexicon) &&
+      !(isListed(previous.text, lexicon) && isListed(token.text, lexicon));
     if (isBroken) previous.text = text;
     else joined.push(token);
   }
@@ -108,8 +122,19 @@ export function readWords(text: string, index: CatalogueIndex): Word[] {
   return words;
 }
 
-/** The stems to base a guess on: the best known reading, or else the known start of an unknown word. */
-export function likeliestStems({ readings }: Word, lexicon: Lexicon): string[] {
-  const reading = readings.find((stems) => stems.some((stem) => lexicon.hasStem(stem))) ?? readings[0] ?? [];
-  return reading.map((stem) => (lexicon.hasStem(stem) ? stem : (lexicon.knownStart(stem) ?? stem)));
+function isEnglish([stem = '']: Reading): boolean {
+  return isEnglishStem(stem);
+}
+
+/** The stems to base a guess on: a reading in the language of the words around, or the known start of an unknown word. */
+export function likeliestStems({ readings }: Word, lexicon: Lexicon, around: Word[]): string[] {
+  const isKnown = (reading: Reading): boolean => reading.some((stem) => lexicon.hasStem(stem));
+  const known = around.flatMap((word) => word.readings.filter(isKnown));
+  const inEnglish = known.filter(isEnglish).length > known.length / 2;
+  const inOrder = [...readings.filter((reading) => isEnglish(reading) === inEnglish), ...readings];
+  return (inOrder.find(isKnown) ?? inOrder[0] ?? []).map((stem) =>
+    lexicon.hasStem(stem) || isAgentOfKnownActivity(stem, lexicon)
+      ? stem
+      : (lexicon.knownStart(stem) ?? stem),
+  );
 }

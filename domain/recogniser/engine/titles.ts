@@ -1,148 +1,113 @@
 import type { Occupation } from '@/domain/catalogue/occupations';
-import { EVERYDAY_WORDS } from '../language/everyday-words';
-import { GENERAL_PERSONS } from '../language/general-words';
-import { activityOf, genderless } from '../language/stems';
+import { TRAITS } from '../language/everyday-words';
+import { GENERAL_ACTIVITIES, GENERAL_PERSONS } from '../language/general-words';
+import type { Role } from '../language/grammar';
+import { genderless } from '../language/stems';
 import type { CatalogueIndex } from './catalogue-index';
 import { guessOccupation } from './guess-occupation';
 import type { Match } from './matches';
+import { isIntroduced, namesPerson, nounGroups } from './persons';
+import type { Finding } from './plausibility';
 import { likeliestStems, type Word } from './readings';
 import { selectMatches } from './select';
 
-export interface Title {
+export interface Title extends Finding {
   occupation: Occupation;
-  words: Word[];
   /** The word for the person. A workplace like "Lager" has none. */
   head: Word | undefined;
   isGuessed: boolean;
 }
 
-const PERSON_ENDING =
-  /(?:..[^i]er|ierer|shier|zier|rrier|telier|rtier|.[st]or|ist|ista|[^r]ant|orant|[^m]ent|eur|euse|oer|ian|ess|aer|ary|^koch|^bot|wirt|schmied|clerk|cook|chef|mason|guard|smith|wright|mechan|host|maid|nurs|mann|man)$/i;
-const THING_ENDING =
-  /(?:lager|center|zimmer|wasser|fenster|theater|computer|container|water|paper|counter|order|plant|press|motor)$/i;
+const ROLES_INSIDE_A_TITLE: Role[] = ['link', 'place', 'and', 'comma'];
 const VERB_ENDING = /(?:en|e|t|ung|ing|ed)$/;
-const INTRODUCES_TITLE = /^(?:als|bin|war|beruf|gelernter?|ausgebildeter?|zum|zur|as|was|am|been)$/;
-const MOST_WORDS_IN_TITLE = 7;
+const WAS_THERE = /^(?:war|was|bin)$/;
+const MOST_WORDS_IN_HEADING = 8;
+const MOST_WORDS_IN_SENTENCE = 4;
 
-function headStems({ readings }: Word): string[] {
-  return readings.flatMap((reading) => reading.slice(-1));
-}
-
-function namesPerson(word: Word): boolean {
-  if (word.role !== 'content' || EVERYDAY_WORDS.has(word.text)) return false;
-  return headStems(word).some(
-    (stem) => GENERAL_PERSONS.has(stem) || (PERSON_ENDING.test(stem) && !THING_ENDING.test(stem)),
-  );
+function verbEnding(word = ''): string | undefined {
+  return VERB_ENDING.exec(genderless(word))?.[0];
 }
 
 /** Stems alone would take "Pizza kochen" for "Pizzakoch", so the words must stand together and be no verbs. */
-function readsAsTitle(
-  { phrase, pieces, words, isVerbatim, isPartial, spansList }: Match<Occupation>,
-  text: Word[],
-): boolean {
-  const stretch = text.slice(words[0]?.position, words[words.length - 1]?.position);
+function readsAsTitle(match: Match<Occupation>, text: Word[]): boolean {
+  const { phrase, pieces, words, isVerbatim, isPartial, spansList } = match;
+  const start = words[0]?.position ?? 0;
+  const stretch = text.slice(start, words.at(-1)?.position);
   const isUnbroken = stretch.every(
-    (word) => words.includes(word) || ['link', 'place', 'and', 'comma'].includes(word.role),
+    (word) => words.includes(word) || ROLES_INSIDE_A_TITLE.includes(word.role),
   );
   if (!isUnbroken || isPartial || spansList) return false;
-  const endingOf = (word = ''): string | undefined => VERB_ENDING.exec(genderless(word))?.[0];
-  const ending = endingOf(pieces[pieces.length - 1]?.word.text);
-  const isAfterPlace = text[(words[0]?.position ?? 0) - 1]?.role === 'place';
+  if (isVerbatim || text[start - 1]?.role === 'place') return true;
+  const ending = verbEnding(pieces.at(-1)?.word.text);
+  return ending === verbEnding(phrase.words.at(-1)) || (ending === undefined && pieces.length > 1);
+}
+
+function listedTitles(matches: Match<Occupation>[], text: Word[]): Title[] {
+  // Of two overlapping titles, the one that reaches further right holds the head word. Ties keep this order.
+  const candidates = matches
+    .filter((match) => readsAsTitle(match, text))
+    .sort((a, b) => (b.words.at(-1)?.position ?? 0) - (a.words.at(-1)?.position ?? 0));
+  return selectMatches(candidates)
+    .filter(({ words, ownWords }) => words.length === ownWords.length)
+    .map(({ phrase, words }) => {
+      const head = words.filter(namesPerson).pop();
+      // "Ich gehe zum Friseur" names no job of one's own.
+      const isVisited = /^(?:zu[mr]|beim?|vom|the)$/.test(text[(words[0]?.position ?? 0) - 1]?.text ?? '');
+      const isSure =
+        isIntroduced(words, text) || (head ? !isVisited : text.some((word) => WAS_THERE.test(word.text)));
+      return { occupation: phrase.meaning, words, head, isGuessed: false, isSure };
+    });
+}
+
+/** Many occupations are some "Mechaniker" or "machine operator", so the words around decide. Not so for "Dachdecker". */
+function isOpenToModifiers({ words, occupation }: Title, { titles, lexicon }: CatalogueIndex): boolean {
+  const stems = words.flatMap((word) => likeliestStems(word, lexicon, words));
+  const uses = titles.meaningsOf(stems.at(-1) ?? '');
+  const isSharedHead = uses !== undefined && uses.of(occupation) < uses.total / 2;
+  return isSharedHead && stems.slice(0, -1).every((stem) => GENERAL_ACTIVITIES.has(stem));
+}
+
+function isHeading(group: Word[], text: Word[]): boolean {
+  const roleAfter = text[group.length]?.role ?? 'stop';
   return (
-    isVerbatim ||
-    isAfterPlace ||
-    ending === undefined ||
-    ending === endingOf(phrase.words[phrase.words.length - 1])
+    group[0]?.position === 0 && group.length <= MOST_WORDS_IN_HEADING && ['stop', 'comma'].includes(roleAfter)
   );
 }
 
-/** The stretches of a text that could each be one title: no pronoun, auxiliary or punctuation inside. */
-function nounGroups(text: Word[]): Word[][] {
-  const groups: Word[][] = [[]];
-  for (const word of text) {
-    const group = groups[groups.length - 1] ?? [];
-    const continues = ['and', 'link', 'place'].includes(word.role) && !INTRODUCES_TITLE.test(word.text);
-    if (word.role === 'content' || (continues && group.length > 0)) group.push(word);
-    else if (group.length > 0) groups.push([]);
-  }
-  return groups.filter((group) => group.length > 0);
+/** The words of an unlisted title, where one is to be expected: as the first line, or after "als" and the like. */
+function titleStretch(group: Word[], text: Word[]): Word[] {
+  if (isHeading(group, text)) return group;
+  if (!isIntroduced(group, text)) return [];
+  const isPerson = group.slice(0, MOST_WORDS_IN_SENTENCE).map(namesPerson);
+  return group.slice(0, isPerson.findIndex((person, at) => person && !isPerson[at + 1]) + 1);
 }
 
-function isIntroduced(first: Word, text: Word[]): boolean {
-  const before = text.slice(Math.max(0, first.position - 3), first.position).reverse();
-  const cue = before.find(
-    ({ text: word, role }) => INTRODUCES_TITLE.test(word) || (role !== 'link' && role !== 'filler'),
-  );
-  return cue !== undefined && cue.role !== 'place' && INTRODUCES_TITLE.test(cue.text);
-}
-
-/** Looks for an unlisted title where one is to be expected: as the first line, or after "als" and the like. */
-function guessTitle(group: Word[], listed: Title[], text: Word[], index: CatalogueIndex): Title | undefined {
-  const [first] = group;
-  if (!first) return undefined;
-  const roleAfter = text[first.position + group.length]?.role ?? 'stop';
-  const isHeading =
-    first.position === 0 && group.length <= MOST_WORDS_IN_TITLE && ['stop', 'comma'].includes(roleAfter);
-  if (!isHeading && !isIntroduced(first, text)) return undefined;
-
-  const persons = group.slice(0, isHeading ? undefined : 4).filter(namesPerson);
-  const head = isHeading
-    ? persons[persons.length - 1]
-    : persons.find((word) => !persons.some(({ position }) => position === word.position + 1));
-  if (!head) return undefined;
-  const untilHead = group.slice(0, group.indexOf(head) + 1);
+function guessTitle(stretch: Word[], listed: Title[], index: CatalogueIndex): Title[] {
+  const head = stretch.filter(namesPerson).pop();
+  if (!head) return [];
   const ownTitle = listed.find((title) => title.words.includes(head));
   // In "Maler und Verputzer" the first title is no modifier of the second.
-  const isList = untilHead.some(({ role }) => role === 'and');
+  const isList = stretch.some(({ role }) => role === 'and');
   const others = listed
     .filter((title) => isList && title !== ownTitle && title.head)
     .flatMap((title) => title.words);
-  const words = (isHeading ? group : untilHead).filter(
-    (word) => word.role === 'content' && !others.includes(word),
+  const words = stretch.filter(
+    (word) => word.role === 'content' && !others.includes(word) && !TRAITS.has(word.text),
   );
-  if (ownTitle && (words.length === ownTitle.words.length || !isOpenToModifiers(ownTitle, index)))
-    return undefined;
+  if (ownTitle && (words.length <= ownTitle.words.length || !isOpenToModifiers(ownTitle, index))) return [];
 
-  const stemsOf = (some: Word[]): string[] => some.flatMap((word) => titleStems(word, index));
+  const stemsOf = (some: Word[]): string[] =>
+    some.flatMap((word) => likeliestStems(word, index.lexicon, words));
   const stems = stemsOf(words);
-  if (!stems.some((stem) => !GENERAL_PERSONS.has(stem))) return undefined;
+  if (stems.every((stem) => GENERAL_PERSONS.has(stem))) return [];
   const headIndex = stemsOf(words.slice(0, words.indexOf(head) + 1)).length - 1;
-  const occupation = guessOccupation(stems, headIndex, index);
-  return occupation && { occupation, words, head, isGuessed: true };
-}
-
-function titleStems(word: Word, { lexicon }: CatalogueIndex): string[] {
-  const agent = word.readings.find(
-    (stems) => stems.length === 1 && lexicon.hasStem(activityOf(stems.join('')) ?? ''),
-  );
-  const isKnown = headStems(word).some((stem) => lexicon.hasStem(stem));
-  return !isKnown && agent ? agent : likeliestStems(word, lexicon);
-}
-
-/** "Mechaniker" is the head of many occupations' titles, so the words around it decide. "Dachdecker" is not. */
-function isOpenToModifiers({ words, occupation }: Title, { titles }: CatalogueIndex): boolean {
-  const stems = words.flatMap(({ readings }) => readings[0] ?? []);
-  const uses = stems.length === 1 ? titles.meaningsOf(stems.join('')) : undefined;
-  return uses !== undefined && uses.of(occupation) < uses.total / 2;
+  const occupation = guessOccupation({ stems, headIndex, ofHeadAlone: ownTitle?.occupation }, index);
+  return occupation ? [{ occupation, words, head, isGuessed: true, isSure: true }] : [];
 }
 
 export function findTitles(matches: Match<Occupation>[], text: Word[], index: CatalogueIndex): Title[] {
-  const candidates = matches.filter((match) => readsAsTitle(match, text));
-  // Of two overlapping titles, the one that reaches further right holds the head word.
-  const listed = selectMatches(
-    candidates.map((match) => ({
-      ...match,
-      score: match.score + (match.words[match.words.length - 1]?.position ?? 0) / 1000,
-    })),
-  )
-    .filter(({ words, ownWords }) => words.length === ownWords.length)
-    .map(({ phrase, words }) => ({
-      occupation: phrase.meaning,
-      words,
-      head: words.filter(namesPerson).pop(),
-      isGuessed: false,
-    }));
-  const guessed = nounGroups(text).flatMap((group) => guessTitle(group, listed, text, index) ?? []);
+  const listed = listedTitles(matches, text);
+  const guessed = nounGroups(text).flatMap((group) => guessTitle(titleStretch(group, text), listed, index));
   const guessedWords = new Set(guessed.flatMap(({ words }) => words));
   return [...guessed, ...listed.filter(({ words }) => !words.some((word) => guessedWords.has(word)))];
 }

@@ -2,11 +2,11 @@ import { wordGroups } from './spelling';
 import { stemOf } from './stems';
 
 const GERMAN = `reinigen putzen saeubern sauber saubermachen wischen,
-  montieren einbauen installieren aufbauen anbringen zusammenbauen aufstellen anschliessen zusammenschrauben,
+  montieren einbauen installieren aufbauen anbringen zusammenbauen aufstellen anschliessen aufhaengen,
   pruefen kontrollieren ueberpruefen checken testen, reparieren instandsetzen flicken,
   herstellen machen fertigen anfertigen erstellen produzieren zubereiten erzeugen erledigen durchfuehren,
   verlegen legen, wechseln tauschen austauschen auswechseln erneuern, betreuen kuemmern versorgen aufpassen
-  beaufsichtigen hueten, planen organisieren koordinieren, bearbeiten abwickeln, schreiben verfassen ausstellen,
+  beaufsichtigen hueten begleiten, planen organisieren koordinieren, bearbeiten abwickeln, schreiben verfassen ausstellen,
   auffuellen nachfuellen einraeumen befuellen verraeumen einsortieren, verpacken packen einpacken abpacken,
   liefern ausliefern zustellen ausfahren austragen, annehmen entgegennehmen aufnehmen, leiten fuehren,
   eingeben erfassen eintippen einpflegen eintragen, schneiden schnippeln schnibbeln zuschneiden schnitt stutzen,
@@ -16,7 +16,8 @@ const GERMAN = `reinigen putzen saeubern sauber saubermachen wischen,
   mitarbeiter personal kollege, mensch leute person, senior alte aeltere, kasse kassa, buffet buefett,
   angehoerige oma opa mutter vater eltern grossmutter grossvater grosseltern schwiegermutter schwiegervater,
   kind enkel geschwister sohn tochter, software programm system, azubi lehrling auszubildende,
-  wohnung haus, schein ausweis zertifikat nachweis, handy smartphone, sosse sauce`;
+  wohnung haus, schein ausweis zertifikat nachweis, handy smartphone, email mail,
+  fahrrad velo velos, sosse sauce`;
 
 const ENGLISH = `clean wash scrub wipe, install fit mount, repair fix mend, check inspect test,
   make prepare produce create do, handle process deal, change replace, plan organize coordinate arrange,
@@ -30,6 +31,8 @@ const FAMILIES = new Map([
   ...wordGroups(GERMAN, (word) => stemOf(word, 'de')),
   ...wordGroups(ENGLISH, (word) => stemOf(word, 'en')),
 ]);
+
+export const FAMILY_MEMBERS = [...FAMILIES.keys()];
 
 /** One key for words that stand in for each other inside a phrase: "Fenster putzen", "Fenster reinigen". */
 export function familyOf(stem: string): string {

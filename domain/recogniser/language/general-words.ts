@@ -23,7 +23,9 @@ export const GENERAL_ACTIVITIES = new Set([
     fuehren anwenden einsetzen planen organisieren ueberwachen verwalten vorbereiten gestalten pruefen
     kontrollieren einrichten management system anlagen maschinen geraete mittel kunde lehre recht vorschriften
     bestimmungen bau dienst service produkte waren artikel software programm methoden prozesse steuern
-    behandeln berechnen ermitteln entwickeln analyse machen wirtschaft betrieb`,
+    behandeln berechnen ermitteln entwickeln analyse machen wirtschaft betrieb massnahmen erzeugnisse konzepte
+ standards bedarf einrichtungen ausruestung zubehoer uebertragen optimieren erledigen einhalten beachten
+ pflege abfertigen allgemein spezial technisch fach`,
     'manage operate use make handle process system equipment service plan prepare',
   ),
 ]);
@@ -44,8 +46,6 @@ export const GENERAL_PERSONS = stems(
 /** Three-letter words that do occur in compounds. Any others would cut words apart by chance. */
 export const SHORT_PARTS = stems(
   `bau gas oel lkw pkw kfz bus cnc cad sps edv bar eis bad rad zug tor gut hof amt tee ton web mag mig wig sap
-  alt alu see weg box`,
+  ware wesen alu see weg box`,
   'man bar car saw die gas',
 );
-
-export const GENERAL_STEMS = [...GENERAL_ACTIVITIES, ...GENERAL_PERSONS, ...SHORT_PARTS];

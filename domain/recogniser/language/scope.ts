@@ -5,7 +5,7 @@ import type { Token } from './tokens';
 export type Stance = 'claimed' | 'wished' | 'denied';
 
 /** The positions of the words that name one thing. */
-export type Span = number[];
+type Span = number[];
 
 const HARMLESS_NEGATION =
   /^(?:(?:kein|keine|no|not a) problem|nicht (?:nur|schlecht|schlimm)|not (?:only|just|bad)|(?:dont|not) mind|(?:nichts|nix) (?:aus\b|ausser|gegen)|nothing except)/;
@@ -13,7 +13,8 @@ const HARMLESS_AFTER =
   /(?:(?:stoert|stoeren) mich (?:\w+ )?nicht|nicht schlecht|(?:nichts|nix|nothing) (?:ausser|except))$/;
 const OTHER_PERSON =
   /^(?:meine?|my) (?:mann|frau|bruder|schwester|vater|mutter|sohn|tochter|freund|freundin|onkel|tante|chef|kollege|husband|wife|brother|sister|father|mother|dad|mum|mom|son|daughter|friend|boss) (?:ist|war|kann|hat|arbeitet|macht|faehrt|spricht|is|was|can|has|works|does|drives|speaks)\b/;
-const OWN_NAME = /^(?:heisse|name ist|name is)\b/;
+const NAME_OR_RIDE = /^(?:heisse|name ist?|mit dem (?:bus|taxi))\b/;
+const NEW_STATEMENT = /^(?:spreche|arbeite|mache|fahre|koche|putze|gut|sehr|speak|work|drive|like|good)$/;
 const EMPLOYERS_OFFER = /^(?:wir bieten|we offer|we provide)\b/;
 const GERMAN_WILL = /\b(?:ich will|will ich)\b|^will\b/;
 
@@ -44,9 +45,9 @@ class Sentence {
       const isHarmless =
         HARMLESS_NEGATION.test(ahead()) || HARMLESS_AFTER.test(phraseAt(this.tokens, at - 3, at + 1));
       if (!isHarmless) this.mark(this.negated(at, role), 'denied');
-    } else if (/^(?:meine?|my|heisse|name|wir|we)$/.test(text)) {
+    } else if (/^(?:meine?|my|heisse|name|mit|wir|we)$/.test(text)) {
       if (OTHER_PERSON.test(ahead())) this.mark(this.following(at + 2), 'denied');
-      if (OWN_NAME.test(ahead()))
+      if (NAME_OR_RIDE.test(ahead()))
         this.mark(this.spansWithin(at, this.next(at, ['and', 'comma', 'stop', 'subject'])), 'denied');
       if (EMPLOYERS_OFFER.test(ahead()))
         this.mark(this.spansWithin(at, this.next(at + 2, ['stop'])), 'denied');
@@ -93,10 +94,17 @@ class Sentence {
     for (let at = marker + 1; ; at++) {
       const role = this.role(at);
       if (role === 'stop' || role === 'subject' || (role === 'auxiliary' && hasContent)) return at;
-      if (role === 'and' && !hasContent) return at;
+      if (role === 'and' && !(hasContent && this.continuesAfterAnd(marker, at))) return at;
       if (role === 'comma' && !(hasContent && this.continuesWithOr(at))) return at;
       hasContent ||= role === 'content';
     }
+  }
+
+  /** "Kein" is said anew for each thing, except after a preposition: "keine Erfahrung mit Excel und Word". */
+  private continuesAfterAnd(marker: number, and: number): boolean {
+    if (NEW_STATEMENT.test(this.tokens[and + 1]?.text ?? '')) return false;
+    const isAfterKein = this.tokens[and]?.text === 'und' && this.tokens[marker]?.text.startsWith('kein');
+    return !isAfterKein || this.next(marker, ['link', 'place']) < and;
   }
 
   private continuesWithOr(comma: number): boolean {
@@ -110,12 +118,18 @@ class Sentence {
     for (let at = marker - 1; at >= 0; at--) {
       const nearest = this.spansWithin(at - 1, at + 1);
       if (nearest.length > 0) return hasVerb ? (this.openingList(at) ?? nearest) : nearest;
-      const role = this.role(at);
+      const role: Role = this.isFiniteVerb(at) && !hasVerb ? 'auxiliary' : this.role(at);
       if (role === 'stop' || role === 'comma' || role === 'and' || role === 'content') break;
       if (role === 'subject' && (hasVerb || this.tokens[at]?.text === 'i')) break;
       hasVerb ||= role === 'auxiliary';
     }
     return [];
+  }
+
+  private isFiniteVerb(at: number): boolean {
+    return (
+      this.role(at) === 'content' && /^(?!weiss )\w+ (?:ich|mir)$/.test(phraseAt(this.tokens, at, at + 2))
+    );
   }
 
   /** The list that ends here, if its clause begins with it. */
@@ -163,7 +177,12 @@ class Sentence {
   }
 }
 
-/** Tells for each span whether the text claims it, wishes for it, or denies it. */
-export function stancesOf(tokens: Token[], spans: Span[]): Stance[] {
-  return new Sentence(tokens, spans).stances;
+/** Tells for each of the things that a text names whether it is claimed, wished for or denied. */
+export function stancesOf<Thing>(
+  tokens: Token[],
+  things: Thing[],
+  spanOf: (thing: Thing) => Span,
+): (thing: Thing) => Stance {
+  const { stances } = new Sentence(tokens, things.map(spanOf));
+  return (thing) => stances[things.indexOf(thing)] ?? 'claimed';
 }

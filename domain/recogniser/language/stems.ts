@@ -6,7 +6,8 @@ import { wordGroups } from './spelling';
 // Word ends that no stemmer brings together: nouns of verbs, and plurals with an umlaut or -er.
 const GERMAN_ENDS = wordGroups(`nehmen nahme nahmen, geben gabe gaben, montieren montage montagen,
   reparieren reparatur reparaturen, kontrollieren kontrolle kontrollen, produzieren produktion,
-  analysieren analyse analysen, transportieren transport transporte, konstruieren konstruktion,
+  analysieren analyse analysen, transport transportieren transportiere transportiert,
+  konstruieren konstruktion,
   disponieren disposition, kind kinder kindern, buch buecher buechern, haus haeuser haeusern,
   dach daecher daechern, rad raeder raedern, glas glaeser glaesern, bild bilder bildern,
   schild schilder schildern, bad baeder baedern, baum baeume baeumen, wand waende waenden, boden boeden,
@@ -15,24 +16,24 @@ const GERMAN_ENDS = wordGroups(`nehmen nahme nahmen, geben gabe gaben, montieren
   kuh kuehe kuehen, strauss straeusse, platz plaetze plaetzen, kanal kanaele kanaelen, kran kraene,
   holz hoelzer, wurst wuerste, topf toepfe, kraft kraefte kraeften, konto konten, koch koechin koeche,
   kaufmann kauffrau kaufleute, fachmann fachfrau fachleute, material materialien, zug zuege zuegen,
-  buero bueros, auto autos, foto fotos, video videos, lkw lkws, pkw pkws, pc pcs, pizza pizzen pizzas,
+  mail mails, buero bueros, auto autos, foto fotos, video videos, lkw lkws, pkw pkws, pc pcs, pizza pizzen pizzas,
   kamera kameras, handy handys, menue menues, taxi taxis, baby babys, bus busse bussen,
-  kaufmaennisch kaufm, technisch techn, ausbilder`);
+  kaufmaennisch kaufm, technisch techn`);
 const GERMAN_END = new RegExp(`(?:${[...GERMAN_ENDS.keys()].join('|')})$`);
 const LAST_LETTERS = new Set([...GERMAN_ENDS.keys()].map((end) => end.slice(-3)));
 
-const THING_IN_UNG =
-  /(?:^rechn|zeit|wohn|^lad|kleid|send|^dicht|heiz|^zeichn|ordn|^buch|^bestell)ung(?:en)?$/;
-const FEMININE = /(er|ist|ent|ant|eur|oer|or|ar|aer|wirt|wart|schmied|at|chef|graf|ekt|eut)in(?:nen)?$/;
+const THING_IN_UNG = /(?:^rechn|zeit|wohn|^lad|kleid|send|^dicht|heiz|^zeichn|ordn|^buch)ung(?:en)?$/;
+const FEMININE = /(er|ist|ent|ant|eur|oer|or|ar|aer|wirt|wart|schmied|at|chef|graf|ekt|eut|nom)in(?:nen)?$/;
 const FEMININE_OF_E = /(hilf|bot|log|gog|beamt|gesell|lots|expert)in(?:nen)?$/;
-const ADJECTIVE = /(isch|lich|[^nt]ig|stellt|end|beamt|iert|lernt|ell|tragt|aeftigt)e[rsm]$/;
+const ADJECTIVE =
+  /(isch|lich|[^nt]ig|stellt|[^lst]end|beamt|iert|lernt|(?:[in]|[tsdn]u)ell|tragt|aeftigt)e[rsm]$/;
 
 /** The masculine of a German word for a person, and one form for all genders of an adjective. */
 export function genderless(word: string): string {
   if (word.endsWith('in') || word.endsWith('innen')) {
     return word.replace(FEMININE, '$1').replace(FEMININE_OF_E, '$1e');
   }
-  return /(?:st|t|k)eller$/.test(word) ? word : word.replace(ADJECTIVE, '$1e');
+  return word.replace(ADJECTIVE, '$1e');
 }
 
 /** Snowball also cuts endings that change the meaning here: a Drucker is not drucken. They are put back. */
@@ -48,7 +49,7 @@ function germanStem(word: string): string {
     base = base.replace(/([bdgkpst])lung(?:en)?$/, '$1el').replace(/(...)ung(?:en)?$/, '$1en');
   }
   base = base.replace(/(ier)t(?:en?)?$|(el)n$/, '$1$2');
-  return stemKeeping(base, snowballGerman(base), /^(?:er|ig|ik|isch|lich|end|heit|keit)+/).replace(
+  return stemKeeping(base, snowballGerman(base), /^(?:e[rm]|e?st|ig|ik|isch|lich|end|heit|keit)+/).replace(
     /isch$/,
     'ik',
   );
@@ -60,7 +61,11 @@ export function stemOf(word: string, locale: Locale): string {
   const american = word
     .replace(/(..[^v])is(e|ed|ing|ation)$/, '$1iz$2')
     .replace(/(wo)?m[ae]n$|person$/, 'man');
-  return stemKeeping(american, snowballEnglish(american), /^(?:(?:at|iz)?[eo]r|ant)/).toUpperCase();
+  return stemKeeping(american, snowballEnglish(american), /^(?:(?:at|iz|l)?[eo]r|ant)/).toUpperCase();
+}
+
+export function isEnglishStem(stem: string): boolean {
+  return stem !== stem.toLowerCase();
 }
 
 /** The stem of what a person does: "schweisser" → "schweiss", "WELDER" → "WELD". */

@@ -14,10 +14,11 @@ const GENDER_NOTE = /\(?\b[mwfdx](?: ?[/|,] ?[mwfdxi]\b){1,3}\)?|\((?:all gender
 const GENDER_ENDING = /(?:[*:_]|\/-?)(?:innen|in|frau|mann|r|e|n)(?![a-zäöüß])|\((?:innen|in|r|e)\)/g;
 const SHORTENED = /\b(?:z\. ?b|u\. ?a|ca|bzw|inkl|ggf|evtl|usw|etc|e\. ?g)\./gi;
 const CLIPPED_ADJECTIVE = /\b(kaufm|techn|med|gepr|staatl|u)\./gi;
+const ANSWERED_QUESTION = /[:?](?= ?(?:leider )?(?:nein|nee|no|nicht|keinen?) ?(?:[.,!]|$))/gi;
 const PREFIX = `(?:${VERB_PARTICLES.join('|')}|be|ent|ver|de|im|ex)`;
 const SHARED_VERB = new RegExp(`\\b(${PREFIX})(?:- ?(?:und|oder|u|&|/) ?)(${PREFIX})([a-zäöüß]{3,})`, 'gi');
 const LETTER = 'a-zA-Z0-9À-ÖØ-öø-ɏ\\u0300-\\u036f';
-const PIECE = new RegExp(`(?: -)?[${LETTER}]+(?:['’\`´][a-zA-Z]+)?|[,/&+()•]|[.!?;:\\n]`, 'g');
+const PIECE = new RegExp(`\\d+[.,]\\d+|(?: -)?[${LETTER}]+(?:['’\`´][a-zA-Z]+)?|[,/&+()•]|[.!?;:\\n]`, 'g');
 
 function toToken(piece: string): Token {
   const lacksStart = piece.startsWith(' -');
@@ -30,7 +31,17 @@ function toToken(piece: string): Token {
 function roleOfPiece(text: string): Role {
   if ('.!?;:\n'.includes(text)) return 'stop';
   if ('()•'.includes(text)) return 'comma';
+  if (/^\d+$/.test(text)) return 'filler';
   return '/&+'.includes(text) ? 'and' : roleOf(text);
+}
+
+/** "I am" is not "am Band", and "ich mag schweißen" is not MAG welding. */
+function inContext(token: Token, at: number, tokens: Token[]): Token {
+  const [before, after] = [tokens[at - 1]?.text, tokens[at + 1]?.text];
+  if (token.text === 'am' && before === 'i') return { ...token, role: 'auxiliary' };
+  if (token.text === 'weg' && before === 'ist') return { ...token, role: 'no' };
+  const isLiking = token.text === 'mag' && (before === 'ich' || after === 'ich') && !token.inCapitals;
+  return isLiking ? { ...token, text: 'moegen', role: 'auxiliary' } : token;
 }
 
 export function tokenise(text: string): Token[] {
@@ -38,14 +49,14 @@ export function tokenise(text: string): Token[] {
     ? text
         .replace(GENDER_NOTE, ' ')
         .replace(GENDER_ENDING, '')
+        .replace(/\be-mail/gi, 'email')
+        .replace(/\b(außer|ausser|no)-/gi, '$1')
         .replace(SHORTENED, ',')
         .replace(CLIPPED_ADJECTIVE, '$1 ')
         .replace(/\bi['’`´]m\b/gi, 'i am')
+        .replace(/\bi['’`´]d\b/gi, 'i would')
+        .replace(ANSWERED_QUESTION, ' ')
         .replace(SHARED_VERB, '$1$3 und $2$3')
     : text;
-  return (cleaned.match(PIECE) ?? [])
-    .map(toToken)
-    .map((token, index, tokens) =>
-      token.text === 'am' && tokens[index - 1]?.text === 'i' ? { ...token, role: 'auxiliary' } : token,
-    );
+  return (cleaned.match(PIECE) ?? []).map(toToken).map(inContext);
 }

@@ -9,7 +9,8 @@ const GERMAN_IRREGULAR = wordGroups(`nehmen nommen nimmt nimmst nahm, schneiden 
   waschen wusch waescht, tragen trug traegt traegst, laden lud laedt laedst, lesen liest, messen misst,
   reissen rissen, treiben trieben, werben worben, weisen wiesen, halten hielt haelt haeltst,
   geben gibt gibst, bringen bracht, sitzen sessen sass, stehen standen, schmelzen schmolzen,
-  flechten flochten, reiten ritten, senden sandt, fangen faengt faengst, schieben schoben, brennen brannt`);
+  flechten flochten, reiten ritten, senden sandt, fangen faengt faengst, schieben schoben, brennen brannt,
+  scheren schoren`);
 const GERMAN_IRREGULAR_END = new RegExp(`(?:${[...GERMAN_IRREGULAR.keys()].join('|')})$`);
 const INFIX = new RegExp(
   `^(${VERB_PARTICLES.join('|')}|gross|instand|staub|sauber|bereit)?(?:ge|zu)(?=.{3,}(?:t|en)$)`,

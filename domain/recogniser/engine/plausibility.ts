@@ -1,0 +1,68 @@
+import { AMBIGUOUS_WORDS, CHAT_CUES, EVERYDAY_WORDS, WORK_CUES } from '../language/everyday-words';
+import { GENERAL_ACTIVITIES } from '../language/general-words';
+import type { Role } from '../language/grammar';
+import { isEnglishStem } from '../language/stems';
+import type { Match } from './matches';
+import type { Word } from './readings';
+
+export interface Finding {
+  words: Word[];
+  /** It would hardly stand in a text that is not about work. */
+  isSure: boolean;
+}
+
+const SHORTEST_HEAD = 4;
+const SHORTEST_SURE_CORRECTION = 9;
+const ACTIVITY = /(?:en|[el][rl]n|ung|ing|ion)$/;
+const PLAIN_VERB_FORM = /(?:en|[el][rl]n|ung|ing|ion|ed|iert|te|st)$|ge.{2,}t$/;
+const NO_PROGRAM = /^(?:an?|the|one|my|home) (?:office|word|outlook)$/;
+const SKILL_AS_VERB = /^(?:naehe|type)$/;
+const BEFORE_A_VERB: Role[] = ['subject', 'auxiliary', 'and', 'comma', 'stop', 'not'];
+const QUESTION_TO_THE_APP =
+  /\b(?:(?:bist|kannst|sprichst|verstehst|magst|hast) du|(?:are|can|do) you|(?:auf|in) \w+ (?:bitte|please))\b|^(?:wie|was|how|what) (?:ist|is)\b/;
+const LONGEST_CHAT = 14;
+
+function standsAsVerb(word: Word, text: Word[]): boolean {
+  const before = text[word.position - 1];
+  if (!before || BEFORE_A_VERB.includes(before.role) || /^(?:to|also|auch)$/.test(before.text)) return true;
+  return text[word.position + 1]?.role === 'subject';
+}
+
+/** Whether a single word only happens to share its stem with a phrase: "Mist" and "misten", "a ship" and "shipping". */
+export function isChanceMatch(match: Match<unknown>, text: Word[]): boolean {
+  const { words, pieces, phrase, isVerbatim, isPartial } = match;
+  const [word] = words;
+  if (words.every(({ role }) => role !== 'content')) return !word?.inCapitals;
+  if (!word || words.length > 1) return false;
+  if (NO_PROGRAM.test(`${text[word.position - 1]?.text} ${word.text}`)) return true;
+  if (isVerbatim) return false;
+  if (EVERYDAY_WORDS.has(word.text)) return !(SKILL_AS_VERB.test(word.text) && standsAsVerb(word, text));
+  // An "italienisches Restaurant" says nothing of the language.
+  if (phrase.words.join('').endsWith('isch')) return !text[word.position + 1]?.text.startsWith('sprach');
+  if (pieces.length > 1) return false;
+  if (isPartial)
+    return pieces.some(
+      ({ stem }) => stem.length < SHORTEST_HEAD || isEnglishStem(stem) || GENERAL_ACTIVITIES.has(stem),
+    );
+  return (
+    ACTIVITY.test(phrase.words.join('')) && !PLAIN_VERB_FORM.test(word.text) && !standsAsVerb(word, text)
+  );
+}
+
+export function isSureMatch({ words, isPartial }: Match<unknown>): boolean {
+  const isDoubtful = ({ text, inCapitals, isCorrected }: Word): boolean =>
+    (AMBIGUOUS_WORDS.has(text) && !inCapitals) || (isCorrected && text.length < SHORTEST_SURE_CORRECTION);
+  return words.length > 1 || !(isPartial || words.some(isDoubtful));
+}
+
+/** Tells "Computer und Kasse" from "mein Computer ist kaputt". */
+export function isAboutWork(text: Word[], findings: Finding[]): boolean {
+  const isShort = text.length <= LONGEST_CHAT;
+  if (isShort && QUESTION_TO_THE_APP.test(text.map((word) => word.text).join(' '))) return false;
+  if (text.some((word) => WORK_CUES.has(word.text))) return true;
+  if (new Set(findings.map(({ words }) => words[words.length - 1])).size > 1) return true;
+  const explained = new Set(findings.flatMap(({ words }) => words));
+  const rest = text.filter((word) => word.role === 'content' && !explained.has(word));
+  if (isShort && rest.some((word) => CHAT_CUES.has(word.text))) return false;
+  return rest.length === 0 || findings.some(({ isSure }) => isSure);
+}

@@ -1,0 +1,179 @@
+import fc from 'fast-check';
+import { describe, expect, test, vi } from 'vitest';
+import { OCCUPATIONS } from '@/domain/catalogue/occupations';
+import { SKILLS } from '@/domain/catalogue/skills';
+import { areasForSkills } from './areas';
+import { recognise } from './recognise';
+
+const idsOf = (entries) => entries.map(({ id }) => id);
+const skillsIn = (text) => idsOf(recognise(text).skills);
+
+function testSkills(cases) {
+  test.each(Object.entries(cases))('%s → %s', (text, ids) => {
+    expect(skillsIn(text).join(' ')).toBe(ids);
+  });
+}
+
+describe('sentences', () => {
+  testSkills({
+    'hab 5 jahre kommisioniert und staplerfahren kann ich auch': 'order-picking forklift',
+    'Excel, Word und ein bisschen Englisch': 'excel word english',
+    'ich kann cleaning und Kasse': 'cleaning cash-register',
+    'I drove a forklift and sold shoes': 'forklift shoe-sales',
+    'ich trage Zeitungen aus': 'newspaper-delivery',
+    'habe Touren geplant und Hecken geschnitten': 'route-planning pruning',
+    'Autos und Motorräder repariert': 'vehicle-repair motorcycle-repair',
+    'haare schneiden gemüse putzen': 'hair-cutting food-preparation',
+    'ich machen pizza': 'pizza-making',
+    'BUEGELN UND NAEHEN': 'ironing sewing',
+    'exel, buchaltung, gabelstabler': 'excel bookkeeping forklift',
+    'ich mag schweißen': 'welding',
+    'MAG schweißen': 'mag-welding',
+    'ich habe im italienischen Restaurant gekellnert': 'serving',
+  });
+});
+
+describe('technical terms', () => {
+  testSkills({
+    'Ablage, Registratur': 'filing',
+    'Gas- und Wasserinstallation': 'gas-installation plumbing',
+    'Terminplanung, -überwachung': 'scheduling-appointments',
+    Titanschweißen: 'welding',
+    Pneumatikkenntnisse: 'pneumatics',
+    Dachrinnen: 'roof-sheet-metal',
+  });
+});
+
+describe('negation and wishes', () => {
+  testSkills({
+    'ich räume Regale ein aber Kasse nicht': 'stocking-shelves',
+    'ich kann kochen und putzen kasse kann ich nicht': 'cooking cleaning',
+    'kasse nicht regale einräumen ja': 'stocking-shelves',
+    'Excel und Word kann ich nicht': '',
+    'ich kann nicht kochen, backen oder nähen': '',
+    'ich habe keinen Führerschein und spreche Englisch': 'english',
+    'ohne Staplerschein Stapler gefahren': 'forklift',
+    'Führerschein: nein. Deutsch: B1': 'german',
+    "I can't weld but I'm good at soldering": 'soldering',
+    'Nachtschicht ist kein Problem': 'night-work',
+    'nicht nur nähen, sondern auch stricken': 'sewing knitting',
+    'ich möchte schweißen lernen, löten kann ich': 'soldering',
+    'Schweißen muss ich noch lernen': '',
+    'meine Schwester kann Excel': '',
+  });
+});
+
+test.each([
+  '',
+  'weiß ich nicht',
+  'warte mal kurz',
+  'mein Computer ist kaputt',
+  'ich muss zur Krankenkasse',
+  'ich gehe zum Friseur',
+  'ich heiße Koch',
+  'sprichst du Englisch',
+  'Kopfschmerzen',
+  'I am a hard worker',
+])('small talk gives nothing: "%s"', (text) => {
+  expect(recognise(text)).toEqual({ skills: [], suggested: [], areas: [], occupations: [] });
+});
+
+describe('job titles', () => {
+  test('a title offers its typical skills and states none', () => {
+    const { skills, suggested, areas } = recognise('ich war Bäckereifachverkäuferin');
+    expect(skills).toEqual([]);
+    expect(idsOf(suggested)).toEqual(expect.arrayContaining(['bakery-sales', 'cash-register']));
+    expect(areas[0]).toBe('retail');
+  });
+
+  test.each([
+    ['Lagerhelfer*in (m/w/d) in Vollzeit', 'logistics'],
+    ['ich war bei Amazon im Lager', 'logistics'],
+    ['ich habe als Regenschirmverkäuferin gearbeitet', 'retail'],
+    ['Metal Roofing Mechanic', 'trades'],
+    ['Item Processing Clerk', 'office'],
+    ['kasiererin', 'retail'],
+    ['Metallverarbeitung', 'manufacturing'],
+  ])('%s offers five or more skills in %s', (text, area) => {
+    const { suggested, areas } = recognise(text);
+    expect(suggested.length).toBeGreaterThanOrEqual(5);
+    expect(areas[0]).toBe(area);
+  });
+
+  test('a title that is an activity states it, but the activity is no title', () => {
+    expect(skillsIn('ich bin Schweißer')).toEqual(['welding']);
+    expect(recognise('ich kann schweißen und kochen').occupations).toEqual([]);
+  });
+
+  test('a wished job gives its area only', () => {
+    const { skills, suggested, areas } = recognise('ich möchte als Koch arbeiten');
+    expect([skills, suggested, areas[0]]).toEqual([[], [], 'hospitality']);
+  });
+
+  test('a job posting gives what it asks for, not what it waives or offers', () => {
+    const posting = `Kommissionierer (m/w/d)
+      Du verpackst Ware und arbeitest mit dem Handscanner. Ein Staplerschein ist nicht nötig.
+      Wir bieten einen Erste-Hilfe-Kurs, Massagen und eine Kantine.`;
+    expect(skillsIn(posting)).toEqual(['order-picking', 'packing', 'hand-scanner']);
+    expect(recognise(posting).areas[0]).toBe('logistics');
+  });
+});
+
+describe('the whole catalogue', () => {
+  test('every label and synonym leads to its skill', () => {
+    const lost = SKILLS.flatMap(({ id, labelDe, labelEn, synonyms }) =>
+      [labelDe, labelEn, ...synonyms]
+        .filter((name) => !skillsIn(name).includes(id))
+        .map((name) => `${name} (${id}) → ${skillsIn(name)}`),
+    );
+    expect(lost).toEqual([]);
+  });
+
+  test('every title leads to its occupation', () => {
+    const occupationsIn = (title) => idsOf(recognise(title).occupations);
+    const lost = OCCUPATIONS.flatMap(({ id, titlesDe, titlesEn }) =>
+      [...titlesDe, ...titlesEn]
+        .filter((title) => !occupationsIn(title).includes(id))
+        .map((title) => `${title} (${id}) → ${occupationsIn(title)}`),
+    );
+    expect(lost).toEqual([]);
+  });
+});
+
+test('languages have no say in the area', () => {
+  expect(areasForSkills(['german', 'english', 'polish', 'forklift'])[0]).toBe('logistics');
+  expect(areasForSkills(['german', 'unknown'])).toEqual([]);
+});
+
+test('any text gives each skill at most once, stated or offered', () => {
+  const piece = fc.oneof(
+    fc.string({ unit: 'binary' }),
+    fc.constantFrom(
+      'nicht',
+      'und',
+      'ich war',
+      'Koch',
+      'kochen',
+      'ein',
+      ', -',
+      'constructor',
+      'x'.repeat(3000),
+    ),
+  );
+  const givesNoSkillTwice = fc.property(fc.array(piece), (pieces) => {
+    const { skills, suggested } = recognise(pieces.join(' '));
+    expect(new Set([...skills, ...suggested]).size).toBe(skills.length + suggested.length);
+  });
+  fc.assert(givesNoSkillTwice, { seed: 1, numRuns: 200 });
+});
+
+test('warming up yields to other work, and an early call is answered all the same', async () => {
+  vi.resetModules();
+  const fresh = await import('./recognise');
+  const onWarm = vi.fn();
+  const warming = fresh.warmUpRecogniser().then(onWarm);
+  await new Promise((resume) => setTimeout(resume, 0));
+  expect(onWarm).not.toHaveBeenCalled();
+  expect(idsOf(fresh.recognise('Stapler fahren').skills)).toEqual(['forklift']);
+  await warming;
+});
