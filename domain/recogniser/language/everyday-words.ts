@@ -60,6 +60,7 @@ export const EVERYDAY_WORDS = new Set([
   verwende meisten meistens geboren druck zeitdruck blutdruck schmerzen verhalten spanien handeln handelt
   massnahmen tipp tipps mangel kasten geschichte geschichten typen bank rueckkehr kannten aussicht aushalten
   beschweren kennzeichen eintreten einwaende absichten liefen fielen steige steuer steuern hammer code lappen
+  duerfte gelaende haustuer
   hello hey hi what whats how wie wer thanks thank please sorry goodbye morning evening night nice awesome cool sure maybe
   later whatever something anything everything help skip next back cancel continue example question answer
   over after other better second unemployed retired beginner career most side sort order

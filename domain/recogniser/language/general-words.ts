@@ -25,7 +25,8 @@ export const GENERAL_ACTIVITIES = new Set([
     bestimmungen bau dienst service produkte waren artikel software programm methoden prozesse steuern
     behandeln berechnen ermitteln entwickeln analyse machen wirtschaft betrieb massnahmen erzeugnisse konzepte
  standards bedarf einrichtungen ausruestung zubehoer uebertragen optimieren erledigen einhalten beachten
- pflege abfertigen allgemein spezial technisch fach`,
+ geschaeft ablauf ablaeufe unterlagen pflege
+  abfertigen allgemein spezial technisch fach`,
     'manage operate use make handle process system equipment service plan prepare',
   ),
 ]);
