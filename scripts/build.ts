@@ -27,7 +27,7 @@ const TARGETS: Record<string, (directory: string) => Promise<void>> = {
   server: async (outdir) => {
     await rm(outdir, { recursive: true, force: true });
     await build({
-      entryPoints: { main: 'server/main.ts' },
+      entryPoints: { main: 'server/main.ts', admin: 'server/admin.ts' },
       outdir,
       outExtension: { '.js': '.mjs' },
       bundle: true,

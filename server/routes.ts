@@ -6,8 +6,11 @@ import { companyRoutes } from './features/companies/routes';
 import { discoverRoutes } from './features/discover/routes';
 import { jobRoutes } from './features/jobs/routes';
 import { notificationRoutes } from './features/notifications/routes';
+import { passkeyRoutes } from './features/passkeys/routes';
 import { placeRoutes } from './features/places/routes';
+import { privacyRoutes } from './features/privacy/routes';
 import { profileRoutes } from './features/profiles/routes';
+import { safetyRoutes } from './features/safety/routes';
 import { siteRoutes } from './features/site/routes';
 import { skillRoutes } from './features/skills/routes';
 import { swipeRoutes } from './features/swipes/routes';
@@ -26,6 +29,9 @@ export const ROUTES: Route[] = [
   ...companyRoutes,
   ...notificationRoutes,
   ...authRoutes,
+  ...passkeyRoutes,
+  ...privacyRoutes,
+  ...safetyRoutes,
   ...placeRoutes,
   ...skillRoutes,
   ...siteRoutes,

@@ -1,5 +1,6 @@
 import { eq, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 import type { Role } from '@/domain/vocabulary';
+import { users } from '@/server/db/schema/accounts';
 import { applications } from '@/server/db/schema/applications';
 import { conversations } from '@/server/db/schema/chat';
 import { jobs } from '@/server/db/schema/jobs';
@@ -38,9 +39,18 @@ export function jobIsOpenTo(seekerId: UserId): SQL<boolean> {
 export const jobIsReadableByApplicants = sql<boolean>`(${jobs.deletedAt} is null and ${jobs.status} <> 'draft'
   and not ${jobs.takenDown} and not ${jobs.suspended})`;
 
+function hasApplicationOf(seekerId: UserId): SQL {
+  return sql`exists (select from ${applications}
+    where ${applications.jobId} = ${jobs.id} and ${applications.seekerId} = ${seekerId})`;
+}
+
 export function jobIsReadableBy(seekerId: UserId): SQL {
-  return sql`(${jobIsOpenTo(seekerId)} or ${jobIsReadableByApplicants} and exists (
-    select from ${applications} where ${applications.jobId} = ${jobs.id} and ${applications.seekerId} = ${seekerId}))`;
+  return sql`(${jobIsOpenTo(seekerId)} or ${jobIsReadableByApplicants} and ${hasApplicationOf(seekerId)})`;
+}
+
+/** What a seeker may report or block. It ignores blocks, so that the answer gives none away. */
+export function jobIsKnownTo(seekerId: UserId): SQL {
+  return sql`(${jobs.status} <> 'draft' and ${jobs.deletedAt} is null or ${hasApplicationOf(seekerId)})`;
 }
 
 export function isPartyToApplication({ id, role }: { id: UserId; role: Role }): SQL {
@@ -58,4 +68,14 @@ export const applicationShowsProfile = sql<boolean>`(${applications.status} = 'p
 
 export function isPartyToConversation({ id, role }: { id: UserId; role: Role }): SQL {
   return eq(role === 'seeker' ? conversations.seekerId : conversations.employerUserId, id);
+}
+
+/** Whom a user may report or block: the other side of a chat, ended or not, or of an application that they can see. */
+export function userIsKnownTo({ id, role }: { id: UserId; role: Role }): SQL {
+  const [seekerId, employerId] = role === 'seeker' ? [id, users.id] : [users.id, id];
+  const isVisible = role === 'seeker' ? sql`true` : sql`${applications.status} <> 'withdrawn'`;
+  return sql`(exists (select from ${conversations}
+      where ${conversations.seekerId} = ${seekerId} and ${conversations.employerUserId} = ${employerId})
+    or exists (select from ${applications}
+      where ${applications.seekerId} = ${seekerId} and ${applications.companyId} = ${companyOf(employerId)} and ${isVisible}))`;
 }

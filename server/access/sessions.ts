@@ -1,5 +1,5 @@
 import { addDays } from 'date-fns/addDays';
-import { and, eq, gt, type SQL, sql } from 'drizzle-orm';
+import { and, eq, gt, lte, type SQL, sql } from 'drizzle-orm';
 import { jwtVerify, SignJWT } from 'jose';
 import { RETENTION_DAYS } from '@/domain/limits';
 import type { TokenClaims } from '@/domain/types/account';
@@ -62,6 +62,10 @@ export function endSession(work: Work, sessionId: string): Promise<void> {
 
 export function endAllSessions(work: Work, userId: string): Promise<void> {
   return endSessions(work, eq(sessions.userId, userId));
+}
+
+export function endExpiredSessions(work: Work): Promise<void> {
+  return endSessions(work, lte(sessions.expiresAt, work.now));
 }
 
 /** Says whose token this is, not whether its session still lives. */

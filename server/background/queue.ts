@@ -5,6 +5,10 @@ import type { Work } from '@/server/work';
 export interface QueuedTasks {
   mail_digest: { userId: string };
   rate_reply_speed: { companyId: string };
+  mail_report_alert: { reportId: string };
+  mail_report_receipt: { reportId: string };
+  mail_report_outcome: { reportId: string };
+  mail_measure: { actionId: string };
 }
 
 interface QueuedJob<Payload> {
@@ -25,4 +29,11 @@ export async function enqueue<Task extends keyof QueuedTasks>(
     select count(graphile_worker.add_job(
       ${task}, job.payload, run_at => job."runAt", job_key => ${task} || ':' || job.key, job_key_mode => 'preserve_run_at'))
     from json_to_recordset(${JSON.stringify(jobs)}) as job(payload json, key text, "runAt" timestamptz)`);
+}
+
+/** Takes back the waiting jobs of any task that were queued under this key. */
+export async function dequeue({ db }: Work, key: string): Promise<void> {
+  await db.execute(sql`
+    select count(graphile_worker.remove_job(key)) from graphile_worker.jobs
+    where split_part(key, ':', 2) = ${key}`);
 }

@@ -1,14 +1,22 @@
 import type { Context } from '@/server/context';
 import { rateReplySpeed, rateWaitingCompanies } from '@/server/features/companies/reply-speed';
+import { mailMeasure } from '@/server/features/moderation/measure-mail';
+import { purgeExpired } from '@/server/features/privacy/purge';
+import { mailReportAlert, mailReportOutcome, mailReportReceipt } from '@/server/features/safety/report-mails';
 import type { QueuedTasks } from './queue';
 
 export const QUEUED_TASKS: {
   [Name in keyof QueuedTasks]?: (ctx: Context, payload: QueuedTasks[Name]) => Promise<void>;
 } = {
   rate_reply_speed: rateReplySpeed,
+  mail_report_alert: mailReportAlert,
+  mail_report_receipt: mailReportReceipt,
+  mail_report_outcome: mailReportOutcome,
+  mail_measure: mailMeasure,
 };
 
 /** Times are UTC. Of several processes, one runs each turn. */
 export const SCHEDULED_TASKS: Record<string, { cron: string; task: (ctx: Context) => Promise<void> }> = {
+  purge_expired: { cron: '40 * * * *', task: purgeExpired },
   rate_waiting_companies: { cron: '20 3 * * *', task: rateWaitingCompanies },
 };

@@ -9,6 +9,8 @@ export const moderationKind = pgEnum('moderation_kind', [
   'take_down_job',
   'suspend',
   'restore',
+  'export',
+  'erase',
 ]);
 
 export const blocks = pgTable(

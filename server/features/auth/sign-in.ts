@@ -8,10 +8,9 @@ import { deletedAddresses, users } from '@/server/db/schema/accounts';
 import { only } from '@/server/db/sql';
 import { Refusal } from '@/server/errors';
 import { readAccount } from '@/server/features/account/account';
+import type { UserRow } from '@/server/features/account/lock-users';
 import { transact, type Work } from '@/server/work';
 import { redeemCode } from './codes';
-
-type UserRow = typeof users.$inferSelect;
 
 /** The caller holds a lock on the user's row, so that no suspension or deletion can miss the new session. */
 export async function signIn(work: Work, user: UserRow): Promise<SignedIn> {

@@ -1,0 +1,57 @@
+import {
+  generateAuthenticationOptions,
+  type PublicKeyCredentialRequestOptionsJSON,
+  verifyAuthenticationResponse,
+} from '@simplewebauthn/server';
+import { eq } from 'drizzle-orm';
+import type { PasskeyAnswer } from '@/domain/schemas/passkey';
+import type { PasskeyChallenge, SignedIn } from '@/domain/types/account';
+import type { Context } from '@/server/context';
+import { passkeys, users } from '@/server/db/schema/accounts';
+import { signIn } from '@/server/features/auth/sign-in';
+import { transact, type Work } from '@/server/work';
+import { CHALLENGE_LIFE_MS, issueChallenge, refusePasskey, takeChallenge } from './challenges';
+import { expectations, relyingPartyId } from './relying-party';
+
+/** Names no credentials, so it tells nobody who has an account. */
+export async function offerPasskeySignIn(
+  work: Work,
+): Promise<PasskeyChallenge<PublicKeyCredentialRequestOptionsJSON>> {
+  const options = await generateAuthenticationOptions({
+    rpID: relyingPartyId(work.ctx.config),
+    userVerification: 'required',
+    timeout: CHALLENGE_LIFE_MS,
+  });
+  return issueChallenge(work, null, options);
+}
+
+export async function signInWithPasskey(
+  ctx: Context,
+  { challengeId, credential }: PasskeyAnswer,
+): Promise<SignedIn> {
+  const expectedChallenge = await takeChallenge(ctx, null, challengeId);
+  return transact(ctx, async (work) => {
+    const [found] = await work.db
+      .select({ passkey: passkeys, user: users })
+      .from(passkeys)
+      .innerJoin(users, eq(users.id, passkeys.userId))
+      .where(eq(passkeys.credentialId, credential.id))
+      .for('share', { of: users });
+    if (!found || found.user.deletedAt) refusePasskey();
+
+    const { id, credentialId, publicKey, counter } = found.passkey;
+    const { verified, authenticationInfo } = await verifyAuthenticationResponse({
+      response: credential,
+      expectedChallenge,
+      credential: { id: credentialId, publicKey: new Uint8Array(publicKey), counter },
+      ...expectations(ctx.config),
+    }).catch(refusePasskey);
+    if (!verified) refusePasskey();
+
+    await work.db
+      .update(passkeys)
+      .set({ counter: authenticationInfo.newCounter, lastUsedAt: work.now })
+      .where(eq(passkeys.id, id));
+    return signIn(work, found.user);
+  });
+}

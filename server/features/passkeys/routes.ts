@@ -1,0 +1,44 @@
+import { newPasskeySchema, passkeyAnswerSchema } from '@/domain/schemas/passkey';
+import { type Route, route } from '@/server/http/route';
+import { transact, transactAs } from '@/server/work';
+import { addPasskey, listPasskeys, offerNewPasskey, removePasskey } from './own-passkeys';
+import { offerPasskeySignIn, signInWithPasskey } from './passkey-sign-in';
+import { androidAssociation, appleAssociation } from './relying-party';
+
+export const passkeyRoutes: Route[] = [
+  route('POST /auth/passkey/options', { for: 'public' }, async ({ ctx, ip }) => {
+    await ctx.rateLimits.signInsOfIp(ip);
+    return transact(ctx, offerPasskeySignIn);
+  }),
+
+  route(
+    'POST /auth/passkey/verify',
+    { for: 'public', body: passkeyAnswerSchema },
+    async ({ ctx, body, ip }) => {
+      await ctx.rateLimits.signInsOfIp(ip);
+      return signInWithPasskey(ctx, body);
+    },
+  ),
+
+  route('GET /me/passkeys', { for: 'signed-in' }, async ({ ctx, user }) => ({
+    items: await listPasskeys(ctx.db, user.id),
+  })),
+
+  route('POST /me/passkeys/options', { for: 'signed-in' }, ({ ctx, user }) =>
+    transactAs(ctx, user, (work) => offerNewPasskey(work, user.id)),
+  ),
+
+  route('POST /me/passkeys', { for: 'signed-in', body: newPasskeySchema }, ({ ctx, user, body }) =>
+    addPasskey(ctx, user.id, body),
+  ),
+
+  route('DELETE /me/passkeys/:id', { for: 'signed-in' }, ({ ctx, user, id }) =>
+    removePasskey(ctx.db, user.id, id),
+  ),
+
+  route('GET /.well-known/apple-app-site-association', { for: 'public' }, ({ ctx }) =>
+    appleAssociation(ctx.config),
+  ),
+
+  route('GET /.well-known/assetlinks.json', { for: 'public' }, ({ ctx }) => androidAssociation(ctx.config)),
+];

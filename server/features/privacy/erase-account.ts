@@ -1,0 +1,78 @@
+import { randomUUID } from 'node:crypto';
+import { addHours } from 'date-fns/addHours';
+import { eq, like, or, sql } from 'drizzle-orm';
+import { RETENTION_DAYS } from '@/domain/limits';
+import { endAllSessions } from '@/server/access/sessions';
+import { dequeue } from '@/server/background/queue';
+import {
+  deletedAddresses,
+  passkeyChallenges,
+  passkeys,
+  signInCodes,
+  users,
+} from '@/server/db/schema/accounts';
+import { rateLimits, socketIoAttachments } from '@/server/db/schema/cluster';
+import { notices } from '@/server/db/schema/notifications';
+import { blocks, moderationActions, reports } from '@/server/db/schema/safety';
+import type { LiveUser } from '@/server/features/account/lock-users';
+import type { Work } from '@/server/work';
+import { eraseChats } from './erase-chats';
+import { eraseEmployer, eraseSeeker } from './erase-role';
+
+async function eraseIdentity(work: Work, { id, email }: LiveUser): Promise<void> {
+  const { ctx, db, now } = work;
+  await db
+    .update(users)
+    .set({
+      email: null,
+      authId: randomUUID(),
+      locale: 'de',
+      notifyApplications: false,
+      notifyMessages: false,
+      notifyByEmail: false,
+      lastDigestAt: null,
+      suspendedAt: null,
+      createdAt: now,
+      deletedAt: now,
+    })
+    .where(eq(users.id, id));
+  await endAllSessions(work, id);
+  await db.delete(passkeys).where(eq(passkeys.userId, id));
+  await db.delete(passkeyChallenges).where(eq(passkeyChallenges.userId, id));
+
+  const addressHash = ctx.keys.hash('address', email);
+  const expiresAt = addHours(now, RETENTION_DAYS.deletedAddress * 24).toISOString();
+  await db.delete(signInCodes).where(eq(signInCodes.addressHash, addressHash));
+  await db
+    .insert(deletedAddresses)
+    .values({ addressHash, expiresAt })
+    .onConflictDoUpdate({ target: deletedAddresses.addressHash, set: { expiresAt } });
+}
+
+/** The text under a report is left to the purge, so that deleting an account hides no abuse. */
+async function eraseSafetyRecords({ db }: Work, userId: string): Promise<void> {
+  await db.delete(blocks).where(or(eq(blocks.seekerId, userId), eq(blocks.employerUserId, userId)));
+  await db.update(reports).set({ clientId: null }).where(eq(reports.reporterId, userId));
+  await db.update(moderationActions).set({ reason: null }).where(eq(moderationActions.targetUserId, userId));
+}
+
+async function eraseTransients(work: Work, userId: string): Promise<void> {
+  const { db } = work;
+  await db.delete(notices).where(eq(notices.userId, userId));
+  await dequeue(work, userId);
+  // A relayed event names its rooms, and a user's room is their id.
+  await db
+    .delete(socketIoAttachments)
+    .where(sql`position(${Buffer.from(userId)}::bytea in ${socketIoAttachments.payload}) > 0`);
+  await db.delete(rateLimits).where(like(rateLimits.key, `%:${userId}`));
+}
+
+/** The caller holds the user's row lock. The row stays, empty, for the other side's chats to refer to. */
+export async function eraseAccount(work: Work, user: LiveUser): Promise<void> {
+  await eraseIdentity(work, user);
+  // In this order each step has waited for whatever could still add to the next: a match opens a chat, a message a notice.
+  await (user.role === 'seeker' ? eraseSeeker : eraseEmployer)(work, user.id);
+  await eraseChats(work, user);
+  await eraseSafetyRecords(work, user.id);
+  await eraseTransients(work, user.id);
+}

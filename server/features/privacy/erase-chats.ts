@@ -1,0 +1,39 @@
+import { and, eq, inArray, isNotNull, isNull, notExists, sql } from 'drizzle-orm';
+import { DELETED_USER } from '@/domain/vocabulary';
+import { isPartyToConversation } from '@/server/access/policy';
+import type { Actor } from '@/server/access/sessions';
+import { users } from '@/server/db/schema/accounts';
+import { conversations, messages } from '@/server/db/schema/chat';
+import { notices } from '@/server/db/schema/notifications';
+import { endConversations } from '@/server/features/chat/conversations';
+import type { Work } from '@/server/work';
+
+/** Leaves the other side an ended chat with their own words only. The user is already marked as deleted. */
+export async function eraseChats(work: Work, user: Actor): Promise<void> {
+  const { db } = work;
+  const isOwn = isPartyToConversation(user);
+  await endConversations(work, isOwn);
+
+  const ownChats = db.select({ id: conversations.id }).from(conversations).where(isOwn);
+  await db.delete(notices).where(inArray(notices.subjectId, ownChats));
+
+  const remainingParty = db
+    .select({ id: users.id })
+    .from(users)
+    .where(
+      and(
+        sql`${users.id} in (${conversations.seekerId}, ${conversations.employerUserId})`,
+        isNull(users.deletedAt),
+      ),
+    );
+  await db.delete(conversations).where(and(isOwn, notExists(remainingParty)));
+
+  await db
+    .update(messages)
+    .set({ body: DELETED_USER, erased: true, clientId: sql`${messages.id}` })
+    .where(eq(messages.senderId, user.id));
+  await db
+    .update(messages)
+    .set({ interview: null })
+    .where(and(inArray(messages.conversationId, ownChats), isNotNull(messages.interview)));
+}

@@ -1,0 +1,90 @@
+import { and, eq, isNull, notExists, sql } from 'drizzle-orm';
+import { dequeue } from '@/server/background/queue';
+import { applications } from '@/server/db/schema/applications';
+import { jobs, swipes } from '@/server/db/schema/jobs';
+import { notices } from '@/server/db/schema/notifications';
+import { companies, seekerProfiles } from '@/server/db/schema/profiles';
+import { isAnyOf } from '@/server/db/sql';
+import { changedApplicationFields } from '@/server/features/applications/application';
+import { settle } from '@/server/features/applications/settle';
+import type { Work } from '@/server/work';
+
+const STRIPPED_JOB = {
+  status: 'closed',
+  clientId: null,
+  description: '',
+  payText: null,
+  hoursText: null,
+  address: null,
+  placeLabel: '',
+  lat: 0,
+  lng: 0,
+} as const;
+
+/** A deleted employer's job keeps its title for as long as somebody's application shows it. */
+async function eraseUnneededTitles({ db }: Work, jobIds: string[]): Promise<void> {
+  const applied = db
+    .select({ id: applications.id })
+    .from(applications)
+    .where(eq(applications.jobId, jobs.id));
+  await db
+    .update(jobs)
+    .set({ title: '' })
+    .where(and(isAnyOf(jobs.id, jobIds), isNull(jobs.companyId), notExists(applied)));
+}
+
+export async function eraseSeeker(work: Work, seekerId: string): Promise<void> {
+  const { db, emit } = work;
+  const { id, jobId, employerUserId } = changedApplicationFields;
+  const erased = await db
+    .delete(applications)
+    .where(eq(applications.seekerId, seekerId))
+    .returning({ id, jobId, employerUserId });
+  await db.delete(swipes).where(eq(swipes.seekerId, seekerId));
+  await db.delete(seekerProfiles).where(eq(seekerProfiles.userId, seekerId));
+  await eraseUnneededTitles(
+    work,
+    erased.map((application) => application.jobId),
+  );
+
+  const employerIds = [...new Set(erased.map((application) => application.employerUserId))].filter(Boolean);
+  const applicationIds = erased.map((application) => application.id);
+  await db
+    .delete(notices)
+    .where(and(isAnyOf(notices.userId, employerIds), isAnyOf(notices.subjectId, applicationIds)));
+  emit(employerIds, 'data:stale', { topic: 'applications' });
+  emit(employerIds, 'data:stale', { topic: 'jobs' });
+}
+
+export async function eraseEmployer(work: Work, employerId: string): Promise<void> {
+  const { db, now, emit } = work;
+  const [company] = await db
+    .select({ id: companies.id })
+    .from(companies)
+    .where(eq(companies.ownerUserId, employerId));
+  if (!company) return;
+
+  const closed = await db
+    .update(jobs)
+    .set({ ...STRIPPED_JOB, deletedAt: sql`coalesce(${jobs.deletedAt}, ${now})` })
+    .where(eq(jobs.companyId, company.id))
+    .returning({ id: jobs.id });
+  const toCompany = eq(applications.companyId, company.id);
+  await settle(work, toCompany, { status: 'closed' });
+  const applicants = await db
+    .selectDistinct({ id: applications.seekerId })
+    .from(applications)
+    .where(toCompany);
+
+  await db.delete(companies).where(eq(companies.id, company.id));
+  await eraseUnneededTitles(
+    work,
+    closed.map(({ id }) => id),
+  );
+  await dequeue(work, company.id);
+  emit(
+    applicants.map(({ id }) => id),
+    'data:stale',
+    { topic: 'applications' },
+  );
+}

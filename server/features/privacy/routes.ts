@@ -1,0 +1,21 @@
+import { lockCaller } from '@/server/features/account/lock-users';
+import { FileReply, type Route, route } from '@/server/http/route';
+import { transact } from '@/server/work';
+import { eraseAccount } from './erase-account';
+import { exportAccount } from './export-account';
+
+export const privacyRoutes: Route[] = [
+  route(
+    'GET /me/export',
+    { for: 'signed-in' },
+    async ({ ctx, user }) =>
+      new FileReply(await exportAccount(ctx.db, user), {
+        type: 'application/json',
+        downloadAs: 'kannwas-data.json',
+      }),
+  ),
+
+  route('DELETE /me', { for: 'signed-in' }, ({ ctx, user }) =>
+    transact(ctx, async (work) => eraseAccount(work, await lockCaller(work, user.id))),
+  ),
+];

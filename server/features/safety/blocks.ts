@@ -1,0 +1,81 @@
+import { and, eq, type SQL, sql } from 'drizzle-orm';
+import type { Subject } from '@/domain/schemas/safety';
+import type { Block } from '@/domain/types/account';
+import type { Page } from '@/domain/types/list';
+import { DELETED_USER } from '@/domain/vocabulary';
+import { isPartyToApplication, orForbidden } from '@/server/access/policy';
+import type { Actor } from '@/server/access/sessions';
+import type { Db } from '@/server/db/client';
+import { keyset, toPage } from '@/server/db/paging';
+import { applications } from '@/server/db/schema/applications';
+import { conversations } from '@/server/db/schema/chat';
+import { companies, seekerProfiles } from '@/server/db/schema/profiles';
+import { blocks } from '@/server/db/schema/safety';
+import { only } from '@/server/db/sql';
+import { lockCaller } from '@/server/features/account/lock-users';
+import { settle } from '@/server/features/applications/settle';
+import { endConversations } from '@/server/features/chat/conversations';
+import type { Work } from '@/server/work';
+import { isBetween, pairOf } from './pair';
+import { targetOf } from './subject';
+
+const newestFirst = keyset(blocks.createdAt, blocks.id);
+
+async function findBlocks(db: Db, user: Actor, which: SQL | undefined): Promise<Page<Block>> {
+  const name = user.role === 'seeker' ? companies.name : seekerProfiles.firstName;
+  return toPage(
+    await db
+      .select({
+        id: blocks.id,
+        name: sql<string>`coalesce(${name}, ${DELETED_USER})`,
+        createdAt: blocks.createdAt,
+        cursor: newestFirst.cursor,
+      })
+      .from(blocks)
+      .leftJoin(companies, eq(companies.ownerUserId, blocks.employerUserId))
+      .leftJoin(seekerProfiles, eq(seekerProfiles.userId, blocks.seekerId))
+      .where(and(eq(blocks.blockerId, user.id), which))
+      .orderBy(...newestFirst.order)
+      .limit(newestFirst.limit),
+  );
+}
+
+export function listBlocks(db: Db, user: Actor, cursor?: string): Promise<Page<Block>> {
+  return findBlocks(db, user, newestFirst.after(cursor));
+}
+
+function refreshLists({ emit }: Work, blocker: Actor): void {
+  emit([blocker.id], 'data:stale', { topic: 'jobs' });
+  emit([blocker.id], 'data:stale', { topic: 'applications' });
+}
+
+/** The other side sees what it would see anyway: an ended chat, a withdrawal or a refusal. */
+export async function block(work: Work, user: Actor, subject: Subject): Promise<Block> {
+  const { db, now } = work;
+  const targetId = await targetOf(db, user, subject);
+  await lockCaller(work, user.id, targetId);
+
+  const pair = pairOf(user, targetId);
+  await db
+    .insert(blocks)
+    .values({ ...pair, blockerId: user.id, createdAt: now })
+    .onConflictDoNothing();
+  await settle(
+    work,
+    sql`${eq(applications.seekerId, pair.seekerId)} and ${isPartyToApplication({ id: pair.employerUserId, role: 'employer' })}`,
+    { status: user.role === 'seeker' ? 'withdrawn' : 'declined' },
+  );
+  await endConversations(work, sql`${isBetween(conversations, pair)} and ${conversations.active}`);
+  refreshLists(work, user);
+  return only((await findBlocks(db, user, isBetween(blocks, pair))).items);
+}
+
+export async function unblock(work: Work, user: Actor, id: string): Promise<void> {
+  orForbidden(
+    await work.db
+      .delete(blocks)
+      .where(and(eq(blocks.id, id), eq(blocks.blockerId, user.id)))
+      .returning(),
+  );
+  refreshLists(work, user);
+}

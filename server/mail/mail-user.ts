@@ -1,0 +1,16 @@
+import { eq } from 'drizzle-orm';
+import type { Locale } from '@/domain/vocabulary';
+import type { Context } from '@/server/context';
+import { users } from '@/server/db/schema/accounts';
+import { only } from '@/server/db/sql';
+import { layOut, type Letter } from './layout';
+
+/** Writes to a user in their language whatever their notification settings, unless they are deleted by now. */
+export async function mailUser(
+  { db, mailer, config }: Context,
+  userId: string,
+  write: (locale: Locale) => Omit<Letter, 'locale'>,
+): Promise<void> {
+  const { email, locale } = only(await db.select().from(users).where(eq(users.id, userId)));
+  if (email) await mailer.send({ to: email, ...layOut({ locale, ...write(locale) }, config.operator) });
+}
