@@ -1,6 +1,7 @@
 import { parseArgs } from 'node:util';
 import { driverError } from '@/server/db/failures';
 import { dropDatabase, ensureDatabase } from './databases';
+import { seedDemoData } from './demo/seed';
 import { startExpo } from './expo';
 import { readPorts } from './ports';
 import { startDevServer } from './server';
@@ -25,7 +26,10 @@ async function main(): Promise<void> {
   if (reset) await dropDatabase(DATABASE);
   const server = await startDevServer(await ensureDatabase(DATABASE), ports);
 
-  console.log('Starting Kannwas. The first time, building the app takes a minute or two.');
+  console.log(
+    'Starting Kannwas. The first start adds demo data and builds the app, which takes a minute or two.',
+  );
+  await seedDemoData(server.ctx);
   const expo = startExpo(ports);
   const ended = Promise.race([
     stopRequested(),

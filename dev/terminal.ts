@@ -1,5 +1,6 @@
 import { networkInterfaces } from 'node:os';
 import type { Mail } from '@/server/mail/mailer';
+import { DEMO_EMPLOYER, DEMO_SEEKER } from './demo/people';
 import { signInCodeIn } from './mail-fake';
 import type { Ports } from './ports';
 
@@ -17,6 +18,8 @@ export function printWelcome(ports: Ports): void {
   console.log(`
 Kannwas is ready: http://localhost:${ports.app}
 
+  Seeker    ${DEMO_SEEKER.email}
+  Employer  ${DEMO_EMPLOYER.email}
   Phone     ${onNetwork.join(' or ') || 'needs a network that this computer is in'}
   Server    http://localhost:${ports.server}
 

@@ -1,0 +1,45 @@
+import { companySchema } from '@/domain/schemas/company';
+import { type ProfileInput, profileSchema } from '@/domain/schemas/profile';
+import type { Role } from '@/domain/vocabulary';
+import type { Actor } from '@/server/access/sessions';
+import { users } from '@/server/db/schema/accounts';
+import { only } from '@/server/db/sql';
+import { saveCompany } from '@/server/features/companies/company';
+import { reencodeLogo, setLogo } from '@/server/features/companies/logo';
+import { locate } from '@/server/features/places/locate';
+import { saveProfile } from '@/server/features/profiles/profile';
+import { validate } from '@/server/validate';
+import type { Work } from '@/server/work';
+import { drawLogo, type Logo } from './logos';
+
+export interface DemoCompany {
+  email: string;
+  name: string;
+  description: string;
+  address: string;
+  logo?: Logo;
+}
+
+export interface DemoSeeker extends Pick<ProfileInput, 'firstName' | 'skills' | 'areas' | 'jobType'> {
+  email: string;
+  address: string;
+}
+
+async function addUser({ db, now }: Work, email: string, role: Role): Promise<Actor> {
+  const user = { email, role, locale: 'de' as const, notifyByEmail: false, createdAt: now };
+  return only(await db.insert(users).values(user).returning({ id: users.id, role: users.role }));
+}
+
+export async function addEmployer(work: Work, { email, logo, ...company }: DemoCompany): Promise<Actor> {
+  const employer = await addUser(work, email, 'employer');
+  await saveCompany(work, employer.id, validate(companySchema, company));
+  if (logo) await setLogo(work, employer.id, await reencodeLogo(await drawLogo(logo)));
+  return employer;
+}
+
+export async function addSeeker(work: Work, { email, address, ...profile }: DemoSeeker): Promise<Actor> {
+  const seeker = await addUser(work, email, 'seeker');
+  const { label: placeLabel, ...home } = locate({ address });
+  await saveProfile(work, seeker.id, validate(profileSchema, { ...profile, ...home, placeLabel }));
+  return seeker;
+}
