@@ -1,4 +1,4 @@
-import { sql } from 'drizzle-orm';
+import { type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 import type { Work } from '@/server/work';
 
 /** The background tasks that a request can queue, with their payloads. */
@@ -36,4 +36,8 @@ export async function dequeue({ db }: Work, key: string): Promise<void> {
   await db.execute(sql`
     select count(graphile_worker.remove_job(key)) from graphile_worker.jobs
     where split_part(key, ':', 2) = ${key}`);
+}
+
+export function isQueued(task: keyof QueuedTasks, key: SQLWrapper): SQL {
+  return sql`exists (select from graphile_worker.jobs queued where queued.key = ${task} || ':' || ${key})`;
 }

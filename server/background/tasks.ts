@@ -3,11 +3,15 @@ import { rateReplySpeed, rateWaitingCompanies } from '@/server/features/companie
 import { mailMeasure } from '@/server/features/moderation/measure-mail';
 import { purgeExpired } from '@/server/features/privacy/purge';
 import { mailReportAlert, mailReportOutcome, mailReportReceipt } from '@/server/features/safety/report-mails';
+import { mailDigest, queueMissingDigests } from '@/server/features/notifications/digest';
+import { remindEmployers } from '@/server/features/notifications/reminders';
 import type { QueuedTasks } from './queue';
+import { releaseStuckJobs } from './stuck-jobs';
 
 export const QUEUED_TASKS: {
-  [Name in keyof QueuedTasks]?: (ctx: Context, payload: QueuedTasks[Name]) => Promise<void>;
+  [Name in keyof QueuedTasks]: (ctx: Context, payload: QueuedTasks[Name]) => Promise<void>;
 } = {
+  mail_digest: mailDigest,
   rate_reply_speed: rateReplySpeed,
   mail_report_alert: mailReportAlert,
   mail_report_receipt: mailReportReceipt,
@@ -18,5 +22,8 @@ export const QUEUED_TASKS: {
 /** Times are UTC. Of several processes, one runs each turn. */
 export const SCHEDULED_TASKS: Record<string, { cron: string; task: (ctx: Context) => Promise<void> }> = {
   purge_expired: { cron: '40 * * * *', task: purgeExpired },
+  remind_employers: { cron: '0 7 * * *', task: remindEmployers },
+  release_stuck_jobs: { cron: '*/5 * * * *', task: releaseStuckJobs },
+  queue_missing_digests: { cron: '*/5 * * * *', task: queueMissingDigests },
   rate_waiting_companies: { cron: '20 3 * * *', task: rateWaitingCompanies },
 };

@@ -1,19 +1,37 @@
 import { run, type TaskList } from 'graphile-worker';
 import type { Context } from '@/server/context';
 import { createPool } from '@/server/db/client';
+import { isOutage } from '@/server/db/failures';
 import { workerLogger } from '@/server/log';
 import { QUEUED_TASKS, SCHEDULED_TASKS } from './tasks';
 
 const CONCURRENCY = 2;
+
+/** The queue stores a failure's message, which can quote an address or a user's text. */
+async function runDiscreetly({ log }: Context, task: string, running: Promise<void>): Promise<void> {
+  await running.catch((err: unknown) => {
+    log.error({ err, task }, 'task failed');
+    throw new Error('The task failed. The log says how.');
+  });
+}
 
 /** Returns a function that stops the worker once its running jobs are done. */
 export async function startWorker(ctx: Context): Promise<() => Promise<void>> {
   const pgPool = createPool(ctx.config.databaseUrl, CONCURRENCY + 1, ctx.log);
   const scheduled = Object.entries(SCHEDULED_TASKS);
   const taskList: TaskList = Object.fromEntries([
-    ...Object.entries(QUEUED_TASKS).map(([name, task]) => [name, (payload: never) => task(ctx, payload)]),
-    ...scheduled.map(([name, { task }]) => [name, () => task(ctx)]),
+    ...Object.entries(QUEUED_TASKS).map(([name, task]) => [
+      name,
+      (payload: never) => runDiscreetly(ctx, name, task(ctx, payload)),
+    ]),
+    ...scheduled.map(([name, { task }]) => [name, () => runDiscreetly(ctx, name, task(ctx))]),
   ]);
+  // graphile-worker does not await the query that records a job's end, so an outage there would end the process.
+  const surviveOutage = (err: unknown): void => {
+    if (!isOutage(err)) throw err;
+    ctx.log.warn({ err }, 'end of a job not recorded');
+  };
+  process.on('unhandledRejection', surviveOutage);
   const runner = await run({
     pgPool,
     taskList,
@@ -25,5 +43,6 @@ export async function startWorker(ctx: Context): Promise<() => Promise<void>> {
   return async () => {
     await runner.stop();
     await pgPool.end();
+    process.off('unhandledRejection', surviveOutage);
   };
 }

@@ -26,7 +26,7 @@ export const notices = pgTable(
       .notNull()
       .references(() => users.id),
     kind: noticeKind().notNull(),
-    /** The conversation for a message, else the application. */
+    /** The conversation for a message, the job for a reminder, else the application. */
     subjectId: uuid().notNull(),
     createdAt: instant().notNull(),
   },

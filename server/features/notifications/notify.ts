@@ -1,5 +1,5 @@
 import { addMinutes } from 'date-fns/addMinutes';
-import { sql } from 'drizzle-orm';
+import { type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 import type { PushPayload } from '@/domain/events';
 import { enqueue } from '@/server/background/queue';
 import { users } from '@/server/db/schema/accounts';
@@ -10,9 +10,21 @@ export const MINUTES_UNTIL_MAIL = 3;
 
 export interface Notice {
   userId: string;
-  /** The conversation for a message, else the application. */
+  /** The conversation for a message, the job for a reminder, else the application. */
   subjectId: string;
   payload: PushPayload;
+}
+
+/** Over a row of users. The toggles govern pushes and mails alike. */
+export function wantsNotice(kind: SQLWrapper): SQL<boolean> {
+  return sql`(${users.deletedAt} is null and ${users.suspendedAt} is null
+    and case ${kind} when 'message' then ${users.notifyMessages} else ${users.notifyApplications} end)`;
+}
+
+export function queueDigests(work: Work, userIds: string[], runAt: Date): Promise<void> {
+  // In one order, since each key is a row lock.
+  const jobs = [...userIds].sort().map((userId) => ({ payload: { userId }, key: userId, runAt }));
+  return enqueue(work, 'mail_digest', jobs);
 }
 
 /** Pushes to those whose settings want it, and notes it for a mail in case it stays unseen. */
@@ -28,8 +40,7 @@ export async function notify(work: Work, due: Notice[]): Promise<void> {
     with wanted as (
       select given.*, ${users.notifyByEmail} as by_email
       from json_to_recordset(${JSON.stringify(given)}) as given(index int, "userId" uuid, "subjectId" uuid, kind notice_kind)
-      join ${users} on ${users.id} = given."userId" and ${users.deletedAt} is null and ${users.suspendedAt} is null
-      where case given.kind when 'message' then ${users.notifyMessages} else ${users.notifyApplications} end
+      join ${users} on ${users.id} = given."userId" and ${wantsNotice(sql`given.kind`)}
     ), noted as (
       insert into ${notices} (user_id, kind, subject_id, created_at)
       select "userId", kind, "subjectId", ${work.now} from wanted where by_email
@@ -42,10 +53,5 @@ export async function notify(work: Work, due: Notice[]): Promise<void> {
     work.afterCommit(() => work.ctx.push.send(userId, payload));
   }
   const toMail = new Set(due.filter((_notice, index) => noted.get(index)).map(({ userId }) => userId));
-  const runAt = addMinutes(work.now, MINUTES_UNTIL_MAIL);
-  await enqueue(
-    work,
-    'mail_digest',
-    [...toMail].map((userId) => ({ payload: { userId }, key: userId, runAt })),
-  );
+  await queueDigests(work, [...toMail], addMinutes(work.now, MINUTES_UNTIL_MAIL));
 }

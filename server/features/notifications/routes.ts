@@ -1,5 +1,7 @@
-import { pushTokenSchema } from '@/domain/schemas/account';
+import { pushTokenSchema, unsubscribeSchema } from '@/domain/schemas/account';
 import { type Route, route } from '@/server/http/route';
+import { transact } from '@/server/work';
+import { unsubscribe } from './unsubscribe';
 
 export const notificationRoutes: Route[] = [
   route('PUT /push-tokens', { for: 'signed-in', body: pushTokenSchema }, ({ ctx, user, body }) =>
@@ -12,4 +14,8 @@ export const notificationRoutes: Route[] = [
   ),
 
   route('DELETE /push-tokens', { for: 'signed-in' }, ({ ctx, user }) => ctx.push.unregister(user.sessionId)),
+
+  route('POST /mail/unsubscribe', { for: 'public', query: unsubscribeSchema }, ({ ctx, query }) =>
+    transact(ctx, (work) => unsubscribe(work, query.token)),
+  ),
 ];

@@ -1,6 +1,8 @@
 import { eq, sql } from 'drizzle-orm';
 import type { Db } from '@/server/db/client';
+import { refersToMissingRow } from '@/server/db/failures';
 import { pushTokens } from '@/server/db/schema/notifications';
+import { Refusal } from '@/server/errors';
 import type { Realtime } from '@/server/realtime/realtime';
 import type { PushGateway } from './push-gateway';
 
@@ -17,7 +19,11 @@ export function createSocketPush(db: Db, realtime: Realtime): PushGateway {
       await db
         .insert(pushTokens)
         .values(token)
-        .onConflictDoUpdate({ target: pushTokens.sessionId, set: token });
+        .onConflictDoUpdate({ target: pushTokens.sessionId, set: token })
+        .catch((error: unknown) => {
+          // The session has ended since the request was let in.
+          throw refersToMissingRow(error) ? new Refusal('unauthorized') : error;
+        });
     },
     unregister: async (sessionId) => {
       await db.delete(pushTokens).where(eq(pushTokens.sessionId, sessionId));
