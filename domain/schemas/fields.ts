@@ -1,3 +1,4 @@
+import { parseISO } from 'date-fns/parseISO';
 import * as yup from 'yup';
 import { LIMITS, type Range } from '@/domain/limits';
 import { type FieldProblem, problem } from './problems';
@@ -68,7 +69,12 @@ export function choice<const T extends string>(options: readonly T[]): yup.Strin
 export function instant(): Text {
   return string()
     .datetime({ allowOffset: true, message: INVALID })
-    .test({ name: 'real-date', message: INVALID, skipAbsent: true, test: (value) => Date.parse(value) > 0 });
+    .test({
+      name: 'real-date',
+      message: INVALID,
+      skipAbsent: true,
+      test: (value) => parseISO(value).getTime() > 0,
+    });
 }
 
 export function number({ min, max }: Range): yup.NumberSchema<number> {

@@ -1,3 +1,4 @@
+import { addMinutes } from 'date-fns/addMinutes';
 import type { ApplicationStatus, NoticeKind } from '@/domain/vocabulary';
 import { enqueue } from '@/server/background/queue';
 import { type Notice, notify } from '@/server/features/notifications/notify';
@@ -36,9 +37,11 @@ export async function announceStatus(work: Work, changes: ChangedApplication[]):
   showChanges(work, changes);
   await notify(work, changes.flatMap(noticeOf));
   const companyIds = new Set(changes.flatMap(({ companyId }) => companyId ?? []));
+  // A burst of answers is rated once, and no run with older figures can overtake a later one.
+  const runAt = addMinutes(work.now, 1);
   await enqueue(
     work,
     'rate_reply_speed',
-    [...companyIds].map((companyId) => ({ payload: { companyId }, key: companyId })),
+    [...companyIds].map((companyId) => ({ payload: { companyId }, key: companyId, runAt })),
   );
 }

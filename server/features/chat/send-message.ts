@@ -1,3 +1,4 @@
+import { max } from 'date-fns/max';
 import { and, eq } from 'drizzle-orm';
 import type { MessageInput } from '@/domain/schemas/chat';
 import type { Message } from '@/domain/types/chat';
@@ -29,15 +30,17 @@ export async function sendMessage(work: Work, sender: Actor, input: MessageInput
     input.interview && (await checkInterviewStep(work, sender, conversationId, input.interview));
 
   const seq = conversation.lastSeq + 1;
+  // The clock was read before the lock was won, and times must not run backwards in a chat.
+  const sentAt = max([now, conversation.lastMessageAt]).toISOString();
   const unread = `${OTHER_ROLE[sender.role]}Unread` as const;
   await db
     .update(conversations)
-    .set({ lastSeq: seq, lastMessageAt: now, [unread]: conversation[unread] + 1 })
+    .set({ lastSeq: seq, lastMessageAt: sentAt, [unread]: conversation[unread] + 1 })
     .where(eq(conversations.id, conversationId));
   const message = only(
     await db
       .insert(messages)
-      .values({ conversationId, seq, senderId: sender.id, clientId, body, interview, sentAt: now })
+      .values({ conversationId, seq, senderId: sender.id, clientId, body, interview, sentAt })
       .returning(),
   );
 
