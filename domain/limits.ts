@@ -36,3 +36,4 @@ export const SIGN_IN_CODE = { digits: 6, validMinutes: 10, resendSeconds: 60 } a
 export const RETENTION_DAYS = { session: 180, skip: 30, deletedAddress: 30, reportEvidence: 30 } as const;
 
 export const PAGE_SIZE = 50;
+export const DECK_SIZE = 50;

@@ -1,11 +1,13 @@
 import { common } from './screens/common';
 import { errors } from './screens/errors';
 import { problems } from './screens/problems';
+import { navigation } from './screens/navigation';
 
 export const namespaces = {
   common,
   errors,
   problems,
+  navigation,
 };
 
 declare module 'i18next' {

@@ -1,0 +1,6 @@
+import type { ReactElement } from 'react';
+import { RoleStack } from '@/components/navigation/RoleStack';
+
+export default function SeekerLayout(): ReactElement {
+  return <RoleStack role="seeker" pages={['job/[id]', 'profile']} />;
+}

@@ -1,0 +1,36 @@
+import { Redirect, usePathname } from 'expo-router';
+import { type ReactElement, useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Screen } from '@/components/shared/layout/Screen';
+import { QueryState } from '@/components/shared/states/QueryState';
+import type { Account } from '@/domain/types/account';
+import type { Role } from '@/domain/vocabulary';
+import { useAccountQuery } from '@/lib/features/account/account';
+import { useSession } from '@/stores/session';
+
+interface Props {
+  role?: Role;
+  children: (account: Account) => ReactElement;
+}
+
+function WithAccount({ children }: Props): ReactElement {
+  const { t } = useTranslation();
+  const account = useAccountQuery();
+  if (account.data) return children(account.data);
+  return (
+    <Screen title={t('appName')}>
+      <QueryState query={account}>{children}</QueryState>
+    </Screen>
+  );
+}
+
+export function SignedInOnly({ role, children }: Props): ReactElement {
+  const session = useSession((state) => state.session);
+  const path = usePathname();
+  // Only a link that was opened while signed out is taken up again, not the screen that someone signed out of.
+  const [wantedPath] = useState(session ? null : path);
+  useEffect(() => useSession.setState({ wantedPath }), [wantedPath]);
+
+  if (!session || (role && role !== session.role)) return <Redirect href="/" />;
+  return <WithAccount key={session.id}>{children}</WithAccount>;
+}

@@ -1,0 +1,40 @@
+import { newSeeker } from '@/server/testing/people';
+import { createCable } from './support/cable';
+import { inspect } from './support/inspect';
+import { expect, test } from './support/test';
+
+test('a dead session clears the token and leads to Welcome', async ({ server, open }) => {
+  const seeker = await newSeeker(server);
+  const page = await open('/', { as: seeker });
+  await expect(page).toHaveURL('/seeker/discover');
+
+  await seeker.ok('POST /auth/sign-out');
+  await expect(page).toHaveURL('/welcome');
+  expect(await page.evaluate(() => localStorage.getItem('token'))).toBeNull();
+});
+
+test("the other role's screens lead home", async ({ server, open }) => {
+  const page = await open('/employer/jobs', { as: await newSeeker(server) });
+  await expect(page).toHaveURL('/seeker/discover');
+});
+
+test('the banner comes and goes with the connection', async ({ server, open }) => {
+  const cable = createCable();
+  const page = await open('/seeker/chats', { as: await newSeeker(server), prepare: cable.prepare });
+  const banner = page.getByRole('main').getByText('Offline – changes will sync');
+  await expect(page.getByRole('navigation')).toBeVisible();
+
+  await cable.cut();
+  await expect(banner).toBeVisible();
+  cable.restore();
+  await expect(banner).toBeHidden();
+});
+
+test('an unknown address offers a way back', async ({ open }) => {
+  const page = await open('/nowhere');
+  const wayBack = page.getByRole('link', { name: 'Go to the start' });
+  await expect(wayBack).toBeVisible();
+  await inspect(page, 'not-found');
+  await wayBack.click();
+  await expect(page).toHaveURL('/welcome');
+});

@@ -1,0 +1,20 @@
+import { serverUrl } from '@/lib/core/config';
+import { useConnection } from '@/stores/connection';
+import { reportDeadSession, useSession } from '@/stores/session';
+import { ApiError } from './api-error';
+import { type Client, createClient } from './create-client';
+
+/** Calls the server as whoever is signed in. An answer that outlives its session is never handed on. */
+export const api: Client = async (endpoint, ...input) => {
+  const { session } = useSession.getState();
+  const answer = await createClient(serverUrl(), session?.token)(endpoint, ...input).catch(
+    (error: ApiError) => {
+      useConnection.setState({ apiDown: error.status === undefined });
+      if (session && error.code === 'unauthorized') reportDeadSession(session.id);
+      throw error;
+    },
+  );
+  useConnection.setState({ apiDown: false });
+  if (session && session.id !== useSession.getState().session?.id) throw new ApiError('unauthorized');
+  return answer;
+};

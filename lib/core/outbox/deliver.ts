@@ -1,0 +1,32 @@
+import type { Swipe } from '@/domain/types/application';
+import type { Message } from '@/domain/types/chat';
+import { ApiError } from '@/lib/api/api-error';
+import type { Client } from '@/lib/api/create-client';
+import { type AppSocket, request } from '@/lib/core/socket';
+import type { OutboxItem } from './items';
+
+export interface Receipt {
+  swipe?: Swipe;
+  message?: Message;
+}
+
+export async function deliver(item: OutboxItem, client: Client, socket: AppSocket): Promise<Receipt> {
+  const { clientId } = item;
+  switch (item.kind) {
+    case 'swipe': {
+      const swipe = await client('POST /swipes', {
+        body: { jobId: item.card.id, direction: item.direction, clientId },
+      });
+      // Some Wi-Fi portals answer everything with a success of their own.
+      if (swipe?.clientId !== clientId) throw new ApiError('offline');
+      return { swipe };
+    }
+    case 'undo':
+      await client('POST /swipes/undo', { body: { swipeClientId: item.swipeClientId } });
+      return {};
+    case 'message': {
+      const { conversationId, body, interview } = item;
+      return request(socket, 'message:send', { conversationId, body, clientId, interview });
+    }
+  }
+}

@@ -1,0 +1,21 @@
+import type { MessageInput } from '@/domain/schemas/chat';
+import type { JobCard } from '@/domain/types/job';
+import type { SwipeDirection } from '@/domain/vocabulary';
+import type { FailureCode } from '@/lib/api/api-error';
+
+// These shapes are stored on devices, so every later release must still read them.
+
+export type OutboxItem =
+  | { kind: 'swipe'; clientId: string; direction: SwipeDirection; card: JobCard }
+  | { kind: 'undo'; clientId: string; swipeClientId: string; card: JobCard }
+  | ({ kind: 'message' } & MessageInput);
+
+export type OutboxEntry = OutboxItem & {
+  /** Milliseconds, raised where needed so that it also gives the order. */
+  queuedAt: number;
+  /** A refused message is not sent again, and stays so that its text is not lost. */
+  refusedWith?: FailureCode;
+};
+
+export type QueuedMessage = Extract<OutboxEntry, { kind: 'message' }>;
+export type QueuedSwipe = Extract<OutboxEntry, { kind: 'swipe' }>;

@@ -1,0 +1,9 @@
+// A phone runs one copy of the app, so nobody shares its storage.
+
+export function onChangeByOtherTab(_keyPrefix: string, _listener: () => void): () => void {
+  return () => {};
+}
+
+export function inOneTabAtATime<T>(_name: string, task: () => Promise<T>): Promise<T> {
+  return task();
+}

@@ -1,0 +1,70 @@
+import { useInfiniteQuery, useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { useShallow } from 'zustand/react/shallow';
+import type { Application, OwnApplication, Swipe } from '@/domain/types/application';
+import type { JobCard } from '@/domain/types/job';
+import { api } from '@/lib/api/client';
+import { useOutbox } from '@/lib/core/link';
+import type { QueuedSwipe } from '@/lib/core/outbox/items';
+import { itemsOf, pagedOptions, type PagedQuery, type Pages, patchItem, patchPages } from '@/lib/core/pages';
+import { queryClient, refresh } from '@/lib/core/query-client';
+
+export const OWN_APPLICATIONS_KEY = ['applications'];
+
+const listOptions = pagedOptions(OWN_APPLICATIONS_KEY, (cursor) =>
+  api('GET /applications', { query: { cursor } }),
+);
+
+export function useOwnApplications(): PagedQuery<OwnApplication> {
+  return useInfiniteQuery(listOptions);
+}
+
+/** Right swipes that still wait in the outbox, the latest first. */
+export function useQueuedApplications(): QueuedSwipe[] {
+  return useOutbox(
+    useShallow(({ entries }) =>
+      entries
+        .filter((entry): entry is QueuedSwipe => entry.kind === 'swipe' && entry.direction === 'right')
+        .reverse(),
+    ),
+  );
+}
+
+/** Lists a delivered swipe right away, so that its row does not vanish between the outbox and the next load. */
+export function listNewApplication(card: JobCard, { applicationId, seekerId, createdAt }: Swipe): void {
+  const listed = itemsOf(queryClient.getQueryData<Pages<OwnApplication>>(OWN_APPLICATIONS_KEY));
+  if (!applicationId || listed.some(({ id }) => id === applicationId)) return;
+  const { id: jobId, title: jobTitle, companyId, companyName, logoUrl, score } = card;
+  const application: OwnApplication = {
+    id: applicationId,
+    seekerId,
+    jobId,
+    jobTitle,
+    companyId,
+    companyName,
+    logoUrl,
+    score,
+    createdAt,
+    updatedAt: createdAt,
+    status: 'pending',
+    conversationId: null,
+    seenAt: null,
+    declineReason: null,
+    jobViewable: true,
+    hasNews: false,
+  };
+  patchPages<OwnApplication>(OWN_APPLICATIONS_KEY, (items, page) =>
+    page === 0 ? [application, ...items] : items,
+  );
+}
+
+export function useWithdraw(): UseMutationResult<Application, Error, string> {
+  return useMutation({
+    mutationFn: (id) => api('POST /applications/:id/withdraw', { id }),
+    onSuccess: (changed) => patchItem(OWN_APPLICATIONS_KEY, changed),
+    onSettled: () => refresh(OWN_APPLICATIONS_KEY),
+  });
+}
+
+export function useMarkNewsSeen(): UseMutationResult<void, Error, void> {
+  return useMutation({ mutationFn: () => api('POST /applications/seen') });
+}

@@ -1,0 +1,65 @@
+import {
+  useInfiniteQuery,
+  useMutation,
+  type UseMutationResult,
+  useQuery,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import type { JobChange, JobInput } from '@/domain/schemas/job';
+import type { JobPosting } from '@/domain/types/job';
+import { api } from '@/lib/api/client';
+import { fromList, pagedOptions, type PagedQuery, patchItem, patchPages } from '@/lib/core/pages';
+import { queryClient, refresh } from '@/lib/core/query-client';
+
+export const POSTINGS_KEY = ['postings'];
+const LIST_KEY = [...POSTINGS_KEY, 'list'];
+const postingKey = (id: string): string[] => [...POSTINGS_KEY, 'one', id];
+
+const listOptions = pagedOptions(LIST_KEY, (cursor) => api('GET /jobs', { query: { cursor } }));
+const refreshPostings = (): void => refresh(POSTINGS_KEY);
+const without = (items: JobPosting[], job: JobPosting): JobPosting[] =>
+  items.filter(({ id }) => id !== job.id);
+
+export function usePostings(): PagedQuery<JobPosting> {
+  return useInfiniteQuery(listOptions);
+}
+
+export function usePosting(id: string): UseQueryResult<JobPosting> {
+  return useQuery({
+    queryKey: postingKey(id),
+    queryFn: () => api('GET /jobs/:id', { id }),
+    ...fromList<JobPosting>(LIST_KEY, id),
+  });
+}
+
+/** Keep the input's `clientId` across retries. */
+export function useCreateJob(): UseMutationResult<JobPosting, Error, JobInput> {
+  return useMutation({
+    mutationFn: (body) => api('POST /jobs', { body }),
+    onSuccess: (job) =>
+      patchPages<JobPosting>(LIST_KEY, (items, page) => (page === 0 ? [job, ...without(items, job)] : items)),
+    onSettled: refreshPostings,
+  });
+}
+
+export function useChangeJob(): UseMutationResult<JobPosting, Error, { id: string; body: JobChange }> {
+  return useMutation({
+    mutationFn: (input) => api('PATCH /jobs/:id', input),
+    onSuccess: (job) => {
+      patchItem(LIST_KEY, job);
+      queryClient.setQueryData(postingKey(job.id), job);
+    },
+    onSettled: refreshPostings,
+  });
+}
+
+export function useDeleteJob(): UseMutationResult<JobPosting, Error, string> {
+  return useMutation({
+    mutationFn: (id) => api('DELETE /jobs/:id', { id }),
+    onSuccess: (job) => {
+      patchPages<JobPosting>(LIST_KEY, (items) => without(items, job));
+      queryClient.removeQueries({ queryKey: postingKey(job.id) });
+    },
+    onSettled: refreshPostings,
+  });
+}

@@ -1,0 +1,46 @@
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import type { ProfileInput } from '@/domain/schemas/profile';
+import type { SeekerProfile } from '@/domain/types/account';
+import { ApiError } from '@/lib/api/api-error';
+import { api } from '@/lib/api/client';
+import { queryClient, refresh } from '@/lib/core/query-client';
+import { cachedAccount, patchAccount, useAccount } from '@/lib/features/account/account';
+import { DECK_KEY, DISCOVER_KEY } from '@/lib/features/discover/keys';
+
+/** For screens after onboarding. */
+export function useProfile(): SeekerProfile {
+  const { profile } = useAccount();
+  if (!profile) throw new Error('This account has no profile.');
+  return profile;
+}
+
+export function profileInput({ userId, updatedAt, ...input }: SeekerProfile): ProfileInput {
+  return input;
+}
+
+async function saveProfile(body: ProfileInput): Promise<SeekerProfile> {
+  const profile = await api('PUT /me/profile', { body });
+  patchAccount({ profile });
+  // The old cards, and above all an old empty deck, would be wrong for the new profile.
+  void queryClient.resetQueries({ queryKey: DECK_KEY });
+  refresh(DISCOVER_KEY);
+  return profile;
+}
+
+export function useSaveProfile(): UseMutationResult<SeekerProfile, Error, ProfileInput> {
+  return useMutation({ mutationFn: saveProfile });
+}
+
+type ProfileChange = (current: SeekerProfile) => Partial<ProfileInput>;
+
+/** Changes run one after the other, each on the result of the last, so that quick taps lose nothing. */
+export function useChangeProfile(): UseMutationResult<SeekerProfile, Error, ProfileChange> {
+  return useMutation({
+    scope: { id: 'profile' },
+    mutationFn: (change) => {
+      const profile = cachedAccount()?.profile;
+      if (!profile) throw new ApiError('profile_required');
+      return saveProfile({ ...profileInput(profile), ...change(profile) });
+    },
+  });
+}

@@ -1,0 +1,38 @@
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { createClient } from '@/lib/api/create-client';
+import { serverUrl } from '@/lib/core/config';
+import { wipeAccount } from '@/stores/account-storage';
+import { type Session, useSignedIn } from '@/stores/session';
+import { closeSession } from './session';
+
+type Farewell = 'POST /auth/sign-out' | 'POST /auth/sign-out-everywhere' | 'DELETE /me';
+type Leaving = UseMutationResult<void, Error, void>;
+
+// Not through `api`: these calls end the session, and the socket may learn of that before their answer is here.
+function tellServer(session: Session, farewell: Farewell): Promise<void> {
+  return createClient(serverUrl(), session.token)(farewell);
+}
+
+function useLeave(sayFarewell: (session: Session) => Promise<void> | void): Leaving {
+  const session = useSignedIn();
+  return useMutation({
+    mutationFn: async () => {
+      await sayFarewell(session);
+      await closeSession(session.id);
+      await wipeAccount(session.userId);
+    },
+  });
+}
+
+/** Works offline too: the token is then gone from the device, and its session runs out. */
+export function useSignOut(): Leaving {
+  return useLeave((session) => void tellServer(session, 'POST /auth/sign-out').catch(() => {}));
+}
+
+export function useSignOutEverywhere(): Leaving {
+  return useLeave((session) => tellServer(session, 'POST /auth/sign-out-everywhere'));
+}
+
+export function useDeleteAccount(): Leaving {
+  return useLeave((session) => tellServer(session, 'DELETE /me'));
+}

@@ -1,0 +1,7 @@
+// The app's only import of the catalogue. Imported from two routes, it would join the first web load.
+export { commonSkillsInArea } from '@/domain/catalogue/occupations';
+export { broaderSkills, skillLabel } from '@/domain/catalogue/skills';
+export * from '@/domain/recogniser/answers';
+export { areasForSkills } from '@/domain/recogniser/areas';
+export { recognise, warmUpRecogniser } from '@/domain/recogniser/recognise';
+export { searchSkills } from '@/domain/recogniser/search';

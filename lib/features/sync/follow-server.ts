@@ -1,0 +1,47 @@
+import type { QueryKey } from '@tanstack/react-query';
+import type { StaleTopic } from '@/domain/events';
+import { patchItem } from '@/lib/core/pages';
+import { refresh } from '@/lib/core/query-client';
+import type { AppSocket } from '@/lib/core/socket';
+import { ACCOUNT_KEY, BADGES_KEY } from '@/lib/features/account/account';
+import { APPLICANTS_KEY, updateApplicant } from '@/lib/features/applications/applicants';
+import { OWN_APPLICATIONS_KEY } from '@/lib/features/applications/own-applications';
+import { CONVERSATIONS_KEY, patchConversation } from '@/lib/features/chat/conversations';
+import { receiveMessage } from '@/lib/features/chat/messages';
+import { DISCOVER_KEY, jobDetailKey } from '@/lib/features/discover/keys';
+import { POSTINGS_KEY } from '@/lib/features/jobs/postings';
+
+const STALE_KEYS: Record<StaleTopic, QueryKey[]> = {
+  account: [ACCOUNT_KEY, DISCOVER_KEY, POSTINGS_KEY],
+  applications: [OWN_APPLICATIONS_KEY, APPLICANTS_KEY, POSTINGS_KEY, BADGES_KEY],
+  jobs: [POSTINGS_KEY, APPLICANTS_KEY, DISCOVER_KEY],
+};
+
+/** Keeps the cache in step with the server's events: patched at once where they tell enough, then loaded again. */
+export function followServer(socket: AppSocket, userId: string): void {
+  socket.on('data:stale', ({ topic }) => refresh(...STALE_KEYS[topic]));
+
+  socket.on('application:update', (application) => {
+    patchItem(OWN_APPLICATIONS_KEY, application);
+    updateApplicant(application);
+    refresh(...STALE_KEYS.applications, jobDetailKey(application.jobId));
+    if (application.conversationId) refresh(CONVERSATIONS_KEY);
+  });
+
+  socket.on('message:new', (message) => {
+    receiveMessage(message);
+    refresh(CONVERSATIONS_KEY);
+    if (message.senderId !== userId) refresh(BADGES_KEY);
+  });
+
+  socket.on('message:read', ({ conversationId, readerId, upTo }) => {
+    if (readerId === userId) refresh(BADGES_KEY);
+    else patchConversation(conversationId, { counterpartReadUpTo: upTo });
+    refresh(CONVERSATIONS_KEY);
+  });
+
+  socket.on('conversation:ended', ({ conversationId }) => {
+    patchConversation(conversationId, { active: false });
+    refresh(CONVERSATIONS_KEY, ...STALE_KEYS.applications);
+  });
+}
