@@ -6,11 +6,14 @@ import type { Locale } from '@/domain/vocabulary';
 interface Preferences {
   /** Null follows the device. */
   locale: Locale | null;
+  /** Random. It is the push token, since no vendor issues one. */
+  installationId: string | null;
+  askedForNotifications: boolean;
 }
 
 /** What belongs to this installation and not to an account. */
 export const usePreferences = create(
-  persist<Preferences>(() => ({ locale: null }), {
+  persist<Preferences>(() => ({ locale: null, installationId: null, askedForNotifications: false }), {
     name: 'preferences',
     version: 1,
     storage: createJSONStorage(() => AsyncStorage),

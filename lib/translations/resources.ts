@@ -1,5 +1,7 @@
 import { common } from './screens/common';
 import { errors } from './screens/errors';
+import { notifications } from './screens/notifications';
+import { safety } from './screens/safety';
 import { problems } from './screens/problems';
 import { navigation } from './screens/navigation';
 
@@ -8,6 +10,8 @@ export const namespaces = {
   errors,
   problems,
   navigation,
+  notifications,
+  safety,
 };
 
 declare module 'i18next' {

@@ -1,0 +1,35 @@
+import { useInfiniteQuery, useMutation, type UseMutationResult } from '@tanstack/react-query';
+import type { Subject } from '@/domain/schemas/safety';
+import type { Block } from '@/domain/types/account';
+import { api } from '@/lib/api/client';
+import { pagedOptions, type PagedQuery, patchPages } from '@/lib/core/pages';
+import { refresh } from '@/lib/core/query-client';
+
+const BLOCKS_KEY = ['blocks'];
+
+const listOptions = pagedOptions(BLOCKS_KEY, (cursor) => api('GET /blocks', { query: { cursor } }));
+const refreshBlocks = (): void => refresh(BLOCKS_KEY);
+
+export function useBlocks(): PagedQuery<Block> {
+  return useInfiniteQuery({ ...listOptions, refetchOnMount: 'always' });
+}
+
+/** The chats, jobs and applications that a block takes away follow by the server's events. */
+export function useBlock(onBlocked: () => void): UseMutationResult<Block, Error, Subject> {
+  return useMutation({
+    mutationFn: (body) => api('POST /blocks', { body }),
+    onSuccess: onBlocked,
+    onSettled: refreshBlocks,
+  });
+}
+
+export function useUnblock(id: string, onUnblocked: () => void): UseMutationResult<void, Error, void> {
+  return useMutation({
+    mutationFn: () => api('DELETE /blocks/:id', { id }),
+    onSuccess: () => {
+      patchPages<Block>(BLOCKS_KEY, (blocks) => blocks.filter((block) => block.id !== id));
+      onUnblocked();
+    },
+    onSettled: refreshBlocks,
+  });
+}
