@@ -2,6 +2,7 @@ import { common } from './screens/common';
 import { errors } from './screens/errors';
 import { notifications } from './screens/notifications';
 import { safety } from './screens/safety';
+import { pickers } from './screens/pickers';
 import { problems } from './screens/problems';
 import { navigation } from './screens/navigation';
 
@@ -9,6 +10,7 @@ export const namespaces = {
   common,
   errors,
   problems,
+  pickers,
   navigation,
   notifications,
   safety,

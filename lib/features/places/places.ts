@@ -1,0 +1,47 @@
+import { useMutation, type UseMutationResult, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useEffect, useState } from 'react';
+import type { Place } from '@/domain/geo';
+import { LIMITS } from '@/domain/limits';
+import { api } from '@/lib/api/client';
+import { devicePosition, type NoPosition } from '@/lib/device/location';
+
+const TYPING_PAUSE_MS = 400;
+
+async function findPlaces(typed: string): Promise<Place[]> {
+  const query = [...typed].slice(0, LIMITS.address.max).join('');
+  return (await api('POST /places/geocode', { body: { query } })).items;
+}
+
+/** Several places are namesakes to choose from. None is the error `place_not_found`. */
+export function useFindPlaces(): UseMutationResult<Place[], Error, string> {
+  return useMutation({ mutationFn: findPlaces });
+}
+
+/** The same for a text that is still being typed. It stays pending until the typing pauses. */
+export function usePlacesWhileTyping(typed: string): UseQueryResult<Place[]> {
+  const query = typed.trim();
+  const [settled, setSettled] = useState(query);
+  useEffect(() => {
+    const timer = setTimeout(() => setSettled(query), TYPING_PAUSE_MS);
+    return () => clearTimeout(timer);
+  }, [query]);
+
+  return useQuery({
+    queryKey: ['places', query],
+    queryFn: () => findPlaces(query),
+    enabled: query !== '' && query === settled,
+    gcTime: 0,
+  });
+}
+
+/** The device's position under the name of the nearest place. */
+export function useLocateDevice(): UseMutationResult<Place | NoPosition, Error, void> {
+  return useMutation({
+    mutationFn: async () => {
+      const position = await devicePosition();
+      if (typeof position === 'string') return position;
+      const { label } = await api('POST /places/nearest', { body: position });
+      return { ...position, label };
+    },
+  });
+}
