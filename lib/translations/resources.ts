@@ -1,5 +1,7 @@
 import { common } from './screens/common';
 import { errors } from './screens/errors';
+import { discover } from './screens/discover';
+import { jobCard } from './screens/job-card';
 import { notifications } from './screens/notifications';
 import { safety } from './screens/safety';
 import { pickers } from './screens/pickers';
@@ -9,6 +11,8 @@ import { navigation } from './screens/navigation';
 export const namespaces = {
   common,
   errors,
+  discover,
+  jobCard,
   problems,
   pickers,
   navigation,

@@ -1,0 +1,42 @@
+import { type ReactElement, useRef, useState } from 'react';
+import { type LayoutChangeEvent, View } from 'react-native';
+import { Chip } from '@/components/shared/controls/Chip';
+import { CHIP_GAP, findOverflow, type Overflow, type Size } from './fit-chips';
+
+/** Shows the chips that its height has room for, and "+N" for the others. A screen reader gets them all. */
+export function FittedChips({ children: chips }: { children: ReactElement[] }): ReactElement {
+  const sizes = useRef(new Map<string | null, Size>());
+  const [overflow, setOverflow] = useState<Overflow>();
+
+  const measure = (part: string | null, { nativeEvent }: LayoutChangeEvent): void => {
+    const known = sizes.current.set(part, nativeEvent.layout);
+    const [box, counter] = [known.get(':box'), known.get(':counter')];
+    const measured = chips.flatMap(({ key }) => known.get(key) ?? []);
+    if (box && counter && measured.length === chips.length) setOverflow(findOverflow(measured, counter, box));
+  };
+  const shown = overflow?.shown ?? chips.length;
+
+  // Chips without room keep their place, so that hiding them changes nothing that was measured.
+  return (
+    <View className="shrink overflow-hidden" onLayout={(event) => measure(':box', event)}>
+      <View className="flex-row flex-wrap items-start" style={{ gap: CHIP_GAP }}>
+        {chips.map((chip, index) => (
+          <View
+            key={chip.key}
+            style={{ maxWidth: '100%', opacity: index < shown ? 1 : 0 }}
+            onLayout={(event) => measure(chip.key, event)}
+          >
+            {chip}
+          </View>
+        ))}
+      </View>
+      <View
+        aria-hidden
+        style={{ position: 'absolute', left: overflow?.left, top: overflow?.top, opacity: overflow ? 1 : 0 }}
+        onLayout={(event) => (overflow ? undefined : measure(':counter', event))}
+      >
+        <Chip label={`+${chips.length - (overflow?.shown ?? 0)}`} />
+      </View>
+    </View>
+  );
+}
