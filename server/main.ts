@@ -16,6 +16,8 @@ async function main(): Promise<void> {
   ctx.log.info('draining');
   setTimeout(() => process.exit(1), DRAIN_LIMIT_MS).unref();
   await stop();
+  // After an outage, a library's reconnect timer can outlive its closing.
+  process.exit(0);
 }
 
 main().catch((error: unknown) => {

@@ -27,13 +27,18 @@ export async function startServer(parts: Parts, webHosting: WebHosting = {}): Pr
     answering.add(response.once('close', () => answering.delete(response)));
   });
 
+  // A connection that is kept alive can bring another request while the last ones are answered.
+  const drainRequests = async (): Promise<void> => {
+    for (const response of answering) {
+      if (!response.headersSent) response.setHeader('Connection', 'close');
+    }
+    await Promise.all([...answering].map((response) => once(response, 'close')));
+    if (answering.size > 0) await drainRequests();
+  };
+
   const stop = async (): Promise<void> => {
     httpServer.close();
-    await Promise.all([
-      drainSockets(),
-      stopWorker(),
-      ...[...answering].map((response) => once(response, 'close')),
-    ]);
+    await Promise.all([drainRequests(), drainSockets(), stopWorker()]);
     httpServer.closeAllConnections();
     await closeContext(ctx);
   };

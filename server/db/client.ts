@@ -7,12 +7,17 @@ type Connection = pg.Pool | pg.PoolClient | pg.Client;
 
 const CONNECT_TIMEOUT_MS = 10_000;
 const QUERY_TIMEOUT_MS = 60_000;
+// A connection can die in silence. Without these, listeners stay deaf and row locks stay held for two hours.
+const KEEP_ALIVE_AFTER_MS = 10_000;
+const IDLE_TRANSACTION_LIMIT_MS = 30_000;
 
 export function createPool(databaseUrl: string, size: number, log: Logger): pg.Pool {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     max: size,
     keepAlive: true,
+    keepAliveInitialDelayMillis: KEEP_ALIVE_AFTER_MS,
+    idle_in_transaction_session_timeout: IDLE_TRANSACTION_LIMIT_MS,
     idleTimeoutMillis: 300_000,
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
     query_timeout: QUERY_TIMEOUT_MS,

@@ -1,8 +1,8 @@
 import { DrizzleQueryError } from 'drizzle-orm';
 import pg from 'pg';
 
-// Connection trouble, rollbacks, exhausted resources, shutdowns and a standby that only reads.
-const PASSING_STATE = /^(08|40|53|57|25006)/;
+// Connection trouble, rollbacks, exhausted resources, shutdowns, a closed database and a standby that only reads.
+const PASSING_STATE = /^(08|40|53|57|55000|25006)/;
 const LOST_CONNECTION = /connection|timeout/i;
 
 /** Drizzle's wrapper quotes the query's parameters, so only what it wraps may be looked at. */
@@ -10,9 +10,17 @@ export function driverError(error: unknown): unknown {
   return error instanceof DrizzleQueryError ? error.cause : error;
 }
 
-export function isDeadlock(error: unknown): boolean {
+function hasState(error: unknown, sqlState: string): boolean {
   const cause = driverError(error);
-  return cause instanceof pg.DatabaseError && cause.code === '40P01';
+  return cause instanceof pg.DatabaseError && cause.code === sqlState;
+}
+
+export function isDeadlock(error: unknown): boolean {
+  return hasState(error, '40P01');
+}
+
+export function refersToMissingRow(error: unknown): boolean {
+  return hasState(error, '23503');
 }
 
 export function isOutage(error: unknown): boolean {

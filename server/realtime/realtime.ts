@@ -44,8 +44,9 @@ export function createRealtime(databaseUrl: string, log: Logger): Realtime {
     },
     close: async () => {
       await relay.drain();
-      await io.close();
-      await relay.pool.end();
+      // The operator's commands only emit, and Socket.IO cannot close a server that was never attached.
+      await (io.httpServer ? io.close() : io.sockets.adapter.close());
+      await relay.end();
     },
   };
 }
