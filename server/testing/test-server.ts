@@ -29,15 +29,15 @@ export function testServer(environment = {}) {
     now: () => new Date(Date.now() + clockOffset),
     advance: (duration) => void (clockOffset += milliseconds(duration)),
     codeFor: (email) => signInCodeIn(mail.sent.findLast(({ to }) => to === email)?.text ?? ''),
+    restart: () => running.stop().then(() => start(running.port)),
     rows: async (text, values?) => (await running.ctx.pool.query(text, values)).rows,
   };
 
-  beforeAll(async () => {
-    database = await createScratchDatabase(inject('templateDatabase'));
+  async function start(port) {
     running = await startServer({
       config: readConfig({
         ...localEnvironment(database.url, 'http://localhost'),
-        PORT: '0',
+        PORT: String(port),
         DATABASE_POOL_SIZE: '5',
         ...environment,
       }),
@@ -48,6 +48,11 @@ export function testServer(environment = {}) {
     });
     const url = `http://127.0.0.1:${running.port}`;
     Object.assign(server, { url, ctx: running.ctx, nobody: createClient(url), databaseUrl: database.url });
+  }
+
+  beforeAll(async () => {
+    database = await createScratchDatabase(inject('templateDatabase'));
+    await start(0);
   });
 
   afterAll(async () => {

@@ -21,9 +21,11 @@ export async function deliver(item: OutboxItem, client: Client, socket: AppSocke
       if (swipe?.clientId !== clientId) throw new ApiError('offline');
       return { swipe };
     }
-    case 'undo':
-      await client('POST /swipes/undo', { body: { swipeClientId: item.swipeClientId } });
+    case 'undo': {
+      const answer = await client('POST /swipes/undo', { body: { swipeClientId: item.swipeClientId } });
+      if (answer !== undefined) throw new ApiError('offline');
       return {};
+    }
     case 'message': {
       const { conversationId, body, interview } = item;
       return request(socket, 'message:send', { conversationId, body, clientId, interview });

@@ -71,7 +71,9 @@ export function createOutbox({
       if (stopped) return;
       const stillWaiting = new Set(waiting(stored).map(({ clientId }) => clientId));
       for (const entry of waiting(entries())) {
-        if (!stillWaiting.has(entry.clientId)) onOutcome({ entry });
+        if (stillWaiting.has(entry.clientId)) continue;
+        failures = 0;
+        onOutcome({ entry });
       }
       if (JSON.stringify(stored) !== JSON.stringify(entries()))
         state.setState({ entries: stored, stuck: null });
@@ -80,6 +82,8 @@ export function createOutbox({
 
   function replace(clientId: string, replacement?: OutboxEntry): Promise<void> {
     return inTurn(async () => {
+      // It may have been discarded while it was in flight.
+      if (!entries().some((entry) => entry.clientId === clientId)) return;
       await (replacement ? shelf.put(replacement) : shelf.remove(clientId));
       failures = 0;
       state.setState({
@@ -96,9 +100,12 @@ export function createOutbox({
     if (!entry || stopped) return false;
     const outcome: Outcome = { entry, ...(await deliver(entry).catch(asRefusal)) };
     if (stopped) return false;
-    onOutcome(outcome);
     const refusedWith = entry.kind === 'message' ? outcome.refusal?.code : undefined;
-    await replace(entry.clientId, refusedWith && { ...entry, refusedWith });
+    try {
+      onOutcome(outcome);
+    } finally {
+      await replace(entry.clientId, refusedWith && { ...entry, refusedWith });
+    }
     return true;
   }
 
@@ -131,7 +138,8 @@ export function createOutbox({
     flush,
     add: async (item) => {
       await inTurn(async () => {
-        const entry = { ...item, queuedAt: Math.max(Date.now(), (entries().at(-1)?.queuedAt ?? 0) + 1) };
+        const last = (await shelf.list()).at(-1);
+        const entry = { ...item, queuedAt: Math.max(Date.now(), (last?.queuedAt ?? 0) + 1) };
         await shelf.put(entry);
         state.setState({ entries: [...entries(), entry] });
       });
