@@ -4,7 +4,9 @@ import { discover } from './screens/discover';
 import { jobCard } from './screens/job-card';
 import { notifications } from './screens/notifications';
 import { safety } from './screens/safety';
+import { onboarding } from './screens/onboarding';
 import { pickers } from './screens/pickers';
+import { profile } from './screens/profile';
 import { problems } from './screens/problems';
 import { navigation } from './screens/navigation';
 
@@ -15,6 +17,8 @@ export const namespaces = {
   jobCard,
   problems,
   pickers,
+  onboarding,
+  profile,
   navigation,
   notifications,
   safety,
