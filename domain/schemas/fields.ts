@@ -6,6 +6,7 @@ import { type FieldProblem, problem } from './problems';
 const UNSTORABLE = /(?![\t\n])[\p{Cc}\p{Cs}]/u;
 const INVISIBLE_ONLY = /^[\s\p{Cf}]*$/u;
 export const ID_PATTERN = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/;
+const LAST_INSTANT = Date.UTC(2100, 0);
 
 const REQUIRED = problem('required');
 const INVALID = problem('invalid');
@@ -16,13 +17,15 @@ type ObjectOf<Shape extends yup.ObjectShape> = ReturnType<
   ReturnType<typeof yup.object<yup.AnyObject, Shape>>['nonNullable']
 >;
 
-// yup turns 5 into "5" and "5" into 5. Handing back the original makes a wrong type an error.
-const uncoerced = (_coerced: unknown, original: unknown): unknown => original;
+// yup would turn 5 into "5" and "5" into 5, and throw on a value that cannot be converted.
+function uncoerced<Fresh extends yup.Schema>(schema: Fresh): Fresh {
+  schema.spec.coerce = false;
+  return schema;
+}
 
 export function string(tidy: (typed: string) => string = (typed) => typed): Text {
-  return yup
-    .string()
-    .transform((_coerced, original: unknown) => (typeof original === 'string' ? tidy(original) : original))
+  return uncoerced(yup.string())
+    .transform((value: unknown) => (typeof value === 'string' ? tidy(value) : value))
     .typeError(INVALID)
     .nonNullable(REQUIRED)
     .defined(REQUIRED);
@@ -73,14 +76,13 @@ export function instant(): Text {
       name: 'real-date',
       message: INVALID,
       skipAbsent: true,
-      test: (value) => parseISO(value).getTime() > 0,
+      // parseISO refuses 30 February, and Date.parse an offset of 99 hours.
+      test: (value) => parseISO(value).getTime() > 0 && Date.parse(value) < LAST_INSTANT,
     });
 }
 
 export function number({ min, max }: Range): yup.NumberSchema<number> {
-  return yup
-    .number()
-    .transform(uncoerced)
+  return uncoerced(yup.number())
     .typeError(INVALID)
     .min(min, problem(`too_small:${min}`))
     .max(max, problem(`too_big:${max}`))
@@ -92,7 +94,7 @@ export function integer(range: Range): yup.NumberSchema<number> {
 }
 
 export function flag(): yup.BooleanSchema<boolean> {
-  return yup.boolean().transform(uncoerced).typeError(INVALID).required(REQUIRED);
+  return uncoerced(yup.boolean()).typeError(INVALID).required(REQUIRED);
 }
 
 /** A list without repeats. */
