@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/components/navigation/NotFoundScreen';
+export { OnboardingScreen as default } from '@/components/seeker/onboarding/OnboardingScreen';

@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/components/navigation/NotFoundScreen';
+export { ProfileScreen as default } from '@/components/seeker/profile/ProfileScreen';

@@ -5,8 +5,11 @@ export type NoPosition = 'denied' | 'unavailable';
 
 const TIME_LIMIT_MS = 10_000;
 
-export async function locationPermission(): Promise<`${Location.PermissionStatus}`> {
-  return (await Location.getForegroundPermissionsAsync()).status;
+export function locationIsAllowed(): Promise<boolean> {
+  return Location.getForegroundPermissionsAsync().then(
+    ({ granted }) => granted,
+    () => false,
+  );
 }
 
 /** Asks for permission if need be. A coarse position is enough to name the town. */

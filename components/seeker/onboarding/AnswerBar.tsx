@@ -1,0 +1,77 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, View } from 'react-native';
+import { MicButton } from '@/components/dictation/MicButton';
+import { useDictation } from '@/components/dictation/use-dictation';
+import { Button } from '@/components/shared/controls/Button';
+import { Column } from '@/components/shared/layout/Column';
+import { useIsWide } from '@/components/shared/layout/use-is-wide';
+import { ErrorNotice } from '@/components/shared/states/ErrorNotice';
+import { hasAnswer } from '@/lib/features/onboarding/dialogue';
+import type { Onboarding } from '@/lib/features/onboarding/use-onboarding';
+import { type Step, useOnboardingDraft } from '@/stores/onboarding-draft';
+import { PillInput } from './PillInput';
+
+const setUnsent = (unsent: string): void => useOnboardingDraft.setState({ unsent });
+
+function AnswerInput({ onboarding, step }: { onboarding: Onboarding; step: Step }): ReactElement {
+  const { t } = useTranslation(['onboarding', 'pickers']);
+  const wide = useIsWide();
+  const unsent = useOnboardingDraft((draft) => draft.unsent);
+  const dictation = useDictation(unsent, setUnsent);
+
+  const send = (): void => {
+    dictation.cancel();
+    onboarding.send();
+    // Only the name is followed by more typing. Otherwise the keyboard would cover the chips that come next.
+    if (!wide && step !== 'firstName') Keyboard.dismiss();
+  };
+
+  return (
+    <PillInput
+      label={t('answer')}
+      sendLabel={t('send')}
+      placeholder={
+        dictation.status === 'listening' ? t('pickers:dictation.listening') : t(`placeholder.${step}`)
+      }
+      autoFocus={wide}
+      value={unsent}
+      busy={onboarding.waitingFor === 'place'}
+      trailing={<MicButton dictation={dictation} />}
+      onChangeText={(typed) => {
+        dictation.cancel();
+        setUnsent(typed);
+      }}
+      onSend={send}
+    />
+  );
+}
+
+export function AnswerBar({ onboarding }: { onboarding: Onboarding }): ReactElement {
+  const { t } = useTranslation(['onboarding', 'common']);
+  const { dialogue, step, waitingFor, failure, confirm, save } = onboarding;
+  // It is there before the first tick, so that the chips do not jump when it would appear.
+  const awaitsTicks =
+    step === 'areas' ||
+    (step === 'skills' && dialogue.answers.skills.length + dialogue.offeredSkills.length > 0);
+
+  return (
+    <View className="border-t border-hairline bg-surface">
+      <Column className="gap-2 px-[16px] py-[12px]">
+        <ErrorNotice error={failure?.error} onRetry={step && failure?.retry} />
+        {awaitsTicks && (
+          <Button label={t('common:next')} disabled={!hasAnswer(dialogue, step)} onPress={() => confirm()} />
+        )}
+        {step ? (
+          <AnswerInput onboarding={onboarding} step={step} />
+        ) : (
+          <Button
+            label={failure ? t('common:retry') : t('finish')}
+            busy={waitingFor === 'save'}
+            onPress={save}
+          />
+        )}
+      </Column>
+    </View>
+  );
+}

@@ -1,0 +1,121 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Card } from '@/components/shared/content/Card';
+import { Button } from '@/components/shared/controls/Button';
+import { ActionChip } from '@/components/shared/controls/Chip';
+import { ChipRow } from '@/components/shared/controls/ChipRow';
+import { ChoiceChips } from '@/components/shared/forms/ChoiceChips';
+import { SkillBoard } from '@/components/skills/SkillBoard';
+import { LIMITS } from '@/domain/limits';
+import { RADIUS_STEPS_KM } from '@/domain/radius';
+import { AREAS, JOB_TYPE_PREFERENCES } from '@/domain/vocabulary';
+import type { Onboarding } from '@/lib/features/onboarding/use-onboarding';
+import { useFormat } from '@/lib/translations/format';
+import type { Step } from '@/stores/onboarding-draft';
+import { useAnswerTexts } from './use-wording';
+
+interface ChoicesProps {
+  onboarding: Onboarding;
+  step: Step;
+}
+
+function QuickReplies({ onboarding, step, children }: ChoicesProps & { children?: ReactNode }): ReactElement {
+  const { t } = useTranslation('onboarding');
+  const answer = useAnswerTexts(onboarding.dialogue.answers)[step];
+  return (
+    <ChipRow className="pl-[36px]">
+      {answer ? <ActionChip label={t('keep', { answer })} onPress={() => onboarding.confirm()} /> : null}
+      {children}
+    </ChipRow>
+  );
+}
+
+function PlaceChoices({ onboarding }: Pick<ChoicesProps, 'onboarding'>): ReactElement {
+  const { t } = useTranslation(['onboarding', 'pickers']);
+  const { dialogue, waitingFor, confirm, locate } = onboarding;
+  const positionOffered = dialogue.offeredPlaces.length === 1;
+  const denied = dialogue.exchanges.some(({ reply }) => reply === 'positionDenied');
+  return (
+    <>
+      {dialogue.offeredPlaces.map((place) => (
+        <ActionChip
+          key={`${place.label} ${place.lat}`}
+          icon="location-outline"
+          label={positionOffered ? t('searchHere') : place.label}
+          onPress={() => confirm({ place })}
+        />
+      ))}
+      {!positionOffered && !denied && (
+        <Button
+          compact
+          variant="tinted"
+          icon="navigate"
+          label={t('pickers:place.useDevice')}
+          busy={waitingFor === 'position'}
+          onPress={locate}
+        />
+      )}
+    </>
+  );
+}
+
+/** What can be tapped to answer the open question. */
+export function Choices({ onboarding, step }: ChoicesProps): ReactElement {
+  const { t } = useTranslation(['common', 'profile']);
+  const format = useFormat();
+  const { dialogue, choose, confirm } = onboarding;
+
+  switch (step) {
+    case 'firstName':
+      return <QuickReplies onboarding={onboarding} step={step} />;
+    case 'skills':
+      return (
+        <Card>
+          <SkillBoard
+            value={dialogue.answers.skills}
+            max={LIMITS.seekerSkills.max}
+            suggestions={dialogue.offeredSkills}
+            areas={dialogue.namedAreas}
+            onChange={(skills) => choose({ skills })}
+          />
+        </Card>
+      );
+    case 'areas':
+      return (
+        <View className="pl-[36px]">
+          <ChoiceChips
+            multiple
+            hideLabel
+            label={t('profile:field.areas')}
+            options={AREAS}
+            labelOf={(area) => t(`area.${area}`)}
+            value={dialogue.answers.areas}
+            onChange={(areas) => choose({ areas })}
+          />
+        </View>
+      );
+    case 'jobType':
+      return (
+        <ChipRow className="pl-[36px]">
+          {JOB_TYPE_PREFERENCES.map((jobType) => (
+            <ActionChip key={jobType} label={t(`jobType.${jobType}`)} onPress={() => confirm({ jobType })} />
+          ))}
+        </ChipRow>
+      );
+    case 'place':
+      return (
+        <QuickReplies onboarding={onboarding} step={step}>
+          <PlaceChoices onboarding={onboarding} />
+        </QuickReplies>
+      );
+    case 'radiusKm':
+      return (
+        <ChipRow className="pl-[36px]">
+          {RADIUS_STEPS_KM.map((radiusKm) => (
+            <ActionChip key={radiusKm} label={format.km(radiusKm)} onPress={() => confirm({ radiusKm })} />
+          ))}
+        </ChipRow>
+      );
+  }
+}

@@ -1,0 +1,35 @@
+import { useTranslation } from 'react-i18next';
+import type { GuideLine } from '@/lib/features/onboarding/transcript';
+import { useSkillLabel } from '@/lib/features/skills/catalogue';
+import { useFormat } from '@/lib/translations/format';
+import type { Answers, Step } from '@/stores/onboarding-draft';
+
+export function useAnswerTexts({
+  firstName,
+  skills,
+  areas,
+  jobType,
+  place,
+  radiusKm,
+}: Answers): Record<Step, string> {
+  const { t } = useTranslation();
+  const skillLabel = useSkillLabel();
+  const format = useFormat();
+  return {
+    firstName: firstName ?? '',
+    skills: skills.map(skillLabel).join(', '),
+    areas: areas.map((area) => t(`area.${area}`)).join(', '),
+    jobType: jobType ? t(`jobType.${jobType}`) : '',
+    place: place?.label ?? '',
+    radiusKm: radiusKm ? format.km(radiusKm) : '',
+  };
+}
+
+export function useGuideText({ firstName: name = '', place }: Answers): (line: GuideLine) => string {
+  const { t } = useTranslation('onboarding');
+  return (line) => {
+    if (line.kind === 'question') return t(`question.${line.step}`, { name, place: place?.label ?? '' });
+    if (line.kind === 'reply') return t(`reply.${line.reply}`, { place: line.placeLabel ?? '' });
+    return t('farewell', { name });
+  };
+}

@@ -1,0 +1,107 @@
+import type { ReactElement, ReactNode } from 'react';
+import { type UseFormReturn, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Card } from '@/components/shared/content/Card';
+import { Text } from '@/components/shared/content/Text';
+import { FormChoice } from '@/components/shared/forms/FormChoice';
+import { FormTextField } from '@/components/shared/forms/FormTextField';
+import { useFormField } from '@/components/shared/forms/use-form-field';
+import { SkillPicker } from '@/components/skills/SkillPicker';
+import type { Place } from '@/domain/geo';
+import { LIMITS } from '@/domain/limits';
+import { RADIUS_STEPS_KM } from '@/domain/radius';
+import type { ProfileInput } from '@/domain/schemas/profile';
+import { AREAS, JOB_TYPE_PREFERENCES } from '@/domain/vocabulary';
+import { useProfile } from '@/lib/features/profile/profile';
+import { useFormat } from '@/lib/translations/format';
+import { PlaceField } from './PlaceField';
+
+function Section({
+  title,
+  hint,
+  children,
+}: {
+  title: string;
+  hint?: string;
+  children: ReactNode;
+}): ReactElement {
+  return (
+    <Card className="gap-5">
+      <View className="gap-0.5">
+        <Text variant="cardTitle" heading={2}>
+          {title}
+        </Text>
+        {hint ? (
+          <Text variant="small" color="muted">
+            {hint}
+          </Text>
+        ) : null}
+      </View>
+      {children}
+    </Card>
+  );
+}
+
+export function ProfileFields({
+  form: { control, setValue },
+}: {
+  form: UseFormReturn<ProfileInput>;
+}): ReactElement {
+  const { t } = useTranslation(['profile', 'common']);
+  const format = useFormat();
+  const saved = useProfile();
+  const [skills, areas, placeLabel] = useWatch({ control, name: ['skills', 'areas', 'placeLabel'] });
+  const { ref, onChange, error } = useFormField({ control, name: 'skills' });
+
+  const setPlace = ({ label, lat, lng }: Place): void => {
+    setValue('placeLabel', label, { shouldDirty: true });
+    setValue('lat', lat, { shouldDirty: true });
+    setValue('lng', lng, { shouldDirty: true });
+  };
+
+  return (
+    <>
+      <Section title={t('about')} hint={t('aboutHint')}>
+        <FormTextField
+          control={control}
+          name="firstName"
+          label={t('field.firstName')}
+          autoComplete="given-name"
+          autoCapitalize="words"
+        />
+        <SkillPicker
+          {...{ ref, areas, onChange, error }}
+          label={t('field.skills')}
+          value={skills}
+          max={LIMITS.seekerSkills.max}
+        />
+      </Section>
+      <Section title={t('search')}>
+        <FormChoice
+          multiple
+          control={control}
+          name="areas"
+          label={t('field.areas')}
+          options={AREAS}
+          labelOf={(area) => t(`common:area.${area}`)}
+        />
+        <FormChoice
+          control={control}
+          name="jobType"
+          label={t('field.jobType')}
+          options={JOB_TYPE_PREFERENCES}
+          labelOf={(jobType) => t(`common:jobType.${jobType}`)}
+        />
+        <PlaceField placeLabel={placeLabel} onChange={setPlace} />
+        <FormChoice
+          control={control}
+          name="radiusKm"
+          label={t('field.radiusKm')}
+          options={[...new Set([...RADIUS_STEPS_KM, saved.radiusKm])].sort((a, b) => a - b)}
+          labelOf={format.km}
+        />
+      </Section>
+    </>
+  );
+}

@@ -1,0 +1,104 @@
+import { yupResolver } from '@hookform/resolvers/yup';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { LeaveGuard } from '@/components/navigation/LeaveGuard';
+import { Opportunities } from '@/components/seeker/discover/Opportunities';
+import { DataCard } from '@/components/settings/DataCard';
+import { Button } from '@/components/shared/controls/Button';
+import { Screen } from '@/components/shared/layout/Screen';
+import { ScrollBody } from '@/components/shared/layout/ScrollBody';
+import { useIsWide } from '@/components/shared/layout/use-is-wide';
+import { ErrorNotice } from '@/components/shared/states/ErrorNotice';
+import { Notice } from '@/components/shared/states/Notice';
+import { type ProfileInput, profileSchema } from '@/domain/schemas/profile';
+import { showFieldErrors } from '@/lib/api/field-errors';
+import { showToast } from '@/lib/device/toast';
+import { profileInput, useChangeProfile, useProfile } from '@/lib/features/profile/profile';
+import { errorText } from '@/lib/translations/error-text';
+import { PauseCard } from './PauseCard';
+import { ProfileFields } from './ProfileFields';
+
+const FIELDS_THAT_CAN_BE_WRONG = ['firstName', 'skills', 'areas'] as const;
+
+type Lists = Pick<ProfileInput, 'skills' | 'areas'>;
+
+function joined({ skills, areas }: Lists, more: Partial<Lists>): Lists {
+  return {
+    skills: [...new Set([...skills, ...(more.skills ?? [])])],
+    areas: [...new Set([...areas, ...(more.areas ?? [])])],
+  };
+}
+
+export function ProfileScreen(): ReactElement {
+  const { t } = useTranslation(['profile', 'common']);
+  const wide = useIsWide();
+  const saving = useChangeProfile();
+  const adding = useChangeProfile();
+  const form = useForm<ProfileInput>({
+    resolver: yupResolver(profileSchema),
+    values: profileInput(useProfile()),
+    resetOptions: { keepDirtyValues: true },
+  });
+  const { errors, dirtyFields } = form.formState;
+  const wrong = FIELDS_THAT_CAN_BE_WRONG.filter((name) => errors[name]).map((name) => t(`field.${name}`));
+
+  const save = form.handleSubmit(({ paused, ...edited }) =>
+    saving.mutate(() => edited, {
+      onSuccess: (saved) => {
+        form.reset(profileInput(saved), { keepDirtyValues: false });
+        showToast('success', t('common:saved'));
+      },
+      onError: (error) => showFieldErrors(error, form.setError),
+    }),
+  );
+
+  // The counts are about the saved profile, so what they offer is saved at once, and joins any unsaved edits.
+  const add = (more: Partial<Lists>): void => {
+    const { skills, areas } = joined(form.getValues(), more);
+    if (dirtyFields.skills) form.setValue('skills', skills);
+    if (dirtyFields.areas) form.setValue('areas', areas);
+    adding.mutate((saved) => joined(saved, more), {
+      onSuccess: () => showToast('success', t('common:saved')),
+      onError: (error) => showToast('error', errorText(error)),
+    });
+  };
+
+  const footer = (
+    <>
+      {wrong.length > 0 ? (
+        <Notice kind="error" text={t('checkFields', { fields: wrong.join(', ') })} />
+      ) : (
+        <ErrorNotice error={saving.error} />
+      )}
+      <Button
+        label={t('common:save')}
+        busy={saving.isPending}
+        className={wide ? 'w-[380px] self-end' : ''}
+        onPress={() => void save()}
+      />
+    </>
+  );
+
+  return (
+    <Screen title={t('title')} back="/seeker/settings" width={wide ? 'wide' : 'narrow'}>
+      <ScrollBody footer={footer}>
+        <View className={wide ? 'flex-row items-start gap-4' : 'gap-4'}>
+          <View className={wide ? 'flex-1 gap-4' : 'gap-4'}>
+            <ProfileFields form={form} />
+          </View>
+          <View className={wide ? 'w-[380px] gap-4' : 'gap-4'}>
+            <Opportunities
+              onAddSkill={(id) => add({ skills: [id] })}
+              onAddArea={(area) => add({ areas: [area] })}
+            />
+            <PauseCard />
+            <DataCard />
+          </View>
+        </View>
+      </ScrollBody>
+      <LeaveGuard active={Object.keys(dirtyFields).length > 0} />
+    </Screen>
+  );
+}

@@ -1,0 +1,33 @@
+import type { Dialogue, Reply, Step } from '@/stores/onboarding-draft';
+import { openStep } from './dialogue';
+
+export type GuideLine = { key: string } & (
+  | { kind: 'question'; step: Step }
+  | { kind: 'reply'; reply: Reply; placeLabel?: string }
+  | { kind: 'farewell' }
+);
+
+export type Line =
+  | GuideLine
+  | { key: string; kind: 'said'; said: string }
+  | { key: string; kind: 'answer'; step: Step; said?: string };
+
+function linesOf({ exchanges }: Dialogue, step: Step): Line[] {
+  const turns = exchanges
+    .filter((exchange) => exchange.step === step)
+    .flatMap(({ said, reply, placeLabel }, turn): Line[] => [
+      ...(said ? [{ key: `${step}-said-${turn}`, kind: 'said' as const, said }] : []),
+      { key: `${step}-reply-${turn}`, kind: 'reply', reply, placeLabel },
+    ]);
+  return [{ key: `${step}-question`, kind: 'question', step }, ...turns];
+}
+
+/** The chat's bubbles. The last is always the guide's, so a corrected question moves to the end. */
+export function transcript(dialogue: Dialogue): Line[] {
+  const open = openStep(dialogue);
+  const past = dialogue.settled.flatMap(({ step, said }): Line[] => [
+    ...linesOf(dialogue, step),
+    { key: `${step}-answer`, kind: 'answer', step, said },
+  ]);
+  return open ? [...past, ...linesOf(dialogue, open)] : [...past, { key: 'farewell', kind: 'farewell' }];
+}

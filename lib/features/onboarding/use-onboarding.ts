@@ -1,0 +1,99 @@
+import { useEffect, useEffectEvent } from 'react';
+import { hasCode } from '@/lib/api/api-error';
+import { locationIsAllowed } from '@/lib/device/location';
+import { cachedAccount } from '@/lib/features/account/account';
+import { useFindPlaces, useLocateDevice } from '@/lib/features/places/places';
+import { useSaveProfile } from '@/lib/features/profile/profile';
+import { catalogue } from '@/lib/features/skills/catalogue';
+import { type Answers, type Dialogue, type Step, useOnboardingDraft } from '@/stores/onboarding-draft';
+import { choose, confirm, correct, finishedProfile, NEW_DIALOGUE, openStep } from './dialogue';
+import { hear, offerPosition, placeQueryIn } from './hear';
+
+export interface Onboarding {
+  dialogue: Dialogue;
+  step: Step | undefined;
+  waitingFor: 'place' | 'position' | 'save' | undefined;
+  failure: { error: Error; retry: () => void } | undefined;
+  /** Answers with the draft's unsent text. */
+  send: () => void;
+  choose: (answers: Partial<Answers>) => void;
+  confirm: (answers?: Partial<Answers>) => void;
+  correct: (step: Step) => void;
+  locate: () => void;
+  save: () => void;
+}
+
+const latest = (): Dialogue => useOnboardingDraft.getState().dialogue ?? NEW_DIALOGUE;
+
+/** Runs the dialogue on the stored draft, and saves the profile with its last answer. */
+export function useOnboarding(): Onboarding {
+  const dialogue = useOnboardingDraft((draft) => draft.dialogue) ?? NEW_DIALOGUE;
+  const step = openStep(dialogue);
+  const finding = useFindPlaces();
+  const locating = useLocateDevice();
+  const saving = useSaveProfile();
+
+  const save = (): void => {
+    const profile = finishedProfile(latest());
+    if (profile) saving.mutate(profile);
+  };
+
+  const moveTo = (next: Dialogue): void => {
+    // A failure, or a result that is still to come, belongs to the turn that is over.
+    [finding, locating, saving].forEach(({ reset }) => reset());
+    useOnboardingDraft.setState({ dialogue: next });
+    save();
+  };
+
+  const send = (): void => {
+    const said = useOnboardingDraft.getState().unsent.trim();
+    if (!said) return;
+    const answer = (places?: Dialogue['offeredPlaces']): void => {
+      useOnboardingDraft.setState(({ unsent }) => ({ unsent: unsent.trim() === said ? '' : unsent }));
+      moveTo(hear(latest(), said, catalogue(), places));
+    };
+    const query = placeQueryIn(latest(), said, catalogue());
+    if (!query) return answer();
+    locating.reset();
+    finding.mutate(query, {
+      onSuccess: answer,
+      onError: (error) => hasCode(error, 'place_not_found') && answer(),
+    });
+  };
+
+  const locate = (): void =>
+    locating.mutate(undefined, { onSuccess: (position) => moveTo(offerPosition(latest(), position)) });
+
+  const locateUnasked = useEffectEvent(locate);
+  const placeIsNew =
+    step === 'place' && !dialogue.answers.place && !dialogue.exchanges.some((turn) => turn.step === 'place');
+  useEffect(() => {
+    if (placeIsNew) void locationIsAllowed().then((allowed) => allowed && locateUnasked());
+  }, [placeIsNew]);
+
+  useEffect(() => {
+    void catalogue().warmUpRecogniser();
+    return () => {
+      if (cachedAccount()?.profile) useOnboardingDraft.setState({ dialogue: null, unsent: '' });
+    };
+  }, []);
+
+  const calls = [
+    { name: 'place', call: finding, retry: send },
+    { name: 'position', call: locating, retry: locate },
+    { name: 'save', call: saving, retry: save },
+  ] as const;
+
+  return {
+    dialogue,
+    step,
+    waitingFor: calls.find(({ call }) => call.isPending)?.name,
+    failure: calls.flatMap(({ call: { error }, retry }) => (error ? [{ error, retry }] : []))[0],
+    send,
+    choose: (answers) => moveTo(choose(dialogue, answers)),
+    confirm: (answers = {}) => moveTo(confirm(choose(dialogue, answers), catalogue())),
+    correct: (corrected) => moveTo(correct(dialogue, corrected)),
+    locate,
+    save,
+  };
+}

@@ -1,0 +1,49 @@
+import type { Place } from '@/domain/geo';
+import type { ProfileInput } from '@/domain/schemas/profile';
+import type { Area } from '@/domain/vocabulary';
+import { createDraftStore } from './account-storage';
+
+export interface Answers
+  extends
+    Pick<ProfileInput, 'skills' | 'areas'>,
+    Partial<Pick<ProfileInput, 'firstName' | 'jobType' | 'radiusKm'>> {
+  place?: Place;
+}
+
+export type Step = keyof Answers;
+
+export type Reply =
+  | `${'name' | 'skills' | 'areas' | 'jobType' | 'radius'}Unclear`
+  | `skills${'Stated' | 'Typical' | 'Close'}`
+  | `ask${'AboutHome' | 'AboutBasics' | 'ToBrowse'}`
+  | `place${'NotFound' | 'Namesakes' | 'Elsewhere'}`
+  | `position${'Found' | 'Denied' | 'Unavailable'}`;
+
+/** A turn that left its question open. */
+export interface Exchange {
+  step: Step;
+  said?: string;
+  reply: Reply;
+  placeLabel?: string;
+}
+
+export interface Dialogue {
+  answers: Answers;
+  /** The questions that are done, in that order, with the words that answered them unless it was a tap. */
+  settled: { step: Step; said?: string }[];
+  correcting?: Step;
+  exchanges: Exchange[];
+  offeredSkills: string[];
+  offeredPlaces: Place[];
+  /** The areas of the jobs that were named or wished for. */
+  namedAreas: Area[];
+  preselectedAreas: Area[];
+}
+
+export const useOnboardingDraft = createDraftStore<{ dialogue: Dialogue | null; unsent: string }>(
+  'onboarding',
+  {
+    dialogue: null,
+    unsent: '',
+  },
+);
