@@ -1,23 +1,26 @@
-import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import type { Tab } from '@/components/shared/layout/TabItem';
+import { type ReactElement, useContext } from 'react';
+import { PasskeyOffer } from '@/components/settings/PasskeyOffer';
+import { ScreenBannerContext } from '@/components/shared/layout/Screen';
 import { TabLayout } from '@/components/shared/layout/TabLayout';
-import { useBadges } from '@/lib/features/account/account';
 import { useKeepRecentChatsLoaded } from '@/lib/features/chat/recent-chats';
+import { useSession } from '@/stores/session';
+import { useRoleTabs } from './use-role-tabs';
 
-interface RoleTab extends Omit<Tab, 'title'> {
-  name: 'discover' | 'applications' | 'jobs' | 'applicants' | 'chats' | 'settings';
-}
-
-export function RoleTabs({ home, applications }: Record<'home' | 'applications', RoleTab>): ReactElement {
-  const { t } = useTranslation();
-  const badges = useBadges();
+export function RoleTabs(): ReactElement {
+  const tabs = useRoleTabs();
+  const banner = useContext(ScreenBannerContext);
+  const offersPasskey = useSession((state) => state.offersPasskey);
   useKeepRecentChatsLoaded();
-  const tabs: RoleTab[] = [
-    home,
-    { ...applications, count: badges?.applications },
-    { name: 'chats', icon: 'chatbubbles', count: badges?.unreadMessages },
-    { name: 'settings', icon: 'settings' },
-  ];
-  return <TabLayout tabs={tabs.map((tab) => ({ ...tab, title: t(`tab.${tab.name}`) }))} />;
+
+  const banners = (
+    <>
+      {banner}
+      {offersPasskey && <PasskeyOffer />}
+    </>
+  );
+  return (
+    <ScreenBannerContext value={banners}>
+      <TabLayout tabs={tabs} />
+    </ScreenBannerContext>
+  );
 }

@@ -5,10 +5,5 @@ import { useOwnApplications } from '@/lib/features/applications/own-applications
 export default function SeekerTabs(): ReactElement {
   // Kept loaded, so that the list opens without a network.
   useOwnApplications();
-  return (
-    <RoleTabs
-      home={{ name: 'discover', icon: 'albums' }}
-      applications={{ name: 'applications', icon: 'paper-plane' }}
-    />
-  );
+  return <RoleTabs />;
 }

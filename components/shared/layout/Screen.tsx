@@ -10,6 +10,18 @@ import { Header, type HeaderProps } from './Header';
 /** What a layout puts here shows under the header of each of its screens. */
 export const ScreenBannerContext = createContext<ReactNode>(null);
 
+export function ScreenTop(header: HeaderProps): ReactElement {
+  const { top } = useSafeAreaInsets();
+  const banner = useContext(ScreenBannerContext);
+  const focused = useIsFocused();
+  return (
+    <View className="bg-surface" style={{ paddingTop: top }}>
+      <Header {...header} />
+      {focused && banner}
+    </View>
+  );
+}
+
 interface ScreenProps extends HeaderProps {
   /** The screen draws its own top, and keeps it clear of the status bar. */
   bare?: boolean;
@@ -19,8 +31,7 @@ interface ScreenProps extends HeaderProps {
 
 export function Screen({ bare, width = 'narrow', children, ...header }: ScreenProps): ReactElement {
   const { t } = useTranslation();
-  const { top, left, right } = useSafeAreaInsets();
-  const banner = useContext(ScreenBannerContext);
+  const { left, right } = useSafeAreaInsets();
   const focused = useIsFocused();
 
   // In a browser, a tab that was left stays on the page, where the keyboard would still reach it.
@@ -36,12 +47,7 @@ export function Screen({ bare, width = 'narrow', children, ...header }: ScreenPr
         </Head>
       )}
       <ColumnWidthContext value={width}>
-        {!bare && (
-          <View className="bg-surface" style={{ paddingTop: top }}>
-            <Header {...header} />
-            {focused && banner}
-          </View>
-        )}
+        {!bare && <ScreenTop {...header} />}
         <View className="flex-1">{children}</View>
       </ColumnWidthContext>
     </View>

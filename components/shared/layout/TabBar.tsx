@@ -1,8 +1,8 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Wordmark } from '@/components/shared/brand/Wordmark';
 import { shadows } from '@/components/shared/theme/shadows';
+import { Sidebar } from './Sidebar';
 import { type Tab, TabItem } from './TabItem';
 import { useIsWide } from './use-is-wide';
 
@@ -24,22 +24,7 @@ export function TabBar({
     return tab && <TabItem key={route.key} tab={tab} selected={selected} onPress={open} />;
   });
 
-  if (wide) {
-    return (
-      <View
-        role="navigation"
-        className="w-60 border-r border-hairline bg-surface"
-        style={{ paddingTop: insets.top, paddingLeft: insets.left }}
-      >
-        <View className="h-[60px] justify-center px-5">
-          <Wordmark height={32} />
-        </View>
-        <View role="tablist" aria-orientation="vertical" className="gap-1 p-3">
-          {items}
-        </View>
-      </View>
-    );
-  }
+  if (wide) return <Sidebar>{items}</Sidebar>;
 
   return (
     <View role="navigation" className="bg-page">
