@@ -7,8 +7,14 @@ import { SyncBanner } from '@/components/navigation/SyncBanner';
 import { KeyboardProvider } from '@/components/shared/layout/keyboard';
 import { ScreenBannerContext } from '@/components/shared/layout/Screen';
 import { ToastHost } from '@/components/shared/overlays/ToastHost';
+import { NotificationsProvider } from '@/contexts/NotificationsProvider';
 import { SessionProvider } from '@/contexts/SessionProvider';
+import { startCrashReports } from '@/lib/core/crash-reports';
 import { useSession } from '@/stores/session';
+
+export { CrashScreen as ErrorBoundary } from '@/components/navigation/CrashScreen';
+
+startCrashReports();
 
 export default function RootLayout(): ReactElement {
   const signedIn = useSession(({ session }) => session !== null);
@@ -16,9 +22,11 @@ export default function RootLayout(): ReactElement {
     <KeyboardProvider>
       <StatusBar style="dark" />
       <SessionProvider>
-        <ScreenBannerContext value={signedIn && <SyncBanner />}>
-          <Stack screenOptions={stackOptions} />
-        </ScreenBannerContext>
+        <NotificationsProvider>
+          <ScreenBannerContext value={signedIn && <SyncBanner />}>
+            <Stack screenOptions={stackOptions} />
+          </ScreenBannerContext>
+        </NotificationsProvider>
       </SessionProvider>
       <ToastHost />
     </KeyboardProvider>

@@ -10,6 +10,54 @@ jest.mock(
 );
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
 jest.mock('expo-font', () => ({ ...jest.requireActual('expo-font'), isLoaded: () => true }));
+jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
+jest.mock('expo-network', () => ({ addNetworkStateListener: () => ({ remove: () => {} }) }));
+jest.mock('expo-secure-store', () => {
+  const keychain = new Map();
+  return {
+    getItemAsync: async (key) => keychain.get(key) ?? null,
+    setItemAsync: async (key, value) => void keychain.set(key, value),
+    deleteItemAsync: async (key) => void keychain.delete(key),
+  };
+});
+jest.mock('react-native-passkeys', () => ({
+  isSupported: jest.fn(() => true),
+  create: jest.fn(),
+  get: jest.fn(),
+}));
+jest.mock('expo-notifications', () => ({
+  AndroidImportance: { HIGH: 6 },
+  setNotificationHandler: jest.fn(),
+  setNotificationChannelAsync: jest.fn(),
+  getPermissionsAsync: jest.fn(async () => ({ granted: false, canAskAgain: true })),
+  requestPermissionsAsync: jest.fn(),
+  scheduleNotificationAsync: jest.fn(),
+  dismissNotificationAsync: jest.fn(),
+  dismissAllNotificationsAsync: jest.fn(),
+  getLastNotificationResponse: jest.fn(() => null),
+  clearLastNotificationResponse: jest.fn(),
+  addNotificationResponseReceivedListener: jest.fn(() => ({ remove: () => {} })),
+}));
+jest.mock('expo-speech-recognition', () => ({
+  ExpoSpeechRecognitionModule: Object.assign(new (jest.requireActual('expo').EventEmitter)(), {
+    isRecognitionAvailable: () => true,
+    supportsOnDeviceRecognition: () => true,
+    getSupportedLocales: jest.fn(async () => ({ installedLocales: ['en-US'] })),
+    getPermissionsAsync: jest.fn(async () => ({ status: 'undetermined' })),
+    requestPermissionsAsync: jest.fn(async () => ({ granted: true })),
+    start: jest.fn(),
+    abort: jest.fn(),
+  }),
+}));
+jest.mock('expo-constants', () => {
+  const { default: constants, ...rest } = jest.requireActual('expo-constants');
+  const expoConfig = { scheme: 'kannwas', version: '1.0.0', extra: { apiUrl: 'https://kannwas.example' } };
+  return { ...rest, __esModule: true, default: { ...constants, expoConfig } };
+});
+jest.mock('socket.io-client', () => ({ io: () => new (jest.requireActual('./fake-server').FakeSocket)() }));
+jest.mock('@/lib/api/create-client', () => ({
+  createClient: () => jest.requireActual('./fake-server').answer,
+}));
 
 // In the app, the root layout does this.
 beforeAll(() => import('@/lib/translations/i18n'));

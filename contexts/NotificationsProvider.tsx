@@ -1,0 +1,31 @@
+import { router } from 'expo-router';
+import { type PropsWithChildren, type ReactNode, useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { notifier } from '@/lib/device/notifications';
+import { followPushes } from '@/lib/features/notifications/pushes';
+import { useSession } from '@/stores/session';
+
+function openTappedNotifications(): () => void {
+  return notifier.onTap(({ userId, path }) => {
+    if (userId === useSession.getState().session?.userId) router.navigate(path);
+  });
+}
+
+function clearNotificationsAtSignOut(): () => void {
+  return useSession.subscribe(({ session }, previous) => {
+    if (previous.session && !session) void notifier.dismissAll();
+  });
+}
+
+export function NotificationsProvider({ children }: PropsWithChildren): ReactNode {
+  const { t } = useTranslation('notifications');
+  const session = useSession((state) => state.session);
+
+  useEffect(() => {
+    void notifier.nameChannels({ messages: t('channel.messages'), applications: t('channel.applications') });
+  }, [t]);
+  useEffect(() => (session ? followPushes(session.userId) : undefined), [session]);
+  useEffect(openTappedNotifications, []);
+  useEffect(clearNotificationsAtSignOut, []);
+  return children;
+}

@@ -1,0 +1,55 @@
+import { randomUUID } from 'expo-crypto';
+import { AppState, Platform } from 'react-native';
+import type { PushPayload } from '@/domain/events';
+import { noticePath } from '@/domain/screen-paths';
+import type { DevicePlatform } from '@/domain/vocabulary';
+import { api } from '@/lib/api/client';
+import { currentLink } from '@/lib/core/link';
+import { isInView } from '@/lib/device/in-view';
+import { notifier } from '@/lib/device/notifications';
+import { showToast } from '@/lib/device/toast';
+import { i18n } from '@/lib/translations/i18n';
+import { usePreferences } from '@/stores/preferences';
+
+const REGISTER_AGAIN_MS = 5000;
+
+function installationId(): string {
+  const id = usePreferences.getState().installationId ?? randomUUID();
+  usePreferences.setState({ installationId: id });
+  return id;
+}
+
+async function showPush(userId: string, payload: PushPayload): Promise<void> {
+  const { kind, jobId, jobTitle, conversationId } = payload;
+  const path = noticePath(payload);
+  if (await isInView(path)) return;
+
+  const title = i18n.t(`title.${kind}`, { ns: 'notifications' });
+  if ((await notifier.permission()) === 'granted') {
+    await notifier.show({
+      // Each browser tab gets the event. The tag makes one notification of them, and one for a whole chat.
+      tag: conversationId ?? `${kind}:${jobId}`,
+      channel: kind === 'message' ? 'messages' : 'applications',
+      title,
+      body: jobTitle,
+      target: { userId, path },
+    });
+  } else if (AppState.currentState === 'active') {
+    showToast('info', `${title}: ${jobTitle}`);
+  }
+}
+
+/** Registers this installation for the session and shows what arrives. Returns a function that stops. */
+export function followPushes(userId: string): () => void {
+  const { socket } = currentLink();
+  const show = (payload: PushPayload): void => void showPush(userId, payload);
+  const register = (): void => {
+    if (!socket.connected) return;
+    const body = { token: installationId(), platform: Platform.OS as DevicePlatform };
+    api('PUT /push-tokens', { body }).catch(() => setTimeout(register, REGISTER_AGAIN_MS));
+  };
+
+  register();
+  socket.on('connect', register).on('push:show', show);
+  return () => void socket.off('connect', register).off('push:show', show);
+}
