@@ -19,6 +19,12 @@ export interface Format {
   timestamp: (moment: Moment) => string;
   /** Thursday, 7 January 2027 at 14:05 */
   dateTime: (moment: Moment) => string;
+  /** Thursday, 7 January 2027 */
+  fullDate: (moment: Moment) => string;
+  /** Thu 7 Jan, 14:05 */
+  slot: (moment: Moment) => string;
+  /** Th */
+  weekday: (moment: Moment) => string;
   /** just now, or 3 days ago */
   ago: (moment: Moment) => string;
   /** 2.5 km, or 12 km */
@@ -47,6 +53,9 @@ function createFormat(language: Locale): Format {
     day: (moment) => byAge(moment, t('today'), 'cccc', 'PPP'),
     timestamp: (moment) => byAge(moment, write(moment, 'p'), 'ccc', 'P'),
     dateTime: (moment) => write(moment, 'PPPPp'),
+    fullDate: (moment) => write(moment, 'PPPP'),
+    slot: (moment) => write(moment, { de: 'ccc, d. MMM, p', en: 'ccc d MMM, p' }[language]),
+    weekday: (moment) => write(moment, 'cccccc'),
     ago: (moment) =>
       Date.now() - new Date(moment).getTime() < MINUTE_MS
         ? t('justNow')

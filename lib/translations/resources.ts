@@ -1,5 +1,9 @@
+import { chat } from './screens/chat';
+import { interview } from './screens/interview';
 import { common } from './screens/common';
 import { errors } from './screens/errors';
+import { applications } from './screens/applications';
+import { jobDetail } from './screens/job-detail';
 import { discover } from './screens/discover';
 import { jobCard } from './screens/job-card';
 import { notifications } from './screens/notifications';
@@ -7,12 +11,18 @@ import { safety } from './screens/safety';
 import { onboarding } from './screens/onboarding';
 import { pickers } from './screens/pickers';
 import { profile } from './screens/profile';
+import { passkeys } from './screens/passkeys';
 import { problems } from './screens/problems';
+import { settings } from './screens/settings';
+import { signIn } from './screens/sign-in';
+import { legal } from './screens/legal';
 import { navigation } from './screens/navigation';
 
 export const namespaces = {
   common,
   errors,
+  applications,
+  jobDetail,
   discover,
   jobCard,
   problems,
@@ -20,8 +30,14 @@ export const namespaces = {
   onboarding,
   profile,
   navigation,
+  signIn,
+  passkeys,
+  settings,
+  legal,
   notifications,
   safety,
+  chat,
+  interview,
 };
 
 declare module 'i18next' {

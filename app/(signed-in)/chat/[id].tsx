@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/components/navigation/NotFoundScreen';
+export { ChatScreen as default } from '@/components/chat/room/ChatScreen';

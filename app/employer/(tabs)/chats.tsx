@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/components/navigation/NotFoundScreen';
+export { ChatsScreen as default } from '@/components/chat/list/ChatsScreen';

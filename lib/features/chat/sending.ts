@@ -3,10 +3,29 @@ import { useShallow } from 'zustand/react/shallow';
 import type { MessageInput } from '@/domain/schemas/chat';
 import { currentLink, useOutbox } from '@/lib/core/link';
 import type { QueuedMessage } from '@/lib/core/outbox/items';
+import { showToast } from '@/lib/device/toast';
+import { errorText } from '@/lib/translations/error-text';
+import { addToChatDraft, chatDraft } from '@/stores/chat-drafts';
 
 /** Resolves once the message is stored on the device. It never waits for the network. */
 export function sendMessage(message: Omit<MessageInput, 'clientId'>): Promise<void> {
   return currentLink().outbox.add({ kind: 'message', clientId: randomUUID(), ...message });
+}
+
+/** Empties the draft at once, so that a second press sends nothing, and gives it back if it cannot be stored. */
+export async function sendDraft(conversationId: string): Promise<void> {
+  const draft = chatDraft(conversationId);
+  const body = draft.getState().text.trim();
+  if (!body) return;
+  draft.setState({ text: '' });
+  await sendMessage({ conversationId, body }).catch((error: unknown) => {
+    showToast('error', errorText(error));
+    addToChatDraft(conversationId, body);
+  });
+}
+
+export function discardMessage(clientId: string): Promise<void> {
+  return currentLink().outbox.discard(clientId);
 }
 
 /** This chat's waiting and refused messages, oldest first. One may already be in the history under its `clientId`. */

@@ -1,0 +1,127 @@
+import { type ReactElement, type RefObject, useCallback, useMemo, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { FlatList } from 'react-native-gesture-handler';
+import { disableMaintenanceNotice, GiftedChat, type IMessage, utils } from 'react-native-gifted-chat';
+import { useChatWords } from '@/components/chat/use-chat-words';
+import { IconButton } from '@/components/shared/controls/IconButton';
+import { scrollDefaults } from '@/components/shared/layout/scroll-defaults';
+import { useBottomInset } from '@/components/shared/layout/use-bottom-inset';
+import { shadows } from '@/components/shared/theme/shadows';
+import type { Conversation, Message } from '@/domain/types/chat';
+import { useHistory, useLoadOlderMessages } from '@/lib/features/chat/messages';
+import { useReading } from '@/lib/features/chat/reading';
+import { useUnsentMessages } from '@/lib/features/chat/sending';
+import { type ChatEntry, timeline } from '@/lib/features/chat/timeline';
+import { Composer } from './Composer';
+import { DayLabel } from './DayLabel';
+import { MessageRow } from './MessageRow';
+import { OpeningLines } from './OpeningLines';
+import { THREAD_COLUMN } from './thread-column';
+import { ThreadStart } from './ThreadStart';
+import { useAnnounceIncoming } from './use-announce-incoming';
+
+disableMaintenanceNotice();
+
+interface Line extends IMessage {
+  entry: ChatEntry;
+}
+
+const ME = { _id: 'me' };
+const THEM = { _id: 'them' };
+const NO_MESSAGES: Message[] = [];
+const AWAY_FROM_END = 400;
+
+function toLine(entry: ChatEntry): Line {
+  const user = entry.delivery ? ME : THEM;
+  // An own message keeps its row when the server's copy takes the place of the queued one.
+  const _id = entry.delivery ? `own:${entry.clientId}` : `${entry.seq}`;
+  return { _id, user, text: entry.body, createdAt: entry.time, entry };
+}
+
+// The list is upside down, so its start is the newest message.
+const LIST = {
+  ...scrollDefaults,
+  style: [{ flex: 1 }, scrollDefaults.style],
+  contentContainerStyle: [THREAD_COLUMN, { flexGrow: 1, paddingTop: 12 }],
+  ListFooterComponentStyle: { flexGrow: 1 },
+  ListEmptyComponent: null,
+  initialNumToRender: 16,
+  windowSize: 5,
+  onEndReachedThreshold: 1,
+  maintainVisibleContentPosition: { minIndexForVisible: 0, autoscrollToTopThreshold: 80 },
+};
+
+interface ThreadProps {
+  conversation: Conversation;
+  /** Its distance from the top of the screen, which the keyboard's offset depends on. */
+  top: number;
+}
+
+export function Thread({ conversation, top }: ThreadProps): ReactElement {
+  const { t } = useTranslation('chat');
+  const { id, active, counterpart, counterpartReadUpTo } = conversation;
+  const name = useChatWords().nameOf(conversation);
+  const bottom = useBottomInset();
+  const history = useHistory(id);
+  const older = useLoadOlderMessages(id);
+  const unsent = useUnsentMessages(id);
+  const messages = history.data?.items ?? NO_MESSAGES;
+  const lines = useMemo(
+    () => timeline({ counterpart, counterpartReadUpTo }, messages, unsent).map(toLine),
+    [counterpart, counterpartReadUpTo, messages, unsent],
+  );
+  useReading(conversation, messages);
+  useAnnounceIncoming(conversation, history.data?.items);
+
+  const list = useRef<FlatList<Line>>(null);
+  const [scrolledAway, setScrolledAway] = useState(false);
+  const showLatest = useCallback(() => list.current?.scrollToOffset({ offset: 0, animated: false }), []);
+
+  return (
+    <GiftedChat<Line>
+      messages={lines}
+      user={ME}
+      messagesContainerRef={list as RefObject<FlatList<Line>>}
+      isDayAnimationEnabled={false}
+      disableKeyboardProvider
+      keyboardAvoidingViewProps={{ keyboardVerticalOffset: top - bottom }}
+      loadEarlierMessagesProps={{
+        isAvailable: history.data?.hasMore ?? false,
+        isInfiniteScrollEnabled: !older.isError,
+        isLoading: older.isPending,
+        onPress: older.mutate,
+      }}
+      listProps={{
+        ...LIST,
+        role: 'region',
+        'aria-label': t('messages'),
+        onScroll: ({ contentOffset }) => setScrolledAway(contentOffset.y > AWAY_FROM_END),
+        ListFooterComponent: <ThreadStart conversation={conversation} history={history} older={older} />,
+      }}
+      renderDay={({ createdAt }) => <DayLabel time={Number(createdAt)} />}
+      renderMessage={({ currentMessage, previousMessage }) => (
+        <MessageRow
+          {...currentMessage.entry}
+          conversationId={id}
+          counterpartName={name}
+          active={active}
+          continues={utils.isSameUser(currentMessage, previousMessage)}
+        />
+      )}
+      renderFooter={() =>
+        active && history.data && lines.length === 0 && <OpeningLines conversationId={id} />
+      }
+      renderChatFooter={() =>
+        scrolledAway && (
+          <View className="absolute bottom-3 right-4 rounded-full bg-surface" style={shadows.floating}>
+            <IconButton icon="chevron-down" label={t('toLatest')} onPress={showLatest} />
+          </View>
+        )
+      }
+      renderInputToolbar={() => (
+        <Composer conversationId={id} jobId={conversation.jobId} active={active} onSend={showLatest} />
+      )}
+    />
+  );
+}

@@ -1,0 +1,23 @@
+import { useEffect, useRef } from 'react';
+import { useChatWords } from '@/components/chat/use-chat-words';
+import type { Conversation, Message } from '@/domain/types/chat';
+import { announce } from '@/lib/device/announce';
+import { useIsInView } from '@/lib/features/chat/reading';
+
+// Catching up can bring hundreds.
+const MOST_AT_ONCE = 3;
+
+export function useAnnounceIncoming(conversation: Conversation, messages: Message[] | undefined): void {
+  const { nameOf, textOf } = useChatWords();
+  const inView = useIsInView();
+  const knownUpTo = useRef(Infinity);
+
+  useEffect(() => {
+    if (!messages) return;
+    for (const message of messages.slice(-MOST_AT_ONCE)) {
+      if (inView && message.seq > knownUpTo.current && message.senderId === conversation.counterpart.userId)
+        announce(`${nameOf(conversation)}: ${textOf(message)}`);
+    }
+    knownUpTo.current = messages.at(-1)?.seq ?? 0;
+  });
+}

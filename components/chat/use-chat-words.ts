@@ -1,0 +1,20 @@
+import { useTranslation } from 'react-i18next';
+import type { Conversation } from '@/domain/types/chat';
+import type { ChatEntry } from '@/lib/features/chat/timeline';
+
+interface ChatWords {
+  nameOf: (conversation: Conversation) => string;
+  textOf: (message: Pick<ChatEntry, 'body' | 'erased' | 'interview'>) => string;
+}
+
+/** What a user did not write themselves is worded in the reader's language. */
+export function useChatWords(): ChatWords {
+  const { t } = useTranslation(['common', 'interview']);
+  return {
+    nameOf: ({ counterpart }) => (counterpart.deleted ? t('deletedUser') : counterpart.name),
+    textOf: ({ body, erased, interview }) => {
+      if (erased) return t('deletedUser');
+      return interview ? t(`interview:step.${interview.step}`) : body;
+    },
+  };
+}
