@@ -1,11 +1,16 @@
+const { join, sep } = require('node:path');
 const { getConfig } = require('expo/config');
 const { getDefaultConfig } = require('expo/metro-config');
 const { withNativeWind } = require('nativewind/metro');
 
-// The web build inlines the app's settings, and Metro's cache would keep those of an earlier build.
-const cacheVersion = JSON.stringify(getConfig(__dirname, { skipPlugins: true }).exp.extra);
+const config = getDefaultConfig(__dirname);
 
-module.exports = withNativeWind(
-  { ...getDefaultConfig(__dirname), cacheVersion },
-  { input: './app/global.css', inlineRem: 16 },
-);
+// The web build inlines the app's settings, and Metro's cache would keep those of an earlier build.
+config.cacheVersion = JSON.stringify(getConfig(__dirname, { skipPlugins: true }).exp.extra);
+
+// Builds and tests make and remove folders here, and Metro's watcher dies when one vanishes under it.
+for (const folder of ['.cache', 'dist', 'test-results']) {
+  config.resolver.blockList.push(new RegExp(`^${join(__dirname, folder, sep).replace(/\W/g, '\\$&')}`));
+}
+
+module.exports = withNativeWind(config, { input: './app/global.css', inlineRem: 16 });

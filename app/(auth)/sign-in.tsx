@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/components/navigation/NotFoundScreen';
+export { SignInScreen as default } from '@/components/auth/SignInScreen';

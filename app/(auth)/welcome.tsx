@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/components/navigation/NotFoundScreen';
+export { WelcomeScreen as default } from '@/components/auth/WelcomeScreen';

@@ -10,6 +10,8 @@ export interface TextFieldProps extends FieldText, Omit<TextInputProps, 'classNa
   value: string;
   /** Shows a counter. Longer text is not cut, so nothing that was pasted gets lost. */
   limit?: number;
+  /** Large, centred and spaced, for a short code. */
+  prominent?: boolean;
   icon?: IconName;
   trailing?: ReactNode;
   ref?: Ref<TextInput>;
@@ -33,6 +35,7 @@ export function TextField({
   hint,
   error,
   limit,
+  prominent,
   icon,
   trailing,
   onFocus,
@@ -63,9 +66,10 @@ export function TextField({
           accessibilityHint={error ?? hint}
           aria-invalid={Boolean(error)}
           aria-describedby={error || hint ? notesId : undefined}
+          style={prominent && { textAlign: 'center' }}
           placeholderTextColor={colors.placeholder}
           textAlignVertical={input.multiline ? 'top' : 'center'}
-          className={`min-w-0 flex-1 rounded-xl p-3 text-[1rem] text-ink web:outline-none ${input.multiline ? 'min-h-36' : 'min-h-12'}`}
+          className={`min-w-0 flex-1 rounded-xl p-3 text-ink web:outline-none ${prominent ? 'text-[1.625rem] font-bold tracking-[8px]' : 'text-[1rem]'} ${input.multiline ? 'min-h-36' : 'min-h-12'}`}
           onFocus={(event) => {
             setFocused(true);
             onFocus?.(event);

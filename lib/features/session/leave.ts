@@ -1,12 +1,15 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { createClient } from '@/lib/api/create-client';
 import { serverUrl } from '@/lib/core/config';
+import { eraseSavedFiles } from '@/lib/device/save-file';
+import { showToast } from '@/lib/device/toast';
+import { i18n } from '@/lib/translations/i18n';
 import { wipeAccount } from '@/stores/account-storage';
 import { type Session, useSignedIn } from '@/stores/session';
 import { closeSession } from './session';
 
 type Farewell = 'POST /auth/sign-out' | 'POST /auth/sign-out-everywhere' | 'DELETE /me';
-type Leaving = UseMutationResult<void, Error, void>;
+export type Leaving = UseMutationResult<void, Error, void>;
 
 // Not through `api`: these calls end the session, and the socket may learn of that before their answer is here.
 function tellServer(session: Session, farewell: Farewell): Promise<void> {
@@ -20,6 +23,7 @@ function useLeave(sayFarewell: (session: Session) => Promise<void> | void): Leav
       await sayFarewell(session);
       await closeSession(session.id);
       await wipeAccount(session.userId);
+      eraseSavedFiles();
     },
   });
 }
@@ -34,5 +38,8 @@ export function useSignOutEverywhere(): Leaving {
 }
 
 export function useDeleteAccount(): Leaving {
-  return useLeave((session) => tellServer(session, 'DELETE /me'));
+  return useLeave(async (session) => {
+    await tellServer(session, 'DELETE /me');
+    showToast('success', i18n.t('settings:deleted'));
+  });
 }

@@ -1,0 +1,71 @@
+import Constants from 'expo-constants';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { IconName } from '@/components/shared/content/Icon';
+import { Text } from '@/components/shared/content/Text';
+import { Screen } from '@/components/shared/layout/Screen';
+import { ScrollBody } from '@/components/shared/layout/ScrollBody';
+import { useIsWide } from '@/components/shared/layout/use-is-wide';
+import { SettingsCard } from '@/components/shared/settings/SettingsCard';
+import { SettingsRow } from '@/components/shared/settings/SettingsRow';
+import type { LegalPage } from '@/lib/features/legal/public-pages';
+import { useSignOut, useSignOutEverywhere } from '@/lib/features/session/leave';
+import { DataCard } from './DataCard';
+import { LanguageChoice } from './LanguageChoice';
+import { NotificationsCard } from './NotificationsCard';
+import { ProfileCard } from './ProfileCard';
+import { SignOutRow } from './SignOutRow';
+
+const LEGAL_ROWS: { page: LegalPage; icon: IconName }[] = [
+  { page: 'privacy', icon: 'shield-checkmark-outline' },
+  { page: 'terms', icon: 'document-text-outline' },
+  { page: 'imprint', icon: 'information-circle-outline' },
+];
+
+function AccountCard(): ReactElement {
+  const { t } = useTranslation(['settings', 'passkeys']);
+  return (
+    <SettingsCard title={t('account')}>
+      <SettingsRow icon="finger-print" label={t('passkeys:title')} href="/account/passkeys" />
+      <SettingsRow icon="ban-outline" label={t('blocks')} href="/account/blocks" />
+      <SignOutRow kind="signOut" icon="log-out-outline" leaving={useSignOut()} />
+      <SignOutRow kind="signOutEverywhere" icon="phone-portrait-outline" leaving={useSignOutEverywhere()} />
+    </SettingsCard>
+  );
+}
+
+export function SettingsScreen(): ReactElement {
+  const { t } = useTranslation(['settings', 'common', 'legal']);
+  const wide = useIsWide();
+  const column = wide ? 'flex-1 gap-4' : 'gap-4';
+  return (
+    <Screen title={t('common:tab.settings')} width={wide ? 'wide' : 'narrow'}>
+      <ScrollBody>
+        <View className={wide ? 'flex-row gap-4' : 'gap-4'}>
+          <View className={column}>
+            <ProfileCard />
+            <SettingsCard title={t('language')}>
+              <View className="px-4 pb-4">
+                <LanguageChoice />
+              </View>
+            </SettingsCard>
+            <NotificationsCard />
+          </View>
+          <View className={column}>
+            <AccountCard />
+            <DataCard />
+            <SettingsCard title={t('about')}>
+              {LEGAL_ROWS.map(({ page, icon }) => (
+                <SettingsRow key={page} icon={icon} label={t(`legal:page.${page}`)} href={`/legal/${page}`} />
+              ))}
+            </SettingsCard>
+          </View>
+        </View>
+        <Text variant="caption" color="muted" className="text-center">
+          {`${t('version', { version: Constants.expoConfig?.version ?? '' })}\n${t('credits')}`}
+        </Text>
+      </ScrollBody>
+    </Screen>
+  );
+}

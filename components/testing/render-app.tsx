@@ -1,0 +1,99 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { act, fireEvent, renderRouter, screen, waitFor } from 'expo-router/testing-library';
+import { randomUUID } from 'node:crypto';
+import { storeToken } from '@/lib/device/token-storage';
+import { closeSession } from '@/lib/features/session/session';
+import { usePreferences } from '@/stores/preferences';
+import { useSession } from '@/stores/session';
+import { fakeServer } from './fake-server';
+
+export const NOW = '2027-01-07T09:00:00.000Z';
+
+export const pageOf = (...items) => ({ items, nextCursor: null });
+
+const user = {
+  authId: 'auth',
+  locale: 'en',
+  notifyApplications: true,
+  notifyMessages: true,
+  notifyByEmail: true,
+  createdAt: NOW,
+  profile: null,
+  company: null,
+};
+const place = { placeLabel: 'Leipzig', lat: 51.34, lng: 12.375 };
+
+export const SEEKER = {
+  ...user,
+  id: 'seeker',
+  role: 'seeker',
+  email: 'seeker@example.org',
+  profile: {
+    ...place,
+    userId: 'seeker',
+    firstName: 'Mira',
+    skills: ['forklift', 'order-picking', 'packing'],
+    areas: ['logistics'],
+    jobType: 'both',
+    radiusKm: 25,
+    paused: false,
+    updatedAt: NOW,
+  },
+};
+
+export const EMPLOYER = {
+  ...user,
+  id: 'employer',
+  role: 'employer',
+  email: 'employer@example.org',
+  company: {
+    ...place,
+    id: 'company',
+    ownerUserId: 'employer',
+    name: 'Auenlager GmbH',
+    description: '',
+    logoUrl: null,
+    address: 'Markt 1, 04109 Leipzig',
+  },
+};
+
+export function tokenOf({ id, role }) {
+  const claims = { sub: id, sid: randomUUID(), role, iat: Date.now() / 1000 };
+  return `e30.${Buffer.from(JSON.stringify(claims)).toString('base64url')}.unsigned`;
+}
+
+afterEach(async () => {
+  await act(() => closeSession(useSession.getState().session?.id));
+  await act(() => jest.runOnlyPendingTimersAsync());
+  useSession.setState(useSession.getInitialState());
+  usePreferences.setState(usePreferences.getInitialState());
+  await AsyncStorage.clear();
+});
+
+/** Cold-starts the whole app on a path, signed in if `as` is given, and gives the fake server. */
+export async function renderApp(path, { as, replies } = {}) {
+  Object.assign(fakeServer, {
+    calls: [],
+    sockets: [],
+    replies: {
+      'GET /me': as,
+      'GET /me/badges': { unreadMessages: 0, applications: 0 },
+      'GET /conversations': pageOf(),
+      'GET /applications': pageOf(),
+      'PUT /push-tokens': undefined,
+      ...replies,
+    },
+  });
+  if (as) await storeToken(tokenOf(as));
+  renderRouter('./app', { initialUrl: path });
+  await waitFor(() => expect(useSession.getState().restored).toBe(true));
+  return fakeServer;
+}
+
+/** Presses the last control of that name, which is a dialog's when one is open. */
+export async function press(name, role = 'button') {
+  const controls = await screen.findAllByRole(role, { name });
+  await act(async () => fireEvent.press(controls.at(-1)));
+}
+
+export const arriveAt = (path) => waitFor(() => expect(screen).toHavePathname(path));

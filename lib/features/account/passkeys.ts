@@ -1,0 +1,40 @@
+import { useMutation, type UseMutationResult, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { modelName, osName } from 'expo-device';
+import type { Passkey } from '@/domain/types/account';
+import type { List } from '@/domain/types/list';
+import { api } from '@/lib/api/client';
+import { queryClient } from '@/lib/core/query-client';
+import { createPasskey } from '@/lib/device/passkeys';
+import { showFailure, showToast } from '@/lib/device/toast';
+import { i18n } from '@/lib/translations/i18n';
+
+const PASSKEYS_KEY = ['passkeys'];
+
+const reloadPasskeys = (): Promise<void> => queryClient.invalidateQueries({ queryKey: PASSKEYS_KEY });
+
+export function usePasskeys(): UseQueryResult<List<Passkey>> {
+  return useQuery({ queryKey: PASSKEYS_KEY, queryFn: () => api('GET /me/passkeys') });
+}
+
+export function useAddPasskey(): UseMutationResult<void, Error, void> {
+  return useMutation({
+    mutationFn: async () => {
+      const { challengeId, options } = await api('POST /me/passkeys/options');
+      const credential = await createPasskey(options);
+      if (!credential) return;
+      await api('POST /me/passkeys', {
+        body: { challengeId, credential, name: modelName ?? osName ?? 'Passkey' },
+      });
+      showToast('success', i18n.t('passkeys:added'));
+      await reloadPasskeys();
+    },
+    onError: showFailure,
+  });
+}
+
+export function useRemovePasskey(): UseMutationResult<void, Error, string> {
+  return useMutation({
+    mutationFn: (id) => api('DELETE /me/passkeys/:id', { id }),
+    onSuccess: reloadPasskeys,
+  });
+}

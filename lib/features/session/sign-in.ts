@@ -1,0 +1,58 @@
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { SIGN_IN_CODE } from '@/domain/limits';
+import type { CodeAnswer } from '@/domain/schemas/auth';
+import { hasCode } from '@/lib/api/api-error';
+import { api } from '@/lib/api/client';
+import { presentPasskey } from '@/lib/device/passkeys';
+import { showToast } from '@/lib/device/toast';
+import { loadCatalogue } from '@/lib/features/skills/catalogue';
+import { i18n, useLocale } from '@/lib/translations/i18n';
+import { useSession } from '@/stores/session';
+import { beginSession } from './session';
+
+export interface SentCode {
+  email: string;
+  /** When another code may be asked for, in milliseconds. */
+  resendAt: number;
+}
+
+/** A code that is still on its way counts as sent. */
+export function useRequestCode(): UseMutationResult<SentCode, Error, string> {
+  const locale = useLocale();
+  return useMutation({
+    mutationFn: async (email) => {
+      const waitSeconds = await api('POST /auth/code', { body: { email, locale } }).catch(
+        (error: unknown) => {
+          if (!hasCode(error, 'resend_too_soon')) throw error;
+          return error.retryAfterSeconds;
+        },
+      );
+      // Fetched while the user reads the mail. If it fails, the session asks again.
+      loadCatalogue().catch(() => {});
+      return { email, resendAt: Date.now() + (waitSeconds ?? SIGN_IN_CODE.resendSeconds) * 1000 };
+    },
+  });
+}
+
+export function useSignInWithCode(): UseMutationResult<void, Error, CodeAnswer> {
+  return useMutation({
+    mutationFn: async (body) => {
+      const signedIn = await api('POST /auth/verify', { body });
+      await beginSession(signedIn);
+      useSession.setState({ offersPasskey: true });
+      const { role } = signedIn.user;
+      if (body.role && body.role !== role) showToast('info', i18n.t(`signIn:hasOtherRole.${role}`));
+    },
+  });
+}
+
+export function useSignInWithPasskey(): UseMutationResult<void, Error, void> {
+  return useMutation({
+    mutationFn: async () => {
+      const { challengeId, options } = await api('POST /auth/passkey/options');
+      const credential = await presentPasskey(options);
+      if (credential)
+        await beginSession(await api('POST /auth/passkey/verify', { body: { challengeId, credential } }));
+    },
+  });
+}

@@ -1,0 +1,127 @@
+import { RETENTION_DAYS as DAYS, SIGN_IN_CODE } from '@/domain/limits';
+import type { LegalDocument } from './documents';
+
+export const privacy: LegalDocument = {
+  de: [
+    {
+      heading: 'Kurz gesagt',
+      paragraphs: [
+        'Kein Arbeitgeber kann dich suchen oder sehen, bevor du dich bei ihm bewirbst. Wir verkaufen keine Daten, zeigen keine Werbung, setzen keine Cookies und werten dein Verhalten nicht aus.',
+        'Verantwortlich im Sinne der DSGVO ist der Betreiber, der am Ende dieser Seite steht.',
+      ],
+    },
+    {
+      heading: 'Was wir speichern, bis du dein Konto löschst',
+      paragraphs: [
+        'Konto: E-Mail-Adresse, Rolle, Sprache, Einstellungen für Mitteilungen und der Zeitpunkt der Anmeldung. Von einem Passkey speichern wir den öffentlichen Schlüssel, den Gerätetyp und wann er benutzt wurde, nie deinen Finger oder dein Gesicht.',
+        'Wenn du Arbeit suchst: Vorname, Fähigkeiten, Bereiche, Art des Jobs, Ort mit Koordinaten, Umkreis und deine Bewerbungen. Die Sätze, aus denen die App deine Fähigkeiten erkennt, bleiben auf deinem Gerät.',
+        'Wenn du einstellst: Name, Beschreibung, Adresse und Logo der Firma und deine Jobs, auch gelöschte.',
+        'Für beide: Nachrichten mit Zeit und Lesestatus, Termine, wen du blockiert hast, und Maßnahmen gegen dein Konto mit ihrem Grund.',
+        'Wir brauchen diese Daten, um dir Kannwas anzubieten (Art. 6 Abs. 1 b DSGVO). Ohne sie geht es nicht.',
+      ],
+    },
+    {
+      heading: 'Was wir nur eine Weile speichern',
+      paragraphs: [
+        `Ein Code zum Anmelden gilt ${SIGN_IN_CODE.validMinutes} Minuten und liegt nur als Prüfwert vor. Falsche Versuche zählen wir einen Tag lang. Deine IP-Adresse speichern wir nur als Prüfwert, höchstens zwei Stunden, um Anmeldeversuche zu begrenzen.`,
+        `Eine Sitzung und eine zufällige Kennung deiner App bleiben, bis du dich abmeldest, höchstens ${DAYS.session} Tage nach der letzten Nutzung. Übersprungene Jobs merken wir uns ${DAYS.skip} Tage.`,
+        `Bei einer Meldung sichern wir die Notiz und den gemeldeten Text (die Anzeige, oder den Namen und die letzten Nachrichten beider Seiten) höchstens ${DAYS.reportEvidence} Tage, auch wenn ein Konto inzwischen gelöscht wird. Grund und Ergebnis bleiben, solange beide Konten bestehen.`,
+        'Das dient unserem berechtigten Interesse, Kannwas vor Missbrauch zu schützen (Art. 6 Abs. 1 f DSGVO).',
+      ],
+    },
+    {
+      heading: 'Wer was sieht',
+      paragraphs: [
+        'Nach deiner Bewerbung sieht der Arbeitgeber deinen Vornamen, deine Fähigkeiten, die Art des Jobs und eine ungefähre Entfernung. Das gilt, solange die Bewerbung offen ist oder euer Chat läuft. Danach bleiben nur Vorname und Status. Deine E-Mail-Adresse, deinen Ort und deinen Umkreis sieht er nie.',
+        'Wer Arbeit sucht, sieht offene Jobs mit Firma, Logo, ungefährem Ort und der üblichen Antwortzeit.',
+        'Wir lesen gemeldete Inhalte. Wer gemeldet oder blockiert wird, erfährt von uns nicht, von wem.',
+        'Die Punktzahl eines Jobs folgt einer festen Formel aus Fähigkeiten und Entfernung. Sie wählt und sortiert deine Vorschläge. Über eine Bewerbung entscheidet immer ein Mensch.',
+      ],
+    },
+    {
+      heading: 'Wer sonst Daten bekommt',
+      paragraphs: [
+        'Unser Rechenzentrum und unser E-Mail-Anbieter arbeiten in unserem Auftrag. Unsere E-Mails enthalten nie den Text einer Nachricht.',
+        'Spracheingabe: Wenn du das Mikrofon antippst und erlaubst, erkennt dein Gerät oder Browser die Sprache. Wo es geht, passiert das auf dem Gerät. Sonst kann der Ton an Apple, Google oder den Hersteller des Browsers gehen. Wir bekommen ihn nie.',
+        'Karte: Auf dem Handy kommt die Karte eines Jobs von Apple oder Google. Sie erfahren dabei deine IP-Adresse und den Kartenausschnitt. Im Browser zeichnen wir die Karte selbst. Orte suchen wir auf unserem eigenen Server.',
+        'Absturzberichte: Stürzt die App ab, kann sie Sentry (Functional Software, Inc.) die Stelle im Programm, die Version und den Gerätetyp melden, ohne Namen, E-Mail-Adresse oder Nachrichten. Beim Senden sieht Sentry deine IP-Adresse.',
+        'Apple, Google und Sentry können Daten in den USA verarbeiten.',
+      ],
+    },
+    {
+      heading: 'Auf deinem Gerät',
+      paragraphs: [
+        'Damit Kannwas ohne Netz geht, speichert die App deine Anmeldung, zuletzt geladene Jobs, Bewerbungen und Chats, Entwürfe und alles, was noch gesendet wird. Wenn du dich abmeldest, wird das gelöscht.',
+        'Standort, Mikrofon und Mitteilungen nutzt die App nur, wenn du es erlaubst. Du kannst die Erlaubnis jederzeit in den Einstellungen deines Geräts zurücknehmen.',
+      ],
+    },
+    {
+      heading: 'Deine Rechte',
+      paragraphs: [
+        `In den Einstellungen kannst du deine Daten ändern, herunterladen und dein Konto löschen. Gelöscht wird sofort. Ein Prüfwert deiner E-Mail-Adresse bleibt ${DAYS.deletedAddress} Tage. Mehr dazu steht unter „So löschst du dein Konto“.`,
+        'Du hast das Recht auf Auskunft, Berichtigung, Löschung, Einschränkung, Übertragung und Widerspruch (Art. 15 bis 21 DSGVO). Schreib uns dazu. Du kannst dich auch bei einer Datenschutzbehörde beschweren.',
+      ],
+    },
+  ],
+  en: [
+    {
+      heading: 'In short',
+      paragraphs: [
+        'No employer can search for you or see you before you apply to them. We sell no data, show no adverts, set no cookies and do not analyse your behaviour.',
+        'The controller under the GDPR is the operator named at the end of this page.',
+      ],
+    },
+    {
+      heading: 'What we store until you delete your account',
+      paragraphs: [
+        'Account: e-mail address, role, language, notification settings and the time you signed up. Of a passkey we store the public key, the kind of device and when it was used, never your finger or face.',
+        'If you look for work: first name, skills, areas, job type, place with coordinates, radius and your applications. The sentences in which the app finds your skills stay on your device.',
+        'If you hire: the company’s name, description, address and logo, and your jobs, deleted ones too.',
+        'For both: messages with their time and read status, interview times, whom you have blocked, and measures against your account with their reason.',
+        'We need this data to provide Kannwas to you (Art. 6(1)(b) GDPR). It does not work without it.',
+      ],
+    },
+    {
+      heading: 'What we store for a while',
+      paragraphs: [
+        `A sign-in code is valid for ${SIGN_IN_CODE.validMinutes} minutes and is stored only as a hash. We count wrong tries for a day. We store your IP address only as a hash, for two hours at most, to limit sign-in attempts.`,
+        `A session and a random id of your app stay until you sign out, and at most ${DAYS.session} days after their last use. We remember skipped jobs for ${DAYS.skip} days.`,
+        `When something is reported, we keep the note and the reported text (the job advert, or the name and both sides’ latest messages) for at most ${DAYS.reportEvidence} days, even if an account is deleted meanwhile. The reason and the outcome stay while both accounts exist.`,
+        'This serves our legitimate interest in protecting Kannwas from abuse (Art. 6(1)(f) GDPR).',
+      ],
+    },
+    {
+      heading: 'Who sees what',
+      paragraphs: [
+        'Once you apply, the employer sees your first name, your skills, your job type and a rough distance. That holds while the application is pending or your chat is active. After that, only your first name and the status remain. They never see your e-mail address, your place or your radius.',
+        'People who look for work see open jobs with the company, its logo, the rough location and how fast it usually answers.',
+        'We read what is reported. We do not tell anyone who reported or blocked them.',
+        'A job’s score follows a fixed formula of skills and distance. It picks and sorts your suggestions. An application is always decided by a person.',
+      ],
+    },
+    {
+      heading: 'Who else receives data',
+      paragraphs: [
+        'Our hosting and e-mail providers work on our behalf. Our e-mails never hold the text of a message.',
+        'Voice input: when you tap the microphone and allow it, your device or browser recognises your speech. Where it can, it does so on the device. Otherwise the audio may go to Apple, Google or the browser’s maker. We never receive it.',
+        'Map: on a phone, a job’s map comes from Apple or Google, who learn your IP address and the part of the map shown. In a browser we draw the map ourselves. Places are looked up on our own server.',
+        'Crash reports: when the app crashes, it may tell Sentry (Functional Software, Inc.) the place in the program, the version and the kind of device, without names, e-mail addresses or messages. Sentry sees your IP address as the report is sent.',
+        'Apple, Google and Sentry may process data in the USA.',
+      ],
+    },
+    {
+      heading: 'On your device',
+      paragraphs: [
+        'So that Kannwas works without a network, the app stores your sign-in, the jobs, applications and chats that it last loaded, drafts and whatever waits to be sent. Signing out erases them.',
+        'The app uses your location, the microphone and notifications only if you allow it. You can take that back at any time in your device’s settings.',
+      ],
+    },
+    {
+      heading: 'Your rights',
+      paragraphs: [
+        `In Settings you can change and download your data and delete your account. Deletion is immediate. A hash of your e-mail address stays for ${DAYS.deletedAddress} days. “How to delete your account” says more.`,
+        'You have the rights of access, rectification, erasure, restriction, portability and objection (Art. 15 to 21 GDPR). Write to us to use them. You can also complain to a data protection authority.',
+      ],
+    },
+  ],
+};

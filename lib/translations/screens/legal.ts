@@ -1,0 +1,39 @@
+import { defineTexts } from '@/lib/translations/define-texts';
+
+export const legal = defineTexts({
+  de: {
+    page: {
+      privacy: 'Datenschutz',
+      terms: 'Nutzungsbedingungen',
+      imprint: 'Impressum',
+      'delete-account': 'So löschst du dein Konto',
+    },
+    operator: 'Betreiber und Kontakt',
+    unsubscribe: {
+      title: 'E-Mails abbestellen',
+      question: 'Keine E-Mails mehr zu Neuigkeiten?',
+      effect:
+        'Von Bewerbungen und Nachrichten erfährst du dann nur in der App. Codes zum Anmelden bekommst du weiter.',
+      done: 'Die E-Mails sind abbestellt',
+      undo: 'In den Einstellungen kannst du sie wieder einschalten.',
+      badLink: 'Dieser Link ist unvollständig. Du kannst die E-Mails auch in den Einstellungen ausschalten.',
+    },
+  },
+  en: {
+    page: {
+      privacy: 'Privacy notice',
+      terms: 'Terms',
+      imprint: 'Impressum',
+      'delete-account': 'How to delete your account',
+    },
+    operator: 'Operator and contact',
+    unsubscribe: {
+      title: 'Turn off e-mails',
+      question: 'No more e-mails about news?',
+      effect: 'You will learn of applications and messages only in the app. Sign-in codes still reach you.',
+      done: 'E-mails are turned off',
+      undo: 'You can turn them on again in Settings.',
+      badLink: 'This link is incomplete. You can also turn the e-mails off in Settings.',
+    },
+  },
+});

@@ -1,0 +1,36 @@
+import { defineTexts } from '@/lib/translations/define-texts';
+
+export const passkeys = defineTexts({
+  de: {
+    title: 'Passkeys',
+    offer: 'Nächstes Mal ohne Code?',
+    notNow: 'Nicht jetzt',
+    add: 'Passkey anlegen',
+    added: 'Passkey angelegt',
+    none: 'Noch kein Passkey',
+    why: 'Mit einem Passkey meldest du dich per Finger, Gesicht oder PIN an. Der Code per E-Mail geht weiter.',
+    unsupported: 'Dieses Gerät kann keine Passkeys anlegen.',
+    created: 'Angelegt am {{date}}',
+    lastUsed: 'Zuletzt benutzt am {{date}}',
+    remove: 'Entfernen',
+    removeNamed: 'Passkey {{name}} entfernen',
+    removeQuestion: 'Passkey entfernen?',
+    removeEffect: 'Du kannst dich dann nicht mehr damit anmelden. Der Code per E-Mail geht weiter.',
+  },
+  en: {
+    title: 'Passkeys',
+    offer: 'Skip the code next time?',
+    notNow: 'Not now',
+    add: 'Add a passkey',
+    added: 'Passkey added',
+    none: 'No passkey yet',
+    why: 'With a passkey you sign in by finger, face or PIN. The e-mailed code keeps working.',
+    unsupported: 'This device cannot make passkeys.',
+    created: 'Added on {{date}}',
+    lastUsed: 'Last used on {{date}}',
+    remove: 'Remove',
+    removeNamed: 'Remove passkey {{name}}',
+    removeQuestion: 'Remove this passkey?',
+    removeEffect: 'You will no longer be able to sign in with it. The e-mailed code keeps working.',
+  },
+});
