@@ -17,7 +17,7 @@ const STOP_LIMIT_MS = 5000;
 
 // Progress and greetings. Warnings, errors and the app's own logs get through.
 const CHATTER =
-  /^\s*$|[░▓]|Bundled \d+ms|^(Starting (project|Metro)|Waiting on|Logs for your project|Networking has been disabled|Skipping dependency validation)|Stopped server|Download the React DevTools|Running application "main"/;
+  /^\s*$|[░▓]|Bundled \d+ms|^(Starting (project|Metro)|Waiting on|Logs for your project|Networking has been disabled|Skipping dependency validation)|Stopped server|Logs will appear in|Download the React DevTools|Running application "main"/;
 
 async function warmUp(url: string, signal: AbortSignal): Promise<void> {
   const fetchPage = (): Promise<Response> =>
