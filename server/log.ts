@@ -9,7 +9,7 @@ function describe(error: unknown): object {
   const cause = driverError(error);
   if (!(cause instanceof Error)) return { type: typeof cause };
   const { code, constraint } = cause as { code?: string; constraint?: string };
-  const frames = cause.stack?.replace(cause.message, '').split('\n').slice(1);
+  const frames = cause.stack?.replace(cause.message, '').match(/^ {4}at .*/gm);
   return { type: cause.name, code, constraint, frames: frames?.map((frame) => frame.trim()) };
 }
 
