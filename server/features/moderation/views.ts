@@ -13,8 +13,8 @@ function quote(text: string): string {
 }
 
 async function describeUser(db: Db, id: string): Promise<string> {
-  const { role, email, suspendedAt } = only(await db.select().from(users).where(eq(users.id, id)));
-  return `${id}  ${role}  ${email ?? 'deleted'}${suspendedAt ? '  suspended' : ''}`;
+  const { role, email, locale, suspendedAt } = only(await db.select().from(users).where(eq(users.id, id)));
+  return `${id}  ${role}  ${email ? `${email}  ${locale}` : 'deleted'}${suspendedAt ? '  suspended' : ''}`;
 }
 
 export async function showReports(db: Db, resolvedToo: boolean): Promise<string> {
