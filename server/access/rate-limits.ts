@@ -11,6 +11,7 @@ type Spend = (key: string) => Promise<void>;
 export interface RateLimits {
   requestsOfUser: Spend;
   reportsOfUser: Spend;
+  logosOfUser: Spend;
   codesOfIp: Spend;
   signInsOfIp: Spend;
 }
@@ -18,6 +19,7 @@ export interface RateLimits {
 const CODES_PER_HOUR = 100;
 const SIGN_IN_TRIES_PER_MINUTE = 600;
 const REPORTS_PER_HOUR = 30;
+const LOGOS_PER_HOUR = 60;
 
 /** One IPv6 subscriber holds a whole /64. */
 function network(ip: string): string {
@@ -51,6 +53,7 @@ export function createRateLimits(pool: pg.Pool, keys: Keys, requestsPerMinute: n
   return {
     requestsOfUser: limit('requests', requestsPerMinute, 60),
     reportsOfUser: limit('reports', REPORTS_PER_HOUR, 3600),
+    logosOfUser: limit('logos', LOGOS_PER_HOUR, 3600),
     codesOfIp: byIp(limit('codes', CODES_PER_HOUR, 3600)),
     signInsOfIp: byIp(limit('sign-ins', SIGN_IN_TRIES_PER_MINUTE, 60)),
   };

@@ -10,6 +10,7 @@ export const companyRoutes: Route[] = [
   ),
 
   route('PUT /me/company/logo', { for: 'employer', body: 'image' }, async ({ ctx, user, body }) => {
+    await ctx.rateLimits.logosOfUser(user.id);
     const image = await reencodeLogo(body);
     return transactAs(ctx, user, (work) => setLogo(work, user.id, image));
   }),
