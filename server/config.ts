@@ -47,7 +47,10 @@ function count(min: number): yup.NumberSchema {
 
 const environmentSchema = yup.object({
   DATABASE_URL: needed,
-  SMTP_URL: url('an smtp:// or smtps:// URL', ({ protocol }) => /^smtps?:$/.test(protocol)).required(MISSING),
+  SMTP_URL: url(
+    'an smtp:// or smtps:// URL',
+    ({ protocol, hostname }) => /^smtps?:$/.test(protocol) && hostname !== '',
+  ).required(MISSING),
   MAIL_FROM: needed,
   APP_SECRET: needed.min(16, '${path} is too short: make one with `openssl rand -hex 32`'),
   PUBLIC_URL: url(
