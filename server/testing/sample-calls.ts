@@ -1,0 +1,127 @@
+import { randomUUID } from 'node:crypto';
+import { addDays } from 'date-fns/addDays';
+import { ERROR_STATUS } from '@/domain/errors';
+import { unsubscribeUrls } from '@/server/features/notifications/unsubscribe';
+import { addPasskey, createAuthenticator } from '@/server/features/passkeys/testing/authenticator';
+import { ROUTES, SOCKET_EVENTS } from '@/server/routes';
+import { aPicture, uploadLogo } from './images';
+import {
+  aCompany,
+  aJob,
+  applyTo,
+  aProfile,
+  fromOwnNetwork,
+  LEIPZIG,
+  newAddress,
+  postJob,
+  say,
+} from './people';
+
+export const ROUTES_AND_EVENTS = [
+  ...ROUTES.map(({ endpoint }) => endpoint),
+  ...SOCKET_EVENTS.map(({ name }) => name),
+];
+
+export const isEvent = (name) => !name.includes(' ');
+
+const aProposal = () => ({
+  step: 'proposal',
+  times: [addDays(new Date(), 3).toISOString()],
+  place: 'Gate 2',
+});
+const ofJob = ({ job }) => ({ id: job.id });
+const ofChat = ({ conversationId }) => ({ id: conversationId });
+
+async function ofPending({ seeker, employer }) {
+  return { id: await applyTo(seeker, await postJob(employer)) };
+}
+
+// Each takes a match, the `server`, and the side of the match that is the call's `owner`.
+const INPUTS = {
+  'GET /logos/:id': async ({ employer }) => ({
+    id: (await uploadLogo(employer)).body.logoUrl.split('/').at(-1),
+  }),
+  'POST /places/geocode': () => ({ body: { query: 'Leipzig' } }),
+  'POST /places/nearest': () => ({ body: LEIPZIG }),
+  'POST /mail/unsubscribe': ({ server, owner }) => ({
+    query: new URL(unsubscribeUrls(server.ctx, owner.id).oneClick).search,
+  }),
+  'POST /auth/code': () => ({ body: { email: newAddress(), locale: 'de' } }),
+  'POST /auth/verify': async ({ server }) => {
+    const email = newAddress();
+    await server.nobody.ok('POST /auth/code', { email });
+    return { body: { email, code: server.codeFor(email), role: 'seeker' } };
+  },
+  'POST /auth/passkey/verify': async ({ server, owner }) => ({
+    body: (await addPasskey(owner)).device.get(await server.nobody.ok('POST /auth/passkey/options')),
+  }),
+  'PATCH /me': () => ({ body: { locale: 'de', notifyMessages: false } }),
+  'PUT /me/profile': () => ({ body: aProfile({ paused: false }) }),
+  'PUT /me/company': () => ({ body: aCompany(LEIPZIG) }),
+  'PUT /me/company/logo': async () => ({ body: await aPicture().png().toBuffer() }),
+  'POST /me/passkeys': async ({ owner }) => ({
+    body: { ...createAuthenticator().create(await owner.ok('POST /me/passkeys/options')), name: 'Key' },
+  }),
+  'DELETE /me/passkeys/:id': async ({ owner }) => ({ id: (await addPasskey(owner)).body.id }),
+  'PUT /push-tokens': () => ({ body: { token: randomUUID(), platform: 'ios' } }),
+  'GET /jobs/:id/detail': ofJob,
+  'POST /swipes': ({ job }) => ({ body: { jobId: job.id, direction: 'left', clientId: randomUUID() } }),
+  'POST /swipes/undo': () => ({ body: { swipeClientId: randomUUID() } }),
+  'POST /applications/:id/withdraw': ofPending,
+  'POST /jobs': () => ({
+    body: aJob({ niceSkills: ['packing'], payText: '15 €', address: '04109', clientId: randomUUID() }),
+  }),
+  'GET /jobs/:id': ofJob,
+  'PATCH /jobs/:id': ({ job }) => ({ id: job.id, body: aJob({ hoursText: 'Mornings', ...LEIPZIG }) }),
+  'DELETE /jobs/:id': ofJob,
+  'GET /jobs/:id/applicants': ofJob,
+  'POST /jobs/:id/applicants/seen': ({ job, applicationId }) => ({
+    id: job.id,
+    body: { applicationIds: [applicationId] },
+  }),
+  'POST /jobs/:id/applicants/decline': ({ job, applicationId }) => ({
+    id: job.id,
+    body: { applicationIds: [applicationId], reason: 'too_far' },
+  }),
+  'POST /applications/:id/accept': ofPending,
+  'POST /applications/:id/decline': async (match) => ({
+    ...(await ofPending(match)),
+    body: { reason: 'too_far' },
+  }),
+  'GET /seekers/:id': ({ seeker }) => ({ id: seeker.id }),
+  'GET /conversations/:id': ofChat,
+  'POST /conversations/:id/end': ofChat,
+  'GET /conversations/:id/messages': ofChat,
+  'GET /messages/:id/calendar': async ({ seeker, employer, conversationId }) => {
+    const { seq, interview } = (await say(employer, conversationId, 'When?', { interview: aProposal() }))
+      .message;
+    const choice = { step: 'choice', proposalSeq: seq, time: interview.times[0] };
+    return { id: (await say(seeker, conversationId, 'Then', { interview: choice })).message.id };
+  },
+  'POST /reports': ({ conversationId }) => ({
+    body: { conversationId, reason: 'spam', note: 'Adverts', clientId: randomUUID() },
+  }),
+  'POST /blocks': ({ conversationId }) => ({ body: { conversationId } }),
+  'DELETE /blocks/:id': async ({ owner, conversationId }) => ({
+    id: (await owner.ok('POST /blocks', { conversationId })).id,
+  }),
+  'message:send': ({ owner, conversationId }) => ({
+    body: {
+      conversationId,
+      body: 'Hello',
+      clientId: randomUUID(),
+      ...(owner.role === 'employer' && { interview: aProposal() }),
+    },
+  }),
+  'message:read': ({ conversationId }) => ({ body: { conversationId, upTo: 1 } }),
+};
+
+/** The `id`, `query` and `body` with which a route or event succeeds for its owner. */
+export const validInput = async (name, scene) => (await INPUTS[name]?.(scene)) ?? {};
+
+/** Calls a route or emits an event, and gives either answer as `{status, code, body}`. */
+export async function attempt(client, name, { id = '', query = '', body = undefined }) {
+  if (!isEvent(name)) return client.call(name.replace(':id', () => id) + query, body, fromOwnNetwork());
+  const ack = await client.emit(name, body).catch((error) => error.data ?? Promise.reject(error));
+  return { status: ERROR_STATUS[ack.error?.code] ?? 200, code: ack.error?.code, body: ack };
+}
