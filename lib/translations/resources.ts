@@ -1,6 +1,8 @@
 import { chat } from './screens/chat';
 import { interview } from './screens/interview';
 import { common } from './screens/common';
+import { applicants } from './screens/applicants';
+import { myJobs } from './screens/my-jobs';
 import { errors } from './screens/errors';
 import { applications } from './screens/applications';
 import { jobDetail } from './screens/job-detail';
@@ -20,6 +22,8 @@ import { navigation } from './screens/navigation';
 
 export const namespaces = {
   common,
+  applicants,
+  myJobs,
   errors,
   applications,
   jobDetail,

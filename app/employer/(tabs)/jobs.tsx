@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/components/navigation/NotFoundScreen';
+export { MyJobsScreen as default } from '@/components/employer/jobs/MyJobsScreen';

@@ -1,4 +1,4 @@
-import { type ReactElement, useEffect, useState } from 'react';
+import { type ReactElement, useCallback, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, FlatList, View } from 'react-native';
 import { useColumnStyle } from '@/components/shared/layout/Column';
@@ -28,10 +28,13 @@ interface PagedListProps<Item> {
   layout?: 'cards' | 'grid' | 'rows';
   /** Leaves room under the last item for a floating button. */
   underFloatingButton?: boolean;
+  /** Hears which items are on screen. It must be the same function in every render. */
+  onInView?: (items: Item[]) => void;
 }
 
 const SPACED = { padding: 16, gap: 12 };
 const FLOATING_BUTTON_ROOM = 96;
+const IN_VIEW = { viewAreaCoveragePercentThreshold: 20 };
 
 export function PagedList<Item>({
   query,
@@ -42,6 +45,7 @@ export function PagedList<Item>({
   skeleton,
   layout = 'cards',
   underFloatingButton,
+  onInView,
 }: PagedListProps<Item>): ReactElement {
   const { t } = useTranslation();
   const columns = useIsWide() && layout === 'grid' ? 2 : 1;
@@ -58,6 +62,12 @@ export function PagedList<Item>({
   useEffect(() => {
     if (needsPage) void fetchNextPage();
   }, [needsPage, fetchNextPage]);
+
+  const reportInView = useCallback(
+    ({ viewableItems }: { viewableItems: { item: Item }[] }) =>
+      onInView?.(viewableItems.map(({ item }) => item)),
+    [onInView],
+  );
 
   const refresh = (): void => {
     setPulled(true);
@@ -88,6 +98,8 @@ export function PagedList<Item>({
           ListHeaderComponent={header}
           ListEmptyComponent={hasNextPage ? undefined : empty}
           ListFooterComponent={footer}
+          viewabilityConfig={IN_VIEW}
+          onViewableItemsChanged={reportInView}
           onEndReached={() => setPagesWanted(pageCount + 1)}
           refreshing={pulled && fetchStatus === 'fetching'}
           onRefresh={refresh}

@@ -1,4 +1,10 @@
-import { useInfiniteQuery, useMutation, type UseMutationResult } from '@tanstack/react-query';
+import {
+  keepPreviousData,
+  useInfiniteQuery,
+  useMutation,
+  type UseMutationResult,
+} from '@tanstack/react-query';
+import { LIMITS } from '@/domain/limits';
 import type { ApplicantsQuery, DeclineManyInput } from '@/domain/schemas/application';
 import type { Applicant, Application } from '@/domain/types/application';
 import type { List } from '@/domain/types/list';
@@ -10,12 +16,42 @@ export const APPLICANTS_KEY = ['applicants'];
 
 export type ApplicantFilter = Omit<ApplicantsQuery, 'cursor'>;
 
+/** An applicant whose status changes leaves the list at once, ahead of the next load. */
 export function useApplicants(jobId: string, filter: ApplicantFilter): PagedQuery<Applicant> {
-  return useInfiniteQuery(
-    pagedOptions([...APPLICANTS_KEY, jobId, filter], (cursor) =>
+  return useInfiniteQuery({
+    ...pagedOptions([...APPLICANTS_KEY, jobId, filter], (cursor) =>
       api('GET /jobs/:id/applicants', { id: jobId, query: { ...filter, cursor } }),
     ),
-  );
+    placeholderData: keepPreviousData,
+    select: (data) => ({
+      ...data,
+      pages: data.pages.map((page) => ({
+        ...page,
+        items: page.items.filter(({ status }) => status === filter.status),
+      })),
+    }),
+  });
+}
+
+interface Search {
+  filter: ApplicantFilter;
+  wanted: (applicant: Applicant) => boolean;
+}
+
+/** Reads page after page, and stops once it has more than can be answered at once. */
+export function useFindApplicants(jobId: string): UseMutationResult<string[], Error, Search> {
+  return useMutation({
+    mutationFn: async ({ filter, wanted }) => {
+      const ids: string[] = [];
+      let cursor: string | undefined;
+      do {
+        const page = await api('GET /jobs/:id/applicants', { id: jobId, query: { ...filter, cursor } });
+        ids.push(...page.items.filter(wanted).map(({ id }) => id));
+        cursor = page.nextCursor ?? undefined;
+      } while (cursor && ids.length <= LIMITS.applicationsAtOnce.max);
+      return ids;
+    },
+  });
 }
 
 /** Lists that are not on screen are not loaded again, and must not keep a profile that is no longer shared. */

@@ -53,12 +53,13 @@ export function useChangeJob(): UseMutationResult<JobPosting, Error, { id: strin
   });
 }
 
-export function useDeleteJob(): UseMutationResult<JobPosting, Error, string> {
+export function useDeleteJob(onDeleted: () => void): UseMutationResult<JobPosting, Error, string> {
   return useMutation({
     mutationFn: (id) => api('DELETE /jobs/:id', { id }),
     onSuccess: (job) => {
       patchPages<JobPosting>(LIST_KEY, (items) => without(items, job));
       queryClient.removeQueries({ queryKey: postingKey(job.id) });
+      onDeleted();
     },
     onSettled: refreshPostings,
   });

@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/components/navigation/NotFoundScreen';
+export { JobApplicantsScreen as default } from '@/components/employer/applicants/JobApplicantsScreen';

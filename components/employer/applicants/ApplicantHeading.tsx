@@ -1,0 +1,55 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Pill } from '@/components/shared/content/Pill';
+import { Text } from '@/components/shared/content/Text';
+import type { Applicant } from '@/domain/types/application';
+import { useFormat } from '@/lib/translations/format';
+
+interface ApplicantHeadingProps {
+  applicant: Applicant;
+  isNew: boolean;
+  required: number;
+  missing: number;
+}
+
+export function ApplicantHeading({
+  applicant,
+  isNew,
+  required,
+  missing,
+}: ApplicantHeadingProps): ReactElement {
+  const { t } = useTranslation(['applicants', 'common']);
+  const { km, ago } = useFormat();
+  const { firstName, status, distanceKm, jobType, createdAt } = applicant;
+
+  return (
+    <View className="min-h-11 flex-1 justify-center gap-0.5">
+      <View className="flex-row flex-wrap items-center gap-x-2">
+        <Text variant="cardTitle" heading={2}>
+          {firstName}
+        </Text>
+        {isNew && <Pill tone="action" label={t('new')} />}
+        {status !== 'pending' && (
+          <Pill
+            tone={status === 'matched' ? 'success' : 'neutral'}
+            label={t(`common:applicationStatus.${status}`)}
+          />
+        )}
+      </View>
+      {jobType && (
+        <View>
+          <Text variant="small" color="muted">
+            <Text variant="label" color={missing > 0 ? 'warning' : 'success'}>
+              {t('required', { has: required - missing, count: required })}
+            </Text>
+            {` · ${distanceKm ? km(distanceKm) : t('nearby')}`}
+          </Text>
+          <Text variant="small" color="muted">
+            {`${jobType === 'both' ? t('anyJobType') : t(`common:jobType.${jobType}`)} · ${ago(createdAt)}`}
+          </Text>
+        </View>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,54 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { Text } from '@/components/shared/content/Text';
+import { Touchable } from '@/components/shared/controls/Touchable';
+import { Column } from '@/components/shared/layout/Column';
+import { useIsWide } from '@/components/shared/layout/use-is-wide';
+import { APPLICANT_STATUSES, type ApplicantStatus } from '@/domain/vocabulary';
+import { useFormat } from '@/lib/translations/format';
+
+interface StatusTabsProps {
+  value: ApplicantStatus;
+  onChange: (status: ApplicantStatus) => void;
+  waiting: number;
+  /** Counted on their tab, so that it is plain where they went. */
+  justAccepted: number;
+}
+
+export function StatusTabs({ value, onChange, waiting, justAccepted }: StatusTabsProps): ReactElement {
+  const { t } = useTranslation('applicants');
+  const { number } = useFormat();
+  const spacing = useIsWide() ? 'px-4' : 'grow px-1.5';
+  const counts: Partial<Record<ApplicantStatus, string>> = {
+    pending: waiting > 0 ? ` ${number(waiting)}` : '',
+    matched: justAccepted > 0 ? ` +${number(justAccepted)}` : '',
+  };
+
+  return (
+    <View className="border-b border-hairline bg-surface">
+      <Column>
+        <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerClassName="grow px-2">
+          <View role="tablist" className="grow flex-row">
+            {APPLICANT_STATUSES.map((status) => (
+              <Touchable
+                key={status}
+                role="tab"
+                aria-selected={status === value}
+                className={`items-center justify-center border-b-2 bg-surface web:-outline-offset-4 ${spacing} ${status === value ? 'border-action' : 'border-surface'}`}
+                onPress={() => onChange(status)}
+              >
+                <Text variant="label" color={status === value ? 'action-ink' : 'muted'}>
+                  {t(`status.${status}`)}
+                  <Text variant="label" color={status === 'matched' ? 'success' : 'ink'}>
+                    {counts[status]}
+                  </Text>
+                </Text>
+              </Touchable>
+            ))}
+          </View>
+        </ScrollView>
+      </Column>
+    </View>
+  );
+}

@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Dialog } from '@/components/shared/overlays/Dialog';
+import { Notice } from '@/components/shared/states/Notice';
+import type { JobPosting } from '@/domain/types/job';
+
+const LOOKS = {
+  close: { icon: 'lock-closed-outline', tone: 'warning' },
+  delete: { icon: 'trash-outline', tone: 'danger' },
+} as const;
+
+export type Ending = keyof typeof LOOKS;
+
+interface EndJobDialogProps {
+  job: JobPosting;
+  ending: Ending;
+  busy?: boolean;
+  error?: unknown;
+  onConfirm: () => void;
+  onClose: () => void;
+}
+
+export function EndJobDialog({ job, ending, onConfirm, ...dialog }: EndJobDialogProps): ReactElement {
+  const { t } = useTranslation('myJobs');
+  return (
+    <Dialog
+      visible
+      title={t(`${ending}.title`)}
+      text={t(`${ending}.text`, { title: job.title })}
+      confirm={{ label: t(`${ending}.confirm`), onPress: onConfirm }}
+      {...LOOKS[ending]}
+      {...dialog}
+    >
+      {job.waitingApplicants > 0 && (
+        <Notice kind="warning" icon="people" text={t('willBeTold', { count: job.waitingApplicants })} />
+      )}
+    </Dialog>
+  );
+}
