@@ -6,6 +6,10 @@ export function chatPath(conversationId: string): string {
   return `/chat/${conversationId}`;
 }
 
+export function jobPath(jobId: string): string {
+  return `/seeker/job/${jobId}`;
+}
+
 /** The screen that a notification, or its line in a mail, opens. */
 export function noticePath({ kind, jobId, conversationId }: Omit<PushPayload, 'jobTitle'>): string {
   if (conversationId) return chatPath(conversationId);

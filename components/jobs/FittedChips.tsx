@@ -32,6 +32,7 @@ export function FittedChips({ children: chips }: { children: ReactElement[] }): 
       </View>
       <View
         aria-hidden
+        testID="more-chips"
         style={{ position: 'absolute', left: overflow?.left, top: overflow?.top, opacity: overflow ? 1 : 0 }}
         onLayout={(event) => (overflow ? undefined : measure(':counter', event))}
       >

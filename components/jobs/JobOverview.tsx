@@ -1,14 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Avatar } from '@/components/shared/content/Avatar';
 import { Pill } from '@/components/shared/content/Pill';
 import { ProgressBar } from '@/components/shared/content/ProgressBar';
 import { Text } from '@/components/shared/content/Text';
 import type { JobCard } from '@/domain/types/job';
-import { logoUri } from '@/lib/core/config';
 import { useFormat } from '@/lib/translations/format';
 import type { CardSize } from './card-size';
+import { CompanyLine } from './CompanyLine';
 import { JobFacts } from './JobFacts';
 import { scoreLook } from './score-look';
 import { ScorePill } from './ScorePill';
@@ -42,7 +41,7 @@ function Verdict({ card: { score, matchedSkills, missingSkills } }: { card: JobC
 export function JobOverview({ card, preview, roomy, fixedHeight }: JobOverviewProps): ReactElement {
   const { t } = useTranslation();
   const { km } = useFormat();
-  const atMost = (lines: number): number | undefined => (fixedHeight ? lines : undefined);
+  const titleLines = roomy ? 3 : 2;
 
   return (
     <>
@@ -54,24 +53,12 @@ export function JobOverview({ card, preview, roomy, fixedHeight }: JobOverviewPr
         {!preview && <ScorePill score={card.score} />}
       </View>
       <View className={roomy ? 'gap-2.5' : 'gap-1'}>
-        <View className={`flex-row items-center ${roomy ? 'gap-3' : 'gap-2'}`}>
-          <Avatar name={card.companyName} uri={logoUri(card.logoUrl)} size={roomy ? 48 : 32} />
-          <View className="flex-1">
-            <Text variant={roomy ? 'body' : 'small'} weight="medium" color="muted" numberOfLines={atMost(1)}>
-              {card.companyName}
-            </Text>
-            {card.replySpeed && (
-              <Text
-                variant="caption"
-                color={card.replySpeed === 'slow' ? 'muted' : 'success'}
-                numberOfLines={atMost(2)}
-              >
-                {t(`replySpeed.${card.replySpeed}`)}
-              </Text>
-            )}
-          </View>
-        </View>
-        <Text variant={roomy ? 'display' : 'cardTitle'} heading={2} numberOfLines={atMost(roomy ? 3 : 2)}>
+        <CompanyLine card={card} roomy={roomy} fixedHeight={fixedHeight} />
+        <Text
+          variant={roomy ? 'display' : 'cardTitle'}
+          heading={2}
+          numberOfLines={fixedHeight ? titleLines : undefined}
+        >
           {card.title}
         </Text>
       </View>

@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/components/navigation/NotFoundScreen';
+export { ApplicationsScreen as default } from '@/components/seeker/applications/ApplicationsScreen';

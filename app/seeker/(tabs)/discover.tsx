@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/components/navigation/NotFoundScreen';
+export { DiscoverScreen as default } from '@/components/seeker/discover/DiscoverScreen';

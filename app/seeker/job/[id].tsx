@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/components/navigation/NotFoundScreen';
+export { JobDetailScreen as default } from '@/components/seeker/job/JobDetailScreen';

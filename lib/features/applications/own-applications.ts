@@ -64,7 +64,3 @@ export function useWithdraw(): UseMutationResult<Application, Error, string> {
     onSettled: () => refresh(OWN_APPLICATIONS_KEY),
   });
 }
-
-export function useMarkNewsSeen(): UseMutationResult<void, Error, void> {
-  return useMutation({ mutationFn: () => api('POST /applications/seen') });
-}

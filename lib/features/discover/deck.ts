@@ -42,6 +42,15 @@ export function useDeck(): UseQueryResult<Deck> {
   });
 }
 
+/** For when the deck comes into view again. */
+export function reloadDeckIfDue(): void {
+  const empty = queryClient.getQueryData<Deck>(DECK_KEY)?.cards.length === 0;
+  void queryClient.refetchQueries(
+    { queryKey: DECK_KEY, stale: empty ? undefined : true },
+    { cancelRefetch: false },
+  );
+}
+
 export function settleInDeck(item: OutboxItem): void {
   overtaking.forEach((delivered) => delivered.push(item));
   const deck = queryClient.setQueryData<Deck>(

@@ -1,14 +1,22 @@
 import { queryOptions, useQuery, type UseQueryResult } from '@tanstack/react-query';
-import type { JobDetail, Opportunities } from '@/domain/types/job';
+import type { JobCard, JobDetail, Opportunities } from '@/domain/types/job';
 import { api } from '@/lib/api/client';
 import { queryClient } from '@/lib/core/query-client';
-import { jobDetailKey, OPPORTUNITIES_KEY } from './keys';
+import type { Deck } from './deck';
+import { DECK_KEY, JOB_DETAILS_KEY, jobDetailKey, OPPORTUNITIES_KEY } from './keys';
 
 const jobDetailOptions = (id: string) =>
   queryOptions({ queryKey: jobDetailKey(id), queryFn: () => api('GET /jobs/:id/detail', { id }) });
 
 export function useJobDetail(jobId: string): UseQueryResult<JobDetail> {
   return useQuery(jobDetailOptions(jobId));
+}
+
+/** What the device knows of a job whose details have not come: its card in the deck, or among a company's other jobs. */
+export function cachedCard(jobId: string): JobCard | undefined {
+  const inDeck = queryClient.getQueryData<Deck>(DECK_KEY)?.cards ?? [];
+  const details = queryClient.getQueriesData<JobDetail>({ queryKey: JOB_DETAILS_KEY });
+  return [...inDeck, ...details.flatMap(([, job]) => job?.otherJobs ?? [])].find(({ id }) => id === jobId);
 }
 
 /** So that a card opens at once, and in a tunnel too. */

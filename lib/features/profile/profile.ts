@@ -18,29 +18,38 @@ export function profileInput({ userId, updatedAt, ...input }: SeekerProfile): Pr
   return input;
 }
 
-async function saveProfile(body: ProfileInput): Promise<SeekerProfile> {
+async function saveProfile(body: ProfileInput, keepsDeck = false): Promise<SeekerProfile> {
   const profile = await api('PUT /me/profile', { body });
   patchAccount({ profile });
   // The old cards, and above all an old empty deck, would be wrong for the new profile.
-  void queryClient.resetQueries({ queryKey: DECK_KEY });
+  if (!keepsDeck) void queryClient.resetQueries({ queryKey: DECK_KEY });
   refresh(DISCOVER_KEY);
   return profile;
 }
 
 export function useSaveProfile(): UseMutationResult<SeekerProfile, Error, ProfileInput> {
-  return useMutation({ mutationFn: saveProfile });
+  return useMutation({ mutationFn: (body) => saveProfile(body) });
 }
 
 type ProfileChange = (current: SeekerProfile) => Partial<ProfileInput>;
 
+interface ChangeOptions {
+  /** For a change that takes no card away: the deck stays in view while it loads again. */
+  keepsDeck?: boolean;
+}
+
 /** Changes run one after the other, each on the result of the last, so that quick taps lose nothing. */
-export function useChangeProfile(): UseMutationResult<SeekerProfile, Error, ProfileChange> {
+export function useChangeProfile({ keepsDeck }: ChangeOptions = {}): UseMutationResult<
+  SeekerProfile,
+  Error,
+  ProfileChange
+> {
   return useMutation({
     scope: { id: 'profile' },
     mutationFn: (change) => {
       const profile = cachedAccount()?.profile;
       if (!profile) throw new ApiError('profile_required');
-      return saveProfile({ ...profileInput(profile), ...change(profile) });
+      return saveProfile({ ...profileInput(profile), ...change(profile) }, keepsDeck);
     },
   });
 }

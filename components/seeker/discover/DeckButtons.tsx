@@ -1,0 +1,69 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Icon, type IconName } from '@/components/shared/content/Icon';
+import { Text } from '@/components/shared/content/Text';
+import { Touchable, type TouchableProps } from '@/components/shared/controls/Touchable';
+import { shadows } from '@/components/shared/theme/shadows';
+import { jobPath } from '@/domain/screen-paths';
+import type { SwipeDirection } from '@/domain/vocabulary';
+import { undoSkip, useCanUndoSkip } from '@/lib/features/discover/swipes';
+import { CHOICES } from './choices';
+
+interface RoundButtonProps extends Pick<TouchableProps, 'onPress' | 'href' | 'disabled'> {
+  label: string;
+  icon: IconName;
+  size?: number;
+  primary?: boolean;
+}
+
+function RoundButton({ label, icon, size = 44, primary, ...props }: RoundButtonProps): ReactElement {
+  return (
+    <Touchable
+      aria-label={label}
+      className="max-w-[88px] flex-1 items-center gap-[3px] rounded-xl"
+      {...props}
+    >
+      <View
+        className={`items-center justify-center rounded-full ${primary ? 'bg-action' : 'border border-hairline bg-surface'}`}
+        style={[shadows.card, { width: size, height: size }]}
+      >
+        <Icon name={icon} size={size / 2} color={primary ? 'inverse' : 'ink'} />
+      </View>
+      <Text variant="micro" color={primary ? 'action-ink' : 'muted'} numberOfLines={1} adjustsFontSizeToFit>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+interface Props {
+  jobId: string;
+  roomy: boolean;
+  onChoose: (direction: SwipeDirection) => void;
+}
+
+export function DeckButtons({ jobId, roomy, onChoose }: Props): ReactElement {
+  const { t } = useTranslation('discover');
+  const canUndo = useCanUndoSkip();
+  const size = roomy ? 64 : 48;
+  return (
+    <View className={`flex-row items-end justify-center ${roomy ? 'pb-[12px] pt-[4px]' : 'pb-[6px]'}`}>
+      <RoundButton
+        label={t('undo')}
+        icon="arrow-undo-outline"
+        disabled={!canUndo}
+        onPress={() => void undoSkip()}
+      />
+      <RoundButton label={t('skip')} icon={CHOICES.left.icon} size={size} onPress={() => onChoose('left')} />
+      <RoundButton
+        label={t('apply')}
+        icon={CHOICES.right.icon}
+        size={size}
+        primary
+        onPress={() => onChoose('right')}
+      />
+      <RoundButton label={t('details')} icon="reader-outline" href={jobPath(jobId)} />
+    </View>
+  );
+}

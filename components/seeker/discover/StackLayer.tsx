@@ -1,0 +1,58 @@
+import { type ReactElement, type ReactNode, useDeferredValue, useEffect, useState } from 'react';
+import { Animated, Easing, Platform, StyleSheet } from 'react-native';
+import { useReducedMotion } from '@/components/shared/theme/use-reduced-motion';
+
+export const STACK_SIZE = 3;
+
+/** How far each card looks out from under the one above it. */
+export const PEEK = 6;
+
+interface Props {
+  /** 0 is the top. */
+  depth: number;
+  label: string;
+  children: ReactNode;
+}
+
+/** A card's place in the stack. It stays mounted as it moves up, so a swipe has next to nothing to render. */
+export function StackLayer({ depth, label, children }: Props): ReactElement {
+  const still = useReducedMotion();
+  const onTop = depth === 0;
+  // A card that joins at the bottom is drawn once the swipe that made room for it shows.
+  const drawn = useDeferredValue(true, false) || onTop;
+  const [level] = useState(() => new Animated.Value(depth));
+  const [transform] = useState(() => [
+    { translateY: Animated.multiply(level, PEEK) },
+    { scale: level.interpolate({ inputRange: [0, 1], outputRange: [1, 0.95] }) },
+  ]);
+
+  useEffect(() => {
+    const move = Animated.timing(level, {
+      toValue: depth,
+      duration: still ? 0 : 160,
+      easing: Easing.out(Easing.cubic),
+      useNativeDriver: Platform.OS !== 'web',
+    });
+    move.start();
+    return () => move.stop();
+  }, [level, depth, still]);
+
+  return (
+    <Animated.View
+      role="article"
+      aria-label={label}
+      aria-hidden={!onTop}
+      style={[
+        StyleSheet.absoluteFill,
+        {
+          zIndex: STACK_SIZE - depth,
+          pointerEvents: onTop ? 'auto' : 'none',
+          transformOrigin: 'bottom',
+          transform,
+        },
+      ]}
+    >
+      {drawn && children}
+    </Animated.View>
+  );
+}

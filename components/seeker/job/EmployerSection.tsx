@@ -1,0 +1,51 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { CompanyLine } from '@/components/jobs/CompanyLine';
+import { ScorePill } from '@/components/jobs/ScorePill';
+import { Icon } from '@/components/shared/content/Icon';
+import { Text } from '@/components/shared/content/Text';
+import { Touchable } from '@/components/shared/controls/Touchable';
+import { jobPath } from '@/domain/screen-paths';
+import type { JobCard, JobDetail } from '@/domain/types/job';
+import { useFormat } from '@/lib/translations/format';
+import { Section } from './Section';
+
+function OtherJob({ card }: { card: JobCard }): ReactElement {
+  const { t } = useTranslation();
+  const { km } = useFormat();
+  return (
+    <Touchable
+      href={jobPath(card.id)}
+      className="flex-row items-center gap-2 rounded-xl bg-fill py-2 pl-3 pr-2"
+    >
+      <View className="flex-1">
+        <Text variant="label">{card.title}</Text>
+        <Text
+          variant="caption"
+          color="muted"
+        >{`${km(card.distanceKm)} · ${t(`jobType.${card.jobType}`)}`}</Text>
+      </View>
+      <ScorePill score={card.score} />
+      <Icon name="chevron-forward" size={16} />
+    </Touchable>
+  );
+}
+
+export function EmployerSection({ job }: { job: JobDetail }): ReactElement {
+  const { t } = useTranslation('jobDetail');
+  return (
+    <Section title={t('employer.title')}>
+      <CompanyLine card={job} roomy />
+      {job.companyDescription ? <Text selectable>{job.companyDescription}</Text> : null}
+      {job.otherJobs.length > 0 && (
+        <View className="gap-2 border-t border-hairline pt-3">
+          <Text variant="label">{t('employer.otherJobs')}</Text>
+          {job.otherJobs.map((card) => (
+            <OtherJob key={card.id} card={card} />
+          ))}
+        </View>
+      )}
+    </Section>
+  );
+}

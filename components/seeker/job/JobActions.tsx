@@ -1,0 +1,65 @@
+import { type ReactElement, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { StatusPill } from '@/components/seeker/applications/StatusPill';
+import { Text } from '@/components/shared/content/Text';
+import { Button } from '@/components/shared/controls/Button';
+import { ButtonRow } from '@/components/shared/controls/ButtonRow';
+import { Notice } from '@/components/shared/states/Notice';
+import { chatPath } from '@/domain/screen-paths';
+import type { JobCard, JobDetail } from '@/domain/types/job';
+import type { SwipeDirection } from '@/domain/vocabulary';
+import { itemsOf } from '@/lib/core/pages';
+import { showToast } from '@/lib/device/toast';
+import { useOwnApplications, useQueuedApplications } from '@/lib/features/applications/own-applications';
+import { useDecide } from './use-decide';
+
+interface Props {
+  job: JobCard & Partial<JobDetail>;
+  onDecided: () => void;
+}
+
+/** Apply and Skip, or where the application stands. */
+export function JobActions({ job, onDecided }: Props): ReactElement {
+  const { t } = useTranslation(['jobDetail', 'discover', 'applications', 'errors']);
+  const decide = useDecide();
+  const deciding = useRef(false);
+  const queued = useQueuedApplications().some(({ card }) => card.id === job.id);
+  // The list learns of a new application, and of each answer, before the job's details do.
+  const application =
+    itemsOf(useOwnApplications().data).find(({ jobId }) => jobId === job.id) ?? job.application;
+
+  const choose = async (direction: SwipeDirection): Promise<void> => {
+    if (deciding.current) return;
+    deciding.current = true;
+    deciding.current = await decide(job, direction);
+    if (!deciding.current) return;
+    if (direction === 'right') showToast('success', t('applied'));
+    onDecided();
+  };
+
+  if (application || queued) {
+    return (
+      <>
+        <View className="min-h-9 flex-row flex-wrap items-center justify-between gap-2">
+          <Text weight="semibold">{t('yourApplication')}</Text>
+          <StatusPill status={application?.status ?? 'queued'} />
+        </View>
+        {application?.conversationId && (
+          <Button
+            icon="chatbubble"
+            label={t('applications:openChat')}
+            href={chatPath(application.conversationId)}
+          />
+        )}
+      </>
+    );
+  }
+  if (job.open === false) return <Notice kind="warning" icon="lock-closed" text={t('errors:job_not_open')} />;
+  return (
+    <ButtonRow>
+      <Button variant="secondary" label={t('discover:skip')} onPress={() => void choose('left')} />
+      <Button label={t('discover:apply')} onPress={() => void choose('right')} />
+    </ButtonRow>
+  );
+}

@@ -1,0 +1,1 @@
+export { LocatorMap as JobMap } from './LocatorMap';

@@ -1,0 +1,92 @@
+import { KM_PER_DEGREE_LAT, kmPerDegreeLng, type Point } from '@/domain/geo';
+import { AREA_RADIUS_KM, MAP_HEIGHT, type MapProps } from './map-props';
+
+interface Spot {
+  x: number;
+  y: number;
+}
+
+export interface Box {
+  left: number;
+  top: number;
+  width: number;
+  height: number;
+}
+
+export interface MapLayout {
+  job: Spot & { radius: number };
+  home: Spot & { labelBox: Box };
+  towns: (Spot & { label: string; labelBox: Box })[];
+  scale: { km: number; width: number };
+}
+
+export const PIN_SIZE = 28;
+export const LEGEND_HEIGHT = 24;
+
+const MARGIN = 56;
+const MAX_POINTS_PER_KM = 14;
+const SCALE_STEPS_KM = [500, 200, 100, 50, 20, 10, 5, 2];
+const MAX_SCALE_WIDTH = 50;
+// Text cannot be measured before it is drawn, so a label gets the room of wide letters.
+const LABEL = { letterWidth: 7, padding: 6, height: 14 };
+
+const square = ({ x, y }: Spot, radius: number): Box => ({
+  left: x - radius,
+  top: y - radius,
+  width: 2 * radius,
+  height: 2 * radius,
+});
+
+const overlap = (a: Box, b: Box): boolean =>
+  a.left < b.left + b.width &&
+  b.left < a.left + a.width &&
+  a.top < b.top + b.height &&
+  b.top < a.top + a.height;
+
+function labelBoxes({ x, y }: Spot, label: string, gap: number): Record<'below' | 'above', Box> {
+  const width = label.length * LABEL.letterWidth + LABEL.padding;
+  const box = { left: x - width / 2, width, height: LABEL.height };
+  return { below: { ...box, top: y + gap }, above: { ...box, top: y - gap - LABEL.height } };
+}
+
+/** Fits the job and the seeker's home in, and adds the towns, in their order, whose names find a free place. */
+export function layOutMap(places: MapProps, width: number, homeLabel: string): MapLayout {
+  const height = MAP_HEIGHT - LEGEND_HEIGHT;
+  const middle = { lat: (places.job.lat + places.home.lat) / 2, lng: (places.job.lng + places.home.lng) / 2 };
+  const east = ({ lng }: Point): number => (lng - middle.lng) * kmPerDegreeLng(middle.lat);
+  const north = ({ lat }: Point): number => (lat - middle.lat) * KM_PER_DEGREE_LAT;
+  const pointsPerKm = Math.min(
+    MAX_POINTS_PER_KM,
+    (width / 2 - MARGIN) / Math.abs(east(places.job)),
+    (MAP_HEIGHT / 2 - MARGIN) / Math.abs(north(places.job)),
+  );
+  const project = (point: Point): Spot => ({
+    x: width / 2 + east(point) * pointsPerKm,
+    y: height / 2 - north(point) * pointsPerKm,
+  });
+
+  const job = { ...project(places.job), radius: Math.max(PIN_SIZE * 0.8, AREA_RADIUS_KM * pointsPerKm) };
+  const home = project(places.home);
+  const underPin = overlap(square(home, 16), square(job, PIN_SIZE / 2));
+  const homeBox = labelBoxes(home, homeLabel, underPin ? PIN_SIZE / 2 + 1 : 9)[
+    home.y < job.y ? 'above' : 'below'
+  ];
+
+  const taken = [square(job, job.radius), square(home, 9), homeBox];
+  const isFree = (box: Box): boolean =>
+    box.left >= 0 &&
+    box.top >= 0 &&
+    box.left + box.width <= width &&
+    box.top + box.height <= height &&
+    !taken.some((other) => overlap(box, other));
+  const towns = places.towns.flatMap((town) => {
+    const spot = project(town);
+    const labelBox = Object.values(labelBoxes(spot, town.label, 4)).find(isFree);
+    if (!labelBox || !isFree(square(spot, 4))) return [];
+    taken.push(labelBox, square(spot, 4));
+    return { ...spot, label: town.label, labelBox };
+  });
+
+  const km = SCALE_STEPS_KM.find((step) => step * pointsPerKm <= MAX_SCALE_WIDTH) ?? 1;
+  return { job, home: { ...home, labelBox: homeBox }, towns, scale: { km, width: km * pointsPerKm } };
+}
