@@ -1,4 +1,11 @@
-import type { ReactElement, ReactNode } from 'react';
+import {
+  createContext,
+  type ReactElement,
+  type ReactNode,
+  useContext,
+  useLayoutEffect,
+  useState,
+} from 'react';
 import { Modal, Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { KeyboardAvoidingView } from '@/components/shared/layout/keyboard';
@@ -11,6 +18,9 @@ const PLACEMENTS = {
   panel: { frame: 'justify-center p-10', width: 'max-w-[560px]', corners: 'rounded-3xl', rise: 16 },
   sheet: { frame: 'justify-end pt-6', width: 'max-w-[640px]', corners: 'rounded-t-3xl', rise: 240 },
 } as const;
+
+/** Lets an overlay that opens inside another hide the outer one meanwhile. */
+const CoverContext = createContext((_covered: boolean) => {});
 
 interface OverlayProps {
   visible: boolean;
@@ -25,6 +35,13 @@ export function Overlay({ visible, label, placement, onClose, children }: Overla
   const { top, bottom } = useSafeAreaInsets();
   const { frame, width, corners, rise } = PLACEMENTS[placement];
   const homeBar = placement === 'sheet' ? { paddingBottom: bottom } : { marginBottom: bottom };
+  const [covered, setCovered] = useState(false);
+  const coverOuter = useContext(CoverContext);
+  useLayoutEffect(() => {
+    if (!visible) return;
+    coverOuter(true);
+    return () => coverOuter(false);
+  }, [visible, coverOuter]);
   if (!visible) return null;
 
   // In a browser, Modal is no dialog and holds no focus until its own animation has ended.
@@ -34,20 +51,21 @@ export function Overlay({ visible, label, placement, onClose, children }: Overla
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={label}
+      aria-hidden={Platform.OS === 'web' && covered}
       animationType={Platform.OS === 'web' ? 'none' : 'fade'}
       supportedOrientations={['portrait', 'landscape']}
       onRequestClose={onClose}
     >
       <KeyboardAvoidingView
         behavior="padding"
-        style={{ flex: 1, paddingTop: top, backgroundColor: colors.scrim }}
+        style={{ flex: 1, paddingTop: top, backgroundColor: colors.scrim, opacity: covered ? 0 : 1 }}
       >
         <View className={`flex-1 items-center ${frame}`} onAccessibilityEscape={onClose}>
           <Backdrop onPress={onClose} />
           <View className={`w-full shrink ${width}`}>
             <Rise distance={rise}>
               <View className={`shrink overflow-hidden bg-surface ${corners}`} style={homeBar}>
-                {children}
+                <CoverContext value={setCovered}>{children}</CoverContext>
               </View>
             </Rise>
           </View>
