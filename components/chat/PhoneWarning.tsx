@@ -21,8 +21,8 @@ export function PhoneWarning({ visible, onSend, onClose }: PhoneWarningProps): R
       tone="warning"
       title={t('phone.title')}
       text={t('phone.text')}
-      cancel={{ label: t('common:edit') }}
-      confirm={{ label: t('phone.sendAnyway'), onPress: sendAnyway }}
+      cancel={{ label: t('common:edit'), variant: 'primary' }}
+      confirm={{ label: t('phone.sendAnyway'), variant: 'secondary', onPress: sendAnyway }}
       onClose={onClose}
     />
   );

@@ -11,7 +11,7 @@ import { Dialog } from '@/components/shared/overlays/Dialog';
 import { Sheet } from '@/components/shared/overlays/Sheet';
 import { ErrorNotice } from '@/components/shared/states/ErrorNotice';
 import { LIMITS } from '@/domain/limits';
-import { reportSchema, type Subject } from '@/domain/schemas/safety';
+import { type ReportInput, reportSchema, type Subject } from '@/domain/schemas/safety';
 import { REPORT_REASONS } from '@/domain/vocabulary';
 import { showFieldErrors } from '@/lib/api/field-errors';
 import { showToast } from '@/lib/device/toast';
@@ -28,7 +28,7 @@ function ReportForm({ subject, name, onClose }: ReportSheetProps): ReactElement 
   const { t } = useTranslation(['safety', 'common']);
   const report = useFileReport();
   const [askingToDiscard, setAskingToDiscard] = useState(false);
-  const { control, handleSubmit, getValues, setError } = useForm({
+  const { control, handleSubmit, getValues, setError } = useForm<ReportInput>({
     resolver: yupResolver(reportSchema),
     defaultValues: subject,
   });
@@ -68,7 +68,7 @@ function ReportForm({ subject, name, onClose }: ReportSheetProps): ReactElement 
         labelOf={(option) => t(`reason.${option}`)}
         value={REPORT_REASONS.find((option) => option === reason.value)}
         onChange={reason.onChange}
-        error={reason.error}
+        error={reason.error && t('report.noReason')}
       />
       <FormTextField
         control={control}

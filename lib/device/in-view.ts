@@ -1,11 +1,11 @@
 const inView = new Set<string>();
 
 /** Holds until the returned function is called. */
-export function markInView(path: string): () => void {
-  inView.add(path);
-  return () => void inView.delete(path);
+export function markInView(view: string): () => void {
+  inView.add(view);
+  return () => void inView.delete(view);
 }
 
-export async function isInView(path: string): Promise<boolean> {
-  return inView.has(path);
+export async function isInView(view: string): Promise<boolean> {
+  return inView.has(view);
 }

@@ -46,23 +46,19 @@ export function TimesPicker({ value, onChange }: TimesPickerProps): ReactElement
         {halfHoursOf(day).map((time) => {
           const chosen = value.includes(time);
           return (
-            <Touchable
-              key={time}
-              role="checkbox"
-              aria-checked={chosen}
-              disabled={!chosen && (value.length >= LIMIT || !isFuture(time))}
-              onPress={() => toggle(time)}
-              className={`grow items-center justify-center rounded-xl ${chosen ? 'bg-action' : 'bg-fill'}`}
-            >
-              <Text
-                variant="small"
-                weight={chosen ? 'bold' : 'medium'}
-                color={chosen ? 'inverse' : 'ink'}
-                className="w-16 text-center"
+            <View key={time} className="min-w-12 grow basis-[18%]">
+              <Touchable
+                role="checkbox"
+                aria-checked={chosen}
+                disabled={!chosen && (value.length >= LIMIT || !isFuture(time))}
+                onPress={() => toggle(time)}
+                className={`items-center justify-center rounded-xl py-2 ${chosen ? 'bg-action' : 'bg-fill'}`}
               >
-                {format.time(time)}
-              </Text>
-            </Touchable>
+                <Text variant="small" weight={chosen ? 'bold' : 'medium'} color={chosen ? 'inverse' : 'ink'}>
+                  {format.time(time)}
+                </Text>
+              </Touchable>
+            </View>
           );
         })}
       </View>

@@ -43,7 +43,7 @@ export function WeekStrip({ value, onChange, marked }: WeekStripProps): ReactEle
           onPress={() => onChange(addDays(value, WEEK))}
         />
       </View>
-      <View role="radiogroup" aria-label={t('day')} className="-mx-[6px] flex-row">
+      <View role="radiogroup" aria-label={t('day')} className="-mx-[10px] flex-row">
         {days.map((day) => {
           const selected = isSameDay(day, value);
           const dot = selected ? 'bg-inverse' : 'bg-action';

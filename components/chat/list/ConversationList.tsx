@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState } from '@/components/shared/states/EmptyState';
 import { PagedList } from '@/components/shared/states/PagedList';
 import { useConversations } from '@/lib/features/chat/conversations';
+import { CHAT_LIST, useInView } from '@/lib/features/chat/in-view';
 import { useSignedIn } from '@/stores/session';
 import { ConversationRow } from './ConversationRow';
 
@@ -14,6 +15,7 @@ export const LIST_PANE = 'w-[340px] border-r border-hairline bg-surface';
 export function ConversationList({ openId }: { openId?: string }): ReactElement {
   const { t } = useTranslation('chat');
   const { role } = useSignedIn();
+  useInView(CHAT_LIST);
   return (
     <PagedList
       layout="rows"

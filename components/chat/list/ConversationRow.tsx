@@ -51,22 +51,23 @@ export const ConversationRow = memo(function ConversationRow({
       {...(selected === undefined ? { href: chatPath(id) } : { onPress: () => router.setParams({ id }) })}
       aria-label={label.filter(Boolean).join(', ')}
       aria-current={selected}
-      className={`flex-row items-center gap-3 border-b border-hairline px-4 py-3 web:-outline-offset-4 ${selected ? 'bg-action-tint' : 'bg-surface'}`}
+      className={`flex-row items-center gap-[12px] border-b border-hairline px-[16px] py-3 web:-outline-offset-4 ${selected ? 'bg-fill' : 'bg-surface'}`}
     >
+      {selected && <View className="absolute inset-y-0 left-0 w-[3px] bg-action" />}
       <CounterpartAvatar counterpart={counterpart} size={52} />
       <View className="flex-1 gap-0.5">
         <View className="flex-row items-center justify-between gap-2">
           <Text weight={unread ? 'bold' : 'semibold'} color={active ? 'ink' : 'muted'} numberOfLines={1}>
             {name}
           </Text>
-          <View className="flex-row items-center gap-1">
-            {!active && <Pill label={t('list.ended')} />}
-            <CountBadge count={unreadCount} />
-          </View>
+          <CountBadge count={unreadCount} />
         </View>
-        <Text variant="small" color="muted" numberOfLines={1}>
-          {jobTitle}
-        </Text>
+        <View className="flex-row items-center gap-1.5">
+          {!active && <Pill label={t('list.ended')} />}
+          <Text variant="small" color="muted" numberOfLines={1}>
+            {jobTitle}
+          </Text>
+        </View>
         <View className="flex-row items-center gap-1">
           {latest?.delivery && <Tick delivery={latest.delivery} color="muted" />}
           <Text

@@ -41,6 +41,7 @@ export function MessageInput({
   const [focused, setFocused] = useState(false);
   const input = useRef<TextInput>(null);
   const calmBorder = focused ? colors.action : colors.outline;
+  const border = invalid ? colors.danger : calmBorder;
 
   // Text that is put here, such as an opening line, brings the cursor along.
   useEffect(
@@ -66,8 +67,8 @@ export function MessageInput({
       placeholderTextColor={colors.placeholder}
       onFocus={() => setFocused(true)}
       onBlur={() => setFocused(false)}
-      className={`max-h-[142px] min-h-11 min-w-0 flex-1 rounded-[22px] border bg-page px-[16px] py-[9px] text-base text-ink web:outline-none web:[field-sizing:content] ${disabled ? 'opacity-50' : ''}`}
-      style={{ borderColor: invalid ? colors.danger : calmBorder }}
+      className={`max-h-[142px] min-h-11 min-w-0 flex-1 rounded-[22px] border px-[16px] py-[9px] text-base text-ink web:outline-none web:[field-sizing:content] ${disabled ? 'bg-fill' : 'bg-surface'}`}
+      style={{ borderColor: disabled ? colors.hairline : border }}
       {...(Platform.OS === 'web' && sendOnEnter(onEnter))}
     />
   );

@@ -5,19 +5,19 @@ import type { FlatList } from 'react-native-gesture-handler';
 import { disableMaintenanceNotice, GiftedChat, type IMessage, utils } from 'react-native-gifted-chat';
 import { useChatWords } from '@/components/chat/use-chat-words';
 import { IconButton } from '@/components/shared/controls/IconButton';
-import { scrollDefaults } from '@/components/shared/layout/scroll-defaults';
 import { useBottomInset } from '@/components/shared/layout/use-bottom-inset';
 import { shadows } from '@/components/shared/theme/shadows';
 import type { Conversation, Message } from '@/domain/types/chat';
+import { useInView } from '@/lib/features/chat/in-view';
 import { useHistory, useLoadOlderMessages } from '@/lib/features/chat/messages';
 import { useReading } from '@/lib/features/chat/reading';
 import { useUnsentMessages } from '@/lib/features/chat/sending';
 import { type ChatEntry, timeline } from '@/lib/features/chat/timeline';
 import { Composer } from './Composer';
 import { DayLabel } from './DayLabel';
+import { LIST_PROPS } from './list-props';
 import { MessageRow } from './MessageRow';
 import { OpeningLines } from './OpeningLines';
-import { THREAD_COLUMN } from './thread-column';
 import { ThreadStart } from './ThreadStart';
 import { useAnnounceIncoming } from './use-announce-incoming';
 
@@ -39,19 +39,6 @@ function toLine(entry: ChatEntry): Line {
   return { _id, user, text: entry.body, createdAt: entry.time, entry };
 }
 
-// The list is upside down, so its start is the newest message.
-const LIST = {
-  ...scrollDefaults,
-  style: [{ flex: 1 }, scrollDefaults.style],
-  contentContainerStyle: [THREAD_COLUMN, { flexGrow: 1, paddingTop: 12 }],
-  ListFooterComponentStyle: { flexGrow: 1 },
-  ListEmptyComponent: null,
-  initialNumToRender: 16,
-  windowSize: 5,
-  onEndReachedThreshold: 1,
-  maintainVisibleContentPosition: { minIndexForVisible: 0, autoscrollToTopThreshold: 80 },
-};
-
 interface ThreadProps {
   conversation: Conversation;
   /** Its distance from the top of the screen, which the keyboard's offset depends on. */
@@ -63,21 +50,25 @@ export function Thread({ conversation, top }: ThreadProps): ReactElement {
   const { id, active, counterpart, counterpartReadUpTo } = conversation;
   const name = useChatWords().nameOf(conversation);
   const bottom = useBottomInset();
-  const history = useHistory(id);
+  // A query reports only the fields that have been read, and GiftedChat draws its children late.
+  const { data, error, fetchStatus, refetch } = useHistory(id);
+  const history = { data, error, fetchStatus, refetch };
   const older = useLoadOlderMessages(id);
   const unsent = useUnsentMessages(id);
-  const messages = history.data?.items ?? NO_MESSAGES;
+  const messages = data?.items ?? NO_MESSAGES;
   const lines = useMemo(
     () => timeline({ counterpart, counterpartReadUpTo }, messages, unsent).map(toLine),
     [counterpart, counterpartReadUpTo, messages, unsent],
   );
-  useReading(conversation, messages);
-  useAnnounceIncoming(conversation, history.data?.items);
+  const inView = useInView(id);
+  useReading(conversation, messages, inView);
+  useAnnounceIncoming(conversation, data?.items, inView);
 
   const list = useRef<FlatList<Line>>(null);
   const [scrolledAway, setScrolledAway] = useState(false);
   const showLatest = useCallback(() => list.current?.scrollToOffset({ offset: 0, animated: false }), []);
 
+  // GiftedChat brings its own GestureHandlerRootView. The KeyboardProvider is the root layout's.
   return (
     <GiftedChat<Line>
       messages={lines}
@@ -87,13 +78,13 @@ export function Thread({ conversation, top }: ThreadProps): ReactElement {
       disableKeyboardProvider
       keyboardAvoidingViewProps={{ keyboardVerticalOffset: top - bottom }}
       loadEarlierMessagesProps={{
-        isAvailable: history.data?.hasMore ?? false,
+        isAvailable: data?.hasMore ?? false,
         isInfiniteScrollEnabled: !older.isError,
         isLoading: older.isPending,
         onPress: older.mutate,
       }}
       listProps={{
-        ...LIST,
+        ...LIST_PROPS,
         role: 'region',
         'aria-label': t('messages'),
         onScroll: ({ contentOffset }) => setScrolledAway(contentOffset.y > AWAY_FROM_END),
@@ -109,9 +100,7 @@ export function Thread({ conversation, top }: ThreadProps): ReactElement {
           continues={utils.isSameUser(currentMessage, previousMessage)}
         />
       )}
-      renderFooter={() =>
-        active && history.data && lines.length === 0 && <OpeningLines conversationId={id} />
-      }
+      renderFooter={() => active && data && lines.length === 0 && <OpeningLines conversationId={id} />}
       renderChatFooter={() =>
         scrolledAway && (
           <View className="absolute bottom-3 right-4 rounded-full bg-surface" style={shadows.floating}>

@@ -5,15 +5,15 @@ import { CounterpartAvatar } from '@/components/chat/CounterpartAvatar';
 import { Headline } from '@/components/shared/content/Headline';
 import { Button } from '@/components/shared/controls/Button';
 import { Notice } from '@/components/shared/states/Notice';
-import { QueryState } from '@/components/shared/states/QueryState';
-import type { Conversation } from '@/domain/types/chat';
-import type { useHistory, useLoadOlderMessages } from '@/lib/features/chat/messages';
+import { type Loadable, QueryState } from '@/components/shared/states/QueryState';
+import type { Conversation, MessagePage } from '@/domain/types/chat';
+import type { useLoadOlderMessages } from '@/lib/features/chat/messages';
 import { useSignedIn } from '@/stores/session';
 import { SkeletonBubbles } from './SkeletonBubbles';
 
 interface ThreadStartProps {
   conversation: Conversation;
-  history: ReturnType<typeof useHistory>;
+  history: Loadable<MessagePage>;
   older: ReturnType<typeof useLoadOlderMessages>;
 }
 

@@ -2,14 +2,16 @@ import { useEffect, useRef } from 'react';
 import { useChatWords } from '@/components/chat/use-chat-words';
 import type { Conversation, Message } from '@/domain/types/chat';
 import { announce } from '@/lib/device/announce';
-import { useIsInView } from '@/lib/features/chat/reading';
 
 // Catching up can bring hundreds.
 const MOST_AT_ONCE = 3;
 
-export function useAnnounceIncoming(conversation: Conversation, messages: Message[] | undefined): void {
+export function useAnnounceIncoming(
+  conversation: Conversation,
+  messages: Message[] | undefined,
+  inView: boolean,
+): void {
   const { nameOf, textOf } = useChatWords();
-  const inView = useIsInView();
   const knownUpTo = useRef(Infinity);
 
   useEffect(() => {

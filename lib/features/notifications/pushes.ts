@@ -5,9 +5,11 @@ import { noticePath } from '@/domain/screen-paths';
 import type { DevicePlatform } from '@/domain/vocabulary';
 import { api } from '@/lib/api/client';
 import { currentLink } from '@/lib/core/link';
+import { announce } from '@/lib/device/announce';
 import { isInView } from '@/lib/device/in-view';
 import { notifier } from '@/lib/device/notifications';
 import { showToast } from '@/lib/device/toast';
+import { CHAT_LIST } from '@/lib/features/chat/in-view';
 import { i18n } from '@/lib/translations/i18n';
 import { usePreferences } from '@/stores/preferences';
 
@@ -21,8 +23,7 @@ function installationId(): string {
 
 async function showPush(userId: string, payload: PushPayload): Promise<void> {
   const { kind, jobId, jobTitle, conversationId } = payload;
-  const path = noticePath(payload);
-  if (await isInView(path)) return;
+  if (conversationId && (await isInView(conversationId))) return;
 
   const title = i18n.t(`title.${kind}`, { ns: 'notifications' });
   if ((await notifier.permission()) === 'granted') {
@@ -32,10 +33,13 @@ async function showPush(userId: string, payload: PushPayload): Promise<void> {
       channel: kind === 'message' ? 'messages' : 'applications',
       title,
       body: jobTitle,
-      target: { userId, path },
+      target: { userId, path: noticePath(payload) },
     });
   } else if (AppState.currentState === 'active') {
-    showToast('info', `${title}: ${jobTitle}`);
+    const text = `${title}: ${jobTitle}`;
+    // A toast would cover the very row that it tells of.
+    if (conversationId && (await isInView(CHAT_LIST))) announce(text);
+    else showToast('info', text);
   }
 }
 

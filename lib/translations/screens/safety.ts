@@ -3,7 +3,8 @@ import { defineTexts } from '@/lib/translations/define-texts';
 export const safety = defineTexts({
   de: {
     report: {
-      title: '{{name}} melden',
+      title: 'Melden: {{name}}',
+      noReason: 'Wähle einen Grund',
       reason: 'Was ist das Problem?',
       note: 'Was ist passiert?',
       discreet: 'Ein Mensch prüft deine Meldung. Die andere Seite erfährt nicht, von wem sie kommt.',
@@ -40,7 +41,8 @@ export const safety = defineTexts({
   },
   en: {
     report: {
-      title: 'Report {{name}}',
+      title: 'Report: {{name}}',
+      noReason: 'Choose a reason',
       reason: 'What is the problem?',
       note: 'What happened?',
       discreet: 'A person checks your report. The other side is not told who sent it.',
