@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/components/navigation/NotFoundScreen';
+export { CompanyScreen as default } from '@/components/employer/company/CompanyScreen';

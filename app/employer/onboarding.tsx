@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/components/navigation/NotFoundScreen';
+export { CompanyOnboardingScreen as default } from '@/components/employer/company/CompanyOnboardingScreen';

@@ -1,6 +1,8 @@
 import { chat } from './screens/chat';
 import { interview } from './screens/interview';
 import { common } from './screens/common';
+import { company } from './screens/company';
+import { jobEditor } from './screens/job-editor';
 import { applicants } from './screens/applicants';
 import { myJobs } from './screens/my-jobs';
 import { errors } from './screens/errors';
@@ -22,6 +24,8 @@ import { navigation } from './screens/navigation';
 
 export const namespaces = {
   common,
+  company,
+  jobEditor,
   applicants,
   myJobs,
   errors,

@@ -28,7 +28,7 @@ export function PostingActions({ job }: { job: JobPosting }): ReactElement {
       {
         onSuccess: () => {
           showToast('success', t('nowIs.open'));
-          void askForNotificationsOnce();
+          askForNotificationsOnce();
         },
         onError: (failure) => showToast('error', errorText(failure)),
       },

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { WrongAddressButton } from '@/components/auth/WrongAddressButton';
 import { Card } from '@/components/shared/content/Card';
 import { StepProgress } from '@/components/shared/content/StepProgress';
 import { Column } from '@/components/shared/layout/Column';
@@ -15,7 +16,6 @@ import { useOnboardingDraft } from '@/stores/onboarding-draft';
 import { AnswerBar } from './AnswerBar';
 import { AnswersSoFar } from './AnswersSoFar';
 import { Transcript } from './Transcript';
-import { WrongAddressButton } from './WrongAddressButton';
 
 function OnboardingChat(): ReactElement {
   const onboarding = useOnboarding();

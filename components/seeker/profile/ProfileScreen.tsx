@@ -68,7 +68,7 @@ export function ProfileScreen(): ReactElement {
   const footer = (
     <>
       {wrong.length > 0 ? (
-        <Notice kind="error" text={t('checkFields', { fields: wrong.join(', ') })} />
+        <Notice kind="error" text={t('common:checkFields', { fields: wrong.join(', ') })} />
       ) : (
         <ErrorNotice error={saving.error} />
       )}

@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, useState } from 'react';
+import { type ComponentRef, type ReactElement, type ReactNode, type Ref, useState } from 'react';
 import { View } from 'react-native';
 import { Column } from './Column';
 import { Footer } from './Footer';
@@ -8,13 +8,16 @@ import { useBottomInset } from './use-bottom-inset';
 
 const ROOM_FOR_FIELD_ERROR = 48;
 
+export type ScrollBodyRef = ComponentRef<typeof KeyboardAwareScrollView>;
+
 interface ScrollBodyProps {
   footer?: ReactNode;
+  ref?: Ref<ScrollBodyRef>;
   children: ReactNode;
 }
 
 /** A screen's padded, scrolling content, which keeps the focused field above the keyboard and the footer. */
-export function ScrollBody({ footer, children }: ScrollBodyProps): ReactElement {
+export function ScrollBody({ footer, ref, children }: ScrollBodyProps): ReactElement {
   const inset = useBottomInset();
   const [footerHeight, setFooterHeight] = useState(0);
 
@@ -22,6 +25,7 @@ export function ScrollBody({ footer, children }: ScrollBodyProps): ReactElement 
     <View className="flex-1">
       <KeyboardAwareScrollView
         {...scrollDefaults}
+        ref={ref}
         bottomOffset={footerHeight + ROOM_FOR_FIELD_ERROR}
         contentContainerStyle={{ flexGrow: 1, paddingBottom: footer ? 0 : inset }}
       >

@@ -10,6 +10,7 @@ import type { JobPosting } from '@/domain/types/job';
 import { api } from '@/lib/api/client';
 import { fromList, pagedOptions, type PagedQuery, patchItem, patchPages } from '@/lib/core/pages';
 import { queryClient, refresh } from '@/lib/core/query-client';
+import { wouldChange } from './job-input';
 
 export const POSTINGS_KEY = ['postings'];
 const LIST_KEY = [...POSTINGS_KEY, 'list'];
@@ -32,10 +33,16 @@ export function usePosting(id: string): UseQueryResult<JobPosting> {
   });
 }
 
+/** A repeated `clientId` is answered with the job of the first try, so what was edited since is sent after it. */
+async function createJob({ clientId, ...body }: JobInput): Promise<JobPosting> {
+  const job = await api('POST /jobs', { body: { ...body, clientId } });
+  return wouldChange(job, body) ? api('PATCH /jobs/:id', { id: job.id, body }) : job;
+}
+
 /** Keep the input's `clientId` across retries. */
 export function useCreateJob(): UseMutationResult<JobPosting, Error, JobInput> {
   return useMutation({
-    mutationFn: (body) => api('POST /jobs', { body }),
+    mutationFn: createJob,
     onSuccess: (job) =>
       patchPages<JobPosting>(LIST_KEY, (items, page) => (page === 0 ? [job, ...without(items, job)] : items)),
     onSettled: refreshPostings,

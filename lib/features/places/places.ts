@@ -1,11 +1,9 @@
 import { useMutation, type UseMutationResult, useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { useEffect, useState } from 'react';
 import type { Place } from '@/domain/geo';
 import { LIMITS } from '@/domain/limits';
 import { api } from '@/lib/api/client';
+import { useSettled } from '@/lib/core/use-settled';
 import { devicePosition, type NoPosition } from '@/lib/device/location';
-
-const TYPING_PAUSE_MS = 400;
 
 async function findPlaces(typed: string): Promise<Place[]> {
   const query = [...typed].slice(0, LIMITS.address.max).join('');
@@ -20,11 +18,7 @@ export function useFindPlaces(): UseMutationResult<Place[], Error, string> {
 /** The same for a text that is still being typed. It stays pending until the typing pauses. */
 export function usePlacesWhileTyping(typed: string): UseQueryResult<Place[]> {
   const query = typed.trim();
-  const [settled, setSettled] = useState(query);
-  useEffect(() => {
-    const timer = setTimeout(() => setSettled(query), TYPING_PAUSE_MS);
-    return () => clearTimeout(timer);
-  }, [query]);
+  const settled = useSettled(query);
 
   return useQuery({
     queryKey: ['places', query],

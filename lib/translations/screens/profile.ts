@@ -21,7 +21,6 @@ export const profile = defineTexts({
     pauseHint: 'Du bekommst keine neuen Vorschläge. Deine Chats laufen weiter.',
     paused: 'Dein Profil ist pausiert',
     resumed: 'Du bekommst wieder Vorschläge',
-    checkFields: 'Noch nicht gespeichert. Bitte prüfe: {{fields}}',
   },
   en: {
     title: 'My profile',
@@ -43,6 +42,5 @@ export const profile = defineTexts({
     pauseHint: 'You get no new suggestions. Your chats go on.',
     paused: 'Your profile is paused',
     resumed: 'You get suggestions again',
-    checkFields: 'Not saved yet. Please check: {{fields}}',
   },
 });

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { eq } from 'drizzle-orm';
 import sharp from 'sharp';
-import { LOGO_LIMITS } from '@/domain/limits';
+import { LOGO_LIMITS, LOGO_SIDE } from '@/domain/limits';
 import type { Company } from '@/domain/types/account';
 import { orForbidden } from '@/server/access/policy';
 import type { Db } from '@/server/db/client';
@@ -10,8 +10,6 @@ import { only } from '@/server/db/sql';
 import { Refusal } from '@/server/errors';
 import type { Work } from '@/server/work';
 import { companyFields, lockCompany } from './company';
-
-const LOGO_SIDE = 384;
 
 // No decoder but those of the three formats ever sees an upload.
 sharp.block({ operation: ['VipsForeignLoad'] });

@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/components/navigation/NotFoundScreen';
+export { EditJobScreen as default } from '@/components/employer/job-editor/EditJobScreen';

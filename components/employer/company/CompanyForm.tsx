@@ -1,0 +1,136 @@
+import { yupResolver } from '@hookform/resolvers/yup';
+import { type ReactElement, useState } from 'react';
+import { useForm, type UseFormReturn, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { LeaveGuard } from '@/components/navigation/LeaveGuard';
+import { type Address, AddressField } from '@/components/places/AddressField';
+import { Card } from '@/components/shared/content/Card';
+import { Headline } from '@/components/shared/content/Headline';
+import { Button } from '@/components/shared/controls/Button';
+import { FormTextField } from '@/components/shared/forms/FormTextField';
+import { useFormField } from '@/components/shared/forms/use-form-field';
+import { ScrollBody } from '@/components/shared/layout/ScrollBody';
+import { ErrorNotice } from '@/components/shared/states/ErrorNotice';
+import { LIMITS } from '@/domain/limits';
+import { type CompanyInput, companySchema } from '@/domain/schemas/company';
+import type { Company } from '@/domain/types/account';
+import { ApiError } from '@/lib/api/api-error';
+import { showFieldErrors } from '@/lib/api/field-errors';
+import { logoUri } from '@/lib/core/config';
+import type { PickedLogo } from '@/lib/device/pick-logo';
+import { showToast } from '@/lib/device/toast';
+import { useSaveCompany } from '@/lib/features/company/company';
+import { LogoField } from './LogoField';
+
+function companyInput({
+  name = '',
+  description = '',
+  address = '',
+  lat,
+  lng,
+}: Partial<Company> = {}): CompanyInput {
+  return { name, description, address, lat, lng };
+}
+
+function CompanyAddress({
+  control,
+  setValue,
+}: Pick<UseFormReturn<CompanyInput>, 'control' | 'setValue'>): ReactElement {
+  const { t } = useTranslation('company');
+  const { address = '', lat, lng } = useWatch({ control });
+  const { ref, onChange, error } = useFormField({ control, name: 'address' });
+
+  const moveTo = (place: Address): void => {
+    setValue('lat', place.lat, { shouldDirty: true });
+    setValue('lng', place.lng, { shouldDirty: true });
+    onChange(place.address);
+  };
+
+  return (
+    <AddressField
+      ref={ref}
+      label={t('address')}
+      hint={t('addressHint')}
+      value={{ address, lat, lng }}
+      error={error}
+      onChange={moveTo}
+    />
+  );
+}
+
+/** Without a company it is the onboarding, which the layout leaves by itself once there is one. */
+export function CompanyForm({ company }: { company?: Company }): ReactElement {
+  const { t } = useTranslation(['company', 'common']);
+  const saving = useSaveCompany(() => showToast('error', t('logo.notSaved')));
+  const [logo, setLogo] = useState<PickedLogo | null>();
+  const { control, formState, handleSubmit, reset, setError, setValue } = useForm<CompanyInput>({
+    resolver: yupResolver(companySchema),
+    values: companyInput(company),
+    resetOptions: { keepDirtyValues: true },
+  });
+  const shownAtFields = saving.error instanceof ApiError && saving.error.fields;
+
+  const save = handleSubmit((details) =>
+    saving.mutate(
+      { details, logo: logo && logo.bytes },
+      {
+        onSuccess: (saved) => {
+          reset(companyInput(saved), { keepDirtyValues: false });
+          setLogo(undefined);
+          if (company) showToast('success', t('common:saved'));
+        },
+        onError: (failure) => showFieldErrors(failure, setError),
+      },
+    ),
+  );
+
+  const footer = (
+    <>
+      {!shownAtFields && <ErrorNotice error={saving.error} />}
+      <Button
+        label={company ? t('common:save') : t('common:next')}
+        busy={saving.isPending}
+        onPress={() => void save()}
+      />
+    </>
+  );
+
+  return (
+    <>
+      <ScrollBody footer={footer}>
+        {!company && (
+          <View className="py-2">
+            <Headline title={t('welcome')} text={t('welcomeText')} />
+          </View>
+        )}
+        <Card className="gap-4">
+          <FormTextField
+            control={control}
+            name="name"
+            label={t('name')}
+            autoComplete="organization"
+            autoCapitalize="words"
+          />
+          <CompanyAddress control={control} setValue={setValue} />
+        </Card>
+        <Card className="gap-4">
+          <LogoField
+            uri={logo === undefined ? logoUri(company?.logoUrl ?? null) : logo?.uri}
+            onChange={setLogo}
+          />
+          <FormTextField
+            control={control}
+            name="description"
+            label={t('description')}
+            placeholder={t('descriptionExample')}
+            optional
+            multiline
+            limit={LIMITS.companyDescription.max}
+          />
+        </Card>
+      </ScrollBody>
+      {company && <LeaveGuard active={formState.isDirty || logo !== undefined} />}
+    </>
+  );
+}

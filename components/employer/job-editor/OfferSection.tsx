@@ -1,0 +1,36 @@
+import type { ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Fact } from '@/components/shared/content/Fact';
+import { FormTextField } from '@/components/shared/forms/FormTextField';
+import { FormSection } from './FormSection';
+import type { SectionProps } from './job-form';
+
+export function OfferSection({ form: { control } }: SectionProps): ReactElement {
+  const { t } = useTranslation('jobEditor');
+  const pay = useWatch({ control, name: 'payText' });
+  const shared = { control, optional: true, autoComplete: 'off' } as const;
+
+  return (
+    <FormSection title={t('section.offer')}>
+      <View className="gap-1.5">
+        <FormTextField
+          {...shared}
+          name="payText"
+          icon="cash-outline"
+          label={t('field.payText')}
+          placeholder={t('example.payText')}
+        />
+        {!pay?.trim() && <Fact icon="bulb-outline" color="warning" text={t('payMissing')} />}
+      </View>
+      <FormTextField
+        {...shared}
+        name="hoursText"
+        icon="time-outline"
+        label={t('field.hoursText')}
+        placeholder={t('example.hoursText')}
+      />
+    </FormSection>
+  );
+}

@@ -1,0 +1,24 @@
+import type { ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { FormChoice } from '@/components/shared/forms/FormChoice';
+import { JOB_STATUSES } from '@/domain/vocabulary';
+import { FormSection } from './FormSection';
+import type { SectionProps } from './job-form';
+
+export function StatusSection({ form: { control } }: SectionProps): ReactElement {
+  const { t } = useTranslation(['jobEditor', 'common']);
+  const status = useWatch({ control, name: 'status' });
+  return (
+    <FormSection title={t('section.status')}>
+      <FormChoice
+        control={control}
+        name="status"
+        label={t('field.status')}
+        hint={t(`statusMeans.${status}`)}
+        options={JOB_STATUSES}
+        labelOf={(option) => t(`common:jobStatus.${option}`)}
+      />
+    </FormSection>
+  );
+}

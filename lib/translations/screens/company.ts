@@ -1,0 +1,48 @@
+import { defineTexts } from '@/lib/translations/define-texts';
+
+export const company = defineTexts({
+  de: {
+    title: 'Firmenprofil',
+    welcome: 'Stell deine Firma vor',
+    welcomeText: 'Name und Adresse reichen. Danach legst du deinen ersten Job an.',
+    name: 'Firmenname',
+    address: 'Adresse',
+    addressHint: 'Deine Jobs liegen hier, wenn du nichts anderes angibst.',
+    description: 'Beschreibung',
+    descriptionExample: 'Was macht ihr, und wie ist es, bei euch zu arbeiten?',
+    logo: {
+      label: 'Logo',
+      hint: 'Es steht neben jedem deiner Jobs.',
+      choose: 'Logo wählen',
+      change: 'Logo ändern',
+      remove: 'Logo entfernen',
+      chosen: 'Logo gewählt',
+      removed: 'Logo entfernt',
+      unreadable: 'Diese Datei können wir nicht als Bild öffnen. Nimm ein JPEG, PNG oder WebP.',
+      tooLarge: 'Dieses Bild ist zu groß. Nimm eines mit höchstens {{megabytes, number}} MB.',
+      notSaved: 'Deine Firma ist gespeichert, das Logo noch nicht. Versuche es im Firmenprofil noch einmal.',
+    },
+  },
+  en: {
+    title: 'Company profile',
+    welcome: 'Introduce your company',
+    welcomeText: 'A name and an address are enough. Then you post your first job.',
+    name: 'Company name',
+    address: 'Address',
+    addressHint: 'Your jobs are here unless you say otherwise.',
+    description: 'Description',
+    descriptionExample: 'What do you do, and what is it like to work with you?',
+    logo: {
+      label: 'Logo',
+      hint: 'It shows beside each of your jobs.',
+      choose: 'Choose logo',
+      change: 'Change logo',
+      remove: 'Remove logo',
+      chosen: 'Logo chosen',
+      removed: 'Logo removed',
+      unreadable: 'We cannot open this file as a picture. Use a JPEG, PNG or WebP.',
+      tooLarge: 'This picture is too large. Use one of up to {{megabytes, number}} MB.',
+      notSaved: 'Your company is saved, but the logo is not. Try again in the company profile.',
+    },
+  },
+});
