@@ -31,7 +31,8 @@ export interface Dialogue {
   answers: Answers;
   /** The questions that are done, in that order, with the words that answered them unless it was a tap. */
   settled: { step: Step; said?: string }[];
-  correcting?: Step;
+  /** The questions that were taken up again, the latest first. */
+  corrected: Step[];
   exchanges: Exchange[];
   offeredSkills: string[];
   offeredPlaces: Place[];

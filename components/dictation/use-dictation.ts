@@ -2,7 +2,7 @@ import { useCallback, useEffect, useId, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppState } from 'react-native';
 import { create } from 'zustand';
-import { canDictate, dictate, finishDictating } from '@/lib/device/dictation';
+import { dictate, dictationAccess, finishDictating } from '@/lib/device/dictation';
 import { showToast } from '@/lib/device/toast';
 import { useLocale } from '@/lib/translations/i18n';
 
@@ -15,7 +15,15 @@ export interface Dictation {
   cancel: () => void;
 }
 
-const useMicrophone = create<{ usable?: boolean; refused?: boolean; holder?: string }>(() => ({}));
+const useMicrophone = create<{ usable?: boolean; holder?: string }>(() => ({}));
+
+async function checkAccess(): Promise<void> {
+  const access = await dictationAccess();
+  // A refusal that the system does not remember still holds until the app is started again.
+  useMicrophone.setState(({ usable = true }) => ({
+    usable: access === 'undetermined' ? usable : access === 'granted',
+  }));
+}
 
 /** Adds what is spoken to a field's text, so that someone who paused can simply go on. */
 export function useDictation(text: string, onChangeText: (text: string) => void): Dictation {
@@ -25,14 +33,14 @@ export function useDictation(text: string, onChangeText: (text: string) => void)
   const running = useRef<AbortController>(undefined);
   const cancel = useCallback(() => running.current?.abort(), []);
 
-  const status = useMicrophone(({ usable, refused, holder }): Dictation['status'] => {
-    if (!usable || refused) return 'unavailable';
+  const status = useMicrophone(({ usable, holder }): Dictation['status'] => {
+    if (!usable) return 'unavailable';
     if (!holder) return 'idle';
     return holder === id ? 'listening' : 'taken';
   });
 
   useEffect(() => {
-    void canDictate().then((usable) => useMicrophone.setState({ usable }));
+    void checkAccess();
     const appState = AppState.addEventListener('change', (state) => state === 'background' && cancel());
     return () => {
       appState.remove();
@@ -48,7 +56,7 @@ export function useDictation(text: string, onChangeText: (text: string) => void)
       signal: running.current.signal,
       onTranscript: (transcript) => onChangeText(`${text.trim()} ${transcript.trim()}`.trim()),
     }).catch(() => 'failed' as const);
-    useMicrophone.setState({ holder: undefined, refused: outcome === 'denied' || outcome === 'unsupported' });
+    useMicrophone.setState({ holder: undefined, usable: outcome !== 'denied' && outcome !== 'unsupported' });
     if (outcome !== 'done') showToast('info', t(`dictation.${outcome}`));
   };
 

@@ -71,15 +71,17 @@ export function SkillBoard({
       <View className="flex-row flex-wrap items-center justify-between gap-2">
         <Button
           compact
-          variant="tinted"
-          tone="neutral"
+          variant="link"
+          className="-ml-3"
           icon="grid-outline"
           label={t('skills.browse')}
           onPress={() => setBrowsing(true)}
         />
-        <Text variant="small" color="muted">
-          {t('skills.count', { count: value.length, max })}
-        </Text>
+        {value.length > 0 && (
+          <Text variant="small" color="muted">
+            {t('skills.count', { count: value.length, max })}
+          </Text>
+        )}
       </View>
       <SkillBrowser
         visible={browsing}

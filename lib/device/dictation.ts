@@ -3,7 +3,7 @@ import {
   ExpoSpeechRecognitionModule as speech,
 } from 'expo-speech-recognition';
 import type { Locale } from '@/domain/vocabulary';
-import { askForSpeech, isSpeechDenied } from './speech-permission';
+import { askForSpeech, type SpeechPermission, speechPermission } from './speech-permission';
 
 export type DictationOutcome = 'done' | 'denied' | 'unsupported' | 'silent' | 'failed';
 
@@ -19,8 +19,8 @@ const OUTCOMES: Partial<Record<ExpoSpeechRecognitionErrorCode, DictationOutcome>
   'speech-timeout': 'silent',
 };
 
-export async function canDictate(): Promise<boolean> {
-  return speech.isRecognitionAvailable() && !(await isSpeechDenied());
+export async function dictationAccess(): Promise<SpeechPermission | 'unsupported'> {
+  return speech.isRecognitionAvailable() ? speechPermission() : 'unsupported';
 }
 
 /** Android fails if it is told to stay on the device while the language is not installed there. */

@@ -1,7 +1,9 @@
 import { ExpoSpeechRecognitionModule as speech } from 'expo-speech-recognition';
 
-export async function isSpeechDenied(): Promise<boolean> {
-  return (await speech.getPermissionsAsync()).status === 'denied';
+export type SpeechPermission = 'granted' | 'denied' | 'undetermined';
+
+export async function speechPermission(): Promise<SpeechPermission> {
+  return (await speech.getPermissionsAsync()).status;
 }
 
 export async function askForSpeech(): Promise<boolean> {

@@ -1,6 +1,7 @@
-export async function isSpeechDenied(): Promise<boolean> {
+export async function speechPermission(): Promise<'granted' | 'denied' | 'undetermined'> {
   // Safari before 16 recognises speech but cannot be asked about permissions.
-  return (await navigator.permissions?.query({ name: 'microphone' }))?.state === 'denied';
+  const state = (await navigator.permissions?.query({ name: 'microphone' }))?.state ?? 'prompt';
+  return state === 'prompt' ? 'undetermined' : state;
 }
 
 /** A browser asks by itself when it starts to listen, and reports a refusal as the error `not-allowed`. */

@@ -4,13 +4,14 @@ import { Keyboard, View } from 'react-native';
 import { MicButton } from '@/components/dictation/MicButton';
 import { useDictation } from '@/components/dictation/use-dictation';
 import { Button } from '@/components/shared/controls/Button';
+import { IconButton } from '@/components/shared/controls/IconButton';
+import { PillInput } from '@/components/shared/forms/PillInput';
 import { Column } from '@/components/shared/layout/Column';
 import { useIsWide } from '@/components/shared/layout/use-is-wide';
 import { ErrorNotice } from '@/components/shared/states/ErrorNotice';
 import { hasAnswer } from '@/lib/features/onboarding/dialogue';
 import type { Onboarding } from '@/lib/features/onboarding/use-onboarding';
 import { type Step, useOnboardingDraft } from '@/stores/onboarding-draft';
-import { PillInput } from './PillInput';
 
 const setUnsent = (unsent: string): void => useOnboardingDraft.setState({ unsent });
 
@@ -19,8 +20,10 @@ function AnswerInput({ onboarding, step }: { onboarding: Onboarding; step: Step 
   const wide = useIsWide();
   const unsent = useOnboardingDraft((draft) => draft.unsent);
   const dictation = useDictation(unsent, setUnsent);
+  const sendable = unsent.trim() !== '' && onboarding.waitingFor !== 'place';
 
   const send = (): void => {
+    if (!sendable) return;
     dictation.cancel();
     onboarding.send();
     // Only the name is followed by more typing. Otherwise the keyboard would cover the chips that come next.
@@ -28,22 +31,27 @@ function AnswerInput({ onboarding, step }: { onboarding: Onboarding; step: Step 
   };
 
   return (
-    <PillInput
-      label={t('answer')}
-      sendLabel={t('send')}
-      placeholder={
-        dictation.status === 'listening' ? t('pickers:dictation.listening') : t(`placeholder.${step}`)
-      }
-      autoFocus={wide}
-      value={unsent}
-      busy={onboarding.waitingFor === 'place'}
-      trailing={<MicButton dictation={dictation} />}
-      onChangeText={(typed) => {
-        dictation.cancel();
-        setUnsent(typed);
-      }}
-      onSend={send}
-    />
+    <View className="flex-row items-end gap-[8px]">
+      <PillInput
+        label={t('answer')}
+        placeholder={
+          dictation.status === 'listening' ? t('pickers:dictation.listening') : t(`placeholder.${step}`)
+        }
+        autoFocus={wide || step === 'firstName'}
+        autoComplete="off"
+        enterKeyHint="send"
+        submitBehavior="submit"
+        value={unsent}
+        trailing={dictation.status !== 'unavailable' && <MicButton dictation={dictation} />}
+        onChangeText={(typed) => {
+          dictation.cancel();
+          setUnsent(typed);
+        }}
+        onEnter={send}
+        onSubmitEditing={send}
+      />
+      <IconButton icon="arrow-up" tone="primary" label={t('send')} disabled={!sendable} onPress={send} />
+    </View>
   );
 }
 

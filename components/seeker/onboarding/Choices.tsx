@@ -1,9 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Card } from '@/components/shared/content/Card';
-import { Button } from '@/components/shared/controls/Button';
-import { ActionChip } from '@/components/shared/controls/Chip';
+import { Fact } from '@/components/shared/content/Fact';
+import { Button, type ButtonProps } from '@/components/shared/controls/Button';
 import { ChipRow } from '@/components/shared/controls/ChipRow';
 import { ChoiceChips } from '@/components/shared/forms/ChoiceChips';
 import { SkillBoard } from '@/components/skills/SkillBoard';
@@ -20,12 +18,16 @@ interface ChoicesProps {
   step: Step;
 }
 
+function Option(props: Pick<ButtonProps, 'label' | 'icon' | 'busy' | 'onPress'>): ReactElement {
+  return <Button compact variant="tinted" className="grow" {...props} />;
+}
+
 function QuickReplies({ onboarding, step, children }: ChoicesProps & { children?: ReactNode }): ReactElement {
   const { t } = useTranslation('onboarding');
   const answer = useAnswerTexts(onboarding.dialogue.answers)[step];
   return (
-    <ChipRow className="pl-[36px]">
-      {answer ? <ActionChip label={t('keep', { answer })} onPress={() => onboarding.confirm()} /> : null}
+    <ChipRow>
+      {answer ? <Option label={t('keep', { answer })} onPress={() => onboarding.confirm()} /> : null}
       {children}
     </ChipRow>
   );
@@ -36,10 +38,11 @@ function PlaceChoices({ onboarding }: Pick<ChoicesProps, 'onboarding'>): ReactEl
   const { dialogue, waitingFor, confirm, locate } = onboarding;
   const positionOffered = dialogue.offeredPlaces.length === 1;
   const denied = dialogue.exchanges.some(({ reply }) => reply === 'positionDenied');
+  if (waitingFor === 'place') return <Fact icon="search" text={t('pickers:place.searching')} />;
   return (
     <>
       {dialogue.offeredPlaces.map((place) => (
-        <ActionChip
+        <Option
           key={`${place.label} ${place.lat}`}
           icon="location-outline"
           label={positionOffered ? t('searchHere') : place.label}
@@ -47,9 +50,7 @@ function PlaceChoices({ onboarding }: Pick<ChoicesProps, 'onboarding'>): ReactEl
         />
       ))}
       {!positionOffered && !denied && (
-        <Button
-          compact
-          variant="tinted"
+        <Option
           icon="navigate"
           label={t('pickers:place.useDevice')}
           busy={waitingFor === 'position'}
@@ -71,35 +72,31 @@ export function Choices({ onboarding, step }: ChoicesProps): ReactElement {
       return <QuickReplies onboarding={onboarding} step={step} />;
     case 'skills':
       return (
-        <Card>
-          <SkillBoard
-            value={dialogue.answers.skills}
-            max={LIMITS.seekerSkills.max}
-            suggestions={dialogue.offeredSkills}
-            areas={dialogue.namedAreas}
-            onChange={(skills) => choose({ skills })}
-          />
-        </Card>
+        <SkillBoard
+          value={dialogue.answers.skills}
+          max={LIMITS.seekerSkills.max}
+          suggestions={dialogue.offeredSkills}
+          areas={dialogue.namedAreas}
+          onChange={(skills) => choose({ skills })}
+        />
       );
     case 'areas':
       return (
-        <View className="pl-[36px]">
-          <ChoiceChips
-            multiple
-            hideLabel
-            label={t('profile:field.areas')}
-            options={AREAS}
-            labelOf={(area) => t(`area.${area}`)}
-            value={dialogue.answers.areas}
-            onChange={(areas) => choose({ areas })}
-          />
-        </View>
+        <ChoiceChips
+          multiple
+          hideLabel
+          label={t('profile:field.areas')}
+          options={AREAS}
+          labelOf={(area) => t(`area.${area}`)}
+          value={dialogue.answers.areas}
+          onChange={(areas) => choose({ areas })}
+        />
       );
     case 'jobType':
       return (
-        <ChipRow className="pl-[36px]">
+        <ChipRow>
           {JOB_TYPE_PREFERENCES.map((jobType) => (
-            <ActionChip key={jobType} label={t(`jobType.${jobType}`)} onPress={() => confirm({ jobType })} />
+            <Option key={jobType} label={t(`jobType.${jobType}`)} onPress={() => confirm({ jobType })} />
           ))}
         </ChipRow>
       );
@@ -111,9 +108,9 @@ export function Choices({ onboarding, step }: ChoicesProps): ReactElement {
       );
     case 'radiusKm':
       return (
-        <ChipRow className="pl-[36px]">
+        <ChipRow>
           {RADIUS_STEPS_KM.map((radiusKm) => (
-            <ActionChip key={radiusKm} label={format.km(radiusKm)} onPress={() => confirm({ radiusKm })} />
+            <Option key={radiusKm} label={format.km(radiusKm)} onPress={() => confirm({ radiusKm })} />
           ))}
         </ChipRow>
       );

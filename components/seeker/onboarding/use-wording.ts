@@ -29,6 +29,7 @@ export function useGuideText({ firstName: name = '', place }: Answers): (line: G
   const { t } = useTranslation('onboarding');
   return (line) => {
     if (line.kind === 'question') return t(`question.${line.step}`, { name, place: place?.label ?? '' });
+    if (line.kind === 'correction') return t(`correction.${line.step}`);
     if (line.kind === 'reply') return t(`reply.${line.reply}`, { place: line.placeLabel ?? '' });
     return t('farewell', { name });
   };

@@ -8,6 +8,7 @@ export const STEPS: Step[] = ['firstName', 'skills', 'areas', 'jobType', 'place'
 export const NEW_DIALOGUE: Dialogue = {
   answers: { skills: [], areas: [] },
   settled: [],
+  corrected: [],
   exchanges: [],
   offeredSkills: [],
   offeredPlaces: [],
@@ -21,7 +22,7 @@ export function isSettled({ settled }: Dialogue, step: Step): boolean {
 
 /** The question that waits for an answer. There is none once all are settled. */
 export function openStep(dialogue: Dialogue): Step | undefined {
-  return dialogue.correcting ?? STEPS.find((step) => !isSettled(dialogue, step));
+  return [...dialogue.corrected, ...STEPS].find((step) => !isSettled(dialogue, step));
 }
 
 export function hasAnswer({ answers }: Dialogue, step: Step): boolean {
@@ -49,7 +50,7 @@ function unsettle(dialogue: Dialogue, step: Step): Dialogue {
 /** Asks a question again. Its old answer stays, so that it can be kept or adjusted. */
 export function correct(dialogue: Dialogue, step: Step): Dialogue {
   const offeredPlaces = step === 'place' ? [] : dialogue.offeredPlaces;
-  return { ...unsettle(dialogue, step), correcting: step, offeredPlaces };
+  return { ...unsettle(dialogue, step), corrected: [step, ...dialogue.corrected], offeredPlaces };
 }
 
 /** Areas that were already confirmed are asked about again only if corrected skills point to a further one. */
@@ -70,7 +71,7 @@ function preselectAreas(dialogue: Dialogue, { areasForSkills }: Catalogue): Dial
 export function confirm(dialogue: Dialogue, catalogue: Catalogue, said?: string): Dialogue {
   const step = openStep(dialogue);
   if (!step || !hasAnswer(dialogue, step)) return dialogue;
-  const next = { ...dialogue, correcting: undefined, settled: [...dialogue.settled, { step, said }] };
+  const next = { ...dialogue, settled: [...dialogue.settled, { step, said }] };
   return step === 'skills' ? preselectAreas(next, catalogue) : next;
 }
 

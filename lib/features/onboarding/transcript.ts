@@ -2,7 +2,7 @@ import type { Dialogue, Reply, Step } from '@/stores/onboarding-draft';
 import { openStep } from './dialogue';
 
 export type GuideLine = { key: string } & (
-  | { kind: 'question'; step: Step }
+  | { kind: 'question' | 'correction'; step: Step }
   | { kind: 'reply'; reply: Reply; placeLabel?: string }
   | { kind: 'farewell' }
 );
@@ -12,14 +12,15 @@ export type Line =
   | { key: string; kind: 'said'; said: string }
   | { key: string; kind: 'answer'; step: Step; said?: string };
 
-function linesOf({ exchanges }: Dialogue, step: Step): Line[] {
+function linesOf({ exchanges, corrected }: Dialogue, step: Step): Line[] {
   const turns = exchanges
     .filter((exchange) => exchange.step === step)
     .flatMap(({ said, reply, placeLabel }, turn): Line[] => [
       ...(said ? [{ key: `${step}-said-${turn}`, kind: 'said' as const, said }] : []),
       { key: `${step}-reply-${turn}`, kind: 'reply', reply, placeLabel },
     ]);
-  return [{ key: `${step}-question`, kind: 'question', step }, ...turns];
+  const kind = corrected.includes(step) ? 'correction' : 'question';
+  return [{ key: `${step}-${kind}`, kind, step }, ...turns];
 }
 
 /** The chat's bubbles. The last is always the guide's, so a corrected question moves to the end. */

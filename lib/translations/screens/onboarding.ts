@@ -18,6 +18,14 @@ export const onboarding = defineTexts({
       place: 'Wo suchst du Arbeit? Firmen sehen nie deinen Ort, nur die ungefähre Entfernung.',
       radiusKm: 'Letzte Frage: Wie weit darf ein Job von {{place}} entfernt sein?',
     },
+    correction: {
+      firstName: 'Wie soll ich dich nennen?',
+      skills: 'Was möchtest du an deinen Fähigkeiten ändern?',
+      areas: 'Welche Bereiche sollen es sein?',
+      jobType: 'Was suchst du lieber: flexibel, fest oder beides?',
+      place: 'Wo soll ich lieber suchen?',
+      radiusKm: 'Wie weit darf der Weg sein?',
+    },
     reply: {
       nameUnclear: 'Das habe ich nicht verstanden. Schreib bitte nur deinen Vornamen.',
       skillsStated: 'Das habe ich verstanden. Entferne, was nicht stimmt, oder erzähl mir mehr.',
@@ -34,7 +42,8 @@ export const onboarding = defineTexts({
       placeNotFound: errors.de.place_not_found,
       placeNamesakes: 'Dazu gibt es mehrere Orte. Welchen meinst du?',
       placeElsewhere: 'Nenne mir bitte deinen Ort oder deine Postleitzahl.',
-      positionFound: 'Du bist gerade bei {{place}}. Soll ich dort suchen?',
+      positionFound:
+        'Du bist gerade bei {{place}}. Soll ich dort suchen? Wenn nicht, nenne mir einen anderen Ort.',
       positionDenied: pickers.de.place.denied,
       positionUnavailable: pickers.de.place.unavailable,
       radiusUnclear: 'Wie viele Kilometer sind das etwa?',
@@ -76,6 +85,14 @@ export const onboarding = defineTexts({
       place: 'Where are you looking for work? Companies never see your place, only the rough distance.',
       radiusKm: 'Last question: how far from {{place}} may a job be?',
     },
+    correction: {
+      firstName: 'What shall I call you?',
+      skills: 'What would you like to change about your skills?',
+      areas: 'Which areas shall it be?',
+      jobType: 'What would you prefer: flexible, permanent or both?',
+      place: 'Where shall I search instead?',
+      radiusKm: 'How far may a job be?',
+    },
     reply: {
       nameUnclear: 'I did not get that. Please write just your first name.',
       skillsStated: 'This is what I understood. Remove what is wrong, or tell me more.',
@@ -92,7 +109,7 @@ export const onboarding = defineTexts({
       placeNotFound: errors.en.place_not_found,
       placeNamesakes: 'Several places match. Which one do you mean?',
       placeElsewhere: 'Please tell me your town or postcode.',
-      positionFound: 'You are near {{place}} right now. Shall I search there?',
+      positionFound: 'You are near {{place}} right now. Shall I search there? If not, tell me another place.',
       positionDenied: pickers.en.place.denied,
       positionUnavailable: pickers.en.place.unavailable,
       radiusUnclear: 'About how many kilometres is that?',

@@ -1,0 +1,170 @@
+import { describe, expect, test } from 'vitest';
+import { findSkills, SKILLS } from '@/domain/catalogue/skills';
+import { profileSchema } from '@/domain/schemas/profile';
+import { AREAS } from '@/domain/vocabulary';
+import * as catalogue from '@/lib/features/skills/catalogue-chunk';
+import { choose, confirm, correct, finishedProfile, NEW_DIALOGUE, openStep } from './dialogue';
+import { hear, offerPosition, placeQueryIn } from './hear';
+import { transcript } from './transcript';
+
+const LEIPZIG = { label: '04109 Leipzig', lat: 51.34, lng: 12.37 };
+const HALLE = { label: 'Halle', lat: 51.48, lng: 11.97 };
+
+const after = (dialogue, ...answers) =>
+  answers.reduce((sofar, said) => hear(sofar, said, catalogue), dialogue);
+const lastReply = (dialogue) => transcript(dialogue).at(-1).reply;
+
+const atSkills = after(NEW_DIALOGUE, 'Ich heiße Anna');
+const atAreas = after(atSkills, 'hab 5 jahre kommisioniert und staplerfahren kann ich auch', "Das war's");
+const atJobType = after(atAreas, 'ja, passt');
+const atPlace = after(atJobType, 'am liebsten Vollzeit');
+const atRadius = hear(atPlace, 'ich wohne in 04109', catalogue, [LEIPZIG]);
+const finished = after(atRadius, 'zehn Kilometer');
+
+test('words alone lead to a valid profile', () => {
+  expect(finishedProfile(atRadius)).toBeUndefined();
+  expect(profileSchema.validateSync(finishedProfile(finished))).toEqual({
+    firstName: 'Anna',
+    skills: ['order-picking', 'forklift'],
+    areas: ['logistics'],
+    jobType: 'permanent',
+    placeLabel: '04109 Leipzig',
+    lat: 51.34,
+    lng: 12.37,
+    radiusKm: 10,
+    paused: false,
+  });
+});
+
+test('all that was said appears in the chat, in order', () => {
+  expect(
+    transcript(after(atJobType, 'hä', 'beides'))
+      .flatMap(({ said }) => said ?? [])
+      .slice(2),
+  ).toEqual(["Das war's", 'ja, passt', 'hä', 'beides']);
+});
+
+test.each([
+  ['0171 2345678', 'nameUnclear', NEW_DIALOGUE],
+  ['xyzzy', 'skillsUnclear', atSkills],
+  ['xyzzy', 'areasUnclear', atAreas],
+  ['xyzzy', 'jobTypeUnclear', atJobType],
+  ['xyzzy', 'placeNotFound', atPlace],
+  ['eine halbe Stunde', 'radiusUnclear', atRadius],
+])('"%s" changes no answer and gets the reply %s', (said, reply, before) => {
+  const dialogue = after(before, said);
+  expect(dialogue.answers).toEqual(before.answers);
+  expect(openStep(dialogue)).toBe(openStep(before));
+  expect(lastReply(dialogue)).toBe(reply);
+});
+
+describe('skills', () => {
+  test("a job's skills are only offered, and its area is preselected", () => {
+    const offered = after(atSkills, 'ich war Bäckereifachverkäuferin');
+    expect(offered.answers.skills).toEqual([]);
+    expect(offered.offeredSkills).toContain('bakery-sales');
+    expect(confirm(offered, catalogue)).toBe(offered);
+    expect(confirm(choose(offered, { skills: ['english'] }), catalogue).answers.areas).toEqual(['retail']);
+  });
+
+  test('half a word brings close matches', () => {
+    const dialogue = after(atSkills, 'Stapl');
+    expect(lastReply(dialogue)).toBe('skillsClose');
+    expect(dialogue.offeredSkills).toContain('forklift');
+  });
+
+  test.each(['weiß ich nicht', 'Keine Ahnung!', 'ich habe noch nie gearbeitet', 'I don’t know', 'nichts'])(
+    '"%s" gets a new helpful question each time',
+    (said) => {
+      const turns = [after(atSkills, said), after(atSkills, said, said), after(atSkills, said, said, said)];
+      expect(turns.map(lastReply)).toEqual(['askAboutHome', 'askAboutBasics', 'askToBrowse']);
+      for (const { offeredSkills, answers } of turns) {
+        expect(findSkills(offeredSkills).map(({ id }) => id)).toEqual(offeredSkills);
+        expect(answers.skills).toEqual([]);
+      }
+    },
+  );
+
+  test('a sentence cannot push them past the limit', () => {
+    const skills = SKILLS.filter(({ area }) => area === 'trades')
+      .slice(0, 29)
+      .map(({ id }) => id);
+    expect(after(choose(atSkills, { skills }), 'Excel, Word und Englisch').answers.skills).toEqual([
+      ...skills,
+      'excel',
+    ]);
+  });
+});
+
+describe('areas', () => {
+  test('a removed skill preselects nothing', () => {
+    const both = after(atSkills, 'Excel und Kommissionieren');
+    expect(confirm(choose(both, { skills: ['excel'] }), catalogue).answers.areas).toEqual(['office']);
+  });
+
+  test('skills that fit everywhere preselect all', () => {
+    expect(after(atSkills, 'Türkisch', 'fertig').answers.areas).toEqual(AREAS);
+  });
+
+  test.each([
+    ['lieber Büro', ['office']],
+    ['Büro auch', ['logistics', 'office']],
+  ])('"%s" gives %j', (said, areas) => {
+    expect(after(atAreas, said).answers.areas).toEqual(areas);
+  });
+});
+
+describe('place', () => {
+  test('only an answer to this question is looked up', () => {
+    expect(placeQueryIn(atPlace, 'Ich wohne in Halle', catalogue)).toBe('Halle');
+    expect(placeQueryIn(atPlace, 'nein', catalogue)).toBe('');
+    expect(placeQueryIn(atSkills, 'Ich wohne in Halle', catalogue)).toBe('');
+  });
+
+  test('namesakes wait for a choice', () => {
+    const dialogue = hear(atPlace, 'Halle', catalogue, [HALLE, LEIPZIG]);
+    expect(dialogue.offeredPlaces).toEqual([HALLE, LEIPZIG]);
+    expect(after(dialogue, 'ja').answers.place).toBeUndefined();
+  });
+
+  test("the device's position counts only once it is confirmed", () => {
+    const offered = offerPosition(atPlace, HALLE);
+    expect(offered.answers.place).toBeUndefined();
+    expect(after(offered, 'Ja').answers.place).toEqual(HALLE);
+    expect(after(offered, 'nein', 'ja').answers.place).toBeUndefined();
+  });
+
+  test('a position that arrives late is dropped', () => {
+    expect(offerPosition(atRadius, HALLE)).toBe(atRadius);
+  });
+});
+
+test.each([
+  ['1 km', 5],
+  ['30', 25],
+  ['75 km', 100],
+  ['500', 100],
+])('a radius of %s becomes the step %i', (said, km) => {
+  expect(after(atRadius, said).answers.radiusKm).toBe(km);
+});
+
+describe('correcting', () => {
+  test('asks that question again, then goes on where it was', () => {
+    const correcting = correct(atPlace, 'firstName');
+    expect(transcript(correcting).at(-1)).toMatchObject({ kind: 'correction', step: 'firstName' });
+    const corrected = after(correcting, 'Hanna');
+    expect(corrected.answers).toEqual({ ...atPlace.answers, firstName: 'Hanna' });
+    expect(openStep(corrected)).toBe('place');
+  });
+
+  test('holds back a finished profile', () => {
+    expect(finishedProfile(correct(finished, 'jobType'))).toBeUndefined();
+  });
+
+  test('skills reopen the areas only if they point to a further one', () => {
+    expect(openStep(after(correct(atPlace, 'skills'), 'Englisch', 'fertig'))).toBe('place');
+    const widened = after(correct(atPlace, 'skills'), 'Excel und Word', 'fertig');
+    expect(openStep(widened)).toBe('areas');
+    expect(widened.answers.areas).toEqual(['logistics', 'office']);
+  });
+});
