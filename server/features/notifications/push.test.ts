@@ -20,7 +20,7 @@ test('each event is pushed once to the other side, without a token, however ofte
   const declined = await applyTo(seeker, declining);
   const withdrawn = await applyTo(seeker, leaving);
 
-  for (const _time of [1, 2]) {
+  for (let round = 0; round < 2; round++) {
     await swipe(seeker, closing, 'right', 'one swipe');
     await applyTo(seeker, job);
     await employer.ok(`POST /applications/${applicationId}/accept`);
