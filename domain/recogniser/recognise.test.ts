@@ -60,6 +60,7 @@ describe('negation and wishes', () => {
     'ich möchte schweißen lernen, löten kann ich': 'soldering',
     'Schweißen muss ich noch lernen': '',
     'meine Schwester kann Excel': '',
+    'Wir bieten: Massagen; Zuschuss zum Führerschein. Dein Profil: Excel': 'excel',
   });
 });
 

@@ -118,9 +118,9 @@ function judge<Meaning>(phrase: Phrase<Meaning>, pieces: Piece[], text: Word[]):
 
   const isVerbatim =
     words.map((word) => genderless(word.text)).join('') === phrase.words.map(genderless).join('');
-  const isPartial = words.some(
-    (word) => !pieces.some((piece) => piece.word === word && piece.indexInReading === 0),
-  );
+  const partialWords = words.length - pieces.filter(({ indexInReading }) => indexInReading === 0).length;
+  if (partialWords > 1) return undefined;
+  const isPartial = partialWords > 0;
   const score =
     pieces.length +
     words.length * BONUS.word +

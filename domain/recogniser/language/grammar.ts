@@ -5,7 +5,7 @@ const WORDS_BY_ROLE = {
     but however only though although because instead just`,
   comma: ',',
   and: 'und oder sowie bzw u and or nor plus',
-  subject: 'ich wir du man i ive we you',
+  subject: 'ich wir du sie man i ive we you',
   auxiliary: `kann kannst koennen konnte habe hab hast hat haben hatte hatten bin bist ist sind war waren
     darf durfte muss musste tu tue werde wurde kenne kenn can could have has had is are was were do does did
     know`,
@@ -19,9 +19,9 @@ const WORDS_BY_ROLE = {
   link: `der die das den dem des ein eine einen einem einer eines ne nen von vom mit fuer zu zur zum nach aus
     um ueber per als the a of for with to from by as up out off into`,
   filler: `auch noch sehr so ganz gar ueberhaupt leider wirklich eigentlich echt viel viele oft immer mal
-    bisschen bissl etwas wenig gern gerne mich mir mein meine meinen meinem meiner dann da dort frueher
+    bisschen bissl etwas wenig gern gerne mich mir dir ihnen mein meine meinen meinem meiner dann da dort frueher
     zwei drei vier fuenf sechs sieben acht neun zehn zwanzig monate zuletzt vorher lang lange jahrelang jahr jahre jahren seit bisher eher richtig besonders halt eben also mehr alles alle
-    erfahrung erfahrungen ahnung kenntnisse gelernt anfangen very really much some bit little lot lots any my
+    erfahrung erfahrungen ahnung kenntnisse gelernt anfangen gesucht wanted very really much some bit little lot lots any my
     their me too often always ever yet been years year experience quite all`,
 };
 
@@ -39,5 +39,5 @@ export function roleOf(word: string): Role {
 }
 
 export const VERB_PARTICLES = wordList(
-  'zusammen zurueck nach fest durch ein aus auf vor her hin mit weg ab an um zu',
+  'zusammen entgegen zurueck nach fest durch ein aus auf vor her hin mit weg ab an um zu',
 );

@@ -49,9 +49,16 @@ class Sentence {
       if (OTHER_PERSON.test(ahead())) this.mark(this.following(at + 2), 'denied');
       if (NAME_OR_RIDE.test(ahead()))
         this.mark(this.spansWithin(at, this.next(at, ['and', 'comma', 'stop', 'subject'])), 'denied');
-      if (EMPLOYERS_OFFER.test(ahead()))
-        this.mark(this.spansWithin(at, this.next(at + 2, ['stop'])), 'denied');
+      if (EMPLOYERS_OFFER.test(ahead())) this.mark(this.spansWithin(at, this.offerEnd(at)), 'denied');
     }
+  }
+
+  /** "Wir bieten" reaches to the end of its sentence, or as a heading to the next heading. */
+  private offerEnd(start: number): number {
+    const end = this.next(start, ['stop']);
+    if (this.next(start + 1, ['content']) < end) return end;
+    const nextHeading = this.tokens.findIndex(({ text }, at) => at > end && text === ':');
+    return nextHeading < 0 ? this.tokens.length : nextHeading;
   }
 
   private wished(at: number): Span[] {
