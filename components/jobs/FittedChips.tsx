@@ -3,8 +3,16 @@ import { type LayoutChangeEvent, View } from 'react-native';
 import { Chip } from '@/components/shared/controls/Chip';
 import { CHIP_GAP, findOverflow, type Overflow, type Size } from './fit-chips';
 
+// Cuts a long first chip short, and takes no room itself.
+const ROOM_FOR_COUNTER = '-mr-14 pr-14';
+
+interface Props {
+  chips: ReactElement[];
+  fit: 'oneLine' | 'small';
+}
+
 /** Shows the chips that its height has room for, and "+N" for the others. A screen reader gets them all. */
-export function FittedChips({ children: chips }: { children: ReactElement[] }): ReactElement {
+export function FittedChips({ chips, fit }: Props): ReactElement {
   const sizes = useRef(new Map<string | null, Size>());
   const [overflow, setOverflow] = useState<Overflow>();
 
@@ -21,12 +29,10 @@ export function FittedChips({ children: chips }: { children: ReactElement[] }): 
     <View className="shrink overflow-hidden" onLayout={(event) => measure(':box', event)}>
       <View className="flex-row flex-wrap items-start" style={{ gap: CHIP_GAP }}>
         {chips.map((chip, index) => (
-          <View
-            key={chip.key}
-            style={{ maxWidth: '100%', opacity: index < shown ? 1 : 0 }}
-            onLayout={(event) => measure(chip.key, event)}
-          >
-            {chip}
+          <View key={chip.key} className={`max-w-full ${index === 0 ? ROOM_FOR_COUNTER : ''}`}>
+            <View style={{ opacity: index < shown ? 1 : 0 }} onLayout={(event) => measure(chip.key, event)}>
+              {chip}
+            </View>
           </View>
         ))}
       </View>
@@ -36,7 +42,7 @@ export function FittedChips({ children: chips }: { children: ReactElement[] }): 
         style={{ position: 'absolute', left: overflow?.left, top: overflow?.top, opacity: overflow ? 1 : 0 }}
         onLayout={(event) => (overflow ? undefined : measure(':counter', event))}
       >
-        <Chip label={`+${chips.length - (overflow?.shown ?? 0)}`} />
+        <Chip fit={fit} label={`+${chips.length - (overflow?.shown ?? 0)}`} />
       </View>
     </View>
   );

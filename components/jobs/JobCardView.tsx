@@ -10,13 +10,15 @@ import { JobOverview, type JobOverviewProps } from './JobOverview';
 export function JobCardView(props: JobOverviewProps): ReactElement {
   const { card, preview, roomy, fixedHeight } = props;
   const skillLabel = useSkillLabel();
+  const tight = fixedHeight && !roomy;
+  const fit = roomy ? 'oneLine' : 'small';
   const chipsOf = (skills: string[], variant?: 'matched' | 'missing'): ReactElement[] =>
-    skills.map((id) => <Chip key={id} label={skillLabel(id)} variant={variant} />);
+    skills.map((id) => (
+      <Chip key={id} label={skillLabel(id)} variant={variant} fit={fixedHeight ? fit : undefined} />
+    ));
   const chips = preview
     ? chipsOf([...card.requiredSkills, ...card.niceSkills])
     : [...chipsOf(card.matchedSkills, 'matched'), ...chipsOf(card.missingSkills, 'missing')];
-  const Chips = fixedHeight ? FittedChips : ChipRow;
-  const tight = fixedHeight && !roomy;
 
   return (
     <Card flush className={fixedHeight ? 'flex-1' : ''}>
@@ -24,7 +26,7 @@ export function JobCardView(props: JobOverviewProps): ReactElement {
         <JobOverview {...props} />
         {chips.length > 0 && (
           <View className={`shrink border-t border-hairline ${tight ? 'pt-2' : 'pt-3'}`}>
-            <Chips key={chips.map(({ key }) => key).join()}>{chips}</Chips>
+            {fixedHeight ? <FittedChips chips={chips} fit={fit} /> : <ChipRow>{chips}</ChipRow>}
           </View>
         )}
       </View>

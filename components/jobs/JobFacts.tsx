@@ -12,6 +12,8 @@ const FACTS = [
   { name: 'hours', icon: 'time-outline' },
 ] as const;
 
+const LONG_FACT = 30;
+
 type Props = CardSize & Record<(typeof FACTS)[number]['name'], string | null>;
 
 export function JobFacts({ roomy, fixedHeight, ...texts }: Props): ReactElement {
@@ -46,9 +48,10 @@ export function JobFacts({ roomy, fixedHeight, ...texts }: Props): ReactElement 
               {t(name)}
             </Text>
             <Text
+              variant={text && text.length > LONG_FACT ? 'small' : 'body'}
               weight={text ? 'semibold' : 'regular'}
               color={text ? 'ink' : 'muted'}
-              numberOfLines={fixedHeight ? 1 : undefined}
+              numberOfLines={fixedHeight ? 2 : undefined}
             >
               {text || t('notStated')}
             </Text>

@@ -18,6 +18,8 @@ export interface JobOverviewProps extends CardSize {
   preview?: boolean;
 }
 
+const LONG_TITLE = 45;
+
 function Verdict({ card: { score, matchedSkills, missingSkills } }: { card: JobCard }): ReactElement {
   const { t } = useTranslation('jobCard');
   const { color, verdict } = scoreLook(score);
@@ -41,12 +43,13 @@ function Verdict({ card: { score, matchedSkills, missingSkills } }: { card: JobC
 export function JobOverview({ card, preview, roomy, fixedHeight }: JobOverviewProps): ReactElement {
   const { t } = useTranslation();
   const { km } = useFormat();
+  const largeTitle = card.title.length > LONG_TITLE ? 'title' : 'display';
   const titleLines = roomy ? 3 : 2;
 
   return (
     <>
-      <View className="flex-row items-start gap-1.5">
-        <View className="flex-1 flex-row flex-wrap gap-1.5">
+      <View className="flex-row flex-wrap items-start gap-1.5">
+        <View className="shrink grow basis-40 flex-row flex-wrap gap-1.5">
           <Pill tone="action" label={t(`area.${card.area}`)} />
           <Pill label={t(`jobType.${card.jobType}`)} />
         </View>
@@ -55,7 +58,7 @@ export function JobOverview({ card, preview, roomy, fixedHeight }: JobOverviewPr
       <View className={roomy ? 'gap-2.5' : 'gap-1'}>
         <CompanyLine card={card} roomy={roomy} fixedHeight={fixedHeight} />
         <Text
-          variant={roomy ? 'display' : 'cardTitle'}
+          variant={roomy ? largeTitle : 'cardTitle'}
           heading={2}
           numberOfLines={fixedHeight ? titleLines : undefined}
         >

@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { PushedScreen } from '@/components/employer/PushedScreen';
+import { PushedScreen } from '@/components/navigation/PushedScreen';
 import { QueryState } from '@/components/shared/states/QueryState';
 import { usePosting } from '@/lib/features/jobs/postings';
 import { ApplicantBoard } from './ApplicantBoard';

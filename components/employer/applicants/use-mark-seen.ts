@@ -1,5 +1,5 @@
 import { useCallback, useEffect, useState } from 'react';
-import { useIsInView } from '@/components/shared/layout/use-is-in-view';
+import { useIsInView } from '@/lib/device/use-is-in-view';
 import { LIMITS } from '@/domain/limits';
 import type { Applicant } from '@/domain/types/application';
 import { useMarkApplicantsSeen } from '@/lib/features/applications/applicants';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { PushedScreen } from '@/components/employer/PushedScreen';
+import { PushedScreen } from '@/components/navigation/PushedScreen';
 import { useCompany } from '@/lib/features/company/company';
 import { CompanyForm } from './CompanyForm';
 

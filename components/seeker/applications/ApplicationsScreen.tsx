@@ -2,7 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Fact } from '@/components/shared/content/Fact';
 import { Screen } from '@/components/shared/layout/Screen';
-import { useIsInView } from '@/components/shared/layout/use-is-in-view';
+import { useIsInView } from '@/lib/device/use-is-in-view';
 import { EmptyState } from '@/components/shared/states/EmptyState';
 import { PagedList } from '@/components/shared/states/PagedList';
 import type { OwnApplication } from '@/domain/types/application';

@@ -12,7 +12,8 @@ import { Announced } from '@/components/shared/states/Announced';
 import { shadows } from '@/components/shared/theme/shadows';
 import { useReducedMotion } from '@/components/shared/theme/use-reduced-motion';
 import { chatPath } from '@/domain/screen-paths';
-import { useLatestMatch } from '@/lib/features/applications/news';
+import { MATCH_CELEBRATION, useLatestMatch } from '@/lib/features/applications/news';
+import { useInView } from '@/lib/features/chat/in-view';
 import { Confetti } from './Confetti';
 
 const SHOWN_MS = 8000;
@@ -77,6 +78,7 @@ function MatchBanner({
 /** Floats over a seeker's screens for a moment. It takes no focus, so a swipe or a sentence can be finished. */
 export function MatchCelebration(): ReactElement | null {
   const match = useLatestMatch();
+  useInView(MATCH_CELEBRATION);
   if (!match?.conversationId) return null;
   return <MatchBanner key={match.id} company={match.companyName} conversationId={match.conversationId} />;
 }

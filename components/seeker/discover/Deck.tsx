@@ -38,6 +38,7 @@ export function Deck({ top, cards, hold }: SteadyCards & { top: JobCard }): Reac
     lastPress.current = performance.now();
     topCard.current?.fling(direction);
   }, []);
+  const open = useCallback(() => topCard.current?.open(), []);
   useArrowKeys(choose);
   useAnnouncedCard(top);
 
@@ -48,7 +49,7 @@ export function Deck({ top, cards, hold }: SteadyCards & { top: JobCard }): Reac
           <SwipeCard ref={depth === 0 ? topCard : undefined} card={card} roomy={roomy} hold={hold} />
         </StackLayer>
       ))}
-      buttons={<DeckButtons jobId={top.id} roomy={roomy} onChoose={choose} />}
+      buttons={<DeckButtons roomy={roomy} onChoose={choose} onOpen={open} />}
       details={<DetailsPane jobId={detailedId} />}
     />
   );

@@ -1,16 +1,15 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon, type IconName } from '@/components/shared/content/Icon';
 import { Text } from '@/components/shared/content/Text';
 import { Touchable, type TouchableProps } from '@/components/shared/controls/Touchable';
 import { shadows } from '@/components/shared/theme/shadows';
-import { jobPath } from '@/domain/screen-paths';
 import type { SwipeDirection } from '@/domain/vocabulary';
 import { undoSkip, useCanUndoSkip } from '@/lib/features/discover/swipes';
 import { CHOICES } from './choices';
 
-interface RoundButtonProps extends Pick<TouchableProps, 'onPress' | 'href' | 'disabled'> {
+interface RoundButtonProps extends Pick<TouchableProps, 'onPress' | 'disabled'> {
   label: string;
   icon: IconName;
   size?: number;
@@ -37,24 +36,31 @@ function RoundButton({ label, icon, size = 44, primary, ...props }: RoundButtonP
   );
 }
 
-interface Props {
-  jobId: string;
-  roomy: boolean;
-  onChoose: (direction: SwipeDirection) => void;
-}
-
-export function DeckButtons({ jobId, roomy, onChoose }: Props): ReactElement {
+function UndoButton(): ReactElement {
   const { t } = useTranslation('discover');
   const canUndo = useCanUndoSkip();
+  return (
+    <RoundButton
+      label={t('undo')}
+      icon="arrow-undo-outline"
+      disabled={!canUndo}
+      onPress={() => void undoSkip()}
+    />
+  );
+}
+
+interface Props {
+  roomy: boolean;
+  onChoose: (direction: SwipeDirection) => void;
+  onOpen: () => void;
+}
+
+export const DeckButtons = memo(function DeckButtons({ roomy, onChoose, onOpen }: Props): ReactElement {
+  const { t } = useTranslation('discover');
   const size = roomy ? 64 : 48;
   return (
     <View className={`flex-row items-end justify-center ${roomy ? 'pb-[12px] pt-[4px]' : 'pb-[6px]'}`}>
-      <RoundButton
-        label={t('undo')}
-        icon="arrow-undo-outline"
-        disabled={!canUndo}
-        onPress={() => void undoSkip()}
-      />
+      <UndoButton />
       <RoundButton label={t('skip')} icon={CHOICES.left.icon} size={size} onPress={() => onChoose('left')} />
       <RoundButton
         label={t('apply')}
@@ -63,7 +69,7 @@ export function DeckButtons({ jobId, roomy, onChoose }: Props): ReactElement {
         primary
         onPress={() => onChoose('right')}
       />
-      <RoundButton label={t('details')} icon="reader-outline" href={jobPath(jobId)} />
+      <RoundButton label={t('details')} icon="reader-outline" onPress={onOpen} />
     </View>
   );
-}
+});

@@ -10,10 +10,11 @@ import { PEEK, STACK_SIZE } from './StackLayer';
 
 const ROOMY_FROM = { width: 350, height: 750 };
 
-// Classes grow with a browser's text size, points are multiplied by a phone's. Beyond the screen, the deck scrolls.
+// Larger text also wraps more, so a card grows half as fast again, and the deck scrolls. The classes do that in a browser.
+const GROWTH = 1.5;
 const HEIGHTS = {
-  roomy: { className: 'min-h-[30rem] max-h-[38rem]', points: 480 },
-  tight: { className: 'min-h-[21rem] max-h-[30rem]', points: 336 },
+  roomy: { className: 'min-h-[480px] web:min-h-[calc(45rem-240px)] max-h-[608px]', points: 480 },
+  tight: { className: 'min-h-[336px] web:min-h-[calc(31.5rem-168px)] max-h-[460px]', points: 336 },
 };
 
 /** Whether the screen has room for the large form of a card. */
@@ -36,12 +37,13 @@ export function DeckLayout({ stack, buttons, details }: Props): ReactElement {
   const wide = useIsWide();
   const roomy = useIsRoomy();
   const { className, points } = HEIGHTS[roomy ? 'roomy' : 'tight'];
+  const enlarged = points * (1 + GROWTH * (fontScale - 1));
   const cards = (
     <View
       className={`z-10 w-full max-w-[27rem] grow self-center ${className}`}
       style={{
         marginBottom: STACK_SIZE * PEEK,
-        ...(fontScale > 1 && { minHeight: points * fontScale, maxHeight: undefined }),
+        ...(fontScale > 1 && { minHeight: enlarged, maxHeight: enlarged }),
       }}
     >
       {stack}

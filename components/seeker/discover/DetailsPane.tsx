@@ -15,8 +15,8 @@ export const DetailsPane = memo(function DetailsPane({ jobId }: { jobId: string 
   const job = detail.data;
   return (
     <ScrollView
-      {...scrollDefaults}
       key={jobId}
+      {...scrollDefaults}
       role="region"
       aria-label={t('detailsPane')}
       contentContainerClassName="gap-4 p-4"

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { type ReactElement, type Ref, useEffect, useImperativeHandle, useRef, useState } from 'react';
+import { memo, type ReactElement, type Ref, useEffect, useImperativeHandle, useRef, useState } from 'react';
 import { Animated, Platform } from 'react-native';
 import Swiper from 'react-native-deck-swiper';
 import { JobCardView } from '@/components/jobs/JobCardView';
@@ -17,6 +17,7 @@ import { TapArea } from './TapArea';
 
 export interface SwipeCardHandle {
   fling: (direction: SwipeDirection) => void;
+  open: () => void;
 }
 
 interface Props extends Pick<SteadyCards, 'hold'> {
@@ -32,7 +33,7 @@ const FADE = { inputRange: [-FLUNG, -0.6 * FLUNG, 0.6 * FLUNG, FLUNG], outputRan
 const FILL = { top: 0, left: 0, width: '100%', height: '100%' };
 
 /** Each job has a swiper of its own, since one whose list of cards changes loses its place in it. */
-export function SwipeCard({ card, roomy, hold, ref }: Props): ReactElement {
+export const SwipeCard = memo(function SwipeCard({ card, roomy, hold, ref }: Props): ReactElement {
   const decide = useDecide();
   const still = useReducedMotion();
   const swiper = useRef<Swiper<{ card: JobCard; roomy: boolean }>>(null);
@@ -41,6 +42,8 @@ export function SwipeCard({ card, roomy, hold, ref }: Props): ReactElement {
   const [attempt, setAttempt] = useState(0);
   const duration = still ? 0 : FLING_MS;
   useEffect(() => preloadJobDetail(card.id), [card.id]);
+
+  const open = (): void => router.navigate(jobPath(card.id));
 
   const follow = (x: number): void => {
     const next = Math.abs(x) > SWIPE_DISTANCE ? 'pastThreshold' : 'dragged';
@@ -65,6 +68,7 @@ export function SwipeCard({ card, roomy, hold, ref }: Props): ReactElement {
   };
 
   useImperativeHandle(ref, () => ({
+    open,
     fling: (direction) => {
       if (phase.current !== 'resting') return;
       phase.current = 'flung';
@@ -83,7 +87,7 @@ export function SwipeCard({ card, roomy, hold, ref }: Props): ReactElement {
       // It renders again only when these differ.
       cards={[{ card, roomy }]}
       renderCard={(face) => (
-        <TapArea onTap={() => router.navigate(jobPath(card.id))}>
+        <TapArea onTap={open}>
           <Animated.View style={{ flex: 1, opacity: pull.interpolate(FADE) }}>
             <JobCardView {...face} fixedHeight />
             {SWIPE_DIRECTIONS.map((direction) => (
@@ -96,6 +100,8 @@ export function SwipeCard({ card, roomy, hold, ref }: Props): ReactElement {
       cardStyle={FILL}
       verticalSwipe={false}
       horizontalThreshold={SWIPE_DISTANCE}
+      // Its own stamps would render the whole card again in mid-drag.
+      overlayOpacityHorizontalThreshold={Infinity}
       swipeAnimationDuration={duration}
       inputRotationRange={[-FLUNG, 0, FLUNG]}
       outputRotationRange={still ? ['0deg', '0deg', '0deg'] : ['-20deg', '0deg', '20deg']}
@@ -105,4 +111,4 @@ export function SwipeCard({ card, roomy, hold, ref }: Props): ReactElement {
       onSwipedRight={() => void finish('right')}
     />
   );
-}
+});

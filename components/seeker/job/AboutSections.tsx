@@ -33,7 +33,7 @@ export function MapSection({ job }: { job: JobDetail }): ReactElement {
         aria-label={t('map.label', { place: job.placeLabel, distance: km(job.distanceKm) })}
         className="overflow-hidden rounded-[12px] border border-hairline"
       >
-        <JobMap job={job.location} home={home} towns={job.nearbyTowns} />
+        <JobMap job={{ ...job.location, label: job.placeLabel }} home={home} towns={job.nearbyTowns} />
       </View>
     </Section>
   );

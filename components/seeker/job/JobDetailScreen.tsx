@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { JobCardView } from '@/components/jobs/JobCardView';
 import { JobOverview } from '@/components/jobs/JobOverview';
+import { PushedScreen } from '@/components/navigation/PushedScreen';
 import { Card } from '@/components/shared/content/Card';
 import { goBack } from '@/components/shared/layout/go-back';
-import { Screen } from '@/components/shared/layout/Screen';
 import { ScrollBody } from '@/components/shared/layout/ScrollBody';
 import { useIsWide } from '@/components/shared/layout/use-is-wide';
 import { EmptyState } from '@/components/shared/states/EmptyState';
@@ -52,7 +52,7 @@ export function JobDetailScreen(): ReactElement {
   const detail = useJobDetail(id);
 
   return (
-    <Screen title={t('title')} back={DISCOVER} width={wide ? 'wide' : 'narrow'}>
+    <PushedScreen over="discover" title={t('title')} width={wide ? 'wide' : 'narrow'}>
       {hasCode(detail.error, 'forbidden') ? (
         <ScrollBody>
           <EmptyState
@@ -84,6 +84,6 @@ export function JobDetailScreen(): ReactElement {
           )}
         </QueryState>
       )}
-    </Screen>
+    </PushedScreen>
   );
 }

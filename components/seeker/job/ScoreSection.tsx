@@ -21,11 +21,12 @@ function MissingSkill({ id }: { id: string }): ReactElement {
   const { add, busy } = useAddSkill({ keepsDeck: true });
   return (
     <View className="flex-row flex-wrap items-center">
-      <Chip variant="missing" label={skill} />
+      <View className="shrink grow basis-28 flex-row py-1.5">
+        <Chip variant="missing" label={skill} />
+      </View>
       <Button
         compact
         variant="link"
-        icon="add-circle-outline"
         className="-mr-3 ml-auto"
         label={t('score.canDo')}
         aria-label={t('score.canDoSkill', { skill })}

@@ -28,15 +28,19 @@ interface FaceProps {
   look: Look;
   icon?: IconName;
   roomy?: boolean;
+  /** For where room is given: `oneLine` cuts a long label, and `small` also shrinks the chip. */
+  fit?: 'oneLine' | 'small';
 }
 
-function Face({ label, look, icon = look.before, roomy }: FaceProps): ReactElement {
+function Face({ label, look, icon = look.before, roomy, fit }: FaceProps): ReactElement {
+  const small = fit === 'small';
+  const padding = small ? 'px-2 py-[3px]' : 'px-2.5 py-1';
   return (
     <View
-      className={`flex-row items-center justify-center gap-1 rounded-3xl border ${roomy ? 'min-h-11 px-3.5 py-2' : 'px-2.5 py-1'} ${look.box}`}
+      className={`flex-row items-center justify-center gap-1 rounded-3xl border ${roomy ? 'min-h-11 px-3.5 py-2' : padding} ${look.box}`}
     >
-      {icon && <Icon name={icon} size={16} color={look.ink} />}
-      <Text variant="small" weight="medium" color={look.ink}>
+      {icon && <Icon name={icon} size={small ? 14 : 16} color={look.ink} />}
+      <Text variant={small ? 'caption' : 'small'} weight="medium" color={look.ink} numberOfLines={fit && 1}>
         {label}
       </Text>
       {look.after && <Icon name={look.after} size={16} color={look.ink} />}
@@ -52,12 +56,12 @@ function PressableChip({ label, look, icon, ...props }: FaceProps & TouchablePro
   );
 }
 
-interface ChipProps {
+interface ChipProps extends Pick<FaceProps, 'fit'> {
   label: string;
   variant?: 'plain' | 'matched' | 'missing';
 }
 
-export function Chip({ label, variant = 'plain' }: ChipProps): ReactElement {
+export function Chip({ label, variant = 'plain', fit }: ChipProps): ReactElement {
   const { t } = useTranslation();
   const verdict: ViewProps =
     variant === 'plain'
@@ -65,7 +69,7 @@ export function Chip({ label, variant = 'plain' }: ChipProps): ReactElement {
       : { accessible: true, role: 'img', 'aria-label': t(`chip.${variant}`, { label }) };
   return (
     <View className="max-w-full" {...verdict}>
-      <Face label={label} look={LOOKS[variant]} />
+      <Face label={label} look={LOOKS[variant]} fit={fit} />
     </View>
   );
 }

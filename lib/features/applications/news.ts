@@ -5,6 +5,9 @@ import { api } from '@/lib/api/client';
 import { itemsOf } from '@/lib/core/pages';
 import { useOwnApplications } from './own-applications';
 
+/** While this is in view, a match needs no toast. */
+export const MATCH_CELEBRATION = 'match-celebration';
+
 /** Marks answers as seen while the list is in view. Gives the ids of those that were news during this visit. */
 export function useReadNews(inView: boolean): string[] {
   const { data, dataUpdatedAt } = useOwnApplications();
@@ -23,7 +26,7 @@ export function useReadNews(inView: boolean): string[] {
   return newsIds;
 }
 
-/** The application that this device last saw go from pending to matched. */
+/** The application that this device last saw go from pending to matched. It also keeps the list loaded for offline use. */
 export function useLatestMatch(): OwnApplication | undefined {
   const { data } = useOwnApplications();
   const [known, setKnown] = useState(data);

@@ -1,15 +1,12 @@
-import { useIsFocused } from '@react-navigation/native';
-import { focusManager } from '@tanstack/react-query';
-import { useEffect, useSyncExternalStore } from 'react';
-import { AppState } from 'react-native';
+import { useEffect } from 'react';
 import { markInView } from '@/lib/device/in-view';
+import { useIsInView } from '@/lib/device/use-is-in-view';
 
 export const CHAT_LIST = 'chat-list';
 
 /** Whether this screen is on top and the app in the foreground. Notifications look it up by the name. */
 export function useInView(name: string): boolean {
-  const inForeground = useSyncExternalStore(focusManager.subscribe, () => AppState.currentState === 'active');
-  const inView = useIsFocused() && inForeground;
+  const inView = useIsInView();
   useEffect(() => (inView ? markInView(name) : undefined), [inView, name]);
   return inView;
 }

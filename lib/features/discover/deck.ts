@@ -38,6 +38,8 @@ export function useDeck(): UseQueryResult<Deck> {
   return useQuery({
     queryKey: DECK_KEY,
     queryFn: loadDeck,
+    // It compares by position, so each swipe would give every card a new identity.
+    structuralSharing: false,
     select: useCallback((deck: Deck) => ({ ...deck, cards: queued.reduce(afterItem, deck.cards) }), [queued]),
   });
 }

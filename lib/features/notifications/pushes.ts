@@ -9,6 +9,7 @@ import { announce } from '@/lib/device/announce';
 import { isInView } from '@/lib/device/in-view';
 import { notifier } from '@/lib/device/notifications';
 import { showToast } from '@/lib/device/toast';
+import { MATCH_CELEBRATION } from '@/lib/features/applications/news';
 import { CHAT_LIST } from '@/lib/features/chat/in-view';
 import { i18n } from '@/lib/translations/i18n';
 import { usePreferences } from '@/stores/preferences';
@@ -36,6 +37,7 @@ async function showPush(userId: string, payload: PushPayload): Promise<void> {
       target: { userId, path: noticePath(payload) },
     });
   } else if (AppState.currentState === 'active') {
+    if (kind === 'match' && (await isInView(MATCH_CELEBRATION))) return;
     const text = `${title}: ${jobTitle}`;
     // A toast would cover the very row that it tells of.
     if (conversationId && (await isInView(CHAT_LIST))) announce(text);

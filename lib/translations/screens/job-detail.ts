@@ -4,7 +4,7 @@ export const jobDetail = defineTexts({
   de: {
     title: 'Jobdetails',
     about: 'Darum geht es',
-    posted: 'Eingestellt {{ago}}',
+    posted: 'Veröffentlicht {{ago}}',
     gone: 'Diesen Job gibt es nicht mehr',
     toDiscover: 'Andere Jobs ansehen',
     restOffline: 'Beschreibung und Karte kommen, sobald du wieder Internet hast.',

@@ -90,6 +90,7 @@ function Drawing({ width, ...places }: MapProps & { width: number }): ReactEleme
           height: HOME_SIZE,
         }}
       />
+      <Label text={places.job.label} box={job.labelBox} color="action-ink" />
       <Label text={t('map.you')} box={home.labelBox} color="selected" />
       <View className="flex-1 flex-row items-center gap-[4px] border-t border-hairline bg-surface px-[6px]">
         <View className="h-[5px] border-x border-b border-muted" style={{ width: scale.width }} />

@@ -14,7 +14,7 @@ export interface Box {
 }
 
 export interface MapLayout {
-  job: Spot & { radius: number };
+  job: Spot & { radius: number; labelBox: Box };
   home: Spot & { labelBox: Box };
   towns: (Spot & { label: string; labelBox: Box })[];
   scale: { km: number; width: number };
@@ -49,6 +49,11 @@ function labelBoxes({ x, y }: Spot, label: string, gap: number): Record<'below' 
   return { below: { ...box, top: y + gap }, above: { ...box, top: y - gap - LABEL.height } };
 }
 
+function within(mapWidth: number, box: Box): Box {
+  const width = Math.min(box.width, mapWidth);
+  return { ...box, width, left: Math.max(0, Math.min(box.left, mapWidth - width)) };
+}
+
 /** Fits the job and the seeker's home in, and adds the towns, in their order, whose names find a free place. */
 export function layOutMap(places: MapProps, width: number, homeLabel: string): MapLayout {
   const height = MAP_HEIGHT - LEGEND_HEIGHT;
@@ -67,12 +72,13 @@ export function layOutMap(places: MapProps, width: number, homeLabel: string): M
 
   const job = { ...project(places.job), radius: Math.max(PIN_SIZE * 0.8, AREA_RADIUS_KM * pointsPerKm) };
   const home = project(places.home);
+  // The two labels point away from each other, and the job's always shows.
+  const [homeSide, jobSide] = home.y < job.y ? (['above', 'below'] as const) : (['below', 'above'] as const);
   const underPin = overlap(square(home, 16), square(job, PIN_SIZE / 2));
-  const homeBox = labelBoxes(home, homeLabel, underPin ? PIN_SIZE / 2 + 1 : 9)[
-    home.y < job.y ? 'above' : 'below'
-  ];
+  const homeBox = labelBoxes(home, homeLabel, underPin ? PIN_SIZE / 2 + 1 : 9)[homeSide];
+  const jobBox = within(width, labelBoxes(job, places.job.label, job.radius + 1)[jobSide]);
 
-  const taken = [square(job, job.radius), square(home, 9), homeBox];
+  const taken = [square(job, job.radius), square(home, 9), homeBox, jobBox];
   const isFree = (box: Box): boolean =>
     box.left >= 0 &&
     box.top >= 0 &&
@@ -82,11 +88,16 @@ export function layOutMap(places: MapProps, width: number, homeLabel: string): M
   const towns = places.towns.flatMap((town) => {
     const spot = project(town);
     const labelBox = Object.values(labelBoxes(spot, town.label, 4)).find(isFree);
-    if (!labelBox || !isFree(square(spot, 4))) return [];
+    if (places.job.label.endsWith(town.label) || !labelBox || !isFree(square(spot, 4))) return [];
     taken.push(labelBox, square(spot, 4));
     return { ...spot, label: town.label, labelBox };
   });
 
   const km = SCALE_STEPS_KM.find((step) => step * pointsPerKm <= MAX_SCALE_WIDTH) ?? 1;
-  return { job, home: { ...home, labelBox: homeBox }, towns, scale: { km, width: km * pointsPerKm } };
+  return {
+    job: { ...job, labelBox: jobBox },
+    home: { ...home, labelBox: homeBox },
+    towns,
+    scale: { km, width: km * pointsPerKm },
+  };
 }

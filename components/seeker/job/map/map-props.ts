@@ -1,7 +1,7 @@
 import type { Place, Point } from '@/domain/geo';
 
 export interface MapProps {
-  job: Point;
+  job: Place;
   home: Point;
   towns: Place[];
 }
