@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, usePathname } from 'expo-router';
 import { type PropsWithChildren, type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { notifier } from '@/lib/device/notifications';
@@ -20,12 +20,14 @@ function clearNotificationsAtSignOut(): () => void {
 export function NotificationsProvider({ children }: PropsWithChildren): ReactNode {
   const { t } = useTranslation('notifications');
   const session = useSession((state) => state.session);
+  // On a cold start, the redirect to the home screen would replace the screen that a tap opens.
+  const pastStart = usePathname() !== '/';
 
   useEffect(() => {
     void notifier.nameChannels({ messages: t('channel.messages'), applications: t('channel.applications') });
   }, [t]);
   useEffect(() => (session ? followPushes(session.userId) : undefined), [session]);
-  useEffect(openTappedNotifications, []);
+  useEffect(() => (pastStart ? openTappedNotifications() : undefined), [pastStart]);
   useEffect(clearNotificationsAtSignOut, []);
   return children;
 }

@@ -35,6 +35,7 @@ test('acceptance 8: Accept matches both sides, opens a chat, and messages arrive
   await expect(input(his)).toBeFocused();
   await his.getByRole('button', { name: 'Send' }).click();
   await expect(message(hers, 'When could you start?')).toBeVisible(WITHIN_3_S);
+  await expect(input(his)).toBeFocused();
   await expect(hers.locator('body > [aria-live]')).toContainText('Auenlager GmbH: When could you start?');
 
   await input(hers).fill('On Monday.');
@@ -162,9 +163,18 @@ test('messages written offline outlive a reload, and both sides catch up in orde
 test('a long chat pages backwards and draws only what is near', async ({ server, open }) => {
   const { seeker, employer, conversationId } = await newMatch(server);
   for (let n = 1; n <= 160; n++) await say(n % 2 ? seeker : employer, conversationId, `Number ${n}.`);
-  const page = await open(`/chat/${conversationId}`, { as: seeker });
+  const failure = { status: 500, json: { error: { code: 'internal' } } };
+  const page = await open(`/chat/${conversationId}`, {
+    as: seeker,
+    prepare: (context) => context.route('**/messages', (route) => route.fulfill(failure)),
+  });
+  await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
+  await page.context().unrouteAll();
+  await page.reload();
   await expect(message(page, 'Number 160.')).toBeInViewport();
 
+  await thread(page).press('PageUp');
+  await expect(message(page, 'Number 160.')).not.toBeInViewport();
   await thread(page).hover();
   await expect(async () => {
     await page.mouse.wheel(0, -1500);
@@ -175,6 +185,10 @@ test('a long chat pages backwards and draws only what is near', async ({ server,
 
   await page.getByRole('button', { name: 'Jump to the latest' }).click();
   await expect(message(page, 'Number 160.')).toBeInViewport();
+  await say(employer, conversationId, 'Number 161.');
+  await expect(message(page, 'Number 161.')).toBeInViewport({ ratio: 1 });
+  await write(page, 'Number 162.');
+  await expect(message(page, 'Number 162.')).toBeInViewport({ ratio: 1 });
 });
 
 test('the composer warns of phone numbers, and keeps text that is too long or refused', async ({

@@ -6,9 +6,12 @@ import { EMPLOYER, NOW, pageOf, renderApp, SEEKER } from '@/components/testing/r
 import { askForNotificationsOnce } from '@/lib/features/notifications/permission';
 import { reportDeadSession, useSession } from '@/stores/session';
 
+const CHAT = '0b5e6f1c-7a52-4d0e-9c1b-2f3a4b5c6d7e';
+const CHAT_PATH = `/chat/${CHAT}`;
+
 const greeting = {
   id: 'm1',
-  conversationId: 'chat',
+  conversationId: CHAT,
   seq: 1,
   senderId: 'them',
   clientId: 'c1',
@@ -19,7 +22,7 @@ const greeting = {
   readAt: null,
 };
 const conversation = {
-  id: 'chat',
+  id: CHAT,
   active: true,
   lastMessageAt: NOW,
   jobId: 'job',
@@ -39,13 +42,13 @@ const replies = {
   'message:read': ({ upTo }) => ({ upTo }),
   'message:send': (sent) => ({ message: { ...greeting, id: 'm2', seq: 2, senderId: 'me', ...sent } }),
 };
-const push = { kind: 'message', jobId: 'job', jobTitle: 'Packer', conversationId: 'chat' };
+const push = { kind: 'message', jobId: 'job', jobTitle: 'Packer', conversationId: CHAT };
 
 const press = async (name, role = 'button') => fireEvent.press(await screen.findByRole(role, { name }));
 const allowNotifications = (granted, canAskAgain = false) =>
   Notifications.getPermissionsAsync.mockResolvedValue({ granted, canAskAgain });
 const tapFor = (userId) => ({
-  notification: { request: { content: { data: { userId, path: '/chat/chat' } } } },
+  notification: { request: { content: { data: { userId, path: CHAT_PATH } } } },
 });
 
 // GiftedChat draws nothing until it knows its size.
@@ -64,13 +67,13 @@ test('a seeker opens a chat from the list, reads, answers and reports', async ()
   const server = await renderApp('/seeker/chats', { as: SEEKER, replies });
   await press(/^Robin, 1 unread, Packer/, 'link');
   await layOutChat();
-  expect(server.inputsOf('message:read')).toEqual([{ conversationId: 'chat', upTo: 1 }]);
+  expect(server.inputsOf('message:read')).toEqual([{ conversationId: CHAT, upTo: 1 }]);
 
   await waitFor(() => expect(screen.getByLabelText('Message')).toBeEnabled());
   fireEvent.changeText(screen.getByLabelText('Message'), ' Yes! ');
   await press('Send');
   await screen.findByRole('img', { name: 'Sent' });
-  expect(server.inputsOf('message:send')).toMatchObject([{ conversationId: 'chat', body: 'Yes!' }]);
+  expect(server.inputsOf('message:send')).toMatchObject([{ conversationId: CHAT, body: 'Yes!' }]);
 
   await press('Chat options');
   await press('Report');
@@ -78,13 +81,13 @@ test('a seeker opens a chat from the list, reads, answers and reports', async ()
   await press('Send report');
   await screen.findByText(/^Thank you/);
   expect(server.inputsOf('POST /reports')).toMatchObject([
-    { body: { conversationId: 'chat', reason: 'spam' } },
+    { body: { conversationId: CHAT, reason: 'spam' } },
   ]);
 });
 
 test("an employer proposes an interview at the job's own address", async () => {
   const address = 'Ring 3, 06108 Halle';
-  const server = await renderApp('/chat/chat', {
+  const server = await renderApp(CHAT_PATH, {
     as: EMPLOYER,
     replies: { ...replies, 'GET /jobs/:id': { address } },
   });
@@ -121,7 +124,7 @@ test('a push is a toast without permission and a notification with it, until sig
   expect(Notifications.scheduleNotificationAsync.mock.calls).toMatchObject([
     [
       {
-        content: { title: 'New message', body: 'Packer', data: { userId: SEEKER.id, path: '/chat/chat' } },
+        content: { title: 'New message', body: 'Packer', data: { userId: SEEKER.id, path: CHAT_PATH } },
         trigger: Platform.select({ android: { channelId: 'messages' }, ios: null }),
       },
     ],
@@ -140,11 +143,11 @@ test('permission is asked for once', async () => {
 });
 
 test.each([
-  [SEEKER.id, '/chat/chat'],
-  ['someone else', '/seeker/discover'],
+  [EMPLOYER.id, CHAT_PATH],
+  ['someone else', '/employer/jobs'],
 ])('a cold start by a notification for %s opens %s', async (userId, path) => {
   Notifications.getLastNotificationResponse.mockReturnValueOnce(tapFor(userId));
-  await renderApp('/', { as: SEEKER, replies });
+  await renderApp('/', { as: EMPLOYER, replies });
   await act(() => jest.advanceTimersByTimeAsync(1000));
   expect(screen).toHavePathname(path);
 });

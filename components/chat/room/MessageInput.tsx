@@ -43,11 +43,11 @@ export function MessageInput({
   const calmBorder = focused ? colors.action : colors.outline;
   const border = invalid ? colors.danger : calmBorder;
 
-  // Text that is put here, such as an opening line, brings the cursor along.
+  // A button that fills or sends the draft hands the cursor back.
   useEffect(
     () =>
       draft.subscribe((now, before) => {
-        if (before.loaded && now.text && !input.current?.isFocused()) input.current?.focus();
+        if (before.loaded && now.loaded && !input.current?.isFocused()) input.current?.focus();
       }),
     [draft],
   );
