@@ -16,6 +16,7 @@ import { FormSection } from './FormSection';
 import type { SectionProps } from './job-form';
 
 const REQUIRED_WITHOUT_HINT = 5;
+const NICE_SUGGESTIONS = 4;
 const OTHER_LIST = { requiredSkills: 'niceSkills', niceSkills: 'requiredSkills' } as const;
 
 interface SkillsFieldProps extends SectionProps {
@@ -51,6 +52,7 @@ export function MatchingSections({
   });
   const { onChange: chooseArea, error } = useFormField({ control, name: 'area' });
   const suggested = useJobSuggestions(title, description);
+  const leftOver = suggested.skills.filter((id) => !required.includes(id)).slice(0, NICE_SUGGESTIONS);
 
   return (
     <>
@@ -85,11 +87,7 @@ export function MatchingSections({
         {required.length > REQUIRED_WITHOUT_HINT && (
           <Notice announced kind="warning" icon="eye-off" text={t('manyRequired')} />
         )}
-        <SkillsField
-          form={form}
-          name="niceSkills"
-          suggestions={required.length > 0 ? suggested.skills : undefined}
-        />
+        <SkillsField form={form} name="niceSkills" suggestions={required.length > 0 ? leftOver : undefined} />
       </FormSection>
     </>
   );

@@ -2,7 +2,8 @@ import { useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Dialog } from '@/components/shared/overlays/Dialog';
-import { Notice } from '@/components/shared/states/Notice';
+import { SettingsCard } from '@/components/shared/settings/SettingsCard';
+import { SettingsRow } from '@/components/shared/settings/SettingsRow';
 import { EMPTY_JOB, jobInput } from '@/lib/features/jobs/job-input';
 import { useJobDraft } from '@/stores/job-draft';
 import { EditorScreen } from './EditorScreen';
@@ -13,7 +14,7 @@ function ResumedOrEmpty(): ReactElement {
   const { t } = useTranslation(['jobEditor', 'common']);
   const [unfinished, setUnfinished] = useState(() => useJobDraft.getState().job);
   const [asking, setAsking] = useState(unfinished !== null);
-  const title = unfinished?.title?.trim();
+  const title = unfinished?.title?.trim() || t('untitled');
 
   const resume = (): void => setAsking(false);
   const discard = (): void => {
@@ -34,7 +35,10 @@ function ResumedOrEmpty(): ReactElement {
         cancel={{ label: t('common:discard'), onPress: discard }}
         onClose={resume}
       >
-        {title ? <Notice icon="briefcase" text={title} /> : null}
+        {/* It takes the dialog's first focus, so that a stray Enter discards nothing. */}
+        <SettingsCard>
+          <SettingsRow icon="briefcase-outline" label={title} onPress={resume} />
+        </SettingsCard>
       </Dialog>
     </>
   );

@@ -26,6 +26,6 @@ export function jobInput(job: JobPosting): JobInput {
 export function wouldChange(job: JobPosting, change: JobChange): boolean {
   return Object.entries(change).some(
     ([name, value]) =>
-      value !== undefined && JSON.stringify(value) !== JSON.stringify(job[name as keyof JobChange]),
+      value !== undefined && JSON.stringify(value) !== JSON.stringify(job[name as keyof JobPosting]),
   );
 }

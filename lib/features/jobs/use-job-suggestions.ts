@@ -2,7 +2,7 @@ import type { Area } from '@/domain/vocabulary';
 import { useSettled } from '@/lib/core/use-settled';
 import { useSkillReading } from '@/lib/features/skills/use-skill-reading';
 
-const MOST_SKILLS = 10;
+const MOST_SKILLS = 8;
 
 export interface JobSuggestions {
   area?: Area;

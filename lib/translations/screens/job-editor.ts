@@ -83,7 +83,7 @@ export const jobEditor = defineTexts({
       hoursText: 'e.g. Mon–Fri, 6:00–14:00',
     },
     addMarker: 'Add “(m/w/d)”',
-    markerWhy: 'German law has jobs address all genders.',
+    markerWhy: 'By law, a job must be open to all genders.',
     chooseArea: 'Choose an area',
     suggestedArea: 'Suggested: {{area}}',
     manyRequired:

@@ -1,0 +1,169 @@
+import { ImageManipulator } from 'expo-image-manipulator';
+import { launchImageLibraryAsync } from 'expo-image-picker';
+import * as Notifications from 'expo-notifications';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { arriveAt, EMPLOYER, NOW, pageOf, press, renderApp } from '@/components/testing/render-app';
+import { ApiError } from '@/lib/api/api-error';
+
+jest.mock('expo-image-picker', () => ({ launchImageLibraryAsync: jest.fn() }));
+jest.mock('expo-image-manipulator', () => {
+  const image = { saveAsync: async () => ({ base64: 'AQID' }), release: () => {} };
+  const context = { resize: jest.fn(), renderAsync: async () => image, release: () => {} };
+  return { SaveFormat: { PNG: 'png' }, ImageManipulator: { manipulate: () => context } };
+});
+
+const PHOTO = { uri: 'file:///photo.heic', width: 6048, height: 8064, fileSize: 9_000_000 };
+
+const JOB = {
+  id: 'job',
+  title: 'Warehouse worker',
+  description: 'You pick orders and load lorries.',
+  area: 'logistics',
+  jobType: 'permanent',
+  requiredSkills: ['forklift', 'order-picking'],
+  niceSkills: [],
+  payText: null,
+  hoursText: null,
+  address: null,
+  placeLabel: 'Leipzig',
+  status: 'open',
+  takenDown: false,
+  waitingApplicants: 2,
+  newApplicants: 1,
+};
+
+const APPLICANT = {
+  id: 'application',
+  jobId: 'job',
+  status: 'pending',
+  firstName: 'Mira',
+  skills: ['forklift'],
+  jobType: 'both',
+  distanceKm: 4,
+  seenAt: null,
+  createdAt: NOW,
+};
+
+async function type(label, text) {
+  const input = await screen.findByLabelText(label);
+  await act(async () => fireEvent.changeText(input, text));
+}
+
+test('onboarding saves the company, then a big photo shrunk to a logo', async () => {
+  const server = await renderApp('/employer/onboarding', {
+    as: { ...EMPLOYER, company: null },
+    replies: {
+      'PUT /me/company': EMPLOYER.company,
+      'PUT /me/company/logo': EMPLOYER.company,
+      'GET /jobs': pageOf(),
+    },
+  });
+  launchImageLibraryAsync.mockResolvedValueOnce({ assets: [PHOTO] });
+  await type('Company name', 'Auenlager GmbH');
+  await type('Address', '04109 Leipzig');
+  await press('Choose logo');
+  await press('Continue');
+
+  await arriveAt('/employer/jobs');
+  expect(ImageManipulator.manipulate().resize).toHaveBeenCalledWith({ height: 384 });
+  expect([...new Uint8Array(server.inputsOf('PUT /me/company/logo')[0].body)]).toEqual([1, 2, 3]);
+});
+
+test('the company profile explains a refused picker and a huge file, and keeps a logo that failed to upload', async () => {
+  const offline = () => Promise.reject(new ApiError('offline'));
+  await renderApp('/employer/company', {
+    as: EMPLOYER,
+    replies: { 'PUT /me/company': EMPLOYER.company, 'PUT /me/company/logo': offline },
+  });
+  launchImageLibraryAsync
+    .mockRejectedValueOnce(new Error('Access denied'))
+    .mockResolvedValueOnce({ assets: [{ ...PHOTO, fileSize: 80_000_000 }] })
+    .mockResolvedValueOnce({ assets: [PHOTO] });
+
+  await press('Choose logo');
+  await screen.findByText(/We cannot open this file/);
+  await press('Choose logo');
+  await screen.findByText('This picture is too large. Use one of up to 30 MB.');
+  await press('Choose logo');
+  await press('Save');
+  await screen.findByText(/Your company is saved, but the logo is not/);
+  expect(screen.getByRole('button', { name: 'Remove logo' })).toBeTruthy();
+});
+
+test.each([
+  ['granted', { granted: true }],
+  ['denied', { granted: false, canAskAgain: false }],
+])('a copy of a job is posted with notifications %s', async (_, permission) => {
+  Notifications.getPermissionsAsync.mockResolvedValue(permission);
+  const server = await renderApp('/employer/job/new?copyOf=job', {
+    as: EMPLOYER,
+    replies: {
+      'GET /jobs/:id': JOB,
+      'GET /jobs': pageOf(JOB),
+      'POST /jobs': ({ body }) => ({ ...JOB, ...body }),
+    },
+  });
+  await type('Location', '06108 Halle');
+  await press('Save');
+
+  await arriveAt('/employer/jobs');
+  expect(server.inputsOf('POST /jobs')).toMatchObject([
+    { body: { title: JOB.title, address: '06108 Halle', clientId: expect.any(String) } },
+  ]);
+  expect(server.inputsOf('PATCH /jobs/:id')).toEqual([]);
+});
+
+test('the editor hints at a long list of requirements, and saves a shorter one', async () => {
+  const kept = ['forklift', 'packing', 'english', 'german', 'excel'];
+  const server = await renderApp('/employer/job/job/edit', {
+    as: EMPLOYER,
+    replies: {
+      'GET /jobs/:id': { ...JOB, requiredSkills: [...kept, 'order-picking'] },
+      'GET /jobs': pageOf(JOB),
+      'PATCH /jobs/:id': JOB,
+    },
+  });
+  await screen.findByText(/The more you require/);
+  await press('Remove Order picking');
+  expect(screen.queryByText(/The more you require/)).toBeNull();
+  await press('Save');
+
+  await arriveAt('/employer/jobs');
+  expect(server.inputsOf('PATCH /jobs/:id')).toMatchObject([{ id: 'job', body: { requiredSkills: kept } }]);
+});
+
+test('My Jobs closes a job, and one that was taken down can only be deleted', async () => {
+  const takenDown = { ...JOB, id: 'fake', title: 'Parcel agent', status: 'closed', takenDown: true };
+  const server = await renderApp('/employer/jobs', {
+    as: EMPLOYER,
+    replies: { 'GET /jobs': pageOf(JOB, takenDown), 'PATCH /jobs/:id': { ...JOB, status: 'closed' } },
+  });
+  await screen.findByText(/This job was taken down/);
+  expect(screen.getAllByLabelText(/: Parcel agent/)).toEqual([screen.getByLabelText('Delete: Parcel agent')]);
+
+  await press('Close: Warehouse worker');
+  await screen.findByText(/2 applicants are still waiting/);
+  await press('Close job');
+  expect(server.inputsOf('PATCH /jobs/:id')).toEqual([{ id: 'job', body: { status: 'closed' } }]);
+});
+
+test.each(['/employer/applicants', '/employer/job/job/applicants'])(
+  'Accept on %s opens the chat',
+  async (path) => {
+    const quiet = { ...JOB, id: 'quiet', waitingApplicants: 0, newApplicants: 0 };
+    const server = await renderApp(path, {
+      as: EMPLOYER,
+      replies: {
+        'GET /jobs': pageOf(quiet, JOB),
+        'GET /jobs/:id': JOB,
+        'GET /jobs/:id/applicants': ({ id }) => (id === JOB.id ? pageOf(APPLICANT) : pageOf()),
+        'POST /applications/:id/accept': { ...APPLICANT, status: 'matched', conversationId: 'chat' },
+      },
+    });
+    await screen.findByText('1 of 2 required');
+    await press('Accept Mira');
+
+    await arriveAt('/chat/chat');
+    expect(server.inputsOf('POST /applications/:id/accept')).toEqual([{ id: 'application' }]);
+  },
+);
