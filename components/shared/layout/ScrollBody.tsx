@@ -6,7 +6,7 @@ import { KeyboardAwareScrollView } from './keyboard';
 import { scrollDefaults } from './scroll-defaults';
 import { useBottomInset } from './use-bottom-inset';
 
-const ROOM_FOR_FIELD_ERROR = 48;
+const ROOM_UNDER_THE_FIELD = 88;
 
 export type ScrollBodyRef = ComponentRef<typeof KeyboardAwareScrollView>;
 
@@ -26,7 +26,7 @@ export function ScrollBody({ footer, ref, children }: ScrollBodyProps): ReactEle
       <KeyboardAwareScrollView
         {...scrollDefaults}
         ref={ref}
-        bottomOffset={footerHeight + ROOM_FOR_FIELD_ERROR}
+        bottomOffset={footerHeight + ROOM_UNDER_THE_FIELD}
         contentContainerStyle={{ flexGrow: 1, paddingBottom: footer ? 0 : inset }}
       >
         <Column className="grow gap-4 p-4">{children}</Column>
