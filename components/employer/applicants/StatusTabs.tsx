@@ -19,7 +19,7 @@ interface StatusTabsProps {
 export function StatusTabs({ value, onChange, waiting, justAccepted }: StatusTabsProps): ReactElement {
   const { t } = useTranslation('applicants');
   const { number } = useFormat();
-  const spacing = useIsWide() ? 'px-4' : 'grow px-1.5';
+  const spacing = useIsWide() ? 'px-4' : 'grow px-1';
   const counts: Partial<Record<ApplicantStatus, string>> = {
     pending: waiting > 0 ? ` ${number(waiting)}` : '',
     matched: justAccepted > 0 ? ` +${number(justAccepted)}` : '',

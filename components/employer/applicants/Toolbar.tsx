@@ -31,11 +31,13 @@ export function Toolbar({
         aria-label={`${t('sortBy')}: ${order}`}
         onPress={() => setSorting(true)}
       />
-      <SelectableChip
-        label={t('allRequired')}
-        selected={Boolean(skills)}
-        onPress={() => onChange({ skills: skills ? undefined : 'all_required' })}
-      />
+      <View className="grow basis-28 items-start">
+        <SelectableChip
+          label={t('allRequired')}
+          selected={Boolean(skills)}
+          onPress={() => onChange({ skills: skills ? undefined : 'all_required' })}
+        />
+      </View>
       <View className="ml-auto max-w-full">{children}</View>
       <Sheet visible={sorting} title={t('sortBy')} onClose={() => setSorting(false)}>
         <RadioList

@@ -5,11 +5,13 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, ScrollView, View } from 'react-native';
 import { EndJobDialog } from '@/components/employer/jobs/EndJobDialog';
 import { LeaveGuard } from '@/components/navigation/LeaveGuard';
+import { Text } from '@/components/shared/content/Text';
 import { Button } from '@/components/shared/controls/Button';
 import { Column } from '@/components/shared/layout/Column';
 import { scrollDefaults } from '@/components/shared/layout/scroll-defaults';
 import { ScrollBody, type ScrollBodyRef } from '@/components/shared/layout/ScrollBody';
 import { useIsWide } from '@/components/shared/layout/use-is-wide';
+import { Announced } from '@/components/shared/states/Announced';
 import { ErrorNotice } from '@/components/shared/states/ErrorNotice';
 import { Notice } from '@/components/shared/states/Notice';
 import type { JobInput } from '@/domain/schemas/job';
@@ -43,7 +45,8 @@ export function JobEditor({ form, mode, saved, onSave }: JobEditorProps): ReactE
   const [failure, setFailure] = useState<unknown>();
   const [askingToClose, setAskingToClose] = useState(false);
   const [done, setDone] = useState(false);
-  const wrong = FIELD_ORDER.filter((name) => errors[name]).map((name) => t(`field.${name}`));
+  const wrong = FIELD_ORDER.find((name) => errors[name]);
+  const refusal = wrong && t('common:checkFields', { fields: t(`field.${wrong}`) });
 
   useEffect(() => {
     if (done) router.dismissTo('/employer/jobs');
@@ -84,8 +87,12 @@ export function JobEditor({ form, mode, saved, onSave }: JobEditorProps): ReactE
 
   const footer = (
     <>
-      {wrong.length > 0 && (
-        <Notice kind="error" text={t('common:checkFields', { fields: wrong.join(', ') })} />
+      {refusal && (
+        <Announced text={refusal}>
+          <Text variant="label" color="danger-ink">
+            {refusal}
+          </Text>
+        </Announced>
       )}
       <ErrorNotice error={failure} />
       <Button label={t('common:save')} busy={isSubmitting || done} onPress={() => submit(sendOrAsk)} />

@@ -4,7 +4,7 @@ export const applicants = defineTexts({
   de: {
     switchJob: 'Job wechseln',
     newElsewhere: '{{count}} neu bei anderen Jobs',
-    status: { pending: 'Offen', matched: 'Angenommen', declined: 'Abgelehnt', closed: 'Geschlossen' },
+    status: { pending: 'Offen', matched: 'Angenommen', declined: 'Abgelehnt', closed: 'Beendet' },
     sortBy: 'Sortieren nach',
     sort: { fit: 'Eignung', distance: 'Entfernung', date: 'Datum' },
     allRequired: 'Kann alles Nötige',
@@ -52,7 +52,7 @@ export const applicants = defineTexts({
       pending: 'Niemand wartet auf eine Antwort',
       matched: 'Du hast noch niemanden angenommen',
       declined: 'Du hast niemanden abgelehnt',
-      closed: 'Keine geschlossenen Bewerbungen',
+      closed: 'Keine beendeten Bewerbungen',
       filtered: 'Hier kann niemand alles Nötige',
       showAll: 'Alle zeigen',
       showAccepted: 'Angenommene zeigen',
