@@ -1,6 +1,6 @@
 import { type ReactElement, type RefObject, useCallback, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import type { FlatList } from 'react-native-gesture-handler';
 import { disableMaintenanceNotice, GiftedChat, type IMessage, utils } from 'react-native-gifted-chat';
 import { useChatWords } from '@/components/chat/use-chat-words';
@@ -68,14 +68,14 @@ export function Thread({ conversation, top }: ThreadProps): ReactElement {
   const [scrolledAway, setScrolledAway] = useState(false);
   const showLatest = useCallback(() => list.current?.scrollToOffset({ offset: 0, animated: false }), []);
 
-  // GiftedChat brings its own GestureHandlerRootView. The KeyboardProvider is the root layout's.
+  // GiftedChat brings its own GestureHandlerRootView. On phones, the root layout has the KeyboardProvider.
   return (
     <GiftedChat<Line>
       messages={lines}
       user={ME}
       messagesContainerRef={list as RefObject<FlatList<Line>>}
       isDayAnimationEnabled={false}
-      disableKeyboardProvider
+      disableKeyboardProvider={Platform.OS !== 'web'}
       keyboardAvoidingViewProps={{ keyboardVerticalOffset: top - bottom }}
       loadEarlierMessagesProps={{
         isAvailable: data?.hasMore ?? false,
