@@ -45,7 +45,7 @@ test('acceptance 1: a new seeker names 3 skills, Discover opens, and the profile
   await tap(page, '25 km');
   await expect(page).toHaveURL('/seeker/discover');
 
-  await page.goto('/seeker/profile');
+  await page.getByRole('link', { name: 'Adjust search' }).click();
   await expect(button(page, /^Remove /)).toHaveText([/Order picking/, /Forklift/, /Packing/]);
   await expect(page.getByRole('textbox', { name: 'First name' })).toHaveValue('Anna');
   expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toContain('My name is Anna');

@@ -58,8 +58,8 @@ export function SkillBoard({
           ))}
         </ChipRow>
       )}
-      {children}
       <SkillLimitNotice value={value} max={max} />
+      {children}
       {offers.length > 0 && (
         <View className="gap-2">
           <Text variant="small" color="muted">

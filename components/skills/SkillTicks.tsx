@@ -38,5 +38,5 @@ export function SkillTicks({ label, skillIds, value, onChange, max }: SkillTicks
 
 export function SkillLimitNotice({ value, max }: Omit<SkillSelection, 'onChange'>): ReactElement | null {
   const { t } = useTranslation('pickers');
-  return value.length >= max ? <Notice announced text={t('skills.full', { max })} /> : null;
+  return value.length >= max ? <Notice announced kind="warning" text={t('skills.full', { max })} /> : null;
 }

@@ -1,6 +1,6 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, View } from 'react-native';
+import { Keyboard, type TextInput, View } from 'react-native';
 import { MicButton } from '@/components/dictation/MicButton';
 import { useDictation } from '@/components/dictation/use-dictation';
 import { Button } from '@/components/shared/controls/Button';
@@ -22,6 +22,14 @@ function AnswerInput({ onboarding, step }: { onboarding: Onboarding; step: Step 
   const dictation = useDictation(unsent, setUnsent);
   const sendable = unsent.trim() !== '' && onboarding.waitingFor !== 'place';
 
+  // On a phone the cursor brings the keyboard, so it comes only where there is nothing to tap yet.
+  const input = useRef<TextInput>(null);
+  const opening = (step === 'firstName' || step === 'skills') && onboarding.dialogue.exchanges.length === 0;
+  const wantsCursor = wide || (opening && !hasAnswer(onboarding.dialogue, step));
+  useEffect(() => {
+    if (wantsCursor) input.current?.focus();
+  }, [wantsCursor, step]);
+
   const send = (): void => {
     if (!sendable) return;
     dictation.cancel();
@@ -37,7 +45,7 @@ function AnswerInput({ onboarding, step }: { onboarding: Onboarding; step: Step 
         placeholder={
           dictation.status === 'listening' ? t('pickers:dictation.listening') : t(`placeholder.${step}`)
         }
-        autoFocus={wide || step === 'firstName'}
+        ref={input}
         autoComplete="off"
         enterKeyHint="send"
         submitBehavior="submit"

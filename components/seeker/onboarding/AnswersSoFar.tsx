@@ -2,18 +2,22 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { Card } from '@/components/shared/content/Card';
-import { Icon } from '@/components/shared/content/Icon';
+import type { IconName } from '@/components/shared/content/Icon';
+import { IconDisc } from '@/components/shared/content/IconDisc';
 import { Text } from '@/components/shared/content/Text';
 import { scrollDefaults } from '@/components/shared/layout/scroll-defaults';
 import { isSettled, openStep, STEPS } from '@/lib/features/onboarding/dialogue';
-import type { Dialogue } from '@/stores/onboarding-draft';
+import type { Dialogue, Step } from '@/stores/onboarding-draft';
 import { useAnswerTexts } from './use-wording';
 
-const MARKS = {
-  settled: { name: 'checkmark-circle', color: 'success' },
-  open: { name: 'radio-button-on', color: 'action' },
-  ahead: { name: 'ellipse-outline', color: 'faint' },
-} as const;
+const ICONS: Record<Step, IconName> = {
+  firstName: 'person',
+  skills: 'construct',
+  areas: 'grid',
+  jobType: 'time',
+  place: 'location',
+  radiusKm: 'navigate',
+};
 
 /** The profile as it grows, beside the chat on a laptop. */
 export function AnswersSoFar({ dialogue }: { dialogue: Dialogue }): ReactElement {
@@ -27,11 +31,15 @@ export function AnswersSoFar({ dialogue }: { dialogue: Dialogue }): ReactElement
         </Text>
         {STEPS.map((step) => {
           const settled = isSettled(dialogue, step);
-          const unsettled = step === openStep(dialogue) ? 'open' : 'ahead';
+          const tone = step === openStep(dialogue) ? 'action' : 'neutral';
           return (
             <View key={step} className="flex-row gap-3">
-              <Icon size={22} {...MARKS[settled ? 'settled' : unsettled]} />
-              <View className="flex-1">
+              <IconDisc
+                size={36}
+                icon={settled ? 'checkmark' : ICONS[step]}
+                tone={settled ? 'success' : tone}
+              />
+              <View className="flex-1 justify-center">
                 <Text weight="semibold">{t(`profile:field.${step}`)}</Text>
                 {settled && (
                   <Text variant="small" color="muted">

@@ -18,7 +18,7 @@ interface ChoicesProps {
   step: Step;
 }
 
-function Option(props: Pick<ButtonProps, 'label' | 'icon' | 'busy' | 'onPress'>): ReactElement {
+function Option(props: ButtonProps): ReactElement {
   return <Button compact variant="tinted" className="grow" {...props} />;
 }
 
@@ -110,7 +110,12 @@ export function Choices({ onboarding, step }: ChoicesProps): ReactElement {
       return (
         <ChipRow>
           {RADIUS_STEPS_KM.map((radiusKm) => (
-            <Option key={radiusKm} label={format.km(radiusKm)} onPress={() => confirm({ radiusKm })} />
+            <Option
+              key={radiusKm}
+              className="grow !px-1"
+              label={format.km(radiusKm)}
+              onPress={() => confirm({ radiusKm })}
+            />
           ))}
         </ChipRow>
       );

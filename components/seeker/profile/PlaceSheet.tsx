@@ -83,6 +83,7 @@ function PlaceSearch({ onChoose }: Choosing): ReactElement {
         autoCorrect={false}
         value={text}
         onChangeText={setText}
+        onSubmitEditing={() => places?.length === 1 && places[0] && onChoose(places[0])}
       />
       <View aria-live="polite" className="gap-4">
         {results()}

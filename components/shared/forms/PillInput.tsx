@@ -1,10 +1,11 @@
-import { type ReactElement, type ReactNode, useState } from 'react';
+import { type ReactElement, type ReactNode, type Ref, useState } from 'react';
 import { Platform, TextInput, type TextInputKeyPressEvent, type TextInputProps, View } from 'react-native';
 import { colors } from '@/components/shared/theme/colors';
 
 interface PillInputProps extends Omit<TextInputProps, 'className' | 'style' | 'onFocus' | 'onBlur'> {
   label: string;
   trailing?: ReactNode;
+  ref?: Ref<TextInput>;
   /** Enter without Shift, in a browser. react-native-web's own submitting would also take the focus away. */
   onEnter: () => void;
 }

@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent } from 'react';
+import { useCallback, useEffect } from 'react';
 import { hasCode } from '@/lib/api/api-error';
 import { locationIsAllowed } from '@/lib/device/location';
 import { cachedAccount } from '@/lib/features/account/account';
@@ -61,15 +61,20 @@ export function useOnboarding(): Onboarding {
     });
   };
 
-  const locate = (): void =>
-    locating.mutate(undefined, { onSuccess: (position) => moveTo(offerPosition(latest(), position)) });
+  const { mutate: findPosition } = locating;
+  const locate = useCallback(
+    () =>
+      findPosition(undefined, {
+        onSuccess: (position) => useOnboardingDraft.setState({ dialogue: offerPosition(latest(), position) }),
+      }),
+    [findPosition],
+  );
 
-  const locateUnasked = useEffectEvent(locate);
   const placeIsNew =
     step === 'place' && !dialogue.answers.place && !dialogue.exchanges.some((turn) => turn.step === 'place');
   useEffect(() => {
-    if (placeIsNew) void locationIsAllowed().then((allowed) => allowed && locateUnasked());
-  }, [placeIsNew]);
+    if (placeIsNew) void locationIsAllowed().then((allowed) => allowed && locate());
+  }, [placeIsNew, locate]);
 
   useEffect(() => {
     void catalogue().warmUpRecogniser();
