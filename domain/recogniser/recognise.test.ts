@@ -3,6 +3,7 @@ import { describe, expect, test, vi } from 'vitest';
 import { OCCUPATIONS } from '@/domain/catalogue/occupations';
 import { SKILLS } from '@/domain/catalogue/skills';
 import { areasForSkills } from './areas';
+import { TOPIC_BY_END, TOPIC_BY_START } from './language/topics';
 import { recognise } from './recognise';
 
 const idsOf = (entries) => entries.map(({ id }) => id);
@@ -30,6 +31,24 @@ describe('sentences', () => {
     'ich mag schweißen': 'welding',
     'MAG schweißen': 'mag-welding',
     'ich habe im italienischen Restaurant gekellnert': 'serving',
+    'WIG und MAG': 'tig-welding mag-welding',
+    'für Nachbarn beim Amt übersetzt': 'translating',
+    'i ko guad schweißn und flexn': 'welding grinding',
+    'ick hab jekellnert': 'serving',
+  });
+});
+
+describe('words that depend on those around them', () => {
+  testSkills({
+    Schuhe: 'shoe-sales',
+    'Schuhe verpackt': 'packing',
+    'habe Schuhe und Taschen verkauft': 'shoe-sales selling',
+    'Reinigungsmittel dosieren': 'cleaning-agents',
+    'kommissionieren montieren verpacken': 'order-picking assembly packing',
+    'ich kann Kontakte pflegen': '',
+    'kochen putzen waschen': 'cooking cleaning laundry',
+    'ich hab Karten abgerissen und Popcorn verkauft': 'access-control selling',
+    'I inspected car parts': 'quality-control',
   });
 });
 
@@ -41,6 +60,11 @@ describe('technical terms', () => {
     Titanschweißen: 'welding',
     Pneumatikkenntnisse: 'pneumatics',
     Dachrinnen: 'roof-sheet-metal',
+    'Haushalts-, Kassen-, Rechnungswesen': 'budgeting cash-book bookkeeping',
+    'Gießen (Metall)': 'metal-casting',
+    Glasfasertechnik: 'telecom-installation',
+    Terminabsprachen: 'scheduling-appointments',
+    Pfannengerichte: 'cooking',
   });
 });
 
@@ -60,6 +84,8 @@ describe('negation and wishes', () => {
     'ich möchte schweißen lernen, löten kann ich': 'soldering',
     'Schweißen muss ich noch lernen': '',
     'meine Schwester kann Excel': '',
+    'außer Excel kann ich nichts': 'excel',
+    'mein Staplerschein ist abgelaufen': '',
     'Wir bieten: Massagen; Zuschuss zum Führerschein. Dein Profil: Excel': 'excel',
   });
 });
@@ -74,6 +100,11 @@ test.each([
   'ich heiße Koch',
   'sprichst du Englisch',
   'Kopfschmerzen',
+  'Personalausweis',
+  'ich packe das schon',
+  'ich lese gern Bücher',
+  'ich kann mich schnell einarbeiten',
+  'I have to walk the dog now',
   'I am a hard worker',
 ])('small talk gives nothing: "%s"', (text) => {
   expect(recognise(text)).toEqual({ skills: [], suggested: [], areas: [], occupations: [] });
@@ -128,6 +159,12 @@ describe('the whole catalogue', () => {
         .map((name) => `${name} (${id}) → ${skillsIn(name)}`),
     );
     expect(lost).toEqual([]);
+  });
+
+  test('every topic of compounds is a skill', () => {
+    expect(idsOf(SKILLS)).toEqual(
+      expect.arrayContaining([...TOPIC_BY_START.values(), ...TOPIC_BY_END.values()]),
+    );
   });
 
   test('every title leads to its occupation', () => {

@@ -25,8 +25,10 @@ export interface Match<Meaning> {
   isPartial: boolean;
   /** It reaches over an "and" or a comma: "putze … Fenster" in "putze Büros und Fenster". */
   spansList: boolean;
+  spansPreposition: boolean;
 }
 
+const PREPOSITION = /^(?:fuer|beim?|aus|for|at|from)$/;
 const MOST_WORDS_APART = 8;
 const MOST_CONTENT_BETWEEN = 3;
 const PENALTY = {
@@ -35,6 +37,7 @@ const PENALTY = {
   distance: 0.02,
   reordered: 0.15,
   partial: 0.35,
+  skippedStem: 0.3,
   laterReading: 0.01,
 };
 const BONUS = { verbatim: 0.2, word: 0.05 };
@@ -96,6 +99,19 @@ function coversHeads(pieces: Piece[]): boolean {
   });
 }
 
+/** "Glastechnik" is a worse match for "Glasfasertechnik" than "Glasfaser" is. */
+function skipsStem(pieces: Piece[]): boolean {
+  return pieces.some(({ word, indexInReading }, at) => {
+    const next = pieces[at + 1];
+    return next?.word === word && next.indexInReading > indexInReading + 1;
+  });
+}
+
+/** A bracket starts no new item: "Einräumen (Regale)" is one. */
+function separatesItems({ role, text }: Word): boolean {
+  return role === 'and' || (role === 'comma' && text !== '(');
+}
+
 function judge<Meaning>(phrase: Phrase<Meaning>, pieces: Piece[], text: Word[]): Match<Meaning> | undefined {
   const words = [...new Set(pieces.map(({ word }) => word))].sort((a, b) => a.position - b.position);
   const positions = words.map(({ position }) => position);
@@ -130,11 +146,11 @@ function judge<Meaning>(phrase: Phrase<Meaning>, pieces: Piece[], text: Word[]):
     between.length * PENALTY.distance -
     Number(isReordered) * PENALTY.reordered -
     Number(isPartial) * PENALTY.partial -
+    Number(skipsStem(pieces)) * PENALTY.skippedStem -
     pieces.filter(({ word, reading }) => reading !== word.readings[0]).length * PENALTY.laterReading;
-  const spansList =
-    !(phrase.isList && contentBetween === 0) &&
-    between.some(({ role }) => role === 'and' || role === 'comma');
-  return { phrase, pieces, words, score, isVerbatim, isPartial, spansList };
+  const spansList = !(phrase.isList && contentBetween === 0) && between.some(separatesItems);
+  const spansPreposition = between.some(({ text }) => PREPOSITION.test(text));
+  return { phrase, pieces, words, score, isVerbatim, isPartial, spansList, spansPreposition };
 }
 
 /** All phrases of a book that the text holds within a clause, in any word order. They may overlap. */

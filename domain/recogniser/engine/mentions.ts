@@ -3,9 +3,10 @@ import { findSkill } from '@/domain/catalogue/skills';
 import { stancesOf, type Stance } from '../language/scope';
 import { activityOf } from '../language/stems';
 import type { CatalogueIndex } from './catalogue-index';
+import { mixesStatements, selectInContext } from './context';
 import { guessSkill, isTechnicalTerm } from './guess-skill';
 import { findMatches, type Match } from './matches';
-import { isIntroduced } from './persons';
+import { isIntroduced, isSomeoneElse } from './persons';
 import type { PhraseBook } from './phrase-book';
 import { isAboutWork, isChanceMatch, isSureMatch, type Finding } from './plausibility';
 import { readWords, type Word } from './readings';
@@ -38,7 +39,9 @@ function contains(outer: Word[], inner: Word[]): boolean {
 }
 
 function plausibleMatches<Meaning>(book: PhraseBook<Meaning>, text: Word[]): Match<Meaning>[] {
-  return findMatches(book, text).filter((match) => !isChanceMatch(match, text));
+  return findMatches(book, text).filter(
+    (match) => !isChanceMatch(match, text) && !mixesStatements(match, text),
+  );
 }
 
 /** Words inside a title name a skill only if that job has it, as in "data entry clerk". */
@@ -109,9 +112,10 @@ function withStances(words: Word[], skills: NamedSkill[], titles: Title[]): Ment
 export function findMentions(text: string, index: CatalogueIndex): Mentions {
   const words = readWords(text, index);
   const possibleTitles = findTitles(plausibleMatches(index.titles, words), words, index).sort(byPosition);
-  const matches = selectMatches(
-    plausibleMatches(index.skills, words).filter((match) => !isOnlyPartOfTitle(match, possibleTitles)),
+  const possibleSkills = plausibleMatches(index.skills, words).filter(
+    (match) => !isOnlyPartOfTitle(match, possibleTitles),
   );
+  const matches = selectInContext(possibleSkills, words);
   const realTitles = possibleTitles.filter(
     (title) => isIntroduced(title.words, words) || !isOnlyPartOfSkill(title, matches),
   );
@@ -123,7 +127,9 @@ export function findMentions(text: string, index: CatalogueIndex): Mentions {
       words: match.ownWords,
       isSure: isSureMatch(match),
     })),
-    ...persons.flatMap((title) => skillInTitle(title, index)),
+    ...persons
+      .filter((title) => !isSomeoneElse(title.words, words))
+      .flatMap((title) => skillInTitle(title, index)),
   ].sort(byPosition);
 
   if (isTechnicalTerm(words)) return readBareTerm(words, withStances(words, skills, titles), titles, index);

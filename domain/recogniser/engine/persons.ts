@@ -13,6 +13,7 @@ const THING = endingIn(`lager center zimmer wasser fenster theater computer cont
   bilder steuer muster leder filter papier roboter ^stapler scanner water paper counter order plant restaurant
   ^press process business motor number rubber leather power`);
 const NO_PERSON = /(?:ung|en|ing|ed|ion|ment)$/;
+const BEFORE_SOMEONE_ELSE = /^(?:zu[mr]|beim?|vom|de[mn]|die|the)$/;
 const INTRODUCES_TITLE = /^(?:als|bin|war|beruf|gelernter?|ausgebildeter?|as|was|am|been)$/;
 
 export function namesPerson({ text, role, readings }: Word): boolean {
@@ -39,6 +40,12 @@ export function isIntroduced([first]: Word[], text: Word[]): boolean {
     if (word.role !== 'link' && word.role !== 'filler' && word.role !== 'subject') break;
   }
   return false;
+}
+
+/** "Ich gehe zum Friseur" and "Belege für den Steuerberater" name no job of one's own. */
+export function isSomeoneElse(words: Word[], text: Word[]): boolean {
+  const before = text[(words[0]?.position ?? 0) - 1]?.text ?? '';
+  return BEFORE_SOMEONE_ELSE.test(before) && !isIntroduced(words, text);
 }
 
 /** The stretches of a text that could each be one title: no pronoun, auxiliary or punctuation inside. */

@@ -14,12 +14,16 @@ export interface Finding {
 const SHORTEST_HEAD = 4;
 const SHORTEST_SURE_CORRECTION = 9;
 const ACTIVITY = /(?:en|[el][rl]n|ung|ing|ion)$/;
-const PLAIN_VERB_FORM = /(?:en|[el][rl]n|ung|ing|ion|ed|iert|te|st)$|ge.{2,}t$/;
-const NO_PROGRAM = /^(?:an?|the|one|my|home) (?:office|word|outlook)$/;
+const PLAIN_VERB_FORM =
+  /(?:[ebdfgkpstxz]n|chn|[el][rl]n|ung|ing|ion|ed|iert|te|st)$|ge.{2,}t$|^(?:nach|vor|zu|auf|ab|um)?(?:be|ver|ent|er|zer|ueber|unter|g|je).{3,}t$/;
+const NO_PROGRAM = /^(?:an?|the|one|my|home) (?:office|word|outlook)$|^i excel$/;
+const COPING = /^packe?n? (?:das|es)$/;
+const DOING = /^(?:ge)?mach/;
 const SKILL_AS_VERB = /^(?:naehe|type)$/;
 const BEFORE_A_VERB: Role[] = ['subject', 'auxiliary', 'and', 'comma', 'stop', 'not'];
 const QUESTION_TO_THE_APP =
-  /\b(?:(?:bist|kannst|sprichst|verstehst|magst|hast) du|(?:are|can|do) you|(?:auf|in) \w+ (?:bitte|please))\b|^(?:wie|was|how|what) (?:ist|is)\b/;
+  /\b(?:(?:bist|kannst|sprichst|verstehst|magst|hast) du|(?:are|can|do) you|(?:auf|in) \w+ (?:bitte|please))\b|^(?:wie|was|how|what) (?:ist|sind|is|are)\b|^(?:(?:darf|soll) ich|(?:can|may|should) i)\b/;
+const OWN_ERRAND = /^(?:ich (?:muss|brauche?)|i (?:need|have to|must)|let me)\b/;
 const LONGEST_CHAT = 14;
 
 function standsAsVerb(word: Word, text: Word[]): boolean {
@@ -33,8 +37,15 @@ export function isChanceMatch(match: Match<unknown>, text: Word[]): boolean {
   const { words, pieces, phrase, isVerbatim, isPartial } = match;
   const [word] = words;
   if (words.every(({ role }) => role !== 'content')) return !word?.inCapitals;
-  if (!word || words.length > 1) return false;
+  if (!word) return false;
+  // "Meine Arbeit war sauber machen" is no "Produktionsarbeit".
+  if (words.length > 1)
+    return (
+      pieces.every(({ stem }) => GENERAL_ACTIVITIES.has(stem)) && words.some(({ text }) => DOING.test(text))
+    );
   if (NO_PROGRAM.test(`${text[word.position - 1]?.text} ${word.text}`)) return true;
+  if (COPING.test(`${word.text} ${text[word.position + 1]?.text}`)) return true;
+  if (word.text === 'mag') return !word.inCapitals;
   if (isVerbatim) return false;
   if (EVERYDAY_WORDS.has(word.text)) return !(SKILL_AS_VERB.test(word.text) && standsAsVerb(word, text));
   // An "italienisches Restaurant" says nothing of the language.
@@ -58,11 +69,12 @@ export function isSureMatch({ words, isPartial }: Match<unknown>): boolean {
 /** Tells "Computer und Kasse" from "mein Computer ist kaputt". */
 export function isAboutWork(text: Word[], findings: Finding[]): boolean {
   const isShort = text.length <= LONGEST_CHAT;
-  if (isShort && QUESTION_TO_THE_APP.test(text.map((word) => word.text).join(' '))) return false;
+  const line = text.map((word) => word.text).join(' ');
+  if (isShort && QUESTION_TO_THE_APP.test(line)) return false;
   if (text.some((word) => WORK_CUES.has(word.text))) return true;
   if (new Set(findings.map(({ words }) => words[words.length - 1])).size > 1) return true;
   const explained = new Set(findings.flatMap(({ words }) => words));
   const rest = text.filter((word) => word.role === 'content' && !explained.has(word));
-  if (isShort && rest.some((word) => CHAT_CUES.has(word.text))) return false;
+  if (isShort && (OWN_ERRAND.test(line) || rest.some((word) => CHAT_CUES.has(word.text)))) return false;
   return rest.length === 0 || findings.some(({ isSure }) => isSure);
 }

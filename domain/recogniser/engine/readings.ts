@@ -20,6 +20,7 @@ const PARTICIPLE = /ge.{3,}(?:t|[^t]en)$/;
 const LONGEST_WORD = 50;
 const SHORTEST_GUESSED_FORM = 9;
 const FARTHEST_PARTICLE = 8;
+const FARTHEST_SHARED_END = 8;
 
 function isListed(text: string, lexicon: Lexicon): boolean {
   return LOCALES.some((locale) => lexicon.hasWord(text, locale));
@@ -110,14 +111,25 @@ function reuniteSplitVerb(particle: Word, words: Word[], lexicon: Lexicon): void
   }
 }
 
+function borrowStart(word: Word, words: Word[]): void {
+  const start = words[word.position - 2]?.readings[0]?.slice(0, -1) ?? [];
+  word.readings = word.readings.map((reading) => [...start, ...reading]);
+}
+
+function borrowEnd(word: Word, words: Word[]): void {
+  const whole = words
+    .slice(word.position, word.position + FARTHEST_SHARED_END)
+    .find(({ role, lacksEnd }) => role === 'content' && !lacksEnd);
+  const end = whole?.readings[0]?.at(-1);
+  if (end) word.readings = [...word.readings, ...word.readings.map((reading) => [...reading, end])];
+}
+
 export function readWords(text: string, index: CatalogueIndex): Word[] {
   const words = joinBrokenWords(tokenise(text), index.lexicon).map((token, at) => readWord(token, at, index));
   for (const word of words) {
     if (word.position > 0 && VERB_PARTICLES.includes(word.text)) reuniteSplitVerb(word, words, index.lexicon);
-    if (word.lacksStart) {
-      const start = words[word.position - 2]?.readings[0]?.slice(0, -1) ?? [];
-      word.readings = word.readings.map((reading) => [...start, ...reading]);
-    }
+    if (word.lacksStart) borrowStart(word, words);
+    if (word.lacksEnd) borrowEnd(word, words);
   }
   return words;
 }

@@ -1,4 +1,5 @@
 import { GENERAL_ACTIVITIES } from '../language/general-words';
+import { isEnglishStem } from '../language/stems';
 import type { Match, Piece } from './matches';
 import type { Word } from './readings';
 
@@ -23,9 +24,16 @@ export function selectMatches<Meaning>(matches: Match<Meaning>[]): Chosen<Meanin
   }
 
   for (const match of ranked) if (!match.spansList && match.pieces.every(isFree)) take(match);
-  for (const match of ranked)
-    if (match.pieces.some((piece) => isFree(piece) && saysSomething(piece))) take(match);
+  for (const match of ranked) {
+    const explainsMore = match.pieces.some((piece) => isFree(piece) && saysSomething(piece));
+    if (explainsMore && (match.pieces.every(isFree) || mayShareWords(match))) take(match);
+  }
   return chosen;
+}
+
+/** German dictation drops the commas of a list, but English nouns in a row are one thing: "inspected car parts". */
+function mayShareWords({ pieces, isVerbatim, spansList, spansPreposition }: Match<unknown>): boolean {
+  return isVerbatim || (!spansPreposition && (spansList || !pieces.some(({ stem }) => isEnglishStem(stem))));
 }
 
 function saysSomething({ stem, word }: Piece): boolean {

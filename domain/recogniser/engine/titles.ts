@@ -6,7 +6,7 @@ import { genderless } from '../language/stems';
 import type { CatalogueIndex } from './catalogue-index';
 import { guessOccupation } from './guess-occupation';
 import type { Match } from './matches';
-import { isIntroduced, namesPerson, nounGroups } from './persons';
+import { isIntroduced, isSomeoneElse, namesPerson, nounGroups } from './persons';
 import type { Finding } from './plausibility';
 import { likeliestStems, type Word } from './readings';
 import { selectMatches } from './select';
@@ -51,10 +51,9 @@ function listedTitles(matches: Match<Occupation>[], text: Word[]): Title[] {
     .filter(({ words, ownWords }) => words.length === ownWords.length)
     .map(({ phrase, words }) => {
       const head = words.filter(namesPerson).pop();
-      // "Ich gehe zum Friseur" names no job of one's own.
-      const isVisited = /^(?:zu[mr]|beim?|vom|the)$/.test(text[(words[0]?.position ?? 0) - 1]?.text ?? '');
       const isSure =
-        isIntroduced(words, text) || (head ? !isVisited : text.some((word) => WAS_THERE.test(word.text)));
+        isIntroduced(words, text) ||
+        (head ? !isSomeoneElse(words, text) : text.some((word) => WAS_THERE.test(word.text)));
       return { occupation: phrase.meaning, words, head, isGuessed: false, isSure };
     });
 }

@@ -9,8 +9,17 @@ export const AMBIGUOUS_WORDS = new Set(
   handel absatz verwaltung heizung holz metall blech akten geschirr rechnung rechnungen werkzeuge laptop
   lebensmittel bekleidung umzug chemie mathe rechnen reiben senken kehren mischen malen kleben beschwerden
   schicht transport ausbau entwurf schild schilder pflanzen einkaeufe tippen drucken pressen heften fuegen
-  trocknen kanten schmelzen packe sortieren emails`),
+  trocknen kanten schmelzen packe sortieren emails waschen loehne gehaelter calendar calendars pick wellness
+  dement texten abschlusspruefung pfand kitten croissants knoedel spaetzle strudel krankenversicherung
+  krankengeld newsletter rohrbruch reception complaints mietvertrag computerprobleme internetprobleme`),
 );
+
+/** Goods that stand for selling them, but only in a text that names nothing else: "Schuhe", not "Schuhe verpackt". */
+export const GOODS =
+  wordList(`lebensmittel lebensmitteln nahrungsmittel suesswaren backwaren obst gemuese kaese kaffee tee getraenke
+  spirituosen weine textilien bekleidung schuhe lederwaren buecher zeitschriften moebel fahrraeder uhren schmuck
+  blumen arzneimittel spielwaren ersatzteile fleischwaren wurstwaren tiefkuehlkost zeitungen lampen leuchten brillen
+  autoteile haushaltswaren elektroartikel sportartikel kosmetika konserven teppiche gardinen matratzen`);
 
 /** Words that show that a text is about the speaker's work or abilities. */
 export const WORK_CUES = new Set(
@@ -60,7 +69,7 @@ export const EVERYDAY_WORDS = new Set([
   verwende meisten meistens geboren druck zeitdruck blutdruck schmerzen verhalten spanien handeln handelt
   massnahmen tipp tipps mangel kasten geschichte geschichten typen bank rueckkehr kannten aussicht aushalten
   beschweren kennzeichen eintreten einwaende absichten liefen fielen steige steuer steuern hammer code lappen
-  duerfte gelaende haustuer
+  duerfte gelaende haustuer wurst eingekauft ausbildung stau text
   hello hey hi what whats how wie wer thanks thank please sorry goodbye morning evening night nice awesome cool sure maybe
   later whatever something anything everything help skip next back cancel continue example question answer
   over after other better second unemployed retired beginner career most side sort order

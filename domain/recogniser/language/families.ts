@@ -1,9 +1,11 @@
 import { wordGroups } from './spelling';
 import { stemOf } from './stems';
 
-const GERMAN = `reinigen putzen saeubern sauber saubermachen wischen,
+const GERMAN = `reinigen putzen saeubern sauber saubermachen wischen schrubben,
+  arbeiten schaffen malochen jobben hackeln, stehen stand,
   montieren einbauen installieren aufbauen anbringen zusammenbauen aufstellen anschliessen aufhaengen,
   pruefen kontrollieren ueberpruefen checken testen, reparieren instandsetzen flicken,
+  
   herstellen machen fertigen anfertigen erstellen produzieren zubereiten erzeugen erledigen durchfuehren,
   verlegen legen, wechseln tauschen austauschen auswechseln erneuern, betreuen kuemmern versorgen aufpassen
   beaufsichtigen hueten begleiten, planen organisieren koordinieren, bearbeiten abwickeln, schreiben verfassen ausstellen,
@@ -12,20 +14,22 @@ const GERMAN = `reinigen putzen saeubern sauber saubermachen wischen,
   eingeben erfassen eintippen einpflegen eintragen, schneiden schnippeln schnibbeln zuschneiden schnitt stutzen,
   beheben beseitigen, vereinbaren ausmachen vergeben, verzieren dekorieren garnieren,
   auto pkw kfz fahrzeug kraftfahrzeug, lkw laster lastwagen lastkraftwagen, ware artikel produkt gueter,
-  maschine anlage, paket paeckchen sendung, computer pc rechner edv laptop, kunde kundschaft,
+  maschine anlage, paket paeckchen sendung, computer pc rechner edv laptop, kunde kundschaft kundin kundinnen,
   mitarbeiter personal kollege, mensch leute person, senior alte aeltere, kasse kassa, buffet buefett,
   angehoerige oma opa mutter vater eltern grossmutter grossvater grosseltern schwiegermutter schwiegervater,
   kind enkel geschwister sohn tochter, software programm system, azubi lehrling auszubildende,
   wohnung haus, schein ausweis zertifikat nachweis, handy smartphone, email mail,
-  fahrrad velo velos, sosse sauce`;
+  karton kiste, toilette klo klos wc, kleidung klamotten kleider, muell abfall, instagram insta tiktok facebook,
+  webseite website homepage internetseite, moped mofa roller, versenden verschicken, fahrrad velo velos, sosse sauce`;
 
 const ENGLISH = `clean wash scrub wipe, install fit mount, repair fix mend, check inspect test,
   make prepare produce create do, handle process deal, change replace, plan organize coordinate arrange,
   operate run use, deliver delivery, maintain maintenance, stock restock stack fill refill replenish,
   manage lead supervise, car vehicle auto automobile automotive, truck lorry hgv, parcel package,
-  goods product merchandise item, customer client, staff employee colleague, licence license certificate,
+  goods product merchandise item, customer client, staff employee colleague, team crew, licence license certificate,
   tyre tire, mould mold, shelf shelves, child children kid, phone telephone, computer pc, elderly senior old,
-  relative mother father parent grandmother grandfather grandma grandpa, technician tech, labourer laborer`;
+  relative mother father parent grandmother grandfather grandma grandpa nan granny mum mom dad, trash rubbish garbage waste, box carton crate, lawn grass, toilet restroom washroom,
+  shop store, food meal, help assist, answer respond reply, technician tech, labourer laborer`;
 
 const FAMILIES = new Map([
   ...wordGroups(GERMAN, (word) => stemOf(word, 'de')),

@@ -31,6 +31,19 @@ export const GENERAL_ACTIVITIES = new Set([
   ),
 ]);
 
+/** Activities that name a skill of their own, unless their object names one: "Reinigungsmittel dosieren". */
+export const BROAD_ACTIVITIES = stems(
+  `montieren reparieren warten ausbessern dosieren messen dekorieren versenden programmieren
+  zusammenbauen transportieren kennzeichnen`,
+  'assemble program',
+);
+
+/** Activities that mean something else with an object that the catalogue does not list: "Kontakte pflegen". */
+export const FIGURATIVE_ACTIVITIES = stems(
+  'waschen pflegen drehen pressen trocknen mischen polieren kleben drucken reiben senken ausbauen verwalten fertigen',
+  'polish',
+);
+
 /** Words for a working person that leave the trade to the rest of the title: "Lagerhelfer", "solar technician". */
 export const GENERAL_PERSONS = stems(
   `helfer hilfe aushilfe gehilfe hilfskraft kraft fachkraft arbeiter facharbeiter hilfsarbeiter vorarbeiter

@@ -5,18 +5,18 @@ const WORDS_BY_ROLE = {
     but however only though although because instead just`,
   comma: ',',
   and: 'und oder sowie bzw u and or nor plus',
-  subject: 'ich wir du sie man i ive we you',
+  subject: 'ich ick isch wir du sie man i ive we you',
   auxiliary: `kann kannst koennen konnte habe hab hast hat haben hatte hatten bin bist ist sind war waren
-    darf durfte muss musste tu tue werde wurde kenne kenn can could have has had is are was were do does did
+    darf durfte muss musste tu tue tun werde wurde kenne kenn hob ho ha ham han hend ko kon kan cha can could have has had is are was were do does did
     know`,
-  not: 'nicht nich net ned nie niemals ungern kaum schlecht not never dont didnt doesnt cant cannot couldnt havent hasnt wont wasnt isnt hardly',
-  none: 'kein keine keinen keinem keiner keinerlei nix nichts weder null hasse no neither nothing none zero hate',
-  no: 'nein nee noe nope lernen fehlt fehlen verloren entzogen',
+  not: 'nicht nich net ned nit noed nie niemals ungern kaum schlecht not never dont didnt doesnt cant cannot couldnt havent hasnt wont wasnt isnt hardly',
+  none: 'kein keine keinen keinem keiner keinerlei koa koan kei keen keene nix nichts weder null hasse no neither nothing none zero hate',
+  no: 'nein nee noe nope lernen fehlt fehlen verloren entzogen abgelaufen',
   without: 'ohne ausser ausgenommen without except',
   wish: 'moechte moechten will wollte wuerde wuerd waere interessiere interested want wanna would wish hope',
   yes: 'ja schon gut geht super perfekt fliessend ok okay yes good well fine fluent fluently',
-  place: 'im in ins bei beim auf am an at on',
-  link: `der die das den dem des ein eine einen einem einer eines ne nen von vom mit fuer zu zur zum nach aus
+  place: 'im in ins bei beim auf aufm aufs am an at on',
+  link: `der die das den dem des ein eine einen einem einer eines ne nen von vom mit mitm mitn fuer zu zur zum nach aus
     um ueber per als the a of for with to from by as up out off into`,
   filler: `auch noch sehr so ganz gar ueberhaupt leider wirklich eigentlich echt viel viele oft immer mal
     bisschen bissl etwas wenig gern gerne mich mir dir ihnen mein meine meinen meinem meiner dann da dort frueher

@@ -70,12 +70,22 @@ class Sentence {
   private negated(at: number, role: Role): Span[] {
     if (role === 'no') return this.preceding(at);
     const following = this.following(at);
-    if (role === 'without') return this.listFrom(following, this.next(at, ['content']));
+    if (role === 'without')
+      return this.isOnlyException(at) ? [] : this.listFrom(following, this.next(at, ['content']));
     const endsClause = this.clauseEnd(at) <= this.next(at, ['content']);
-    if (role === 'none') return endsClause ? this.preceding(at) : following;
+    if (role === 'none')
+      return endsClause
+        ? this.preceding(at).filter((span) => !this.isOnlyException(Math.min(...span) - 1))
+        : following;
     const inverted = this.followsVerbAndSubject(at) ? this.preceding(at) : [];
     if (inverted.length > 0) return inverted;
     return following.length > 0 ? following : this.preceding(at);
+  }
+
+  /** "Außer Excel kann ich nichts" claims Excel. */
+  private isOnlyException(at: number): boolean {
+    const clause = phraseAt(this.tokens, at, this.next(at, ['stop', 'comma']));
+    return /^(?:ausser|except) .*\b(?:nichts|nix|nothing|keine)\b/.test(clause);
   }
 
   /** What a marker reaches to its right, up to the first thing that is affirmed again. */

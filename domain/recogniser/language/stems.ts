@@ -7,7 +7,9 @@ import { wordGroups } from './spelling';
 const GERMAN_ENDS = wordGroups(`nehmen nahme nahmen, geben gabe gaben, montieren montage montagen,
   reparieren reparatur reparaturen, kontrollieren kontrolle kontrollen, produzieren produktion,
   analysieren analyse analysen, transport transportieren transportiere transportiert,
-  konstruieren konstruktion,
+  konstruieren konstruktion, organisieren organisation, installieren installation installationen,
+  kalkulieren kalkulation, dekorieren dekoration, dokumentieren dokumentation, koordinieren koordination,
+  desinfizieren desinfektion,
   disponieren disposition, kind kinder kindern, buch buecher buechern, haus haeuser haeusern,
   dach daecher daechern, rad raeder raedern, glas glaeser glaesern, bild bilder bildern,
   schild schilder schildern, bad baeder baedern, baum baeume baeumen, wand waende waenden, boden boeden,
@@ -17,12 +19,13 @@ const GERMAN_ENDS = wordGroups(`nehmen nahme nahmen, geben gabe gaben, montieren
   holz hoelzer, wurst wuerste, topf toepfe, kraft kraefte kraeften, konto konten, koch koechin koeche,
   kaufmann kauffrau kaufleute, fachmann fachfrau fachleute, material materialien, zug zuege zuegen,
   mail mails, buero bueros, auto autos, foto fotos, video videos, lkw lkws, pkw pkws, pc pcs, pizza pizzen pizzas,
-  kamera kameras, handy handys, menue menues, taxi taxis, baby babys, bus busse bussen,
+  kamera kameras, sandwich sandwiches, handy handys, menue menues, taxi taxis, baby babys, bus busse bussen,
   kaufmaennisch kaufm, technisch techn`);
 const GERMAN_END = new RegExp(`(?:${[...GERMAN_ENDS.keys()].join('|')})$`);
 const LAST_LETTERS = new Set([...GERMAN_ENDS.keys()].map((end) => end.slice(-3)));
 
-const THING_IN_UNG = /(?:^rechn|zeit|wohn|^lad|kleid|send|^dicht|heiz|^zeichn|ordn|^buch)ung(?:en)?$/;
+const THING_IN_UNG =
+  /(?:^rechn|zeit|wohn|^lad|kleid|send|^dicht|heiz|^zeichn|ordn|^buch|zahl|^mahn|^schal|^schalt|^pass)ung(?:en)?$/;
 const FEMININE = /(er|ist|ent|ant|eur|oer|or|ar|aer|wirt|wart|schmied|at|chef|graf|ekt|eut|nom)in(?:nen)?$/;
 const FEMININE_OF_E = /(hilf|bot|log|gog|beamt|gesell|lots|expert)in(?:nen)?$/;
 const ADJECTIVE =

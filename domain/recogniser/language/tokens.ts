@@ -8,6 +8,8 @@ export interface Token {
   inCapitals: boolean;
   /** As "-überwachung" in "Terminplanung, -überwachung". */
   lacksStart: boolean;
+  /** As "Kassen-" in "Kassen- und Rechnungswesen". */
+  lacksEnd: boolean;
 }
 
 const GENDER_NOTE = /\(?\b[mwfdx](?: ?[/|,] ?[mwfdxi]\b){1,3}\)?|\((?:all genders|gn\*?)\)/gi;
@@ -18,14 +20,18 @@ const ANSWERED_QUESTION = /[:?](?= ?(?:leider )?(?:nein|nee|no|nicht|keinen?) ?(
 const PREFIX = `(?:${VERB_PARTICLES.join('|')}|be|ent|ver|de|im|ex)`;
 const SHARED_VERB = new RegExp(`\\b(${PREFIX})(?:- ?(?:und|oder|u|&|/) ?)(${PREFIX})([a-zäöüß]{3,})`, 'gi');
 const LETTER = 'a-zA-Z0-9À-ÖØ-öø-ɏ\\u0300-\\u036f';
-const PIECE = new RegExp(`\\d+[.,]\\d+|(?: -)?[${LETTER}]+(?:['’\`´][a-zA-Z]+)?|[,/&+()•]|[.!?;:\\n]`, 'g');
+const PIECE = new RegExp(
+  `\\d+[.,]\\d+|(?: -)?[${LETTER}]+(?:['’\`´][a-zA-Z]+)?(?:-(?=[ ,/]))?|[,/&+()•]|[.!?;:\\n]`,
+  'g',
+);
 
 function toToken(piece: string): Token {
   const lacksStart = piece.startsWith(' -');
-  const word = lacksStart ? piece.slice(2) : piece;
+  const lacksEnd = piece.endsWith('-');
+  const word = piece.slice(lacksStart ? 2 : 0, lacksEnd ? -1 : undefined);
   const text = plainSpelling(word);
   const inCapitals = word.length > 1 && word.length < 5 && /^[A-Z]+$/.test(word);
-  return { text, role: roleOfPiece(text), inCapitals, lacksStart };
+  return { text, role: roleOfPiece(text), inCapitals, lacksStart, lacksEnd };
 }
 
 function roleOfPiece(text: string): Role {

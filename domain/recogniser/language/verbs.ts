@@ -10,25 +10,28 @@ const GERMAN_IRREGULAR = wordGroups(`nehmen nommen nimmt nimmst nahm, schneiden 
   reissen rissen, treiben trieben, werben worben, weisen wiesen, halten hielt haelt haeltst,
   geben gibt gibst, bringen bracht, sitzen sessen sass, stehen standen, schmelzen schmolzen,
   flechten flochten, reiten ritten, senden sandt, fangen faengt faengst, schieben schoben, brennen brannt,
-  scheren schoren`);
+  scheren schoren, machen mocht, stechen stochen, graben graebt, braten braet`);
 const GERMAN_IRREGULAR_END = new RegExp(`(?:${[...GERMAN_IRREGULAR.keys()].join('|')})$`);
+// "je" and "g" are the dialects' "ge": jeputzt, gschweißt.
 const INFIX = new RegExp(
-  `^(${VERB_PARTICLES.join('|')}|gross|instand|staub|sauber|bereit)?(?:ge|zu)(?=.{3,}(?:t|en)$)`,
+  `^(${VERB_PARTICLES.join('|')}|raus|gross|instand|staub|sauber|bereit)?(?:ge|zu|je|g(?=[^aeioulr]))(?=.{3,}(?:t|en)$)`,
 );
+const SPOKEN_PARTICLE = /^(?:drauf|dran|rum|mit)(?=ge)/;
 
 const ENGLISH_IRREGULAR = wordGroups(`drive drove driven, sell sold, build built, make made, take took taken,
   write wrote written, teach taught, lay laid, lead led, keep kept, feed fed, sweep swept, speak spoke spoken,
   buy bought, dig dug, grow grew grown, hang hung, run ran, deal dealt, sew sewn, draw drew drawn,
-  do did done, give gave given, send sent, mow mown`);
+  do did done, bring brought, pay paid, babysit babysat, stand stood, ring rang, hold held, give gave given, send sent, mow mown`);
 
 /** Infinitives that a word may be a form of. Most guesses are no words; the caller keeps those it knows. */
 export function possibleInfinitives(word: string, locale: Locale): string[] {
   if (locale === 'en') return [ENGLISH_IRREGULAR.get(word) ?? []].flat();
-  const guesses = [word, word.replace(INFIX, '$1')].flatMap((form) => [
+  const guesses = [word, word.replace(SPOKEN_PARTICLE, '').replace(INFIX, '$1')].flatMap((form) => [
     form.replace(GERMAN_IRREGULAR_END, (end) => GERMAN_IRREGULAR.get(end) ?? end),
     form.replace(/(...)e?t(?:en?)?$/, '$1en').replace(/een$/, 'en'),
     form.replace(/(...)st$/, '$1en').replace(/een$/, 'en'),
     form.replace(/le$/, 'eln'),
+    form.replace(/([bdfgkpstxz]|ch)n$/, '$1en'),
   ]);
   return [...new Set(guesses)].filter((guess) => guess !== word);
 }
