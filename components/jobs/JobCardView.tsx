@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { Card } from '@/components/shared/content/Card';
 import { Chip } from '@/components/shared/controls/Chip';
 import { ChipRow } from '@/components/shared/controls/ChipRow';
-import { useSkillLabel } from '@/lib/features/skills/catalogue';
+import { useSkillLabel } from '@/lib/features/skills/skill-label';
 import { FittedChips } from './FittedChips';
 import { JobOverview, type JobOverviewProps } from './JobOverview';
 

@@ -1,5 +1,5 @@
-import { Redirect, usePathname } from 'expo-router';
-import { type ReactElement, useEffect, useState } from 'react';
+import { Redirect } from 'expo-router';
+import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Screen } from '@/components/shared/layout/Screen';
 import { QueryState } from '@/components/shared/states/QueryState';
@@ -26,10 +26,9 @@ function WithAccount({ children }: Props): ReactElement {
 
 export function SignedInOnly({ role, children }: Props): ReactElement {
   const session = useSession((state) => state.session);
-  const path = usePathname();
-  // Only a link that was opened while signed out is taken up again, not the screen that someone signed out of.
-  const [wantedPath] = useState(session ? null : path);
-  useEffect(() => useSession.setState({ wantedPath }), [wantedPath]);
+  useEffect(() => {
+    if (session) useSession.setState({ wantedPath: null });
+  }, [session]);
 
   if (!session || (role && role !== session.role)) return <Redirect href="/" />;
   return <WithAccount key={session.id}>{children}</WithAccount>;

@@ -6,7 +6,8 @@ import { Button } from '@/components/shared/controls/Button';
 import { RemovableChip } from '@/components/shared/controls/Chip';
 import { ChipRow } from '@/components/shared/controls/ChipRow';
 import type { Area } from '@/domain/vocabulary';
-import { catalogue, useSkillLabel } from '@/lib/features/skills/catalogue';
+import { useSkillLabel } from '@/lib/features/skills/skill-label';
+import { catalogue } from '@/lib/late/modules';
 import { SkillBrowser } from './SkillBrowser';
 import { SkillLimitNotice, type SkillSelection, SkillTicks } from './SkillTicks';
 

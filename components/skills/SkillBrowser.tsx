@@ -8,7 +8,7 @@ import { Touchable } from '@/components/shared/controls/Touchable';
 import { scrollDefaults } from '@/components/shared/layout/scroll-defaults';
 import { Sheet } from '@/components/shared/overlays/Sheet';
 import { type Area, AREAS } from '@/domain/vocabulary';
-import { catalogue } from '@/lib/features/skills/catalogue';
+import { catalogue } from '@/lib/late/modules';
 import { SkillLimitNotice, type SkillSelection, SkillTicks } from './SkillTicks';
 
 const SKILLS_AT_FIRST = 12;

@@ -5,7 +5,7 @@ import { Button } from '@/components/shared/controls/Button';
 import { ActionChip } from '@/components/shared/controls/Chip';
 import { ChipRow } from '@/components/shared/controls/ChipRow';
 import { Announced } from '@/components/shared/states/Announced';
-import { useSkillLabel } from '@/lib/features/skills/catalogue';
+import { useSkillLabel } from '@/lib/features/skills/skill-label';
 import type { SkillReading } from '@/lib/features/skills/read-skills';
 
 interface SkillMatchesProps {

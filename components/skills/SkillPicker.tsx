@@ -4,9 +4,10 @@ import { type TextInput, View } from 'react-native';
 import { DictatedField } from '@/components/dictation/DictatedField';
 import { Field, type FieldText } from '@/components/shared/forms/Field';
 import { announce } from '@/lib/device/announce';
-import { catalogue, useSkillLabel } from '@/lib/features/skills/catalogue';
+import { useSkillLabel } from '@/lib/features/skills/skill-label';
 import { readSkills } from '@/lib/features/skills/read-skills';
 import { useSkillReading } from '@/lib/features/skills/use-skill-reading';
+import { catalogue } from '@/lib/late/modules';
 import { SkillBoard, type SkillBoardProps } from './SkillBoard';
 import { SkillMatches } from './SkillMatches';
 

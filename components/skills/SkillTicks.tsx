@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { SelectableChip } from '@/components/shared/controls/Chip';
 import { ChipRow } from '@/components/shared/controls/ChipRow';
 import { Notice } from '@/components/shared/states/Notice';
-import { useSkillLabel } from '@/lib/features/skills/catalogue';
+import { useSkillLabel } from '@/lib/features/skills/skill-label';
 
 export interface SkillSelection {
   value: string[];

@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import { type PersistedClient, persistQueryClient } from '@tanstack/query-persist-client-core';
+import { dehydrate, hydrate } from '@tanstack/react-query';
+import { AppState } from 'react-native';
 import { PAGE_SIZE } from '@/domain/limits';
 import type { MessagePage } from '@/domain/types/chat';
 import { accountKey } from '@/stores/account-storage';
@@ -9,6 +9,10 @@ import { queryClient } from './query-client';
 
 // Android cannot read a stored value above 2 MB, and a character takes up to three bytes.
 const MAX_CHARACTERS = 600_000;
+const SAVE_DELAY_MS = 1000;
+
+// The server has it all, so a cache that cannot be read or written costs only a later start without it.
+const carryOn = (): void => {};
 
 /** One page of a list or a chat is enough to start with. */
 function firstPage(data: object): object {
@@ -24,52 +28,56 @@ function firstPage(data: object): object {
 }
 
 /** Lists, whose keys are the shortest, go first; then single jobs and chats, the latest first, while there is room. */
-function serialize({ clientState, ...envelope }: PersistedClient): string {
+function snapshot(): string {
+  // The default would drop a list whose last refresh failed, which offline is all of them.
+  const { queries } = dehydrate(queryClient, {
+    shouldDehydrateQuery: ({ state }) => typeof state.data === 'object',
+  });
   let room = MAX_CHARACTERS;
-  const queries = clientState.queries
-    .sort((a, b) => a.queryKey.length - b.queryKey.length || b.state.dataUpdatedAt - a.state.dataUpdatedAt)
-    .map(({ state, ...query }) => ({
-      ...query,
-      state: {
-        ...state,
-        data: firstPage(Object(state.data)),
-        status: 'success',
-        error: null,
-        fetchFailureReason: null,
-        isInvalidated: true,
-      },
-    }))
-    .filter((query) => room > 0 && (room -= JSON.stringify(query).length) > 0);
-  return JSON.stringify({ ...envelope, clientState: { queries, mutations: [] } });
+  return JSON.stringify({
+    queries: queries
+      .sort((a, b) => a.queryKey.length - b.queryKey.length || b.state.dataUpdatedAt - a.state.dataUpdatedAt)
+      .map(({ state, ...query }) => ({
+        ...query,
+        state: {
+          ...state,
+          data: firstPage(Object(state.data)),
+          status: 'success',
+          error: null,
+          fetchFailureReason: null,
+          isInvalidated: true,
+        },
+      }))
+      .filter((query) => room > 0 && (room -= JSON.stringify(query).length) > 0),
+  });
 }
 
 /** Restores what this account last saw and keeps saving it. The returned function stops and erases it. */
 export async function openOfflineCache(userId: string): Promise<() => Promise<void>> {
-  let open = true;
-  const persister = createAsyncStoragePersister({
-    key: accountKey(userId, 'cache:1'),
-    serialize,
-    // Saves are throttled, so one can still come after the sign-out.
-    storage: {
-      getItem: AsyncStorage.getItem,
-      setItem: async (key, value) => open && AsyncStorage.setItem(key, value),
-      removeItem: AsyncStorage.removeItem,
-    },
+  const key = accountKey(userId, 'cache:1');
+  await AsyncStorage.getItem(key)
+    .then((stored) => stored && hydrate(queryClient, JSON.parse(stored)))
+    .catch(carryOn);
+
+  let saveTimer: ReturnType<typeof setTimeout> | undefined;
+  const save = (): void => {
+    clearTimeout(saveTimer);
+    saveTimer = undefined;
+    AsyncStorage.setItem(key, snapshot()).catch(carryOn);
+  };
+  const stopSaving = queryClient.getQueryCache().subscribe((event) => {
+    const changesData =
+      event.type === 'removed' || (event.type === 'updated' && event.action.type === 'success');
+    if (changesData) saveTimer ??= setTimeout(save, SAVE_DELAY_MS);
   });
-  const [stopSaving, restored] = persistQueryClient({
-    queryClient,
-    persister,
-    maxAge: Infinity,
-    // The default would drop a list whose last refresh failed, which offline is all of them.
-    dehydrateOptions: { shouldDehydrateQuery: ({ state }) => state.data !== undefined },
-  });
-  // A cache that cannot be read has been discarded, and the server has it all.
-  await restored.catch(() => {});
+  // An app that is closed, or a page that is reloaded, would come back with what it showed a second before.
+  const leaving = AppState.addEventListener('change', () => saveTimer && save());
 
   return async () => {
-    open = false;
     stopSaving();
+    leaving.remove();
+    clearTimeout(saveTimer);
     queryClient.clear();
-    await persister.removeClient();
+    await AsyncStorage.removeItem(key);
   };
 }

@@ -6,7 +6,7 @@ import { Button } from '@/components/shared/controls/Button';
 import { Chip } from '@/components/shared/controls/Chip';
 import { ChipRow } from '@/components/shared/controls/ChipRow';
 import type { SkillComparison } from '@/lib/features/applications/compare-skills';
-import { useSkillLabel } from '@/lib/features/skills/catalogue';
+import { useSkillLabel } from '@/lib/features/skills/skill-label';
 
 const SHOWN_WHEN_FOLDED = 3;
 

@@ -1,6 +1,7 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useForm, type UseFormProps, type UseFormReturn } from 'react-hook-form';
-import { type JobInput, jobSchema } from '@/domain/schemas/job';
+import type { JobInput } from '@/domain/schemas/job';
+import { phoneChecks } from '@/lib/late/modules';
 
 export interface SectionProps {
   form: UseFormReturn<JobInput>;
@@ -19,5 +20,9 @@ export const FIELD_ORDER = [
 ] as const;
 
 export function useJobForm(options: UseFormProps<JobInput>): UseFormReturn<JobInput> {
-  return useForm<JobInput>({ resolver: yupResolver(jobSchema), shouldFocusError: false, ...options });
+  return useForm<JobInput>({
+    resolver: yupResolver(phoneChecks().jobSchema),
+    shouldFocusError: false,
+    ...options,
+  });
 }

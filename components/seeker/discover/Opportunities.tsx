@@ -8,7 +8,7 @@ import { Text } from '@/components/shared/content/Text';
 import { Touchable } from '@/components/shared/controls/Touchable';
 import type { Area } from '@/domain/vocabulary';
 import { useOpportunities } from '@/lib/features/discover/job-detail';
-import { useSkillLabel } from '@/lib/features/skills/catalogue';
+import { useSkillLabel } from '@/lib/features/skills/skill-label';
 
 interface Offer {
   name: string;

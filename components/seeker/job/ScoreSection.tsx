@@ -10,7 +10,7 @@ import { ChipRow } from '@/components/shared/controls/ChipRow';
 import type { JobDetail } from '@/domain/types/job';
 import { wholePoints } from '@/lib/features/discover/whole-points';
 import { useProfile } from '@/lib/features/profile/profile';
-import { useSkillLabel } from '@/lib/features/skills/catalogue';
+import { useSkillLabel } from '@/lib/features/skills/skill-label';
 import { useFormat } from '@/lib/translations/format';
 import { Section } from './Section';
 import { useAddSkill } from './use-add-skill';

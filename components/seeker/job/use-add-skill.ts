@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { LIMITS } from '@/domain/limits';
 import { showToast } from '@/lib/device/toast';
 import { useChangeProfile, useProfile } from '@/lib/features/profile/profile';
-import { useSkillLabel } from '@/lib/features/skills/catalogue';
+import { useSkillLabel } from '@/lib/features/skills/skill-label';
 import { errorText } from '@/lib/translations/error-text';
 
 interface SkillAdder {

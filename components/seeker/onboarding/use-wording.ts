@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import type { GuideLine } from '@/lib/features/onboarding/transcript';
-import { useSkillLabel } from '@/lib/features/skills/catalogue';
+import { useSkillLabel } from '@/lib/features/skills/skill-label';
 import { useFormat } from '@/lib/translations/format';
 import type { Answers, Step } from '@/stores/onboarding-draft';
 

@@ -13,7 +13,7 @@ import { Skeleton } from '@/components/shared/states/Skeleton';
 import type { Place } from '@/domain/geo';
 import { hasCode } from '@/lib/api/api-error';
 import { useLocateDevice, usePlacesWhileTyping } from '@/lib/features/places/places';
-import { catalogue } from '@/lib/features/skills/catalogue';
+import { catalogue } from '@/lib/late/modules';
 import { useErrorText } from '@/lib/translations/error-text';
 
 interface Choosing {

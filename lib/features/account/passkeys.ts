@@ -1,5 +1,4 @@
 import { useMutation, type UseMutationResult, useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { modelName, osName } from 'expo-device';
 import type { Passkey } from '@/domain/types/account';
 import type { List } from '@/domain/types/list';
 import { api } from '@/lib/api/client';
@@ -22,6 +21,7 @@ export function useAddPasskey(): UseMutationResult<void, Error, void> {
       const { challengeId, options } = await api('POST /me/passkeys/options');
       const credential = await createPasskey(options);
       if (!credential) return;
+      const { modelName, osName } = await import('expo-device');
       await api('POST /me/passkeys', {
         body: { challengeId, credential, name: modelName ?? osName ?? 'Passkey' },
       });

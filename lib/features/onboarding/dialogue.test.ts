@@ -2,10 +2,13 @@ import { describe, expect, test } from 'vitest';
 import { findSkills, SKILLS } from '@/domain/catalogue/skills';
 import { profileSchema } from '@/domain/schemas/profile';
 import { AREAS } from '@/domain/vocabulary';
-import * as catalogue from '@/lib/features/skills/catalogue-chunk';
+import * as catalogue from '@/lib/late/catalogue';
+import { loadLateModules } from '@/lib/late/modules';
 import { choose, confirm, correct, finishedProfile, NEW_DIALOGUE, openStep } from './dialogue';
 import { hear, offerPosition, placeQueryIn } from './hear';
 import { transcript } from './transcript';
+
+await loadLateModules();
 
 const LEIPZIG = { label: '04109 Leipzig', lat: 51.34, lng: 12.37 };
 const HALLE = { label: 'Halle', lat: 51.48, lng: 11.97 };

@@ -1,6 +1,6 @@
 import type { ProfileInput } from '@/domain/schemas/profile';
 import { AREAS } from '@/domain/vocabulary';
-import type { Catalogue } from '@/lib/features/skills/catalogue';
+import type { Catalogue } from '@/lib/late/modules';
 import type { Answers, Dialogue, Exchange, Step } from '@/stores/onboarding-draft';
 
 export const STEPS: Step[] = ['firstName', 'skills', 'areas', 'jobType', 'place', 'radiusKm'];

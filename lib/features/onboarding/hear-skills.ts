@@ -1,6 +1,6 @@
 import { LIMITS } from '@/domain/limits';
-import type { Catalogue } from '@/lib/features/skills/catalogue';
 import { readSkills } from '@/lib/features/skills/read-skills';
+import type { Catalogue } from '@/lib/late/modules';
 import type { Dialogue, Reply } from '@/stores/onboarding-draft';
 import { choose, replyWith } from './dialogue';
 import { smallWordsIn } from './small-words';

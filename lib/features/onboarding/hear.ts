@@ -1,8 +1,7 @@
 import type { Place } from '@/domain/geo';
 import { RADIUS_STEPS_KM } from '@/domain/radius';
-import { firstNameSchema } from '@/domain/schemas/profile';
 import type { NoPosition } from '@/lib/device/location';
-import type { Catalogue } from '@/lib/features/skills/catalogue';
+import { type Catalogue, phoneChecks } from '@/lib/late/modules';
 import type { Answers, Dialogue, Reply } from '@/stores/onboarding-draft';
 import { choose, confirm, hasAnswer, openStep, replyWith } from './dialogue';
 import { hearSkills } from './hear-skills';
@@ -33,7 +32,7 @@ export function hear(dialogue: Dialogue, said: string, catalogue: Catalogue, pla
   switch (step) {
     case 'firstName': {
       const firstName = catalogue.readFirstName(said);
-      return firstName && firstNameSchema.isValidSync(firstName)
+      return firstName && phoneChecks().firstNameSchema.isValidSync(firstName)
         ? settle({ firstName })
         : askAgain('nameUnclear');
     }

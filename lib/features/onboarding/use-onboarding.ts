@@ -4,7 +4,7 @@ import { locationIsAllowed } from '@/lib/device/location';
 import { cachedAccount } from '@/lib/features/account/account';
 import { useFindPlaces, useLocateDevice } from '@/lib/features/places/places';
 import { useSaveProfile } from '@/lib/features/profile/profile';
-import { catalogue } from '@/lib/features/skills/catalogue';
+import { catalogue } from '@/lib/late/modules';
 import { type Answers, type Dialogue, type Step, useOnboardingDraft } from '@/stores/onboarding-draft';
 import { choose, confirm, correct, finishedProfile, NEW_DIALOGUE, openStep } from './dialogue';
 import { hear, offerPosition, placeQueryIn } from './hear';

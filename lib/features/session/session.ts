@@ -1,3 +1,4 @@
+import { getLinkingURL } from 'expo-linking';
 import { jwtDecode } from 'jwt-decode';
 import type { Account, SignedIn, TokenClaims } from '@/domain/types/account';
 import { api } from '@/lib/api/client';
@@ -9,13 +10,14 @@ import { onChangeByOtherTab } from '@/lib/device/other-tabs';
 import { clearToken, loadToken, storeToken } from '@/lib/device/token-storage';
 import { ACCOUNT_KEY } from '@/lib/features/account/account';
 import { restoreLanguage, shareLanguageWithServer } from '@/lib/features/account/language';
-import { loadCatalogue } from '@/lib/features/skills/catalogue';
 import { followOutbox } from '@/lib/features/sync/follow-outbox';
 import { followServer } from '@/lib/features/sync/follow-server';
+import { loadLateModules } from '@/lib/late/modules';
 import { type Session, useSession } from '@/stores/session';
 
 const RENEW_TOKEN_AFTER_S = 7 * 24 * 3600;
 const EVERYTHING: [] = [];
+const SIGNED_IN_PATH = /\/(seeker|employer|chat|account)\/.+/;
 
 // One session has ended completely before the next begins.
 const inTurn = inTurns();
@@ -31,7 +33,7 @@ async function renewOldToken(token: string): Promise<void> {
 }
 
 async function open(session: Session, account?: Account): Promise<void> {
-  await loadCatalogue();
+  await loadLateModules();
   const eraseCache = await openOfflineCache(session.userId);
   if (account) queryClient.setQueryData(ACCOUNT_KEY, account);
   const link = openLink(session, {
@@ -47,8 +49,8 @@ async function open(session: Session, account?: Account): Promise<void> {
     useSession.setState({ session: null, offersPasskey: false });
     await eraseCache();
   };
-  useSession.setState({ session });
   await link.outbox.load();
+  useSession.setState({ session });
   link.outbox.flush();
   // The next start tries again, and a token lasts for months.
   renewOldToken(session.token).catch(() => {});
@@ -89,9 +91,12 @@ function resumeStoredSession(): Promise<void> {
 
 /** Resumes the stored session, then follows the server's 401s and what other tabs do. Returns a function that stops. */
 export function watchSession(): () => void {
+  const wantedPath = getLinkingURL()?.match(SIGNED_IN_PATH)?.[0] ?? null;
   void restoreLanguage()
     .then(resumeStoredSession)
-    .finally(() => useSession.setState({ restored: true }));
+    .finally(() =>
+      useSession.setState(({ session }) => ({ restored: true, wantedPath: session ? null : wantedPath })),
+    );
   const stopWatchingTabs = onChangeByOtherTab('token', () => void resumeStoredSession());
   const stopWatchingServer = useSession.subscribe(({ deadSessionId }, previous) => {
     if (deadSessionId && deadSessionId !== previous.deadSessionId) void closeSession(deadSessionId);

@@ -5,7 +5,7 @@ import { hasCode } from '@/lib/api/api-error';
 import { api } from '@/lib/api/client';
 import { presentPasskey } from '@/lib/device/passkeys';
 import { showToast } from '@/lib/device/toast';
-import { loadCatalogue } from '@/lib/features/skills/catalogue';
+import { loadLateModules } from '@/lib/late/modules';
 import { i18n, useLocale } from '@/lib/translations/i18n';
 import { useSession } from '@/stores/session';
 import { beginSession } from './session';
@@ -28,7 +28,7 @@ export function useRequestCode(): UseMutationResult<SentCode, Error, string> {
         },
       );
       // Fetched while the user reads the mail. If it fails, the session asks again.
-      loadCatalogue().catch(() => {});
+      loadLateModules().catch(() => {});
       return { email, resendAt: Date.now() + (waitSeconds ?? SIGN_IN_CODE.resendSeconds) * 1000 };
     },
   });

@@ -1,6 +1,6 @@
 import type { Skill } from '@/domain/catalogue/skills';
 import type { Area } from '@/domain/vocabulary';
-import type { Catalogue } from './catalogue';
+import type { Catalogue } from '@/lib/late/modules';
 
 export interface SkillReading {
   /** What the text says outright. */

@@ -1,5 +1,5 @@
 import { useDeferredValue, useEffect, useMemo, useState } from 'react';
-import { catalogue } from './catalogue';
+import { catalogue } from '@/lib/late/modules';
 import { readSkills, type SkillReading } from './read-skills';
 
 /** Reads a text while it is typed. There is no reading until the index has been built between the keystrokes. */

@@ -4,7 +4,7 @@ export const signIn = defineTexts({
   de: {
     welcome: 'Willkommen',
     claim: 'Zeig, was du kannst.',
-    promise: 'Jobs in deiner Nähe. Ohne Lebenslauf, ohne Anrufe.',
+    promise: 'Jobs in deiner Nähe.\nOhne Lebenslauf, ohne Anrufe.',
     steps: {
       say: 'Sag in deinen Worten, was du kannst.',
       swipe: 'Wische nach rechts, wenn dir ein Job gefällt.',

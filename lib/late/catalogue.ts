@@ -1,4 +1,3 @@
-// The app's only import of the catalogue. Imported from two routes, it would join the first web load.
 export { commonSkillsInArea } from '@/domain/catalogue/occupations';
 export { broaderSkills, skillLabel } from '@/domain/catalogue/skills';
 export * from '@/domain/recogniser/answers';
