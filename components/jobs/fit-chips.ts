@@ -12,8 +12,8 @@ export interface Overflow {
 
 export const CHIP_GAP = 6;
 
-// Measured sizes are rounded to whole points.
-const ROUNDING = 1;
+// Measured sizes are rounded to pixels.
+const ROUNDING = 0.5;
 
 /** Wraps the chips as flexbox does. Undefined if the box holds them all. */
 export function findOverflow(chips: Size[], counter: Size, box: Size): Overflow | undefined {

@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { type ReactElement, useCallback, useDeferredValue, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import { DOUBLE_TAP_MS } from '@/components/seeker/job/use-decide';
 import type { JobCard } from '@/domain/types/job';
 import type { SwipeDirection } from '@/domain/vocabulary';
 import { announce } from '@/lib/device/announce';
@@ -12,9 +13,6 @@ import { DetailsPane } from './DetailsPane';
 import { STACK_SIZE, StackLayer } from './StackLayer';
 import { SwipeCard, type SwipeCardHandle } from './SwipeCard';
 import { useArrowKeys } from './use-arrow-keys';
-
-// A second press within this time was meant for the same job.
-const DOUBLE_TAP_MS = 300;
 
 function useAnnouncedCard({ id, title, companyName: company, distanceKm, score }: JobCard): void {
   const { t } = useTranslation('discover');

@@ -1,23 +1,38 @@
-import { type ReactElement, useRef } from 'react';
+import { type ReactElement, useEffect, useRef } from 'react';
 import { View } from 'react-native';
 import { TAP_SLOP, type TapAreaProps } from './tap-area-props';
 
 /** On the browser's pointer events: Gesture Handler, shared with the chat, would join the first web load. */
 export function TapArea({ onTap, children }: TapAreaProps): ReactElement {
-  const start = useRef<{ x: number; y: number }>(undefined);
+  const area = useRef<HTMLDivElement>(null);
+  const start = useRef({ x: 0, y: 0 });
+  const drag = useRef<'sideways' | 'upright'>(undefined);
+
+  // Chrome would let a quick swipe run on as an unseen fling, and spend the next tap on stopping it.
+  useEffect(() => {
+    const element = area.current;
+    const claim = (event: TouchEvent): void => {
+      if (drag.current === 'sideways' && event.cancelable) event.preventDefault();
+    };
+    element?.addEventListener('touchmove', claim, { passive: false });
+    return () => element?.removeEventListener('touchmove', claim);
+  }, []);
+
   return (
-    <View
-      className="flex-1 cursor-grab touch-pan-y touch-pinch-zoom select-none active:cursor-grabbing"
-      onPointerDown={({ nativeEvent: { button, clientX: x, clientY: y } }) => {
-        start.current = button === 0 ? { x, y } : undefined;
+    <div
+      ref={area}
+      className="flex min-h-0 flex-1 cursor-grab touch-pan-y touch-pinch-zoom select-none flex-col active:cursor-grabbing"
+      onPointerDown={({ clientX: x, clientY: y }) => {
+        start.current = { x, y };
+        drag.current = undefined;
       }}
-      onPointerMove={({ nativeEvent: { clientX, clientY } }) => {
-        const from = start.current;
-        if (from && Math.hypot(clientX - from.x, clientY - from.y) > TAP_SLOP) start.current = undefined;
+      onPointerMove={({ buttons, clientX, clientY }) => {
+        const [dx, dy] = [Math.abs(clientX - start.current.x), Math.abs(clientY - start.current.y)];
+        if (buttons && Math.hypot(dx, dy) > TAP_SLOP) drag.current ??= dx > dy ? 'sideways' : 'upright';
       }}
-      {...{ onClick: () => start.current && onTap() }}
+      onClick={() => !drag.current && onTap()}
     >
       <View className="pointer-events-none flex-1">{children}</View>
-    </View>
+    </div>
   );
 }

@@ -1,4 +1,4 @@
-import { type ReactElement, useRef } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { StatusPill } from '@/components/seeker/applications/StatusPill';
@@ -12,7 +12,7 @@ import type { SwipeDirection } from '@/domain/vocabulary';
 import { itemsOf } from '@/lib/core/pages';
 import { showToast } from '@/lib/device/toast';
 import { useOwnApplications, useQueuedApplications } from '@/lib/features/applications/own-applications';
-import { useDecide } from './use-decide';
+import { DOUBLE_TAP_MS, useDecide } from './use-decide';
 
 interface Props {
   job: JobCard & Partial<JobDetail>;
@@ -23,22 +23,28 @@ interface Props {
 export function JobActions({ job, onDecided }: Props): ReactElement {
   const { t } = useTranslation(['jobDetail', 'discover', 'applications', 'errors']);
   const decide = useDecide();
-  const deciding = useRef(false);
+  const [choice, setChoice] = useState<{ direction: SwipeDirection; stored: boolean }>();
   const queued = useQueuedApplications().some(({ card }) => card.id === job.id);
   // The list learns of a new application, and of each answer, before the job's details do.
   const application =
     itemsOf(useOwnApplications().data).find(({ jobId }) => jobId === job.id) ?? job.application;
 
   const choose = async (direction: SwipeDirection): Promise<void> => {
-    if (deciding.current) return;
-    deciding.current = true;
-    deciding.current = await decide(job, direction);
-    if (!deciding.current) return;
-    if (direction === 'right') showToast('success', t('applied'));
-    onDecided();
+    if (choice) return;
+    setChoice({ direction, stored: false });
+    const stored = await decide(job, direction);
+    setChoice(stored ? { direction, stored } : undefined);
+    if (stored && direction === 'right') showToast('success', t('applied'));
   };
 
-  if (application || queued) {
+  // Leaving at once would hand the second half of a double tap to the job underneath.
+  useEffect(() => {
+    if (!choice?.stored) return;
+    const timer = setTimeout(onDecided, DOUBLE_TAP_MS);
+    return () => clearTimeout(timer);
+  }, [choice, onDecided]);
+
+  if (!choice && (application || queued)) {
     return (
       <>
         <View className="min-h-9 flex-row flex-wrap items-center justify-between gap-2">
@@ -58,8 +64,17 @@ export function JobActions({ job, onDecided }: Props): ReactElement {
   if (job.open === false) return <Notice kind="warning" icon="lock-closed" text={t('errors:job_not_open')} />;
   return (
     <ButtonRow>
-      <Button variant="secondary" label={t('discover:skip')} onPress={() => void choose('left')} />
-      <Button label={t('discover:apply')} onPress={() => void choose('right')} />
+      <Button
+        variant="secondary"
+        label={t('discover:skip')}
+        busy={choice?.direction === 'left'}
+        onPress={() => void choose('left')}
+      />
+      <Button
+        label={t('discover:apply')}
+        busy={choice?.direction === 'right'}
+        onPress={() => void choose('right')}
+      />
     </ButtonRow>
   );
 }

@@ -8,6 +8,9 @@ import { showToast } from '@/lib/device/toast';
 import { swipeJob } from '@/lib/features/discover/swipes';
 import { askForNotificationsOnce } from '@/lib/features/notifications/permission';
 
+/** A second press within this time was meant for the same job. */
+export const DOUBLE_TAP_MS = 300;
+
 /** Applies to a job or skips it, and says whether the device has stored that. */
 export function useDecide(): (card: JobCard, direction: SwipeDirection) => Promise<boolean> {
   const { t } = useTranslation('discover');

@@ -5,7 +5,7 @@ import type { JobCard } from '@/domain/types/job';
 import { api } from '@/lib/api/client';
 import { useOutbox } from '@/lib/core/link';
 import type { QueuedSwipe } from '@/lib/core/outbox/items';
-import { itemsOf, pagedOptions, type PagedQuery, type Pages, patchItem, patchPages } from '@/lib/core/pages';
+import { itemsOf, pagedOptions, type PagedQuery, type Pages, patchPages } from '@/lib/core/pages';
 import { queryClient, refresh } from '@/lib/core/query-client';
 
 export const OWN_APPLICATIONS_KEY = ['applications'];
@@ -57,10 +57,22 @@ export function listNewApplication(card: JobCard, { applicationId, seekerId, cre
   );
 }
 
+/** An answer is news as soon as it arrives: by the next load, it may have been marked as seen along with another. */
+export function updateOwnApplication(changed: Application): void {
+  const answered = changed.status !== 'pending' && changed.status !== 'withdrawn';
+  patchPages<OwnApplication>(OWN_APPLICATIONS_KEY, (items) =>
+    items.map((item) =>
+      item.id === changed.id
+        ? { ...item, ...changed, hasNews: item.hasNews || (answered && item.status === 'pending') }
+        : item,
+    ),
+  );
+}
+
 export function useWithdraw(): UseMutationResult<Application, Error, string> {
   return useMutation({
     mutationFn: (id) => api('POST /applications/:id/withdraw', { id }),
-    onSuccess: (changed) => patchItem(OWN_APPLICATIONS_KEY, changed),
+    onSuccess: updateOwnApplication,
     onSettled: () => refresh(OWN_APPLICATIONS_KEY),
   });
 }

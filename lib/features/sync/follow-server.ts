@@ -1,11 +1,10 @@
 import type { QueryKey } from '@tanstack/react-query';
 import type { StaleTopic } from '@/domain/events';
-import { patchItem } from '@/lib/core/pages';
 import { refresh } from '@/lib/core/query-client';
 import type { AppSocket } from '@/lib/core/socket';
 import { ACCOUNT_KEY, BADGES_KEY } from '@/lib/features/account/account';
 import { APPLICANTS_KEY, updateApplicant } from '@/lib/features/applications/applicants';
-import { OWN_APPLICATIONS_KEY } from '@/lib/features/applications/own-applications';
+import { OWN_APPLICATIONS_KEY, updateOwnApplication } from '@/lib/features/applications/own-applications';
 import { CONVERSATIONS_KEY, patchConversation } from '@/lib/features/chat/conversations';
 import { receiveMessage } from '@/lib/features/chat/messages';
 import { DISCOVER_KEY, jobDetailKey } from '@/lib/features/discover/keys';
@@ -22,7 +21,7 @@ export function followServer(socket: AppSocket, userId: string): void {
   socket.on('data:stale', ({ topic }) => refresh(...STALE_KEYS[topic]));
 
   socket.on('application:update', (application) => {
-    patchItem(OWN_APPLICATIONS_KEY, application);
+    updateOwnApplication(application);
     updateApplicant(application);
     refresh(...STALE_KEYS.applications, jobDetailKey(application.jobId));
     if (application.conversationId) refresh(CONVERSATIONS_KEY);
