@@ -15,7 +15,7 @@ const SHORTEST_HEAD = 4;
 const SHORTEST_SURE_CORRECTION = 9;
 const ACTIVITY = /(?:en|[el][rl]n|ung|ing|ion)$/;
 const PLAIN_VERB_FORM =
-  /(?:[ebdfgkpstxz]n|chn|[el][rl]n|ung|ing|ion|ed|iert|te|st)$|ge.{2,}t$|^(?:nach|vor|zu|auf|ab|um)?(?:be|ver|ent|er|zer|ueber|unter|g|je).{3,}t$/;
+  /(?:[ebdfgkpstxz]n|chn|[el][rl]n|ung|ing|ion|ed|iert|te|[sz]t|elt)$|ge.{2,}t$|^(?:nach|vor|zu|auf|ab|um)?(?:be|ver|ent|er|zer|ueber|unter|g|je).{3,}t$/;
 const NO_PROGRAM = /^(?:an?|the|one|my|home) (?:office|word|outlook)$|^i excel$/;
 const COPING = /^packe?n? (?:das|es)$/;
 const DOING = /^(?:ge)?mach/;

@@ -11,7 +11,8 @@ export const AMBIGUOUS_WORDS = new Set(
   schicht transport ausbau entwurf schild schilder pflanzen einkaeufe tippen drucken pressen heften fuegen
   trocknen kanten schmelzen packe sortieren emails waschen loehne gehaelter calendar calendars pick wellness
   dement texten abschlusspruefung pfand kitten croissants knoedel spaetzle strudel krankenversicherung
-  krankengeld newsletter rohrbruch reception complaints mietvertrag computerprobleme internetprobleme`),
+  krankengeld newsletter rohrbruch reception complaints mietvertrag computerprobleme internetprobleme
+  salate cappuccino espresso heizkoerper rasieren rasiert hecken promotion`),
 );
 
 /** Goods that stand for selling them, but only in a text that names nothing else: "Schuhe", not "Schuhe verpackt". */
@@ -69,7 +70,8 @@ export const EVERYDAY_WORDS = new Set([
   verwende meisten meistens geboren druck zeitdruck blutdruck schmerzen verhalten spanien handeln handelt
   massnahmen tipp tipps mangel kasten geschichte geschichten typen bank rueckkehr kannten aussicht aushalten
   beschweren kennzeichen eintreten einwaende absichten liefen fielen steige steuer steuern hammer code lappen
-  duerfte gelaende haustuer wurst eingekauft ausbildung stau text
+  duerfte gelaende haustuer wurst eingekauft ausbildung stau text salat rase rast
+  geschaeftsleitung geschaeftsfuehrung
   hello hey hi what whats how wie wer thanks thank please sorry goodbye morning evening night nice awesome cool sure maybe
   later whatever something anything everything help skip next back cancel continue example question answer
   over after other better second unemployed retired beginner career most side sort order

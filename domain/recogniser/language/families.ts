@@ -4,7 +4,7 @@ import { stemOf } from './stems';
 const GERMAN = `reinigen putzen saeubern sauber saubermachen wischen schrubben,
   arbeiten schaffen malochen jobben hackeln, stehen stand,
   montieren einbauen installieren aufbauen anbringen zusammenbauen aufstellen anschliessen aufhaengen,
-  pruefen kontrollieren ueberpruefen checken testen, reparieren instandsetzen flicken,
+  pruefen kontrollieren ueberpruefen checken testen, reparieren instandsetzen flicken, kueche kuchl kuchi,
   
   herstellen machen fertigen anfertigen erstellen produzieren zubereiten erzeugen erledigen durchfuehren,
   verlegen legen, wechseln tauschen austauschen auswechseln erneuern, betreuen kuemmern versorgen aufpassen

@@ -11,12 +11,12 @@ export const TOPIC_BY_START = wordGroups(`freight-forwarding fracht spedition, c
   payment-transactions zahlungs, hr-administration personal, time-records arbeitszeit, payroll entgelt,
   order-processing auftrags, quotations angebots, contract-management vertrags, filing akten,
   office-organisation buero sekretariats, marketing werbe, account-management vertriebs, selling verkaufs,
-  customer-service kunden, cash-register kassen, range-planning sortiments, events veranstaltungs messe,
+  customer-service kunden, cash-register kassen, range-planning sortiments, events veranstaltungs,
   meeting-organisation konferenz sitzungs, guest-care gaeste, breakfast-service fruehstuecks,
   menu-planning menue, large-scale-cooking verpflegungs, housekeeping hauswirtschafts, cleaning reinigungs,
   laundry waesche, food-hygiene hygiene, quality-control qualitaets pruef, welding schweiss, assembly montage,
   machine-operation maschinen anlagen, production-work fertigungs produktions, metalworking metall stahl werkstueck,
-  sheet-metal-work blech, plastics-processing kunststoff, woodworking holz, concreting beton, roofing dach,
+  sheet-metal-work blech, plastics-processing kunststoff, concreting beton, roofing dach,
   electrical-installation elektro, cable-laying kabel, pipeline-laying rohr, floor-laying fussboden,
   tiling fliesen, slaughtering schlacht, environmental-protection umwelt, team-leading fuehrungs`);
 

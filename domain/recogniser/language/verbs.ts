@@ -30,7 +30,7 @@ export function possibleInfinitives(word: string, locale: Locale): string[] {
     form.replace(GERMAN_IRREGULAR_END, (end) => GERMAN_IRREGULAR.get(end) ?? end),
     form.replace(/(...)e?t(?:en?)?$/, '$1en').replace(/een$/, 'en'),
     form.replace(/(...)st$/, '$1en').replace(/een$/, 'en'),
-    form.replace(/le$/, 'eln'),
+    form.replace(/le$/, 'eln').replace(/([^i]e[lr])t$/, '$1n'),
     form.replace(/([bdfgkpstxz]|ch)n$/, '$1en'),
   ]);
   return [...new Set(guesses)].filter((guess) => guess !== word);
