@@ -21,6 +21,8 @@ export function createPool(databaseUrl: string, size: number, log: Logger): pg.P
     idleTimeoutMillis: 300_000,
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
     query_timeout: QUERY_TIMEOUT_MS,
+    // Compiling a query takes longer than any of ours runs.
+    options: '-c jit=off',
   });
   // Without listeners on the pool and on each client, a lost connection ends the process.
   pool.on('error', (err) => log.debug({ err }, 'idle database connection dropped'));

@@ -5,6 +5,11 @@ export function subquery<T>(query: SQL): SQL<T> {
   return sql<T>`(${query})`;
 }
 
+/** A value that each run of a prepared query is given under this name. */
+export function given(name: string): SQL {
+  return sql`${sql.placeholder(name)}`;
+}
+
 /** Like `inArray`, but with one parameter however long the list is. */
 export function isAnyOf(column: SQLWrapper, values: readonly string[]): SQL {
   return sql`${column} = any(${sql.param(values)})`;

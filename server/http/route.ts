@@ -13,6 +13,13 @@ export class FileReply {
   ) {}
 }
 
+/** A reply that is JSON text already. */
+export class JsonReply extends FileReply {
+  constructor(json: string) {
+    super(json, { type: 'json' });
+  }
+}
+
 interface Call<E extends Endpoint, A extends Audience> {
   ctx: Context;
   user: A extends 'public' ? undefined : SessionUser;
@@ -27,7 +34,7 @@ type Schemas<E extends Endpoint> = (BodyOf<E> extends undefined
   : { body: BodyOf<E> extends ArrayBuffer ? 'image' : Validator<BodyOf<E>> }) &
   (QueryOf<E> extends undefined ? unknown : { query: Validator<QueryOf<E>> });
 
-type Reply<E extends Endpoint> = ReplyOf<E> extends ArrayBuffer ? FileReply : ReplyOf<E>;
+type Reply<E extends Endpoint> = ReplyOf<E> extends ArrayBuffer ? FileReply : ReplyOf<E> | JsonReply;
 
 export interface Route {
   endpoint: Endpoint;

@@ -1,4 +1,4 @@
-import { type SQL, sql } from 'drizzle-orm';
+import { type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 import {
   boolean,
   doublePrecision,
@@ -14,9 +14,16 @@ import { users } from './accounts';
 import { area, instant, jobStatus, jobType, swipeDirection } from './columns';
 import { companies } from './profiles';
 
-/** Discover reads one index range for each band of 1/8° of latitude. */
+/** A search by area reads one index range for each band of 1/4° of latitude. */
 export function latitudeBand(lat: SQL): SQL<number> {
-  return sql`floor((${lat}) * 8)::int`;
+  return sql`floor((${lat}) * 4)::int`;
+}
+
+/** Discover finds a job by the required skills at these positions, each through an index of its own. */
+export const KEY_POSITIONS = [1, 2];
+
+export function codeAt(codes: SQLWrapper, position: number): SQL<number> {
+  return sql`(${codes}[${sql.raw(String(position))}])`;
 }
 
 /** A deleted job keeps its row, closed, because applications and chats outlive it. */
@@ -33,6 +40,9 @@ export const jobs = pgTable(
     niceSkills: text().array().notNull(),
     requiredCodes: integer().array().notNull(),
     niceCodes: integer().array().notNull(),
+    requiredCount: integer()
+      .notNull()
+      .generatedAlwaysAs(sql`cardinality(required_codes)`),
     description: text().notNull(),
     payText: text(),
     hoursText: text(),
@@ -50,27 +60,33 @@ export const jobs = pgTable(
     createdAt: instant().notNull(),
     deletedAt: instant(),
   },
-  (job) => [
-    // All after lng is there so that scoring never has to visit the table.
-    index('jobs_discover')
-      .on(
-        job.area,
-        job.latBand,
-        job.lng,
-        job.lat,
-        job.createdAt,
-        job.jobType,
-        job.id,
-        job.companyId,
-        job.requiredCodes,
-        job.niceCodes,
-      )
-      .where(sql`${job.status} = 'open' and not ${job.suspended}`),
-    index('jobs_company').on(job.companyId, job.createdAt, job.id),
-    uniqueIndex('jobs_client')
-      .on(job.companyId, job.clientId)
-      .where(sql`${job.clientId} is not null`),
-  ],
+  (job) => {
+    const isListed = sql`${job.status} = 'open' and not ${job.suspended}`;
+    // The search indexes carry these, so that scoring never has to visit the table.
+    const forScoring = [
+      job.requiredCount,
+      job.jobType,
+      job.createdAt,
+      job.id,
+      job.companyId,
+      job.requiredCodes,
+      job.niceCodes,
+    ];
+    return [
+      index('jobs_by_area')
+        .on(job.area, job.latBand, job.lng, job.lat, ...forScoring)
+        .where(isListed),
+      ...KEY_POSITIONS.map((position) =>
+        index(`jobs_by_skill_${position}`)
+          .on(codeAt(job.requiredCodes, position), job.lat, job.lng, job.area, ...forScoring)
+          .where(isListed),
+      ),
+      index('jobs_company').on(job.companyId, job.createdAt, job.id),
+      uniqueIndex('jobs_client')
+        .on(job.companyId, job.clientId)
+        .where(sql`${job.clientId} is not null`),
+    ];
+  },
 );
 
 export const swipes = pgTable(

@@ -2,54 +2,79 @@ import { type SQL, sql } from 'drizzle-orm';
 import { EARTH_RADIUS_KM } from '@/domain/geo';
 import { RETENTION_DAYS } from '@/domain/limits';
 import { jobIsOpenTo } from '@/server/access/policy';
-import { jobs, latitudeBand, swipes } from '@/server/db/schema/jobs';
+import { codeAt, jobs, latitudeBand, swipes } from '@/server/db/schema/jobs';
 import { seekerProfiles as seeker } from '@/server/db/schema/profiles';
-import { distanceKm, isWithinRadius } from './score';
+import { given } from '@/server/db/sql';
+import { isWithinRadius, MATCH, type Match } from './score';
 
-export const seekerId = sql.placeholder('seekerId');
-const now = sql.placeholder('now');
+// Inside a subquery, a value tells the planner nothing, so it keeps one plan and stops making one for each call.
+export const seekerId = sql`(select ${given('seekerId')}::uuid)`;
+const oldestSkip = sql`(select ${given('now')}::timestamptz - ${sql.raw(`interval '${RETENTION_DAYS.skip * 24} hours'`)})`;
 
-/** The distance of a candidate, computed once. */
-export const candidateKm = sql<number>`${jobs}.km`;
+const swipedJobs = sql`select ${swipes.jobId} from ${swipes} where ${swipes.seekerId} = ${seekerId}
+  and not ${swipes.undone} and (${swipes.createdAt} > ${oldestSkip} or ${swipes.direction} = 'right')`;
 
-const hiddenBySwipe = sql`select ${swipes.jobId} from ${swipes}
-  where ${swipes.seekerId} = ${seekerId} and not ${swipes.undone} and (${swipes.direction} = 'right'
-    or ${swipes.createdAt} > ${now}::timestamptz - ${sql.raw(`interval '${RETENTION_DAYS.skip * 24} hours'`)})`;
+/** The same test twice: for many jobs, hashing all the seeker's swipes is faster, and for few, looking each up. */
+export const isUnswiped = {
+  many: sql`${jobs.id} not in (${swipedJobs})`,
+  few: sql`not exists (${swipedJobs} and ${swipes.jobId} = ${jobs.id} offset 0)`,
+};
+
+/** A candidate's match, whose costly parts are computed once. */
+export const CANDIDATE: Match = {
+  ...MATCH,
+  km: sql`${jobs}.km`,
+  requiredHeld: sql`${jobs}.required_held`,
+  niceHeld: sql`${jobs}.nice_held`,
+  niceCount: sql`${jobs}.nice_count`,
+};
 
 /**
- * A FROM and WHERE clause that pairs the seeker with each job that passes all of Discover's rules but area and
- * score. `offset 0` keeps the planner from merging the inner query, so each of its runs is one index range.
+ * A FROM and WHERE clause that pairs the seeker with each open job of their job type within their radius.
+ * `offset 0` keeps the planner from merging the inner query, so each of its runs is one index range.
  */
 function candidates(ranges: SQL, which: SQL): SQL {
   return sql`from ${seeker} ${ranges}
     cross join lateral (
-      select id, area, created_at, required_codes, nice_codes, ${distanceKm} as km from ${jobs}
-      where ${which} and ${jobIsOpenTo(seekerId)} and ${seeker.jobType} in ('both', ${jobs.jobType})
+      select id, area, created_at, required_codes, nice_codes, required_count, ${MATCH.km} as km,
+        ${MATCH.requiredHeld} as required_held, ${MATCH.niceHeld} as nice_held, ${MATCH.niceCount} as nice_count
+      from ${jobs}
+      where ${seeker.jobType} in ('both', ${jobs.jobType}) and ${which} and ${jobIsOpenTo(seekerId)}
       offset 0) ${jobs}
-    where ${seeker.userId} = ${seekerId} and not ${seeker.paused}
-      and ${isWithinRadius(candidateKm)} and ${jobs.id} not in (${hiddenBySwipe})`;
+    where ${seeker.userId} = ${seekerId} and not ${seeker.paused} and ${isWithinRadius(CANDIDATE)}`;
 }
 
 // The circle's reach in degrees, a metre wider than it is. Over a pole or the date line, all longitudes count.
 const reach = sql`
   cross join lateral (select degrees((${seeker.radiusKm} + 0.001::float8) / ${sql.raw(String(EARTH_RADIUS_KM))}) as lat) north
-  cross join lateral (select asind(least(1, sind(north.lat) / greatest(cosd(${seeker.lat}), 1e-9))) as lng) east
+  cross join lateral (select asind(least(1, sind(north.lat) / greatest(cosd(${seeker.lat}), 1e-9))) as lng offset 0) east
   cross join lateral (select north.lat,
     case when east.lng < 90 and abs(${seeker.lng}) + east.lng <= 180 then east.lng else 360 end as lng offset 0) reach`;
 
-export function nearbyCandidates(areas: SQL, which: SQL): SQL {
+const isInReach = sql`${jobs.lat} between ${seeker.lat} - reach.lat and ${seeker.lat} + reach.lat
+  and ${jobs.lng} between ${seeker.lng} - reach.lng and ${seeker.lng} + reach.lng`;
+
+// `is true` keeps this a filter. As an index condition, it would repeat the scan for each area.
+const isInOwnArea = sql`(${jobs.area} = any(${seeker.areas})) is true`;
+
+export function candidatesInAreas(areas: SQL, which: SQL): SQL {
+  const [south, north] = [sql`${seeker.lat} - reach.lat`, sql`${seeker.lat} + reach.lat`].map(latitudeBand);
   return candidates(
-    sql`${reach}
-      cross join unnest(${areas}) wanted(area)
-      cross join generate_series(
-        ${latitudeBand(sql`${seeker.lat} - reach.lat`)}, ${latitudeBand(sql`${seeker.lat} + reach.lat`)}) band`,
-    sql`${jobs.area} = wanted.area and ${jobs.latBand} = band
-      and ${jobs.lng} between ${seeker.lng} - reach.lng and ${seeker.lng} + reach.lng and ${which}`,
+    sql`${reach} cross join lateral (select area, generate_series(${south}, ${north}) as band from unnest(${areas}) area) wanted`,
+    sql`${jobs.area} = wanted.area and ${jobs.latBand} = wanted.band and ${isInReach} and ${which}`,
+  );
+}
+
+/** Those in the seeker's areas whose required skill at this position the seeker has. */
+export function candidatesBySkillAt(position: number, which: SQL): SQL {
+  return candidates(
+    sql`${reach} cross join unnest(${seeker.skillCodes}) own(code)`,
+    sql`${codeAt(jobs.requiredCodes, position)} = own.code and ${isInReach} and ${isInOwnArea} and ${which}`,
   );
 }
 
 export function candidatesAmong(which: SQL): SQL {
-  return candidates(sql``, sql`${which} and ${jobs.area} = any(${seeker.areas})`);
+  return candidates(sql``, sql`${which} and ${isInOwnArea}`);
 }
 
 /** Without one, a job stays below the lowest score that Discover shows. */

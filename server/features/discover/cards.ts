@@ -1,68 +1,64 @@
-import { desc, eq, type SQL, sql } from 'drizzle-orm';
-import type { JobCard } from '@/domain/types/job';
+import { eq, type SQL, sql } from 'drizzle-orm';
 import type { Context } from '@/server/context';
 import { prepared } from '@/server/db/client';
 import { jobs } from '@/server/db/schema/jobs';
 import { companies, seekerProfiles as seeker } from '@/server/db/schema/profiles';
+import { given, only } from '@/server/db/sql';
 import { jobSummaryFields } from '@/server/features/jobs/postings';
-import { candidateKm, candidatesAmong, nearbyCandidates, seekerId, sharesRequiredSkill } from './candidates';
-import { distanceKm, MIN_SCORE, score } from './score';
+import { candidatesAmong, seekerId } from './candidates';
+import { bestNearby, bestOf } from './ranking';
+import { MATCH, score } from './score';
 
-const DECK_SIZE = 50;
 const OTHER_JOBS_SHOWN = 5;
+
+function askedSkills(which: SQL): SQL<string[]> {
+  return sql`array(select skill from unnest(${jobs.requiredSkills} || ${jobs.niceSkills}) skill where ${which})`;
+}
 
 export const cardFields = {
   ...jobSummaryFields,
+  createdAt: sql<string>`to_char(${jobs.createdAt} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`,
   companyName: companies.name,
   logoUrl: companies.logoUrl,
   replySpeed: companies.replySpeed,
   score: score(),
-  distanceKm: sql<number>`round(${distanceKm} * 10) / 10`,
-  matchedSkills: sql<
-    string[]
-  >`array(select skill from unnest(${jobs.requiredSkills} || ${jobs.niceSkills}) skill
-    where skill = any(${seeker.skills}))`,
+  distanceKm: sql<number>`round(${MATCH.km} * 10) / 10`,
+  matchedSkills: askedSkills(sql`skill = any(${seeker.skills})`),
+  missingSkills: askedSkills(sql`skill <> all(${seeker.skills})`),
 };
 
-export function withMissingSkills<Card extends Omit<JobCard, 'missingSkills'>>(card: Card): Card & JobCard {
-  const asked = [...card.requiredSkills, ...card.niceSkills];
-  return { ...card, missingSkills: asked.filter((skill) => !card.matchedSkills.includes(skill)) };
-}
-
-type Ranking = (ctx: Context, values: { seekerId: string } & Record<string, string>) => Promise<JobCard[]>;
-
-/** Scores the candidates, then loads the best few alone. */
-function ranking(name: string, candidates: SQL, limit: number): Ranking {
-  const query = prepared((db) =>
-    db
-      .select(cardFields)
-      .from(
-        sql`(select ${jobs.id}, ${score({ km: candidateKm })} as score ${candidates}
-          order by score desc, ${jobs.createdAt} desc, ${jobs.id} desc limit ${sql.raw(String(limit))}) best`,
-      )
-      .innerJoin(jobs, eq(jobs.id, sql`best.id`))
-      .innerJoin(companies, eq(companies.id, jobs.companyId))
-      .innerJoin(seeker, eq(seeker.userId, seekerId))
-      .where(sql`best.score >= ${MIN_SCORE}`)
-      .orderBy(desc(sql`best.score`), desc(jobs.createdAt), desc(jobs.id))
-      .prepare(name),
-  );
-  return async (ctx, values) => {
-    const cards = await query(ctx.db).execute({ ...values, now: ctx.clock().toISOString() });
-    return cards.map(withMissingSkills);
-  };
-}
-
-export const suggestJobs = ranking(
-  'suggest_jobs',
-  nearbyCandidates(sql`${seeker.areas}`, sharesRequiredSkill),
-  DECK_SIZE,
+const cardColumns = sql.join(
+  Object.entries({ ...cardFields, score: sql`best.score` }).map(
+    ([key, field]) => sql`${field} as ${sql.identifier(key)}`,
+  ),
+  sql`, `,
 );
 
-export const suggestOtherJobsOfCompany = ranking(
+/** Gives a JobCard[] as JSON text, which PostgreSQL writes in less time than Node takes to read the rows. */
+type Cards = (ctx: Context, values: { seekerId: string } & Record<string, string>) => Promise<string>;
+
+function cardsOf(name: string, ranking: SQL): Cards {
+  const query = prepared((db) =>
+    db
+      .select({ json: sql<string>`array_to_json(cards)::text` })
+      .from(
+        sql`(select array(select card from (${ranking}) best
+          join ${seeker} on ${eq(seeker.userId, seekerId)}
+          cross join lateral (select ${cardColumns} from ${jobs}
+            join ${companies} on ${eq(companies.id, jobs.companyId)} where ${jobs.id} = best.id offset 0) card
+          order by best.score desc, best.created_at desc, best.id desc) as cards) found`,
+      )
+      .prepare(name),
+  );
+  return async (ctx, values) =>
+    only(await query(ctx.db).execute({ ...values, now: ctx.clock().toISOString() })).json;
+}
+
+export const suggestJobs = cardsOf('suggest_jobs', bestNearby);
+
+const isOtherJobOfCompany = sql`${jobs.companyId} = ${given('companyId')} and ${jobs.id} <> ${given('jobId')}`;
+
+export const suggestOtherJobsOfCompany = cardsOf(
   'suggest_other_jobs',
-  candidatesAmong(
-    sql`${jobs.companyId} = ${sql.placeholder('companyId')} and ${jobs.id} <> ${sql.placeholder('jobId')}`,
-  ),
-  OTHER_JOBS_SHOWN,
+  bestOf(candidatesAmong(isOtherJobOfCompany), OTHER_JOBS_SHOWN),
 );

@@ -8,20 +8,20 @@ import { conversations } from '@/server/db/schema/chat';
 import { jobs } from '@/server/db/schema/jobs';
 import { companies, seekerProfiles as seeker } from '@/server/db/schema/profiles';
 import { townsAround } from '@/server/features/places/geocoder';
-import { cardFields, suggestOtherJobsOfCompany, withMissingSkills } from './cards';
-import { distancePoints, nicePoints, requiredPoints, WEIGHTS } from './score';
+import { cardFields, suggestOtherJobsOfCompany } from './cards';
+import { MATCH, points, WEIGHTS } from './score';
 
 const MAP = { towns: 14, minReachKm: 15, maxReachKm: 150 };
 
 export async function readJobDetail(ctx: Context, seekerId: string, jobId: string): Promise<JobDetail> {
-  const { points, position, home, application, conversationId, ...job } = orForbidden(
+  const { earned, position, home, application, conversationId, ...job } = orForbidden(
     await ctx.db
       .select({
         ...cardFields,
         description: jobs.description,
         companyDescription: companies.description,
         open: jobIsOpenTo(seekerId),
-        points: { required: requiredPoints(), nice: nicePoints(), distance: distancePoints() },
+        earned: points(MATCH),
         position: { lat: jobs.lat, lng: jobs.lng },
         home: { lat: seeker.lat, lng: seeker.lng },
         application: { id: applications.id, status: applications.status },
@@ -38,15 +38,17 @@ export async function readJobDetail(ctx: Context, seekerId: string, jobId: strin
   const halfway = { lat: (location.lat + home.lat) / 2, lng: (location.lng + home.lng) / 2 };
   const reachKm = Math.min(Math.max(job.distanceKm, MAP.minReachKm), MAP.maxReachKm);
   return {
-    ...withMissingSkills(job),
+    ...job,
     scoreParts: {
-      required: { points: points.required, outOf: WEIGHTS.required },
-      nice: { points: points.nice, outOf: WEIGHTS.nice },
-      distance: { points: points.distance, outOf: WEIGHTS.distance },
+      required: { points: earned.required, outOf: WEIGHTS.required },
+      nice: { points: earned.nice, outOf: WEIGHTS.nice },
+      distance: { points: earned.distance, outOf: WEIGHTS.distance },
     },
     location,
     nearbyTowns: townsAround(halfway, reachKm, MAP.towns),
     application: application && { ...application, conversationId },
-    otherJobs: await suggestOtherJobsOfCompany(ctx, { seekerId, jobId, companyId: job.companyId }),
+    otherJobs: JSON.parse(
+      await suggestOtherJobsOfCompany(ctx, { seekerId, jobId, companyId: job.companyId }),
+    ),
   };
 }

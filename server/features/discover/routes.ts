@@ -1,12 +1,14 @@
-import { type Route, route } from '@/server/http/route';
+import { JsonReply, type Route, route } from '@/server/http/route';
 import { suggestJobs } from './cards';
 import { readJobDetail } from './job-detail';
 import { findOpportunities } from './opportunities';
 
 export const discoverRoutes: Route[] = [
-  route('GET /jobs/suggested', { for: 'seeker' }, async ({ ctx, user }) => ({
-    items: await suggestJobs(ctx, { seekerId: user.id }),
-  })),
+  route(
+    'GET /jobs/suggested',
+    { for: 'seeker' },
+    async ({ ctx, user }) => new JsonReply(`{"items":${await suggestJobs(ctx, { seekerId: user.id })}}`),
+  ),
 
   route('GET /jobs/:id/detail', { for: 'seeker' }, ({ ctx, user, id }) => readJobDetail(ctx, user.id, id)),
 

@@ -1,4 +1,6 @@
+import { OCCUPATIONS } from '@/domain/catalogue/occupations';
 import { SKILLS } from '@/domain/catalogue/skills';
+import { Tally } from '@/domain/catalogue/tally';
 import type { Db } from '@/server/db/client';
 import { skillCodes } from '@/server/db/schema/profiles';
 import { invalidInput } from '@/server/validate';
@@ -10,9 +12,17 @@ export async function loadSkillCodes(db: Db): Promise<SkillCodes> {
   return new Map(rows.map(({ skillId, code }) => [skillId, code]));
 }
 
+/** Rare skills get the low numbers, so they come first in a job's list, where they narrow Discover's search most. */
 export async function numberNewSkills(db: Db): Promise<void> {
   const known = await loadSkillCodes(db);
-  const added = SKILLS.filter(({ id }) => !known.has(id)).map(({ id }) => ({ skillId: id }));
+  const uses = new Tally<string>();
+  SKILLS.forEach(({ id }) => uses.add(id, 0));
+  OCCUPATIONS.forEach(({ skills }) => skills.forEach((id) => uses.add(id, 1)));
+  const added = uses
+    .ranked()
+    .reverse()
+    .filter((id) => !known.has(id))
+    .map((skillId) => ({ skillId }));
   if (added.length > 0) await db.insert(skillCodes).values(added);
 }
 
