@@ -1,10 +1,13 @@
-import { and, eq, isNull, sql } from 'drizzle-orm';
+import { and, eq, isNull } from 'drizzle-orm';
 import type { Context } from './context';
 import { type Db, dbOf, prepared } from './db/client';
 import { isDeadlock } from './db/failures';
 import { users } from './db/schema/accounts';
+import { given } from './db/sql';
 import { Refusal } from './errors';
 import type { Realtime } from './realtime/realtime';
+
+type Effect = () => unknown;
 
 /** One transaction. Its events and effects go out after the commit, and never after a rollback. */
 export interface Work {
@@ -13,15 +16,16 @@ export interface Work {
   now: string;
   emit: Realtime['emit'];
   /** An effect is not waited for, and its failure fails no request. */
-  afterCommit: (effect: () => unknown) => void;
+  afterCommit: (effect: Effect) => void;
 }
 
 type Task<T> = (work: Work) => Promise<T>;
 
 const DEADLOCK_RETRIES = 2;
+const EFFECTS_AT_ONCE = 10;
 
-async function attempt<T>(ctx: Context, task: Task<T>): Promise<T> {
-  const effects: (() => unknown)[] = [];
+async function attempt<T>(ctx: Context, task: Task<T>): Promise<{ result: T; effects: Effect[] }> {
+  const effects: Effect[] = [];
   const afterCommit: Work['afterCommit'] = (effect) => effects.push(effect);
   const emit: Work['emit'] = (userIds, event, payload) =>
     afterCommit(() => ctx.realtime.emit(userIds, event, payload));
@@ -34,12 +38,7 @@ async function attempt<T>(ctx: Context, task: Task<T>): Promise<T> {
     const result = await task({ ctx, db: dbOf(client), now: ctx.clock().toISOString(), emit, afterCommit });
     await client.query('commit');
     reusable = true;
-    for (const effect of effects) {
-      Promise.resolve()
-        .then(effect)
-        .catch((err: unknown) => ctx.log.warn({ err }, 'effect failed after the commit'));
-    }
-    return result;
+    return { result, effects };
   } catch (error) {
     if (error instanceof Refusal) {
       await client.query('rollback');
@@ -51,10 +50,22 @@ async function attempt<T>(ctx: Context, task: Task<T>): Promise<T> {
   }
 }
 
+/** A closing job has thousands. Started all at once, they would queue up ahead of everyone's chat messages. */
+async function startEffects(ctx: Context, effects: Effect[]): Promise<void> {
+  for (const [index, effect] of effects.entries()) {
+    if (index > 0 && index % EFFECTS_AT_ONCE === 0) await ctx.realtime.drain();
+    Promise.resolve()
+      .then(effect)
+      .catch((err: unknown) => ctx.log.warn({ err }, 'effect failed after the commit'));
+  }
+}
+
 export async function transact<T>(ctx: Context, task: Task<T>): Promise<T> {
   for (let retries = 0; ; retries++) {
     try {
-      return await attempt(ctx, task);
+      const { result, effects } = await attempt(ctx, task);
+      await startEffects(ctx, effects);
+      return result;
     } catch (error) {
       if (!isDeadlock(error) || retries === DEADLOCK_RETRIES) throw error;
     }
@@ -65,7 +76,7 @@ const holdAccount = prepared((db) =>
   db
     .select({ id: users.id })
     .from(users)
-    .where(and(eq(users.id, sql.placeholder('id')), isNull(users.deletedAt), isNull(users.suspendedAt)))
+    .where(and(eq(users.id, given('id')), isNull(users.deletedAt), isNull(users.suspendedAt)))
     .for('share')
     .prepare('hold_account'),
 );

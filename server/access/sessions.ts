@@ -1,5 +1,5 @@
 import { addDays } from 'date-fns/addDays';
-import { and, eq, gt, lte, type SQL, sql } from 'drizzle-orm';
+import { and, eq, gt, lte, type SQL } from 'drizzle-orm';
 import { jwtVerify, SignJWT } from 'jose';
 import { RETENTION_DAYS } from '@/domain/limits';
 import type { TokenClaims } from '@/domain/types/account';
@@ -7,7 +7,7 @@ import type { Role } from '@/domain/vocabulary';
 import type { Context } from '@/server/context';
 import { prepared } from '@/server/db/client';
 import { sessions } from '@/server/db/schema/accounts';
-import { only } from '@/server/db/sql';
+import { given, only } from '@/server/db/sql';
 import { Refusal } from '@/server/errors';
 import type { Work } from '@/server/work';
 
@@ -84,7 +84,7 @@ const liveSession = prepared((db) =>
   db
     .select({ id: sessions.id })
     .from(sessions)
-    .where(and(eq(sessions.id, sql.placeholder('id')), gt(sessions.expiresAt, sql.placeholder('now'))))
+    .where(and(eq(sessions.id, given('id')), gt(sessions.expiresAt, given('now'))))
     .prepare('live_session'),
 );
 

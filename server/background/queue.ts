@@ -1,4 +1,6 @@
 import { type SQL, sql, type SQLWrapper } from 'drizzle-orm';
+import { prepared } from '@/server/db/client';
+import { given } from '@/server/db/sql';
 import type { Work } from '@/server/work';
 
 /** The background tasks that a request can queue, with their payloads. */
@@ -18,6 +20,16 @@ interface QueuedJob<Payload> {
   runAt?: Date;
 }
 
+const addJobs = prepared((db) =>
+  db
+    .select({
+      added: sql`count(graphile_worker.add_job(${given('task')}, job.payload, run_at => job."runAt",
+        job_key => ${given('task')} || ':' || job.key, job_key_mode => 'preserve_run_at'))`,
+    })
+    .from(sql`json_to_recordset(${given('jobs')}) as job(payload json, key text, "runAt" timestamptz)`)
+    .prepare('add_jobs'),
+);
+
 /** Queues in the caller's transaction, so a job exists exactly if its event does. */
 export async function enqueue<Task extends keyof QueuedTasks>(
   { db }: Work,
@@ -25,10 +37,7 @@ export async function enqueue<Task extends keyof QueuedTasks>(
   jobs: QueuedJob<QueuedTasks[Task]>[],
 ): Promise<void> {
   if (jobs.length === 0) return;
-  await db.execute(sql`
-    select count(graphile_worker.add_job(
-      ${task}, job.payload, run_at => job."runAt", job_key => ${task} || ':' || job.key, job_key_mode => 'preserve_run_at'))
-    from json_to_recordset(${JSON.stringify(jobs)}) as job(payload json, key text, "runAt" timestamptz)`);
+  await addJobs(db).execute({ task, jobs: JSON.stringify(jobs) });
 }
 
 /** Takes back the waiting jobs of any task that were queued under this key. */

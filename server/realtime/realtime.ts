@@ -16,6 +16,8 @@ export interface Realtime {
     payload: Parameters<ServerEvents[Event]>[0],
   ) => void;
   disconnect: (rooms: string[]) => void;
+  /** Resolves when all that was emitted so far has left this process. */
+  drain: () => Promise<void>;
   close: () => Promise<void>;
 }
 
@@ -42,6 +44,7 @@ export function createRealtime(databaseUrl: string, log: Logger): Realtime {
     disconnect: (rooms) => {
       if (rooms.length > 0) io.in(rooms).disconnectSockets(true);
     },
+    drain: relay.drain,
     close: async () => {
       await relay.drain();
       // The operator's commands only emit, and Socket.IO cannot close a server that was never attached.

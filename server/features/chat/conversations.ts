@@ -1,7 +1,7 @@
 import { and, eq, type SQL, sql } from 'drizzle-orm';
 import type { Conversation } from '@/domain/types/chat';
 import type { Page } from '@/domain/types/list';
-import { DELETED_USER, OTHER_ROLE } from '@/domain/vocabulary';
+import { DELETED_USER, OTHER_ROLE, type Role } from '@/domain/vocabulary';
 import { isPartyToConversation, orForbidden } from '@/server/access/policy';
 import type { Actor } from '@/server/access/sessions';
 import type { Db } from '@/server/db/client';
@@ -33,7 +33,7 @@ const PARTIES = {
   },
 };
 
-export function isOwnConversation(user: Actor, conversationId: string): SQL {
+export function isOwnConversation(user: { id: string | SQL; role: Role }, conversationId: string | SQL): SQL {
   return sql`${eq(conversations.id, conversationId)} and ${isPartyToConversation(user)}`;
 }
 

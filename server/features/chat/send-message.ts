@@ -5,23 +5,55 @@ import type { Message } from '@/domain/types/chat';
 import { OTHER_ROLE } from '@/domain/vocabulary';
 import { orForbidden } from '@/server/access/policy';
 import type { Actor } from '@/server/access/sessions';
+import { prepared } from '@/server/db/client';
 import { conversations, messages } from '@/server/db/schema/chat';
-import { only } from '@/server/db/sql';
+import { given, only } from '@/server/db/sql';
 import { Refusal } from '@/server/errors';
 import { notify } from '@/server/features/notifications/notify';
 import type { Work } from '@/server/work';
 import { checkInterviewStep } from './interview';
 import { lockConversation } from './lock-conversation';
 
-export async function sendMessage(work: Work, sender: Actor, input: MessageInput): Promise<Message> {
-  const { db, now } = work;
-  const { conversationId, clientId, body } = input;
-  const locked = await lockConversation(db, sender, conversationId);
-
-  const [first] = await db
+const firstTry = prepared((db) =>
+  db
     .select()
     .from(messages)
-    .where(and(eq(messages.senderId, sender.id), eq(messages.clientId, clientId)));
+    .where(and(eq(messages.senderId, given('senderId')), eq(messages.clientId, given('clientId'))))
+    .prepare('first_try_of_message'),
+);
+
+const append = prepared((db) => {
+  const advance = db
+    .update(conversations)
+    .set({
+      lastSeq: given('seq'),
+      lastMessageAt: given('sentAt'),
+      seekerUnread: given('seekerUnread'),
+      employerUnread: given('employerUnread'),
+    })
+    .where(eq(conversations.id, given('conversationId')));
+  return db
+    .with(db.$with('advanced').as(advance))
+    .insert(messages)
+    .values({
+      conversationId: given('conversationId'),
+      seq: given('seq'),
+      senderId: given('senderId'),
+      clientId: given('clientId'),
+      body: given('body'),
+      interview: given('interview'),
+      sentAt: given('sentAt'),
+    })
+    .returning()
+    .prepare('append_message');
+});
+
+export async function sendMessage(work: Work, sender: Actor, input: MessageInput): Promise<Message> {
+  const { db, now } = work;
+  const { conversationId, clientId } = input;
+  const locked = await lockConversation(db, sender, conversationId);
+
+  const [first] = await firstTry(db).execute({ senderId: sender.id, clientId });
   if (first) return first;
 
   const conversation = orForbidden(locked);
@@ -33,15 +65,9 @@ export async function sendMessage(work: Work, sender: Actor, input: MessageInput
   // The clock was read before the lock was won, and times must not run backwards in a chat.
   const sentAt = max([now, conversation.lastMessageAt]).toISOString();
   const unread = `${OTHER_ROLE[sender.role]}Unread` as const;
-  await db
-    .update(conversations)
-    .set({ lastSeq: seq, lastMessageAt: sentAt, [unread]: conversation[unread] + 1 })
-    .where(eq(conversations.id, conversationId));
+  const counts = { ...conversation, [unread]: conversation[unread] + 1 };
   const message = only(
-    await db
-      .insert(messages)
-      .values({ conversationId, seq, senderId: sender.id, clientId, body, interview, sentAt })
-      .returning(),
+    await append(db).execute({ ...counts, ...input, senderId: sender.id, seq, interview, sentAt }),
   );
 
   const { seekerId, employerUserId, jobId, jobTitle } = conversation;

@@ -2,8 +2,10 @@ import { addMinutes } from 'date-fns/addMinutes';
 import { type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 import type { PushPayload } from '@/domain/events';
 import { enqueue } from '@/server/background/queue';
+import { prepared } from '@/server/db/client';
 import { users } from '@/server/db/schema/accounts';
 import { notices } from '@/server/db/schema/notifications';
+import { given } from '@/server/db/sql';
 import type { Work } from '@/server/work';
 
 export const MINUTES_UNTIL_MAIL = 3;
@@ -27,26 +29,35 @@ export function queueDigests(work: Work, userIds: string[], runAt: Date): Promis
   return enqueue(work, 'mail_digest', jobs);
 }
 
+// The planner takes any list for a hundred rows, and would join that many by reading all users.
+const noteWanted = prepared((db) =>
+  db
+    .with(
+      db.$with('wanted', {}).as(sql`
+        select due.*, ${users.notifyByEmail} as by_email
+        from json_to_recordset(${given('notices')}) as due(index int, "userId" uuid, "subjectId" uuid, kind notice_kind)
+        cross join lateral (
+          select * from ${users} where ${users.id} = due."userId" and ${wantsNotice(sql`due.kind`)} limit 1) ${users}`),
+      db.$with('noted', {}).as(sql`
+        insert into ${notices} (user_id, kind, subject_id, created_at)
+        select "userId", kind, "subjectId", ${given('now')} from wanted where by_email
+        on conflict do nothing returning subject_id`),
+    )
+    .select({ index: sql<number>`index`, noted: sql<boolean>`"subjectId" in (select subject_id from noted)` })
+    .from(sql`wanted`)
+    .prepare('note_wanted'),
+);
+
 /** Pushes to those whose settings want it, and notes it for a mail in case it stays unseen. */
 export async function notify(work: Work, due: Notice[]): Promise<void> {
   if (due.length === 0) return;
-  const given = due.map(({ userId, subjectId, payload }, index) => ({
+  const numbered = due.map(({ userId, subjectId, payload }, index) => ({
     index,
     userId,
     subjectId,
     kind: payload.kind,
   }));
-  const { rows } = await work.db.execute<{ index: number; noted: boolean }>(sql`
-    with wanted as (
-      select given.*, ${users.notifyByEmail} as by_email
-      from json_to_recordset(${JSON.stringify(given)}) as given(index int, "userId" uuid, "subjectId" uuid, kind notice_kind)
-      join ${users} on ${users.id} = given."userId" and ${wantsNotice(sql`given.kind`)}
-    ), noted as (
-      insert into ${notices} (user_id, kind, subject_id, created_at)
-      select "userId", kind, "subjectId", ${work.now} from wanted where by_email
-      on conflict do nothing returning subject_id
-    )
-    select index, "subjectId" in (select subject_id from noted) as noted from wanted order by index`);
+  const rows = await noteWanted(work.db).execute({ notices: JSON.stringify(numbered), now: work.now });
 
   const noted = new Map(rows.map((row) => [row.index, row.noted]));
   for (const { userId, payload } of due.filter((_notice, index) => noted.has(index))) {

@@ -1,7 +1,8 @@
-import { eq, sql } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import type { Db } from '@/server/db/client';
 import { refersToMissingRow } from '@/server/db/failures';
 import { pushTokens } from '@/server/db/schema/notifications';
+import { given } from '@/server/db/sql';
 import { Refusal } from '@/server/errors';
 import type { Realtime } from '@/server/realtime/realtime';
 import type { PushGateway } from './push-gateway';
@@ -11,7 +12,7 @@ export function createSocketPush(db: Db, realtime: Realtime): PushGateway {
   const registeredSessions = db
     .select({ id: pushTokens.sessionId })
     .from(pushTokens)
-    .where(eq(pushTokens.userId, sql.placeholder('userId')))
+    .where(eq(pushTokens.userId, given('userId')))
     .prepare('registered_sessions');
 
   return {
