@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from 'node:util';
 import { and, eq } from 'drizzle-orm';
 import { type JobChange, type JobInput, skillsOverlap } from '@/domain/schemas/job';
 import type { Company } from '@/domain/types/account';
@@ -86,13 +87,11 @@ export async function changeJob(
     change.lat !== undefined ||
     change.lng !== undefined ||
     (change.address !== undefined && change.address !== job.address);
-  const values = {
-    ...change,
-    ...codesOf(work, { ...job, ...change }),
-    ...(moves && placeOf(change, company)),
-  };
+  const codes = codesOf(work, { ...job, ...change });
+  const values = { ...change, ...codes, ...(moves && placeOf(change, company)) };
   const posting = await updateLockedJob(work, employerId, jobId, values);
-  if (change.requiredSkills || change.niceSkills) await refreshSkillFit(work, eq(applications.jobId, jobId));
+  if (!isDeepStrictEqual(codes, { requiredCodes: job.requiredCodes, niceCodes: job.niceCodes }))
+    await refreshSkillFit(work, eq(applications.jobId, jobId));
   return posting;
 }
 

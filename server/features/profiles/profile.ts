@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from 'node:util';
 import { eq } from 'drizzle-orm';
 import type { ProfileInput } from '@/domain/schemas/profile';
 import type { SeekerProfile } from '@/domain/types/account';
@@ -16,6 +17,11 @@ export async function saveProfile(work: Work, userId: string, input: ProfileInpu
     skillCodes: encodeSkills(work.ctx.skillCodes, input.skills, 'skills'),
     updatedAt: work.now,
   };
+  const [before] = await work.db
+    .select({ skillCodes: seekerProfiles.skillCodes })
+    .from(seekerProfiles)
+    .where(eq(seekerProfiles.userId, userId))
+    .for('no key update');
   const profile = only(
     await work.db
       .insert(seekerProfiles)
@@ -23,7 +29,8 @@ export async function saveProfile(work: Work, userId: string, input: ProfileInpu
       .onConflictDoUpdate({ target: seekerProfiles.userId, set: values })
       .returning(profileFields),
   );
-  await refreshSkillFit(work, eq(applications.seekerId, userId));
+  if (!isDeepStrictEqual(before?.skillCodes, values.skillCodes))
+    await refreshSkillFit(work, eq(applications.seekerId, userId));
   work.emit([userId], 'data:stale', { topic: 'account' });
   return profile;
 }

@@ -55,22 +55,29 @@ async function recentMessages(
   targetId: string,
   conversationId?: string,
 ): Promise<string[]> {
+  const latest = db
+    .select()
+    .from(messages)
+    .where(eq(messages.conversationId, conversations.id))
+    .orderBy(desc(messages.seq))
+    .limit(RECENT_MESSAGES)
+    .as('latest');
   const recent = await db
     .select({
-      senderId: messages.senderId,
-      sentAt: messages.sentAt,
-      body: messages.body,
-      interview: messages.interview,
+      senderId: latest.senderId,
+      sentAt: latest.sentAt,
+      body: latest.body,
+      interview: latest.interview,
     })
-    .from(messages)
-    .innerJoin(conversations, eq(conversations.id, messages.conversationId))
+    .from(conversations)
+    .crossJoinLateral(latest)
     .where(
       and(
         isBetween(conversations, pairOf(reporter, targetId)),
         conversationId ? eq(conversations.id, conversationId) : undefined,
       ),
     )
-    .orderBy(desc(messages.sentAt), desc(messages.seq))
+    .orderBy(desc(latest.sentAt), desc(latest.seq))
     .limit(RECENT_MESSAGES);
   return recent
     .reverse()
