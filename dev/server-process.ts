@@ -4,10 +4,12 @@ import { join } from 'node:path';
 import { createInterface } from 'node:readline';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { promisify } from 'node:util';
+import manifest from '@/package.json';
 import { localEnvironment } from './environment';
 import { freePort } from './loopback';
 
 const START_LIMIT_MS = 60_000;
+const NODE_FLAGS = manifest.scripts.start.split(' ').filter((word) => word.startsWith('--'));
 
 export interface ServerOptions {
   /** What `buildServer` or `npm run build -- --out` was given. */
@@ -51,7 +53,7 @@ function isHealthy(url: string): Promise<boolean> {
 export async function startServerProcess(options: ServerOptions): Promise<ServerProcess> {
   const port = options.port ?? (await freePort());
   const url = `http://localhost:${port}`;
-  const child = spawn(process.execPath, ['--enable-source-maps', join(options.folder, 'server/main.mjs')], {
+  const child = spawn(process.execPath, [...NODE_FLAGS, join(options.folder, 'server/main.mjs')], {
     env: {
       ...process.env,
       ...localEnvironment(options.databaseUrl, url),
