@@ -44,7 +44,7 @@ test('a crash in Chat is reported without personal data, and has a way back', as
   await once(receiver.close(), 'close');
   await Promise.all([
     page.waitForEvent('requestfailed', (request) => request.url().includes(port)),
-    page.reload(),
+    page.goto(`/chat/${conversationId}`),
   ]);
   await page.getByRole('button', { name: 'Go to the start' }).click();
   await expect(page.getByRole('heading', { name: 'My Jobs' })).toBeVisible();

@@ -46,7 +46,7 @@ export function SettingsScreen(): ReactElement {
           <View className={column}>
             <ProfileCard />
             <SettingsCard title={t('language')}>
-              <View className="px-4 pb-4">
+              <View className="p-4">
                 <LanguageChoice />
               </View>
             </SettingsCard>
