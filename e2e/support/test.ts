@@ -12,7 +12,7 @@ export const SMALL_PHONE = { width: 320, height: 568 };
 export const LAPTOP = { width: 1280, height: 800 };
 
 // What Chromium itself logs for a refused or cut request.
-const NETWORK_NOISE = /^(Failed to load resource|WebSocket connection to)/;
+const NETWORK_NOISE = /^(Failed to load resource|WebSocket connection to|WebSocket is already in CLOSING)/;
 
 export const test = base.extend({
   /** The production build, on a database and a mail inbox of this worker's own. */
