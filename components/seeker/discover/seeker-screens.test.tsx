@@ -114,7 +114,7 @@ test("a tap opens the job, with the phone's map only where it needs no key", asy
   expect(screen.UNSAFE_queryAllByType(MapView)).toHaveLength(Platform.OS === 'ios' ? 1 : 0);
   await press('Skip');
   await waitFor(() => expect(swipesOf(server)).toEqual(['Packer left']));
-  expect(screen).toHavePathname('/seeker/discover');
+  await waitFor(() => expect(screen).toHavePathname('/seeker/discover'));
 });
 
 test('a deck that did not load does not look empty', async () => {
