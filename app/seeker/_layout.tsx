@@ -5,7 +5,14 @@ import { useSession } from '@/stores/session';
 
 /** A browser fetches each screen's code when it is first opened, which may be in a tunnel. */
 function preloadOfflineScreens(): void {
-  void Promise.allSettled([import('./job/[id]'), import('./(tabs)/applications')]);
+  void Promise.allSettled([
+    import('./job/[id]'),
+    import('./(tabs)/discover'),
+    import('./(tabs)/applications'),
+    import('./(tabs)/chats'),
+    import('./(tabs)/settings'),
+    import('./profile'),
+  ]);
 }
 
 export default function SeekerLayout(): ReactElement {
