@@ -1,15 +1,7 @@
 import { applyTo, newMatch, newSeeker, say } from '@/server/testing/people';
 import { message } from './support/chat';
+import { registered, shown } from './support/notifications';
 import { expect, test } from './support/test';
-
-const registered = (server) =>
-  expect.poll(() => server.rows('select platform from push_tokens')).toEqual([{ platform: 'web' }]);
-
-const shown = (page) =>
-  page.evaluate(async () => {
-    const notifications = await (await navigator.serviceWorker.getRegistration())?.getNotifications();
-    return notifications?.map(({ title, body }) => `${title}: ${body}`) ?? [];
-  });
 
 /** The system draws notifications, so the tap is handed to the worker. Only a real one may wait or take the focus. */
 const tap = (page) =>
