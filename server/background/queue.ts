@@ -1,10 +1,11 @@
-import { type SQL, sql, type SQLWrapper } from 'drizzle-orm';
+import { count, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 import { prepared } from '@/server/db/client';
 import { given } from '@/server/db/sql';
 import type { Work } from '@/server/work';
 
 /** The background tasks that a request can queue, with their payloads. */
 export interface QueuedTasks {
+  queue_digests: object;
   mail_digest: { userId: string };
   rate_reply_speed: { companyId: string };
   mail_report_alert: { reportId: string };
@@ -22,11 +23,11 @@ interface QueuedJob<Payload> {
 
 const addJobs = prepared((db) =>
   db
-    .select({
-      added: sql`count(graphile_worker.add_job(${given('task')}, job.payload, run_at => job."runAt",
-        job_key => ${given('task')} || ':' || job.key, job_key_mode => 'preserve_run_at'))`,
-    })
-    .from(sql`json_to_recordset(${given('jobs')}) as job(payload json, key text, "runAt" timestamptz)`)
+    .select({ added: count() })
+    .from(
+      sql`graphile_worker.add_jobs(job_key_preserve_run_at => true,
+        specs => array(select json_populate_recordset(null::graphile_worker.job_spec, ${given('specs')})))`,
+    )
     .prepare('add_jobs'),
 );
 
@@ -37,7 +38,13 @@ export async function enqueue<Task extends keyof QueuedTasks>(
   jobs: QueuedJob<QueuedTasks[Task]>[],
 ): Promise<void> {
   if (jobs.length === 0) return;
-  await addJobs(db).execute({ task, jobs: JSON.stringify(jobs) });
+  const specs = jobs.map(({ payload, key, runAt }) => ({
+    identifier: task,
+    payload,
+    run_at: runAt,
+    job_key: key && `${task}:${key}`,
+  }));
+  await addJobs(db).execute({ specs: JSON.stringify(specs) });
 }
 
 /** Takes back the waiting jobs of any task that were queued under this key. */

@@ -11,6 +11,7 @@ import { releaseStuckJobs } from './stuck-jobs';
 export const QUEUED_TASKS: {
   [Name in keyof QueuedTasks]: (ctx: Context, payload: QueuedTasks[Name]) => Promise<void>;
 } = {
+  queue_digests: queueMissingDigests,
   mail_digest: mailDigest,
   rate_reply_speed: rateReplySpeed,
   mail_report_alert: mailReportAlert,
@@ -24,6 +25,7 @@ export const SCHEDULED_TASKS: Record<string, { cron: string; task: (ctx: Context
   purge_expired: { cron: '40 * * * *', task: purgeExpired },
   remind_employers: { cron: '0 7 * * *', task: remindEmployers },
   release_stuck_jobs: { cron: '*/5 * * * *', task: releaseStuckJobs },
+  // The queue drops a keyed job that is added in the instant in which its twin starts. This finds what that left.
   queue_missing_digests: { cron: '*/5 * * * *', task: queueMissingDigests },
   rate_waiting_companies: { cron: '20 3 * * *', task: rateWaitingCompanies },
 };

@@ -123,7 +123,7 @@ describe('the mail of unseen things', () => {
 
   test('goes out even if the queue lost its job', async () => {
     const { employer } = await newApplication(server);
-    await server.rows('select graphile_worker.remove_job($1)', [`mail_digest:${employer.id}`]);
+    await server.rows('select graphile_worker.remove_job(key) from graphile_worker.jobs');
     await after(5);
     expect(mailsTo(employer)).toEqual([]);
 

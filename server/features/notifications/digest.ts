@@ -2,9 +2,9 @@ import { addMinutes } from 'date-fns/addMinutes';
 import { isAfter } from 'date-fns/isAfter';
 import { max } from 'date-fns/max';
 import { subDays } from 'date-fns/subDays';
-import { and, eq, not, sql } from 'drizzle-orm';
+import { and, eq, min, not, sql } from 'drizzle-orm';
 import type { Locale } from '@/domain/vocabulary';
-import { isQueued } from '@/server/background/queue';
+import { enqueue, isQueued } from '@/server/background/queue';
 import type { Context } from '@/server/context';
 import type { Db } from '@/server/db/client';
 import { users } from '@/server/db/schema/accounts';
@@ -14,7 +14,7 @@ import { isAnyOf } from '@/server/db/sql';
 import { layOut } from '@/server/mail/layout';
 import { transact, type Work } from '@/server/work';
 import { digestLetter } from './digest-mail';
-import { MINUTES_UNTIL_MAIL, queueDigests, wantsNotice } from './notify';
+import { MINUTES_UNTIL_MAIL, wantsNotice } from './notify';
 import { findUnseen, type Unseen } from './unseen';
 import { unsubscribeUrls } from './unsubscribe';
 
@@ -36,6 +36,11 @@ const keyOf = ({ kind, subjectId }: NoticeKey): string => `${kind} ${subjectId}`
 function isAmong(some: NoticeKey[]): (notice: NoticeKey) => boolean {
   const keys = new Set(some.map(keyOf));
   return (notice) => keys.has(keyOf(notice));
+}
+
+function queueDigests(work: Work, due: { userId: string; runAt: Date }[]): Promise<void> {
+  const jobs = due.map(({ userId, runAt }) => ({ payload: { userId }, key: userId, runAt }));
+  return enqueue(work, 'mail_digest', jobs);
 }
 
 async function forget(db: Db, userId: string, done: NoticeKey[]): Promise<void> {
@@ -85,7 +90,7 @@ async function claimDigest(work: Work, userId: string): Promise<Digest | undefin
     addMinutes(user.lastDigestAt ?? 0, MINUTES_BETWEEN_MAILS),
   ]);
   if (isAfter(dueAt, now)) {
-    await queueDigests(work, [userId], dueAt);
+    await queueDigests(work, [{ userId, runAt: dueAt }]);
     return undefined;
   }
   await db.update(users).set({ lastDigestAt: now }).where(eq(users.id, userId));
@@ -113,14 +118,22 @@ export async function mailDigest(ctx: Context, { userId }: { userId: string }): 
   await forget(db, userId, digest.unseen);
 }
 
-/** The queue drops a keyed job that is added in the instant in which its twin starts. This finds what that left. */
+/** Queues a mail for each user who has notices and none queued yet. */
 export async function queueMissingDigests(ctx: Context): Promise<void> {
   await transact(ctx, async (work) => {
     const waiting = await work.db
-      .selectDistinct({ id: notices.userId })
+      .select({ userId: notices.userId, since: min(notices.createdAt) })
       .from(notices)
-      .where(not(isQueued('mail_digest', notices.userId)));
-    const userIds = waiting.map(({ id }) => id);
-    await queueDigests(work, userIds, new Date(work.now));
+      .where(not(isQueued('mail_digest', notices.userId)))
+      .groupBy(notices.userId)
+      // In one order, since each key is a row lock.
+      .orderBy(notices.userId);
+    await queueDigests(
+      work,
+      waiting.map(({ userId, since }) => ({
+        userId,
+        runAt: addMinutes(since ?? work.now, MINUTES_UNTIL_MAIL),
+      })),
+    );
   });
 }

@@ -1,7 +1,8 @@
 import { addMinutes } from 'date-fns/addMinutes';
+import { startOfMinute } from 'date-fns/startOfMinute';
 import { type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 import type { PushPayload } from '@/domain/events';
-import { enqueue } from '@/server/background/queue';
+import { enqueue, isQueued } from '@/server/background/queue';
 import { prepared } from '@/server/db/client';
 import { users } from '@/server/db/schema/accounts';
 import { notices } from '@/server/db/schema/notifications';
@@ -23,12 +24,6 @@ export function wantsNotice(kind: SQLWrapper): SQL<boolean> {
     and case ${kind} when 'message' then ${users.notifyMessages} else ${users.notifyApplications} end)`;
 }
 
-export function queueDigests(work: Work, userIds: string[], runAt: Date): Promise<void> {
-  // In one order, since each key is a row lock.
-  const jobs = [...userIds].sort().map((userId) => ({ payload: { userId }, key: userId, runAt }));
-  return enqueue(work, 'mail_digest', jobs);
-}
-
 // The planner takes any list for a hundred rows, and would join that many by reading all users.
 const noteWanted = prepared((db) =>
   db
@@ -43,7 +38,10 @@ const noteWanted = prepared((db) =>
         select "userId", kind, "subjectId", ${given('now')} from wanted where by_email
         on conflict do nothing returning subject_id`),
     )
-    .select({ index: sql<number>`index`, noted: sql<boolean>`"subjectId" in (select subject_id from noted)` })
+    .select({
+      index: sql<number>`index`,
+      needsJob: sql<boolean>`exists (select from noted) and not ${isQueued('queue_digests', given('minute'))}`,
+    })
     .from(sql`wanted`)
     .prepare('note_wanted'),
 );
@@ -57,12 +55,20 @@ export async function notify(work: Work, due: Notice[]): Promise<void> {
     subjectId,
     kind: payload.kind,
   }));
-  const rows = await noteWanted(work.db).execute({ notices: JSON.stringify(numbered), now: work.now });
+  const minute = startOfMinute(work.now).toISOString();
+  const rows = await noteWanted(work.db).execute({
+    notices: JSON.stringify(numbered),
+    now: work.now,
+    minute,
+  });
 
-  const noted = new Map(rows.map((row) => [row.index, row.noted]));
-  for (const { userId, payload } of due.filter((_notice, index) => noted.has(index))) {
+  const wanted = new Set(rows.map(({ index }) => index));
+  for (const { userId, payload } of due.filter((_notice, index) => wanted.has(index))) {
     work.afterCommit(() => work.ctx.push.send(userId, payload));
   }
-  const toMail = new Set(due.filter((_notice, index) => noted.get(index)).map(({ userId }) => userId));
-  await queueDigests(work, [...toMail], addMinutes(work.now, MINUTES_UNTIL_MAIL));
+  // A minute's notices share one job. Adding a job sends a NOTIFY, and PostgreSQL commits those one at a time.
+  if (rows.some(({ needsJob }) => needsJob)) {
+    const runAt = addMinutes(minute, MINUTES_UNTIL_MAIL);
+    await enqueue(work, 'queue_digests', [{ payload: {}, key: minute, runAt }]);
+  }
 }
