@@ -14,7 +14,7 @@ export type Step = keyof Answers;
 
 export type Reply =
   | `${'name' | 'skills' | 'areas' | 'jobType' | 'radius'}Unclear`
-  | `skills${'Stated' | 'Typical' | 'Close'}`
+  | `skills${'Stated' | 'Denied' | 'Typical' | 'Close'}`
   | `ask${'AboutHome' | 'AboutBasics' | 'ToBrowse'}`
   | `place${'NotFound' | 'Namesakes' | 'Elsewhere'}`
   | `position${'Found' | 'Denied' | 'Unavailable'}`;

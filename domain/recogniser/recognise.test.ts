@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { describe, expect, test, vi } from 'vitest';
+import { ACTIVITIES, readActivity } from '@/domain/catalogue/activities';
 import { OCCUPATIONS } from '@/domain/catalogue/occupations';
 import { SKILLS } from '@/domain/catalogue/skills';
 import { areasForSkills } from './areas';
@@ -38,6 +39,24 @@ describe('sentences', () => {
   });
 });
 
+describe('paraphrases', () => {
+  testSkills({
+    'bei meinem Onkel in der Werkstatt Motoren zerlegt': 'engine-repair',
+    'nachts das Gelände bewacht und Runden gedreht': 'guarding patrolling',
+    'ich lerne Azubis an': 'training-others',
+    'ich bringe Kindern Schwimmen bei': 'fitness-instruction',
+    'ich verkaufte Kosmetik und beriet die Kundinnen': 'cosmetics-sales customer-advice',
+    'ich stand am Grill': 'grilling',
+    'I rang up customers': 'cash-register',
+    'I did the wages': 'payroll',
+    'Bärte rasiert': 'barbering',
+    'die Homepage aktualisiert': 'website-editing',
+    'Briefe ausgetragen bei jedem Wetter': 'mail-delivery',
+    'ich wasche bügle koche und putze': 'laundry ironing cooking cleaning',
+    'sorted parcels and scanned them': 'goods-sorting hand-scanner',
+  });
+});
+
 describe('words that depend on those around them', () => {
   testSkills({
     Schuhe: 'shoe-sales',
@@ -49,6 +68,11 @@ describe('words that depend on those around them', () => {
     'kochen putzen waschen': 'cooking cleaning laundry',
     'ich hab Karten abgerissen und Popcorn verkauft': 'access-control selling',
     'I inspected car parts': 'quality-control',
+    'I processed customer orders': 'order-processing',
+    'I cleaned offices and toilets': 'commercial-cleaning sanitary-cleaning',
+    'Babys gewickelt und gefüttert': 'infant-care',
+    'Gemüse geschnitten und gewaschen': 'food-preparation',
+    'Fahrkarten kontrolliert im Zug': 'fare-checking',
   });
 });
 
@@ -91,6 +115,20 @@ describe('negation and wishes', () => {
 });
 
 test.each([
+  ['ich räume Regale ein aber Kasse nicht', 'cash-register'],
+  ['Excel kann ich doch nicht', 'excel'],
+  ['ich habe doch keinen Führerschein', 'driving-licence-b'],
+  ["I can't weld or solder", 'welding soldering'],
+  ['früher konnte ich nicht kochen, aber jetzt koche ich', ''],
+  ['meine Schwester kann Excel', ''],
+  ['mein Mann kann nicht kochen', ''],
+  ['ich bin kein Schweißer', ''],
+  ['ich möchte schweißen', ''],
+])('"%s" denies "%s"', (text, ids) => {
+  expect(idsOf(recognise(text).denied).join(' ')).toBe(ids);
+});
+
+test.each([
   '',
   'weiß ich nicht',
   'warte mal kurz',
@@ -106,8 +144,12 @@ test.each([
   'ich kann mich schnell einarbeiten',
   'I have to walk the dog now',
   'I am a hard worker',
+  'ich habe ein Foto gemacht',
+  'I reset my password',
+  'ich habe Kinder und suche Arbeit',
+  'my mother looks after the kids',
 ])('small talk gives nothing: "%s"', (text) => {
-  expect(recognise(text)).toEqual({ skills: [], suggested: [], areas: [], occupations: [] });
+  expect(recognise(text)).toEqual({ skills: [], denied: [], suggested: [], areas: [], occupations: [] });
 });
 
 describe('job titles', () => {
@@ -161,6 +203,20 @@ describe('the whole catalogue', () => {
     expect(lost).toEqual([]);
   });
 
+  test('every object of an activity, with its first verb, leads to its skill', () => {
+    const sentences = (lines, say) =>
+      lines.map(readActivity).flatMap(({ objects, verbs }) => objects.map((object) => say(object, verbs[0])));
+    const lost = ACTIVITIES.flatMap(({ skill, de, en }) =>
+      [
+        ...sentences(de, (object, verb) => `ich kann ${object} ${verb}`),
+        ...sentences(en, (object, verb) => `I can ${verb} ${object}`),
+      ]
+        .filter((text) => !skillsIn(text).includes(skill))
+        .map((text) => `${text} (${skill}) → ${skillsIn(text)}`),
+    );
+    expect(lost).toEqual([]);
+  });
+
   test('every topic of compounds is a skill', () => {
     expect(idsOf(SKILLS)).toEqual(
       expect.arrayContaining([...TOPIC_BY_START.values(), ...TOPIC_BY_END.values()]),
@@ -183,7 +239,7 @@ test('languages have no say in the area', () => {
   expect(areasForSkills(['german', 'unknown'])).toEqual([]);
 });
 
-test('any text gives each skill at most once, stated or offered', () => {
+test('any text gives each skill at most once: stated, denied or offered', () => {
   const piece = fc.oneof(
     fc.string({ unit: 'binary' }),
     fc.constantFrom(
@@ -199,8 +255,9 @@ test('any text gives each skill at most once, stated or offered', () => {
     ),
   );
   const givesNoSkillTwice = fc.property(fc.array(piece), (pieces) => {
-    const { skills, suggested } = recognise(pieces.join(' '));
-    expect(new Set([...skills, ...suggested]).size).toBe(skills.length + suggested.length);
+    const { skills, denied, suggested } = recognise(pieces.join(' '));
+    const all = [...skills, ...denied, ...suggested];
+    expect(new Set(all).size).toBe(all.length);
   });
   fc.assert(givesNoSkillTwice, { seed: 1, numRuns: 200 });
 });

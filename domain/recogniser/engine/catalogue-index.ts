@@ -1,13 +1,14 @@
+import { ACTIVITIES, readActivity } from '@/domain/catalogue/activities';
 import { OCCUPATIONS, type Occupation } from '@/domain/catalogue/occupations';
 import { SKILL_ENTRIES } from '@/domain/catalogue/skill-entries';
 import { SKILLS } from '@/domain/catalogue/skills';
-import type { Locale } from '@/domain/vocabulary';
+import { LOCALES, type Locale } from '@/domain/vocabulary';
 import { familyOf } from '../language/families';
 import { searchable } from '../language/spelling';
 import { tokenise, type Token } from '../language/tokens';
 import { append } from './append';
 import { Lexicon } from './lexicon';
-import { PhraseBook } from './phrase-book';
+import { PhraseBook, type Wording } from './phrase-book';
 import { Speller } from './speller';
 
 export interface CatalogueIndex {
@@ -46,13 +47,8 @@ function neededWords(tokens: Token[]): string[] {
   return (needed.length > 1 ? needed : words).map(({ text }) => text);
 }
 
-/** Learns a phrase's words now. Filing it has to wait until all words are known, since compounds split into them. */
-function learn<Meaning>(
-  book: PhraseBook<Meaning>,
-  meaning: Meaning,
-  text: string,
-  locale: Locale,
-): () => void {
+/** Learns a text's words now. Cutting it has to wait until all words are known, since compounds split into them. */
+function learnWords(text: string, locale: Locale): () => Wording {
   const tokens = tokenise(text);
   const isList = tokens.some(joinsWords);
   const words = neededWords(tokens);
@@ -62,8 +58,24 @@ function learn<Meaning>(
     const parts = stems.flatMap((whole, word) =>
       index.lexicon.settle(whole).map((stem) => ({ stem, family: familyOf(stem), word })),
     );
-    book.add({ meaning, words, parts, isList });
+    return { words, parts, isList };
   };
+}
+
+function learn<Meaning>(
+  book: PhraseBook<Meaning>,
+  meaning: Meaning,
+  text: string,
+  locale: Locale,
+): () => void {
+  const cut = learnWords(text, locale);
+  return () => book.add({ meaning, isPaired: false, ...cut() });
+}
+
+function fileActivity(skill: string, line: string, locale: Locale): void {
+  const { objects, verbs } = readActivity(line);
+  const cut = (text: string): Wording => learnWords(text, locale)();
+  index.skills.addActivity(skill, objects.map(cut), verbs.map(cut));
 }
 
 function searchLines(names: string[]): string {
@@ -92,6 +104,12 @@ function* buildSteps(): Generator<void, void> {
     yield;
   }
   for (const file of filings) yield file();
+  // Last, so that their everyday words do not change how the names above are split.
+  for (const activity of ACTIVITIES) {
+    for (const locale of LOCALES)
+      activity[locale].forEach((line) => fileActivity(activity.skill, line, locale));
+    yield;
+  }
 }
 
 const remainingSteps = buildSteps();

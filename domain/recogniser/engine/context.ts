@@ -1,11 +1,13 @@
 import { GOODS } from '../language/everyday-words';
 import { BROAD_ACTIVITIES, FIGURATIVE_ACTIVITIES } from '../language/general-words';
+import { isEnglishStem } from '../language/stems';
 import type { Match } from './matches';
 import type { Word } from './readings';
 import { selectMatches, type Chosen } from './select';
 
 const PLURAL_NOUN = /(?:ung|ion|anlag|maschin|bank|dat|war|flaech|pflanz|kart|list|kund)en$/;
 const VERB_FORM = /(?:en|[el][rl]n|iert|ing|ed)$|ge.{2,}t$|^(?:be|ver|ent).{3,}t$/;
+const OPENS_CLAUSE = /^(?:ich|suche|brauche|arbeite|i|need|work)$/;
 
 function mayBeVerb({ text }: Word): boolean {
   return VERB_FORM.test(text) && !PLURAL_NOUN.test(text);
@@ -19,9 +21,19 @@ function isInOwnStatement(word: Word, others: Word[], text: Word[]): boolean {
   return neighbours.length > 0 && [word, ...neighbours].some(mayBeVerb);
 }
 
+/** "Ich habe Kinder und suche Arbeit" is no work with children. */
+function crossesClauses(words: Word[], text: Word[]): boolean {
+  return text.slice(words[0]?.position, words.at(-1)?.position).some(({ role, position }) => {
+    const next = text[position + 1];
+    return role === 'and' && (next?.role === 'auxiliary' || OPENS_CLAUSE.test(next?.text ?? ''));
+  });
+}
+
 /** "Karten abgerissen und Popcorn verkauft" sells no tickets, while "Karten und Popcorn verkauft" does. */
 export function mixesStatements({ spansList, words }: Match<unknown>, text: Word[]): boolean {
-  return spansList && words.every((word) => isInOwnStatement(word, words, text));
+  return (
+    spansList && (crossesClauses(words, text) || words.every((word) => isInOwnStatement(word, words, text)))
+  );
 }
 
 function isOnlyGoods({ phrase }: Match<unknown>): boolean {
@@ -45,12 +57,21 @@ function placeOfObject(verb: Word, text: Word[]): Word | undefined {
   return mayBeVerb(verb) ? before : undefined;
 }
 
+/** In "ich wasche bügle koche" nothing is an object. */
+function isNextVerb(word: Word, verb: Word, matches: Match<unknown>[]): boolean {
+  return (
+    [word, verb].every(({ text }) => text.endsWith('e')) &&
+    matches.some(({ words, isVerbatim }) => !isVerbatim && words.length === 1 && words[0] === word)
+  );
+}
+
 /** In "Sanitärobjekte montieren" the verb adds no second skill, and "Kontakte pflegen" is no care work. */
 function isRuledByObject({ pieces }: Match<unknown>, matches: Match<unknown>[], text: Word[]): boolean {
   const [verb] = pieces;
   if (!verb || pieces.length > 1) return false;
   const object = placeOfObject(verb.word, text);
   if (object?.role !== 'content' || mayBeVerb(object)) return false;
+  if (isNextVerb(object, verb.word, matches)) return false;
   if (FIGURATIVE_ACTIVITIES.has(verb.stem)) return true;
   return (
     BROAD_ACTIVITIES.has(verb.stem) &&
@@ -58,9 +79,22 @@ function isRuledByObject({ pieces }: Match<unknown>, matches: Match<unknown>[], 
   );
 }
 
+/** "Gemüse geschnitten und gewaschen" ends in no laundry, and "cleaned offices and toilets" in no toileting. */
+function onlyEndsList({ pieces, isVerbatim }: Match<unknown>, matches: Match<unknown>[]): boolean {
+  const [last] = pieces;
+  if (!last || pieces.length > 1) return false;
+  const isEnglishNoun = isEnglishStem(last.stem) && !isVerbatim && last.word.text.endsWith('s');
+  return (
+    (isEnglishNoun || FIGURATIVE_ACTIVITIES.has(last.stem)) &&
+    matches.some(({ spansList, words }) => spansList && words.at(-1) === last.word)
+  );
+}
+
 /** Settles overlaps, leaving out the matches to which the words around them give another meaning. */
 export function selectInContext<Meaning>(possible: Match<Meaning>[], text: Word[]): Chosen<Meaning>[] {
   const hasGoodsAsObject = possible.some(isOnlyGoods) && namesMoreThanGoods(possible, text);
-  const chosen = selectMatches(hasGoodsAsObject ? possible.filter((match) => !isOnlyGoods(match)) : possible);
+  const chosen = selectMatches(
+    possible.filter((match) => !(hasGoodsAsObject && isOnlyGoods(match)) && !onlyEndsList(match, possible)),
+  );
   return chosen.filter((match) => !isRuledByObject(match, chosen, text));
 }

@@ -20,6 +20,8 @@ export class Lexicon {
   constructor() {
     for (const stem of [...GENERAL_ACTIVITIES, ...GENERAL_PERSONS, ...SHORT_PARTS, ...FAMILY_MEMBERS])
       this.uses.add(stem, 1);
+    // Cut into Web and Seite, a Webseite would no longer be a Homepage.
+    for (const stem of FAMILY_MEMBERS) this.partsByStem.set(stem, [stem]);
   }
 
   learn(word: string, locale: Locale): string {

@@ -1,6 +1,6 @@
 import { familyOf } from '../language/families';
 import { EMPTY_HEADS } from '../language/general-words';
-import { genderless } from '../language/stems';
+import { genderless, isEnglishStem } from '../language/stems';
 import { append } from './append';
 import type { Phrase, PhraseBook } from './phrase-book';
 import type { Reading, Word } from './readings';
@@ -26,9 +26,12 @@ export interface Match<Meaning> {
   /** It reaches over an "and" or a comma: "putze … Fenster" in "putze Büros und Fenster". */
   spansList: boolean;
   spansPreposition: boolean;
+  /** Those of its words that say where something happens: "Zug" in "im Zug kontrolliert". */
+  places: Word[];
 }
 
 const PREPOSITION = /^(?:fuer|beim?|aus|for|at|from)$/;
+const ARTICLE = /^(?:de[mnr]|eine[mr]|the|a)$/;
 const MOST_WORDS_APART = 8;
 const MOST_CONTENT_BETWEEN = 3;
 const PENALTY = {
@@ -39,6 +42,8 @@ const PENALTY = {
   partial: 0.35,
   skippedStem: 0.3,
   laterReading: 0.01,
+  paired: 0.03,
+  modifier: 0.25,
 };
 const BONUS = { verbatim: 0.2, word: 0.05 };
 
@@ -107,9 +112,23 @@ function skipsStem(pieces: Piece[]): boolean {
   });
 }
 
+/** What is processed in "processed customer orders" is the orders. */
+function endsInModifier(pieces: Piece[], text: Word[]): boolean {
+  const last = pieces.at(-1);
+  if (!last || pieces.length === 1 || !isEnglishStem(last.stem) || /(?:s|ing|ed)$/.test(last.word.text))
+    return false;
+  const next = text[last.word.position + 1];
+  return next?.role === 'content' && next.text.endsWith('s') && !pieces.some(({ word }) => word === next);
+}
+
 /** A bracket starts no new item: "Einräumen (Regale)" is one. */
 function separatesItems({ role, text }: Word): boolean {
   return role === 'and' || (role === 'comma' && text !== '(');
+}
+
+function isPlace({ position }: Word, text: Word[]): boolean {
+  const hasArticle = ARTICLE.test(text[position - 1]?.text ?? '');
+  return text[position - (hasArticle ? 2 : 1)]?.role === 'place';
 }
 
 function judge<Meaning>(phrase: Phrase<Meaning>, pieces: Piece[], text: Word[]): Match<Meaning> | undefined {
@@ -146,20 +165,21 @@ function judge<Meaning>(phrase: Phrase<Meaning>, pieces: Piece[], text: Word[]):
     between.length * PENALTY.distance -
     Number(isReordered) * PENALTY.reordered -
     Number(isPartial) * PENALTY.partial -
+    Number(phrase.isPaired) * PENALTY.paired -
+    Number(endsInModifier(pieces, text)) * PENALTY.modifier -
     Number(skipsStem(pieces)) * PENALTY.skippedStem -
     pieces.filter(({ word, reading }) => reading !== word.readings[0]).length * PENALTY.laterReading;
   const spansList = !(phrase.isList && contentBetween === 0) && between.some(separatesItems);
   const spansPreposition = between.some(({ text }) => PREPOSITION.test(text));
-  return { phrase, pieces, words, score, isVerbatim, isPartial, spansList, spansPreposition };
+  const places = words.filter((word) => isPlace(word, text));
+  return { phrase, pieces, words, score, isVerbatim, isPartial, spansList, spansPreposition, places };
 }
 
 /** All phrases of a book that the text holds within a clause, in any word order. They may overlap. */
 export function findMatches<Meaning>(book: PhraseBook<Meaning>, text: Word[]): Match<Meaning>[] {
   return clausesOf(text).flatMap((clause) =>
-    [...clause.keys()]
-      .flatMap((family) =>
-        book.startingWith(family).filter(({ parts }) => parts.every((part) => clause.has(part.family))),
-      )
+    book
+      .phrasesWithin(clause)
       .flatMap((phrase) => placements(phrase, clause).flatMap((pieces) => judge(phrase, pieces, text) ?? [])),
   );
 }

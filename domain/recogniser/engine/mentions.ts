@@ -26,6 +26,7 @@ export interface Mentions {
 
 interface NamedSkill extends Finding {
   id: string;
+  isFromTitle?: boolean;
 }
 
 const DEFINING_SKILLS = 3;
@@ -72,7 +73,7 @@ function skillInTitle({ words, head, occupation }: Title, index: CatalogueIndex)
   );
   return selectMatches(fitting)
     .slice(0, 1)
-    .map(({ phrase }) => ({ id: phrase.meaning, words, isSure: false }));
+    .map(({ phrase }) => ({ id: phrase.meaning, words, isSure: false, isFromTitle: true }));
 }
 
 /** Asked for their job, many name only its field: "Fernverkehr", "Metallverarbeitung". */
@@ -103,8 +104,10 @@ function withStances(words: Word[], skills: NamedSkill[], titles: Title[]): Ment
   const stanceOf = stancesOf(words, [...skills, ...titles], (found) =>
     found.words.map(({ position }) => position),
   );
+  // "Ich bin kein Koch" does not deny cooking.
+  const meant = skills.filter((skill) => !(skill.isFromTitle && stanceOf(skill) === 'denied'));
   return {
-    skills: skills.map((skill) => ({ meaning: skill.id, stance: stanceOf(skill) })),
+    skills: meant.map((skill) => ({ meaning: skill.id, stance: stanceOf(skill) })),
     occupations: titles.map((title) => ({ meaning: title.occupation, stance: stanceOf(title) })),
   };
 }

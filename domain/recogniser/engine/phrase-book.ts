@@ -9,16 +9,39 @@ interface PhrasePart {
   word: number;
 }
 
-/** A label, synonym or title, cut into the stems that a text must hold. */
-export interface Phrase<Meaning> {
-  meaning: Meaning;
+/** Words of the catalogue, cut into the stems that a text must hold. */
+export interface Wording {
   words: string[];
   parts: PhrasePart[];
   isList: boolean;
 }
 
+export interface Phrase<Meaning> extends Wording {
+  meaning: Meaning;
+  /** It is one of an activity's objects with one of its verbs, not a label, synonym or title. */
+  isPaired: boolean;
+}
+
+interface ActivityObject<Meaning> {
+  meaning: Meaning;
+  object: Wording;
+  verbs: Wording[];
+}
+
+function pair<Meaning>({ meaning, object }: ActivityObject<Meaning>, verb: Wording): Phrase<Meaning> {
+  const verbParts = verb.parts.map((part) => ({ ...part, word: part.word + object.words.length }));
+  return {
+    meaning,
+    words: [...object.words, ...verb.words],
+    parts: [...object.parts, ...verbParts],
+    isList: object.isList || verb.isList,
+    isPaired: true,
+  };
+}
+
 export class PhraseBook<Meaning> {
   private readonly byFirstFamily = new Map<string, Phrase<Meaning>[]>();
+  private readonly objectsByFirstFamily = new Map<string, ActivityObject<Meaning>[]>();
   private readonly meaningsByStem = new Map<string, Tally<Meaning>>();
 
   add(phrase: Phrase<Meaning>): void {
@@ -31,8 +54,23 @@ export class PhraseBook<Meaning> {
     }
   }
 
-  startingWith(family: string): Phrase<Meaning>[] {
-    return this.byFirstFamily.get(family) ?? [];
+  /** Its words mean nothing alone, so they are no evidence for `meaningsOf`. */
+  addActivity(meaning: Meaning, objects: Wording[], verbs: Wording[]): void {
+    for (const object of objects) {
+      const [first] = object.parts;
+      if (first) append(this.objectsByFirstFamily, first.family, { meaning, object, verbs });
+    }
+  }
+
+  /** The phrases that need no other families than these. An activity's pairs are formed only here. */
+  phrasesWithin(families: ReadonlyMap<string, unknown>): Phrase<Meaning>[] {
+    const isWithin = ({ parts }: Wording): boolean => parts.every(({ family }) => families.has(family));
+    return [...families.keys()].flatMap((family) => [
+      ...this.startingWith(family).filter(isWithin),
+      ...(this.objectsByFirstFamily.get(family) ?? [])
+        .filter(({ object }) => isWithin(object))
+        .flatMap((found) => found.verbs.filter(isWithin).map((verb) => pair(found, verb))),
+    ]);
   }
 
   /** What the stem means as a phrase of its own, if it is one. */
@@ -45,5 +83,9 @@ export class PhraseBook<Meaning> {
   /** What the phrases with this stem mean, weighted by how much of each phrase it makes up. */
   meaningsOf(stem: string): Tally<Meaning> | undefined {
     return this.meaningsByStem.get(stem);
+  }
+
+  private startingWith(family: string): Phrase<Meaning>[] {
+    return this.byFirstFamily.get(family) ?? [];
   }
 }

@@ -1,4 +1,10 @@
-import { AMBIGUOUS_WORDS, CHAT_CUES, EVERYDAY_WORDS, WORK_CUES } from '../language/everyday-words';
+import {
+  AMBIGUOUS_WORDS,
+  CHAT_CUES,
+  EVERYDAY_WORDS,
+  PRIVATE_THINGS,
+  WORK_CUES,
+} from '../language/everyday-words';
 import { GENERAL_ACTIVITIES } from '../language/general-words';
 import type { Role } from '../language/grammar';
 import { isEnglishStem } from '../language/stems';
@@ -16,7 +22,7 @@ const SHORTEST_SURE_CORRECTION = 9;
 const ACTIVITY = /(?:en|[el][rl]n|ung|ing|ion)$/;
 const PLAIN_VERB_FORM =
   /(?:[ebdfgkpstxz]n|chn|[el][rl]n|ung|ing|ion|ed|iert|te|[sz]t|elt)$|ge.{2,}t$|^(?:nach|vor|zu|auf|ab|um)?(?:be|ver|ent|er|zer|ueber|unter|g|je).{3,}t$/;
-const NO_PROGRAM = /^(?:an?|the|one|my|home) (?:office|word|outlook)$|^i excel$/;
+const NO_PROGRAM = /^(?:an?|the|one|my|home|post|doctors|dental|law) (?:office|word|outlook)$|^i excel$/;
 const COPING = /^packe?n? (?:das|es)$/;
 const DOING = /^(?:ge)?mach/;
 const SKILL_AS_VERB = /^(?:naehe|type)$/;
@@ -24,12 +30,20 @@ const BEFORE_A_VERB: Role[] = ['subject', 'auxiliary', 'and', 'comma', 'stop', '
 const QUESTION_TO_THE_APP =
   /\b(?:(?:bist|kannst|sprichst|verstehst|magst|hast) du|(?:are|can|do) you|(?:auf|in) \w+ (?:bitte|please))\b|^(?:wie|was|how|what) (?:ist|sind|is|are)\b|^(?:(?:darf|soll) ich|(?:can|may|should) i)\b/;
 const OWN_ERRAND = /^(?:ich (?:muss|brauche?)|i (?:need|have to|must)|let me)\b/;
+const WORK_DESPITE_CUE =
+  /\b(?:(?:jedem|und) wetter|gehe (?:putzen|kellnern)|(?:fix|repair)\w* broken|was kaputt)\b/;
+const ONE_OR_OWN = /^(?:m?ein(?:en?)?|an?|my)$/;
 const LONGEST_CHAT = 14;
 
 function standsAsVerb(word: Word, text: Word[]): boolean {
   const before = text[word.position - 1];
   if (!before || BEFORE_A_VERB.includes(before.role) || /^(?:to|also|auch)$/.test(before.text)) return true;
-  return text[word.position + 1]?.role === 'subject';
+  // Dictation drops the commas of "ich putze, koche, wasche".
+  const continuesList =
+    before.role === 'content' &&
+    word.text.endsWith('e') &&
+    text.slice(0, word.position).some((other) => other.text === 'ich');
+  return continuesList || text[word.position + 1]?.role === 'subject';
 }
 
 /** Whether a single word only happens to share its stem with a phrase: "Mist" and "misten", "a ship" and "shipping". */
@@ -41,7 +55,9 @@ export function isChanceMatch(match: Match<unknown>, text: Word[]): boolean {
   // "Meine Arbeit war sauber machen" is no "Produktionsarbeit".
   if (words.length > 1)
     return (
-      pieces.every(({ stem }) => GENERAL_ACTIVITIES.has(stem)) && words.some(({ text }) => DOING.test(text))
+      !phrase.isPaired &&
+      pieces.every(({ stem }) => GENERAL_ACTIVITIES.has(stem)) &&
+      words.some(({ text }) => DOING.test(text))
     );
   if (NO_PROGRAM.test(`${text[word.position - 1]?.text} ${word.text}`)) return true;
   if (COPING.test(`${word.text} ${text[word.position + 1]?.text}`)) return true;
@@ -66,15 +82,21 @@ export function isSureMatch({ words, isPartial }: Match<unknown>): boolean {
   return words.length > 1 || !(isPartial || words.some(isDoubtful));
 }
 
+function namesPrivateThing(text: Word[]): boolean {
+  return text.some((word, at) => PRIVATE_THINGS.has(word.text) && ONE_OR_OWN.test(text[at - 1]?.text ?? ''));
+}
+
 /** Tells "Computer und Kasse" from "mein Computer ist kaputt". */
 export function isAboutWork(text: Word[], findings: Finding[]): boolean {
   const isShort = text.length <= LONGEST_CHAT;
   const line = text.map((word) => word.text).join(' ');
   if (isShort && QUESTION_TO_THE_APP.test(line)) return false;
-  if (text.some((word) => WORK_CUES.has(word.text))) return true;
+  if (text.some((word) => WORK_CUES.has(word.text)) || WORK_DESPITE_CUE.test(line)) return true;
   if (new Set(findings.map(({ words }) => words[words.length - 1])).size > 1) return true;
   const explained = new Set(findings.flatMap(({ words }) => words));
   const rest = text.filter((word) => word.role === 'content' && !explained.has(word));
-  if (isShort && (OWN_ERRAND.test(line) || rest.some((word) => CHAT_CUES.has(word.text)))) return false;
+  const isChat =
+    OWN_ERRAND.test(line) || namesPrivateThing(text) || rest.some((word) => CHAT_CUES.has(word.text));
+  if (isShort && isChat) return false;
   return rest.length === 0 || findings.some(({ isSure }) => isSure);
 }

@@ -1,9 +1,9 @@
 import { LOCALES, type Locale } from '@/domain/vocabulary';
 import { EVERYDAY_WORDS } from '../language/everyday-words';
 import { VERB_PARTICLES } from '../language/grammar';
-import { activityOf, genderless, isEnglishStem } from '../language/stems';
+import { activityOf, genderless, isEnglishStem, singularWithoutUmlaut } from '../language/stems';
 import { tokenise, type Token } from '../language/tokens';
-import { possibleInfinitives } from '../language/verbs';
+import { isIrregularForm, possibleInfinitives } from '../language/verbs';
 import type { CatalogueIndex } from './catalogue-index';
 import type { Lexicon } from './lexicon';
 
@@ -26,6 +26,11 @@ function isListed(text: string, lexicon: Lexicon): boolean {
   return LOCALES.some((locale) => lexicon.hasWord(text, locale));
 }
 
+/** A small word is read only if a phrase needs it, as "do the dishes" needs "did". */
+function isUsedInPhrases(text: string, lexicon: Lexicon): boolean {
+  return [text, ...possibleInfinitives(text, 'en')].some((form) => isListed(form, lexicon));
+}
+
 function knownStems(text: string, locale: Locale, lexicon: Lexicon): string[] {
   const stem = lexicon.stem(text, locale);
   const mayBeVerbForm = locale === 'en' || !lexicon.hasStem(stem) || PARTICIPLE.test(text);
@@ -36,10 +41,10 @@ function knownStems(text: string, locale: Locale, lexicon: Lexicon): string[] {
 }
 
 function knownReadings(text: string, lexicon: Lexicon): Reading[] {
-  const listedIn = LOCALES.filter((locale) => lexicon.hasWord(text, locale));
-  const stems = (listedIn.length > 0 ? listedIn : LOCALES).flatMap((locale) =>
-    knownStems(text, locale, lexicon),
-  );
+  const locales = isListed(text, lexicon)
+    ? LOCALES.filter((locale) => lexicon.hasWord(text, locale) || isIrregularForm(text, locale))
+    : LOCALES;
+  const stems = locales.flatMap((locale) => knownStems(text, locale, lexicon));
   return [...new Set(stems)].map((stem) => lexicon.parts(stem));
 }
 
@@ -62,9 +67,11 @@ function readWord(token: Token, position: number, index: CatalogueIndex): Word {
   const { text, role } = token;
   const word: Word = { ...token, position, readings: [], isCorrected: false };
 
-  if (text.length > LONGEST_WORD || (role !== 'content' && !isListed(text, lexicon))) return word;
+  if (text.length > LONGEST_WORD || (role !== 'content' && !isUsedInPhrases(text, lexicon))) return word;
   word.readings = knownReadings(text, lexicon);
   if (word.readings.length > 0 || EVERYDAY_WORDS.has(text)) return word;
+  const singular = singularWithoutUmlaut(text);
+  if (lexicon.hasWord(singular, 'de')) return { ...word, readings: knownReadings(singular, lexicon) };
 
   const splits = LOCALES.map((locale) => lexicon.parts(lexicon.stem(text, locale)));
   const wellFormed = splits.filter((parts) =>

@@ -10,7 +10,8 @@ export interface Chosen<Meaning> extends Match<Meaning> {
 
 /**
  * Settles overlaps, best match first. In a second round a match may share words, as long as it explains
- * one more: "putze" serves twice in "ich putze Büros und Fenster".
+ * one more: "putze" serves twice in "ich putze Büros und Fenster". A place is no further object:
+ * "in der Küche Gemüse geputzt" cleans no kitchen.
  */
 export function selectMatches<Meaning>(matches: Match<Meaning>[]): Chosen<Meaning>[] {
   const ranked = [...matches].sort((a, b) => b.score - a.score);
@@ -26,7 +27,8 @@ export function selectMatches<Meaning>(matches: Match<Meaning>[]): Chosen<Meanin
   for (const match of ranked) if (!match.spansList && match.pieces.every(isFree)) take(match);
   for (const match of ranked) {
     const explainsMore = match.pieces.some((piece) => isFree(piece) && saysSomething(piece));
-    if (explainsMore && (match.pieces.every(isFree) || mayShareWords(match))) take(match);
+    const addsPlace = !match.spansList && !match.isVerbatim && match.places.some((word) => !taken.has(word));
+    if (explainsMore && (match.pieces.every(isFree) || (mayShareWords(match) && !addsPlace))) take(match);
   }
   return chosen;
 }

@@ -40,7 +40,8 @@ export const BROAD_ACTIVITIES = stems(
 
 /** Activities that mean something else with an object that the catalogue does not list: "Kontakte pflegen". */
 export const FIGURATIVE_ACTIVITIES = stems(
-  'waschen pflegen drehen pressen trocknen mischen polieren kleben drucken reiben senken ausbauen verwalten fertigen',
+  `waschen pflegen drehen pressen trocknen mischen polieren kleben drucken reiben senken ausbauen verwalten
+  fertigen fuettern zerlegen tippen steuern beschriften`,
   'polish',
 );
 

@@ -21,8 +21,9 @@ const WORDS_BY_ROLE = {
   filler: `auch noch sehr so ganz gar ueberhaupt leider wirklich eigentlich echt viel viele oft immer mal
     bisschen bissl etwas wenig gern gerne mich mir dir ihnen mein meine meinen meinem meiner dann da dort frueher
     zwei drei vier fuenf sechs sieben acht neun zehn zwanzig monate zuletzt vorher lang lange jahrelang jahr jahre jahren seit bisher eher richtig besonders halt eben also mehr alles alle
+    ihn ihm ihre ihren uns unser unsere unseren sich selbst jeden taeglich manchmal hauptsaechlich danach
     erfahrung erfahrungen ahnung kenntnisse gelernt anfangen gesucht wanted very really much some bit little lot lots any my
-    their me too often always ever yet been years year experience quite all`,
+    their me them him her his our then every daily mostly mainly sometimes usually too often always ever yet been years year experience quite all`,
 };
 
 /** What a word does in a sentence. Everything that carries meaning of its own is `content`. */
@@ -39,5 +40,5 @@ export function roleOf(word: string): Role {
 }
 
 export const VERB_PARTICLES = wordList(
-  'zusammen entgegen zurueck nach fest durch ein aus auf vor her hin mit weg ab an um zu',
+  'zusammen entgegen zurueck nach fest durch raus rein hoch bei ein aus auf vor her hin mit weg ab an um zu',
 );

@@ -1,8 +1,14 @@
 import type { Role } from './grammar';
 import type { Token } from './tokens';
 
-/** How a speaker stands to what a word names. Only `claimed` things are skills they have. */
-export type Stance = 'claimed' | 'wished' | 'denied';
+/** A later one overrules an earlier one. */
+const STANCES = ['claimed', 'wished', 'denied', 'unrelated'] as const;
+
+/**
+ * How a speaker stands to what a word names. Only `claimed` things are skills they have.
+ * `unrelated` ones say nothing about them: another person's skill, a surname, an employer's perk.
+ */
+export type Stance = (typeof STANCES)[number];
 
 /** The positions of the words that name one thing. */
 type Span = number[];
@@ -12,7 +18,7 @@ const HARMLESS_NEGATION =
 const HARMLESS_AFTER =
   /(?:(?:stoert|stoeren) mich (?:\w+ )?nicht|nicht schlecht|(?:nichts|nix|nothing) (?:ausser|except))$/;
 const OTHER_PERSON =
-  /^(?:meine?|my) (?:mann|frau|bruder|schwester|vater|mutter|sohn|tochter|freund|freundin|onkel|tante|chef|kollege|husband|wife|brother|sister|father|mother|dad|mum|mom|son|daughter|friend|boss) (?:ist|war|kann|hat|arbeitet|macht|faehrt|spricht|is|was|can|has|works|does|drives|speaks)\b/;
+  /^(?:meine?|my) (?:mann|frau|bruder|schwester|vater|mutter|sohn|tochter|freund|freundin|onkel|tante|chef|kollege|husband|wife|brother|sister|father|mother|dad|mum|mom|son|daughter|friend|boss) (?:ist|war|kann|hat|arbeitet|macht|faehrt|spricht|kocht|putzt|passt|kuemmert|is|was|can|has|works|does|drives|speaks|cooks|cleans|looks|takes)\b/;
 const NAME_OR_RIDE = /^(?:heisse|name ist?|mit dem (?:bus|taxi))\b/;
 const NEW_STATEMENT = /^(?:spreche|arbeite|mache|fahre|koche|putze|gut|sehr|speak|work|drive|like|good)$/;
 const EMPLOYERS_OFFER = /^(?:wir bieten|we offer|we provide)\b/;
@@ -46,10 +52,10 @@ class Sentence {
         HARMLESS_NEGATION.test(ahead()) || HARMLESS_AFTER.test(phraseAt(this.tokens, at - 3, at + 1));
       if (!isHarmless) this.mark(this.negated(at, role), 'denied');
     } else if (/^(?:meine?|my|heisse|name|mit|wir|we)$/.test(text)) {
-      if (OTHER_PERSON.test(ahead())) this.mark(this.following(at + 2), 'denied');
+      if (OTHER_PERSON.test(ahead())) this.mark(this.following(at + 1), 'unrelated');
       if (NAME_OR_RIDE.test(ahead()))
-        this.mark(this.spansWithin(at, this.next(at, ['and', 'comma', 'stop', 'subject'])), 'denied');
-      if (EMPLOYERS_OFFER.test(ahead())) this.mark(this.spansWithin(at, this.offerEnd(at)), 'denied');
+        this.mark(this.spansWithin(at, this.next(at, ['and', 'comma', 'stop', 'subject'])), 'unrelated');
+      if (EMPLOYERS_OFFER.test(ahead())) this.mark(this.spansWithin(at, this.offerEnd(at)), 'unrelated');
     }
   }
 
@@ -189,7 +195,8 @@ class Sentence {
   private mark(spans: Span[], stance: Stance): void {
     for (const span of spans) {
       const index = this.spans.indexOf(span);
-      if (this.stances[index] !== 'denied') this.stances[index] = stance;
+      if (STANCES.indexOf(stance) > STANCES.indexOf(this.stances[index] ?? 'claimed'))
+        this.stances[index] = stance;
     }
   }
 }

@@ -39,6 +39,11 @@ export function genderless(word: string): string {
   return word.replace(ADJECTIVE, '$1e');
 }
 
+/** What a German word would be in the singular if it is a plural with an umlaut: "baerte" → "bart". */
+export function singularWithoutUmlaut(word: string): string {
+  return word.replace(/([aou])e(u?[^aeiou]+)(?:e|er|ern)$/, '$1$2');
+}
+
 /** Snowball also cuts endings that change the meaning here: a Drucker is not drucken. They are put back. */
 function stemKeeping(word: string, stem: string, meaningful: RegExp): string {
   return word.startsWith(stem) ? stem + (meaningful.exec(word.slice(stem.length))?.[0] ?? '') : stem;

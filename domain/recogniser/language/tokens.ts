@@ -41,11 +41,21 @@ function roleOfPiece(text: string): Role {
   return '/&+'.includes(text) ? 'and' : roleOf(text);
 }
 
+/** In "Kasse doch nicht" and "Excel kann ich aber nicht" no new clause begins. */
+function takesBack({ text }: Token, at: number, tokens: Token[]): boolean {
+  return (
+    /^(?:doch|aber|allerdings|jedoch)$/.test(text) &&
+    tokens[at + 1]?.text === 'nicht' &&
+    ['stop', 'comma', 'and'].includes(tokens[at + 2]?.role ?? 'stop')
+  );
+}
+
 /** "I am" is not "am Band", and "ich mag schweißen" is not MAG welding. */
 function inContext(token: Token, at: number, tokens: Token[]): Token {
   const [before, after] = [tokens[at - 1]?.text, tokens[at + 1]?.text];
   if (token.text === 'am' && before === 'i') return { ...token, role: 'auxiliary' };
   if (token.text === 'weg' && before === 'ist') return { ...token, role: 'no' };
+  if (takesBack(token, at, tokens)) return { ...token, role: 'filler' };
   const isLiking = token.text === 'mag' && (before === 'ich' || after === 'ich') && !token.inCapitals;
   return isLiking ? { ...token, text: 'moegen', role: 'auxiliary' } : token;
 }

@@ -70,6 +70,26 @@ describe('skills', () => {
     expect(confirm(choose(offered, { skills: ['english'] }), catalogue).answers.areas).toEqual(['retail']);
   });
 
+  test.each([
+    ['Excel kann ich doch nicht', ['cash-register'], 'skillsDenied'],
+    ['Kasse nicht, aber putzen', ['excel', 'cleaning'], 'skillsStated'],
+    [
+      'ich putze, aber meine Schwester kann kein Excel',
+      ['cash-register', 'excel', 'cleaning'],
+      'skillsStated',
+    ],
+  ])('after "Kasse und Excel", "%s" leaves %j', (said, skills, reply) => {
+    const dialogue = after(atSkills, 'Kasse und Excel', said);
+    expect(dialogue.answers.skills).toEqual(skills);
+    expect(lastReply(dialogue)).toBe(reply);
+  });
+
+  test('a denied skill is no longer offered', () => {
+    const { offeredSkills } = after(atSkills, 'ich war Bäckereifachverkäuferin', 'Kasse nicht');
+    expect(offeredSkills).toContain('bakery-sales');
+    expect(offeredSkills).not.toContain('cash-register');
+  });
+
   test('half a word brings close matches', () => {
     const dialogue = after(atSkills, 'Stapl');
     expect(lastReply(dialogue)).toBe('skillsClose');

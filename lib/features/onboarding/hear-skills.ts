@@ -31,24 +31,31 @@ function askHelpfully(dialogue: Dialogue, said: string): Dialogue {
   return replyWith({ ...dialogue, offeredSkills: next.offeredSkills }, { said, reply: next.reply });
 }
 
-/** Stated skills become chips to confirm. All else is only offered. */
+/** Stated skills become chips to confirm, and denied ones lose their chip. All else is only offered. */
 export function hearSkills(dialogue: Dialogue, said: string, catalogue: Catalogue): Dialogue {
   if (smallWordsIn(said)) return askHelpfully(dialogue, said);
-  const { stated, typical, close, areas } = readSkills(said, catalogue);
-  const skills = [...new Set([...dialogue.answers.skills, ...stated])].slice(0, LIMITS.seekerSkills.max);
-  const offers = (typical.length > 0 ? typical : close).filter((id) => !skills.includes(id));
+  const { stated, denied, typical, close, areas } = readSkills(said, catalogue);
+  const undenied = (ids: string[]): string[] => ids.filter((id) => !denied.includes(id));
+  const skills = [...new Set([...undenied(dialogue.answers.skills), ...stated])].slice(
+    0,
+    LIMITS.seekerSkills.max,
+  );
+  const offers = (typical.length > 0 || denied.length > 0 ? typical : close).filter(
+    (id) => !skills.includes(id),
+  );
   // The areas of stated skills are worked out later, from those that were not removed.
   const namedAreas = typical.length > 0 || stated.length === 0 ? areas.slice(0, 1) : [];
 
   let reply: Reply = 'skillsUnclear';
   if (stated.length > 0) reply = 'skillsStated';
   else if (typical.length > 0) reply = 'skillsTypical';
+  else if (denied.length > 0) reply = 'skillsDenied';
   else if (offers.length > 0) reply = 'skillsClose';
 
   return replyWith(
     {
       ...choose(dialogue, { skills }),
-      offeredSkills: offers.length > 0 ? offers : dialogue.offeredSkills,
+      offeredSkills: offers.length > 0 ? offers : undenied(dialogue.offeredSkills),
       namedAreas: [...dialogue.namedAreas, ...namedAreas],
     },
     { said, reply },

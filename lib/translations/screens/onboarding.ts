@@ -30,6 +30,7 @@ export const onboarding = defineTexts({
       nameUnclear: 'Das habe ich nicht verstanden. Schreib bitte nur deinen Vornamen.',
       skillsStated: 'Das habe ich verstanden. Entferne, was nicht stimmt, oder erzähl mir mehr.',
       skillsTypical: 'Das gehört oft zu dieser Arbeit. Was davon kannst du?',
+      skillsDenied: 'Alles klar, das lasse ich weg. Was kannst du sonst?',
       skillsClose: 'Da bin ich nicht sicher. Kannst du etwas davon?',
       skillsUnclear:
         'Das kenne ich noch nicht. Was hast du dabei genau gemacht? Du kannst auch nach Bereich stöbern.',
@@ -97,6 +98,7 @@ export const onboarding = defineTexts({
       nameUnclear: 'I did not get that. Please write just your first name.',
       skillsStated: 'This is what I understood. Remove what is wrong, or tell me more.',
       skillsTypical: 'These often go with that work. Which of them can you do?',
+      skillsDenied: 'All right, I will leave that out. What else can you do?',
       skillsClose: 'I am not sure about that. Can you do any of these?',
       skillsUnclear: 'I do not know that yet. What exactly did you do there? You can also browse by area.',
       askAboutHome:
