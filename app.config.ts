@@ -56,7 +56,7 @@ const config: ExpoConfig = {
   },
   web: { output: 'single', favicon: './assets/favicon.png', themeColor: colors.surface },
   plugins: [
-    ['expo-router', { asyncRoutes: { web: true, default: false }, sitemap: false }],
+    ['expo-router', { sitemap: false }],
     ['expo-splash-screen', { image: './assets/splash.png', imageWidth: 120, backgroundColor: colors.page }],
     ['expo-localization', { supportedLocales: Object.keys(purposes) }],
     ['expo-location', { locationAlwaysAndWhenInUsePermission: false, locationAlwaysPermission: false }],

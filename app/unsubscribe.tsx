@@ -1,1 +1,1 @@
-export { UnsubscribeScreen as default } from '@/components/legal/UnsubscribeScreen';
+export { UnsubscribeScreen as default } from '@/components/navigation/screens';

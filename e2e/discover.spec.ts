@@ -199,7 +199,7 @@ test('a slow call shows a skeleton, and Retry after 15 s', async ({ server, open
   let slow = true;
   const page = await open(DISCOVER, {
     as: seeker,
-    prepare: (context) => context.route(/suggested|health/, (route) => (slow ? undefined : route.fallback())),
+    prepare: (context) => context.route(/suggested/, (route) => (slow ? undefined : route.fallback())),
   });
   await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
   await inspect(page, 'discover-loading');

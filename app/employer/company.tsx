@@ -1,1 +1,1 @@
-export { CompanyScreen as default } from '@/components/employer/company/CompanyScreen';
+export { CompanyScreen as default } from '@/components/navigation/screens';

@@ -1,1 +1,1 @@
-export { CompanyOnboardingScreen as default } from '@/components/employer/company/CompanyOnboardingScreen';
+export { CompanyOnboardingScreen as default } from '@/components/navigation/screens';

@@ -1,1 +1,1 @@
-export { LegalScreen as default } from '@/components/legal/LegalScreen';
+export { LegalScreen as default } from '@/components/navigation/screens';

@@ -1,1 +1,1 @@
-export { OnboardingScreen as default } from '@/components/seeker/onboarding/OnboardingScreen';
+export { OnboardingScreen as default } from '@/components/navigation/screens';

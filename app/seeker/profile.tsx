@@ -1,1 +1,1 @@
-export { ProfileScreen as default } from '@/components/seeker/profile/ProfileScreen';
+export { ProfileScreen as default } from '@/components/navigation/screens';

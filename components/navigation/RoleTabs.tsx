@@ -1,16 +1,20 @@
-import { type ReactElement, useContext } from 'react';
+import { type ReactElement, useContext, useEffect } from 'react';
 import { PasskeyOffer } from '@/components/settings/PasskeyOffer';
 import { ScreenBannerContext } from '@/components/shared/layout/Screen';
 import { TabLayout } from '@/components/shared/layout/TabLayout';
-import { useKeepRecentChatsLoaded } from '@/lib/features/chat/recent-chats';
+import { useRecentChats } from '@/lib/features/chat/recent-chats';
 import { useSession } from '@/stores/session';
+import { ChatScreen } from './screens';
 import { useRoleTabs } from './use-role-tabs';
 
 export function RoleTabs(): ReactElement {
   const tabs = useRoleTabs();
   const banner = useContext(ScreenBannerContext);
   const offersPasskey = useSession((state) => state.offersPasskey);
-  useKeepRecentChatsLoaded();
+  const hasChats = useRecentChats().length > 0;
+  useEffect(() => {
+    if (hasChats) void ChatScreen.preload();
+  }, [hasChats]);
 
   const banners = (
     <>

@@ -9,12 +9,11 @@ export const api: Client = async (endpoint, ...input) => {
   const { session } = useSession.getState();
   const answer = await createClient(serverUrl(), session?.token)(endpoint, ...input).catch(
     (error: ApiError) => {
-      useConnection.setState({ apiDown: error.status === undefined });
+      if (error.status === undefined) useConnection.setState({ apiInDoubt: true });
       if (session && error.code === 'unauthorized') reportDeadSession(session.id);
       throw error;
     },
   );
-  useConnection.setState({ apiDown: false });
   if (session && session.id !== useSession.getState().session?.id) throw new ApiError('unauthorized');
   return answer;
 };

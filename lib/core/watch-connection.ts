@@ -1,4 +1,5 @@
 import { AppState } from 'react-native';
+import type { ApiError } from '@/lib/api/api-error';
 import { api } from '@/lib/api/client';
 import { onNetworkChange } from '@/lib/device/network';
 import { useConnection } from '@/stores/connection';
@@ -8,12 +9,40 @@ import type { AppSocket } from './socket';
 const GRACE_MS = 1000;
 const PROBE_MS = 3000;
 
+/** One call without an answer proves nothing about the others, so the health check decides. */
+function watchApi(onBack: () => void): () => void {
+  let probeTimer: ReturnType<typeof setTimeout> | undefined;
+  let stopped = false;
+
+  async function probe(): Promise<void> {
+    const apiDown = await api('GET /health').then(
+      () => false,
+      ({ status }: ApiError) => status === undefined,
+    );
+    if (stopped) return;
+    const wasDown = useConnection.getState().apiDown;
+    useConnection.setState({ apiDown, apiInDoubt: apiDown });
+    if (apiDown) probeTimer = setTimeout(() => void probe(), PROBE_MS);
+    else if (wasDown) onBack();
+  }
+
+  useConnection.setState({ apiInDoubt: false });
+  const unsubscribe = useConnection.subscribe(({ apiInDoubt }, previous) => {
+    if (apiInDoubt && !previous.apiInDoubt) void probe();
+  });
+  return () => {
+    stopped = true;
+    clearTimeout(probeTimer);
+    unsubscribe();
+  };
+}
+
 /** Keeps the connection store true, and calls `onReachable` whenever the server can be reached (again). */
 export function watchConnection(socket: AppSocket, onReachable: () => void): () => void {
   let graceTimer: ReturnType<typeof setTimeout> | undefined;
   const markSocket = (socketDown: boolean): void => {
     clearTimeout(graceTimer);
-    useConnection.setState({ socketDown });
+    useConnection.setState(socketDown ? { socketDown, apiInDoubt: true } : { socketDown });
   };
   socket.on('connect', () => {
     markSocket(false);
@@ -24,14 +53,7 @@ export function watchConnection(socket: AppSocket, onReachable: () => void): () 
     graceTimer = setTimeout(() => markSocket(true), GRACE_MS);
   });
 
-  // Asks only while requests and socket disagree. The client itself records how a call ends.
-  const probeTimer = setInterval(() => {
-    const { apiDown, socketDown } = useConnection.getState();
-    if (apiDown !== socketDown) api('GET /health').catch(() => {});
-  }, PROBE_MS);
-  const stopWatchingApi = useConnection.subscribe(({ apiDown }, previous) => {
-    if (previous.apiDown && !apiDown) onReachable();
-  });
+  const stopWatchingApi = watchApi(onReachable);
 
   const reconnect = (): void => void socket.disconnect().connect();
   const stopWatchingNetwork = onNetworkChange(reconnect);
@@ -40,10 +62,10 @@ export function watchConnection(socket: AppSocket, onReachable: () => void): () 
   });
 
   return () => {
-    clearInterval(probeTimer);
     stopWatchingApi();
     stopWatchingNetwork();
     foreground.remove();
-    markSocket(false);
+    clearTimeout(graceTimer);
+    useConnection.setState(useConnection.getInitialState());
   };
 }

@@ -18,7 +18,7 @@ export function serveWebApp(directory: string): RequestHandler {
   });
   const page: RequestHandler = (request, response, next) => {
     if (request.accepts('html', 'json') !== 'html' || /\.\w+$/.test(request.path)) return next();
-    request.url = '/';
+    request.url = '/index.html';
     return files(request, response, next);
   };
   return express.Router().use(files, page);

@@ -1,1 +1,1 @@
-export { BlocksScreen as default } from '@/components/safety/BlocksScreen';
+export { BlocksScreen as default } from '@/components/navigation/screens';

@@ -1,1 +1,1 @@
-export { PasskeysScreen as default } from '@/components/settings/PasskeysScreen';
+export { PasskeysScreen as default } from '@/components/navigation/screens';

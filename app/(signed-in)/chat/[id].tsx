@@ -1,1 +1,1 @@
-export { ChatScreen as default } from '@/components/chat/room/ChatScreen';
+export { ChatScreen as default } from '@/components/navigation/screens';

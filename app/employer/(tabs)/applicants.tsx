@@ -1,1 +1,1 @@
-export { ApplicantsScreen as default } from '@/components/employer/applicants/ApplicantsScreen';
+export { ApplicantsScreen as default } from '@/components/navigation/screens';

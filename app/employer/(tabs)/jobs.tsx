@@ -1,1 +1,1 @@
-export { MyJobsScreen as default } from '@/components/employer/jobs/MyJobsScreen';
+export { MyJobsScreen as default } from '@/components/navigation/screens';

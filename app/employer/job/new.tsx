@@ -1,1 +1,1 @@
-export { NewJobScreen as default } from '@/components/employer/job-editor/NewJobScreen';
+export { NewJobScreen as default } from '@/components/navigation/screens';

@@ -1,1 +1,1 @@
-export { ApplicationsScreen as default } from '@/components/seeker/applications/ApplicationsScreen';
+export { ApplicationsScreen as default } from '@/components/navigation/screens';

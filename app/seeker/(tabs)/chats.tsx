@@ -1,1 +1,1 @@
-export { ChatsScreen as default } from '@/components/chat/list/ChatsScreen';
+export { ChatsScreen as default } from '@/components/navigation/screens';

@@ -1,1 +1,1 @@
-export { DiscoverScreen as default } from '@/components/seeker/discover/DiscoverScreen';
+export { DiscoverScreen as default } from '@/components/navigation/screens';

@@ -1,1 +1,1 @@
-export { JobDetailScreen as default } from '@/components/seeker/job/JobDetailScreen';
+export { JobDetailScreen as default } from '@/components/navigation/screens';

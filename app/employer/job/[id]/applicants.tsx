@@ -1,1 +1,1 @@
-export { JobApplicantsScreen as default } from '@/components/employer/applicants/JobApplicantsScreen';
+export { JobApplicantsScreen as default } from '@/components/navigation/screens';

@@ -1,1 +1,1 @@
-export { EditJobScreen as default } from '@/components/employer/job-editor/EditJobScreen';
+export { EditJobScreen as default } from '@/components/navigation/screens';
