@@ -59,8 +59,10 @@ const isInOwnArea = sql`(${jobs.area} = any(${seeker.areas})) is true`;
 
 export function candidatesInAreas(areas: SQL, which: SQL): SQL {
   const [south, north] = [sql`${seeker.lat} - reach.lat`, sql`${seeker.lat} + reach.lat`].map(latitudeBand);
+  // The planner takes a series for 1,000 rows and an array for 10. So wild a guess would make it plan each call anew.
+  const bands = sql`unnest(array(select generate_series(${south}, ${north})))`;
   return candidates(
-    sql`${reach} cross join lateral (select area, generate_series(${south}, ${north}) as band from unnest(${areas}) area) wanted`,
+    sql`${reach} cross join lateral (select area, ${bands} as band from unnest(${areas}) area) wanted`,
     sql`${jobs.area} = wanted.area and ${jobs.latBand} = wanted.band and ${isInReach} and ${which}`,
   );
 }
