@@ -7,6 +7,7 @@ import { selectMatches, type Chosen } from './select';
 
 const PLURAL_NOUN = /(?:ung|ion|anlag|maschin|bank|dat|war|flaech|pflanz|kart|list|kund)en$/;
 const VERB_FORM = /(?:en|[el][rl]n|iert|ing|ed)$|ge.{2,}t$|^(?:be|ver|ent).{3,}t$/;
+const PARTICIPLE = /^(?:ab|an|auf|aus|ein|um|zu)?ge.{3,}(?:t|en)$/;
 const OPENS_CLAUSE = /^(?:ich|suche|brauche|arbeite|i|need|work)$/;
 
 function mayBeVerb({ text }: Word): boolean {
@@ -29,8 +30,18 @@ function crossesClauses(words: Word[], text: Word[]): boolean {
   });
 }
 
+/** A German participle ends its statement: in "Lkw gewogen die Scheine gedruckt" there is no Lkw-Schein. */
+function jumpsParticiple(words: Word[], text: Word[]): boolean {
+  const last = words.at(-1);
+  if (!last || mayBeVerb(last)) return false;
+  return text
+    .slice(words[0]?.position, last.position)
+    .some((word) => word.role === 'content' && !words.includes(word) && PARTICIPLE.test(word.text));
+}
+
 /** "Karten abgerissen und Popcorn verkauft" sells no tickets, while "Karten und Popcorn verkauft" does. */
 export function mixesStatements({ spansList, words }: Match<unknown>, text: Word[]): boolean {
+  if (jumpsParticiple(words, text)) return true;
   return (
     spansList && (crossesClauses(words, text) || words.every((word) => isInOwnStatement(word, words, text)))
   );
@@ -86,7 +97,9 @@ function onlyEndsList({ pieces, isVerbatim }: Match<unknown>, matches: Match<unk
   const isEnglishNoun = isEnglishStem(last.stem) && !isVerbatim && last.word.text.endsWith('s');
   return (
     (isEnglishNoun || FIGURATIVE_ACTIVITIES.has(last.stem)) &&
-    matches.some(({ spansList, words }) => spansList && words.at(-1) === last.word)
+    matches.some(
+      ({ spansList, phrase, words }) => (spansList || phrase.isPaired) && words.at(-1) === last.word,
+    )
   );
 }
 

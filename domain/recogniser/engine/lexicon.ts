@@ -1,7 +1,7 @@
 import { Tally } from '@/domain/catalogue/tally';
 import type { Locale } from '@/domain/vocabulary';
 import { FAMILY_MEMBERS } from '../language/families';
-import { GENERAL_ACTIVITIES, GENERAL_PERSONS, SHORT_PARTS } from '../language/general-words';
+import { GENERAL_ACTIVITIES, GENERAL_PERSONS, SHORT_PARTS, WHOLE_COMPOUNDS } from '../language/general-words';
 import { isEnglishStem, stemOf } from '../language/stems';
 
 const LINKING_ELEMENT = /(?:e?s|e?n|e|er|ungs)$/;
@@ -21,7 +21,7 @@ export class Lexicon {
     for (const stem of [...GENERAL_ACTIVITIES, ...GENERAL_PERSONS, ...SHORT_PARTS, ...FAMILY_MEMBERS])
       this.uses.add(stem, 1);
     // Cut into Web and Seite, a Webseite would no longer be a Homepage.
-    for (const stem of FAMILY_MEMBERS) this.partsByStem.set(stem, [stem]);
+    for (const stem of [...FAMILY_MEMBERS, ...WHOLE_COMPOUNDS]) this.partsByStem.set(stem, [stem]);
   }
 
   learn(word: string, locale: Locale): string {

@@ -145,9 +145,15 @@ function judge<Meaning>(phrase: Phrase<Meaning>, pieces: Piece[], text: Word[]):
   let isReordered = false;
   for (const [at, piece] of pieces.entries()) {
     const next = pieces[at + 1];
-    if (!next || precedes(piece, next)) continue;
+    if (!next) break;
+    const isOneCompound = phrase.parts[at]?.word === phrase.parts[at + 1]?.word;
+    if (precedes(piece, next)) {
+      // "Werkzeuge an der Maschine" are no Werkzeugmaschinen.
+      if (isOneCompound && next.word !== piece.word && isPlace(next.word, text)) return undefined;
+      continue;
+    }
     // Maschinenbau is not Baumaschinen.
-    if (next.word === piece.word && phrase.parts[at]?.word === phrase.parts[at + 1]?.word) return undefined;
+    if (isOneCompound && next.word === piece.word) return undefined;
     isReordered = true;
   }
 

@@ -10,6 +10,7 @@ const PERSON = endingIn(`..[^i]er [hzrlt]ier .[stdly]or .ist ista ..ant [^m]ent 
   ary koch koechin bote wirt wart schmied loge graf eut nom clerk cook chef mason guard smith wright mechanic host
   maid nurse mann frau man person kraft hilfe`);
 const THING = endingIn(`lager center zimmer wasser fenster theater computer container kinder buecher gueter
+  schilder daecher baeder haeuser glaeser kleider raeder loecher
   bilder steuer muster leder filter papier roboter ^stapler scanner water paper counter order plant restaurant
   ^press process business motor number rubber leather power`);
 const NO_PERSON = /(?:ung|en|ing|ed|ion|ment)$/;

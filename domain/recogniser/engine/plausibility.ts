@@ -21,10 +21,10 @@ const SHORTEST_HEAD = 4;
 const SHORTEST_SURE_CORRECTION = 9;
 const ACTIVITY = /(?:en|[el][rl]n|ung|ing|ion)$/;
 const PLAIN_VERB_FORM =
-  /(?:[ebdfgkpstxz]n|chn|[el][rl]n|ung|ing|ion|ed|iert|te|[sz]t|elt)$|ge.{2,}t$|^(?:nach|vor|zu|auf|ab|um)?(?:be|ver|ent|er|zer|ueber|unter|g|je).{3,}t$/;
+  /(?:[ebdfgkpstxz]n|chn|[el][rl]n|ung|ing|ion|ed|iert|irn|te|[sz]t|elt)$|ge.{2,}t$|^(?:nach|vor|zu|auf|ab|um)?(?:be|ver|ent|er|zer|ueber|unter|g|je).{3,}t$/;
 const NO_PROGRAM = /^(?:an?|the|one|my|home|post|doctors|dental|law) (?:office|word|outlook)$|^i excel$/;
-const COPING = /^packe?n? (?:das|es)$/;
-const DOING = /^(?:ge)?mach/;
+const OTHER_SENSE = /^packe?n? (?:das|es)$|^office (?:furniture|buildings?|chairs|equipment|jobs?)$/;
+const DOING = /^(?:ge)?mach(?!in)/;
 const SKILL_AS_VERB = /^(?:naehe|type)$/;
 const BEFORE_A_VERB: Role[] = ['subject', 'auxiliary', 'and', 'comma', 'stop', 'not'];
 const QUESTION_TO_THE_APP =
@@ -46,21 +46,23 @@ function standsAsVerb(word: Word, text: Word[]): boolean {
   return continuesList || text[word.position + 1]?.role === 'subject';
 }
 
+/** "Machen" is no "Produktion": neither in "meine Arbeit war sauber machen", nor as the start of a compound. */
+function restsOnDoing({ pieces, phrase }: Match<unknown>): boolean {
+  const at = pieces.findIndex(({ word }) => DOING.test(word.text));
+  if (at < 0 || phrase.isPaired) return false;
+  const startsCompound = phrase.parts[at]?.word === phrase.parts[at + 1]?.word;
+  return startsCompound || pieces.every(({ stem }) => GENERAL_ACTIVITIES.has(stem));
+}
+
 /** Whether a single word only happens to share its stem with a phrase: "Mist" and "misten", "a ship" and "shipping". */
 export function isChanceMatch(match: Match<unknown>, text: Word[]): boolean {
   const { words, pieces, phrase, isVerbatim, isPartial } = match;
   const [word] = words;
   if (words.every(({ role }) => role !== 'content')) return !word?.inCapitals;
   if (!word) return false;
-  // "Meine Arbeit war sauber machen" is no "Produktionsarbeit".
-  if (words.length > 1)
-    return (
-      !phrase.isPaired &&
-      pieces.every(({ stem }) => GENERAL_ACTIVITIES.has(stem)) &&
-      words.some(({ text }) => DOING.test(text))
-    );
+  if (words.length > 1) return restsOnDoing(match);
   if (NO_PROGRAM.test(`${text[word.position - 1]?.text} ${word.text}`)) return true;
-  if (COPING.test(`${word.text} ${text[word.position + 1]?.text}`)) return true;
+  if (OTHER_SENSE.test(`${word.text} ${text[word.position + 1]?.text}`)) return true;
   if (word.text === 'mag') return !word.inCapitals;
   if (isVerbatim) return false;
   if (EVERYDAY_WORDS.has(word.text)) return !(SKILL_AS_VERB.test(word.text) && standsAsVerb(word, text));

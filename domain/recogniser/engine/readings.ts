@@ -1,9 +1,16 @@
 import { LOCALES, type Locale } from '@/domain/vocabulary';
 import { EVERYDAY_WORDS } from '../language/everyday-words';
+import { FIGURATIVE_ACTIVITIES } from '../language/general-words';
 import { VERB_PARTICLES } from '../language/grammar';
-import { activityOf, genderless, isEnglishStem, singularWithoutUmlaut } from '../language/stems';
+import {
+  activityOf,
+  genderless,
+  isEnglishStem,
+  isIrregularNoun,
+  singularWithoutUmlaut,
+} from '../language/stems';
 import { tokenise, type Token } from '../language/tokens';
-import { isIrregularForm, possibleInfinitives } from '../language/verbs';
+import { isIrregularForm, plainParticiple, possibleInfinitives } from '../language/verbs';
 import type { CatalogueIndex } from './catalogue-index';
 import type { Lexicon } from './lexicon';
 
@@ -16,7 +23,7 @@ export interface Word extends Token {
   isCorrected: boolean;
 }
 
-const PARTICIPLE = /ge.{3,}(?:t|[^t]en)$/;
+const PARTICIPLE = /ge(?:.{3,}t|.{2,}[^t]en)$|^(?:be|ver|er).{3,}(?:t|en)$/;
 const LONGEST_WORD = 50;
 const SHORTEST_GUESSED_FORM = 9;
 const FARTHEST_PARTICLE = 8;
@@ -26,26 +33,45 @@ function isListed(text: string, lexicon: Lexicon): boolean {
   return LOCALES.some((locale) => lexicon.hasWord(text, locale));
 }
 
-/** A small word is read only if a phrase needs it, as "do the dishes" needs "did". */
+/** A small word is read only if a phrase needs it, as in "did the dishes" and "Fehler gesucht". */
 function isUsedInPhrases(text: string, lexicon: Lexicon): boolean {
-  return [text, ...possibleInfinitives(text, 'en')].some((form) => isListed(form, lexicon));
+  const infinitives = possibleInfinitives(text, PARTICIPLE.test(text) ? 'de' : 'en');
+  return [text, ...infinitives].some((form) => isListed(form, lexicon));
 }
 
 function knownStems(text: string, locale: Locale, lexicon: Lexicon): string[] {
   const stem = lexicon.stem(text, locale);
-  const mayBeVerbForm = locale === 'en' || !lexicon.hasStem(stem) || PARTICIPLE.test(text);
+  const mayBeVerbForm =
+    locale === 'en' || !lexicon.hasStem(stem) || PARTICIPLE.test(text) || isIrregularForm(text, locale);
   const infinitives = mayBeVerbForm ? possibleInfinitives(text, locale) : [];
   return [stem, ...infinitives.map((form) => lexicon.stem(form, locale))].filter((guess) =>
     lexicon.hasStem(guess),
   );
 }
 
+/** Some words belong to both languages although the catalogue spells them out in one only: "stand", "Handy". */
+function isWordOf(text: string, locale: Locale, lexicon: Lexicon): boolean {
+  return (
+    lexicon.hasWord(text, locale) ||
+    isIrregularForm(text, locale) ||
+    (locale === 'de' && isIrregularNoun(text))
+  );
+}
+
 function knownReadings(text: string, lexicon: Lexicon): Reading[] {
-  const locales = isListed(text, lexicon)
-    ? LOCALES.filter((locale) => lexicon.hasWord(text, locale) || isIrregularForm(text, locale))
-    : LOCALES;
+  const known = LOCALES.filter((locale) => isWordOf(text, locale, lexicon));
+  const locales = known.length > 0 ? known : LOCALES;
   const stems = locales.flatMap((locale) => knownStems(text, locale, lexicon));
   return [...new Set(stems)].map((stem) => lexicon.parts(stem));
+}
+
+/** "Bärte" is read as Bart, and "zugesägt" as sägen. "Durchgedreht" is no drehen, though. */
+function readingsOfPlainerForm(text: string, lexicon: Lexicon): Reading[] {
+  const singular = singularWithoutUmlaut(text);
+  if (lexicon.hasWord(singular, 'de')) return knownReadings(singular, lexicon);
+  const participle = plainParticiple(text);
+  if (participle === text) return [];
+  return knownReadings(participle, lexicon).filter(([stem = '']) => !FIGURATIVE_ACTIVITIES.has(stem));
 }
 
 function correction(text: string, { speller }: CatalogueIndex): string | undefined {
@@ -70,8 +96,8 @@ function readWord(token: Token, position: number, index: CatalogueIndex): Word {
   if (text.length > LONGEST_WORD || (role !== 'content' && !isUsedInPhrases(text, lexicon))) return word;
   word.readings = knownReadings(text, lexicon);
   if (word.readings.length > 0 || EVERYDAY_WORDS.has(text)) return word;
-  const singular = singularWithoutUmlaut(text);
-  if (lexicon.hasWord(singular, 'de')) return { ...word, readings: knownReadings(singular, lexicon) };
+  word.readings = readingsOfPlainerForm(text, lexicon);
+  if (word.readings.length > 0) return word;
 
   const splits = LOCALES.map((locale) => lexicon.parts(lexicon.stem(text, locale)));
   const wellFormed = splits.filter((parts) =>
@@ -110,11 +136,14 @@ function reuniteSplitVerb(particle: Word, words: Word[], lexicon: Lexicon): void
     if (verb.role === 'stop') return;
     const isFinite =
       [-1, 1].some((side) => words[verb.position + side]?.role === 'subject') || /(?:e|st)$/.test(verb.text);
-    if (verb.role !== 'content' || !isFinite) continue;
+    const isFullVerb = verb.role === 'content' || verb.text.startsWith('kenn');
+    if (!isFullVerb || !isFinite) continue;
     const readings = knownReadings(particle.text + verb.text, lexicon);
-    if (readings.length === 0) continue;
     verb.readings = [...readings, ...verb.readings];
-    return;
+    // In "ich baue Teile aus" the noun only looks like "austeilen", so the search goes on to the verb's place.
+    const opensClause =
+      words[verb.position - 1]?.role !== 'content' && words[verb.position - 1]?.role !== 'link';
+    if (readings.length > 0 && opensClause) return;
   }
 }
 

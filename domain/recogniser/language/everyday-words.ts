@@ -12,7 +12,8 @@ export const AMBIGUOUS_WORDS = new Set(
   trocknen kanten schmelzen packe sortieren emails waschen loehne gehaelter calendar calendars pick wellness
   dement texten abschlusspruefung pfand kitten croissants knoedel spaetzle strudel krankenversicherung
   krankengeld newsletter rohrbruch reception complaints mietvertrag computerprobleme internetprobleme
-  salate cappuccino espresso heizkoerper rasieren rasiert hecken promotion regale ausfahren dishes shelves rasen`),
+  salate cappuccino espresso heizkoerper rasieren rasiert hecken promotion regale ausfahren dishes shelves
+  rasen deko silikon tresor elektro stemmen gardens brakes`),
 );
 
 /** Things that everyone handles now and then. One of them, or one's own, is no work: "ich habe ein Foto gemacht". */
@@ -78,12 +79,12 @@ export const EVERYDAY_WORDS = new Set([
   massnahmen tipp tipps mangel kasten geschichte geschichten typen bank rueckkehr kannten aussicht aushalten
   beschweren kennzeichen eintreten einwaende absichten liefen fielen steige steuer steuern hammer code lappen
   duerfte gelaende haustuer wurst eingekauft ausbildung stau text salat rase rast
-  geschaeftsleitung geschaeftsfuehrung liste listen regal
+  geschaeftsleitung geschaeftsfuehrung liste listen regal weise dokumentiert
   hello hey hi what whats how wie wer thanks thank please sorry goodbye morning evening night nice awesome cool sure maybe
   later whatever something anything everything help skip next back cancel continue example question answer
   over after other better second unemployed retired beginner career most side sort order
   forward earth mess bear cost costs coast account market source received receive remove removed message
   password relationship sleeping singing singer wearing woke kept rode toilet medical words type types
   handle prefer biggest fond bleeding beaten reported picked orders
-  germany russia spelling failing nails dish stock`),
+  germany russia spelling failing nails rails dish stock`),
 ]);

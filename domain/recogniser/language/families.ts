@@ -1,4 +1,4 @@
-import { wordGroups } from './spelling';
+import { wordGroups, wordList } from './spelling';
 import { stemOf } from './stems';
 
 const GERMAN = `reinigen putzen saeubern sauber wischen abwischen schrubben,
@@ -13,6 +13,9 @@ const GERMAN = `reinigen putzen saeubern sauber wischen abwischen schrubben,
   eingeben erfassen eintippen einpflegen eintragen, schneiden schnippeln schnibbeln zuschneiden schnitt stutzen
   wuerfeln trimmen,
   anlernen einarbeiten einlernen einschulen, entladen ausladen abladen, beheben beseitigen,
+  vermessen ausmessen abmessen, anschauen ansehen angucken, entfernen wegmachen, verteilen austeilen,
+  streichen anstreichen pinseln faerbeln, helfen mithelfen aushelfen, mischen anmischen anruehren, fegen kehren,
+  wiegen abwiegen, zaehlen nachzaehlen durchzaehlen, rohling rohteil,
   vereinbaren ausmachen vergeben, verzieren dekorieren garnieren,
   auto pkw kfz fahrzeug, lkw laster lastwagen lastkraftwagen camion, ware artikel produkt gueter,
   maschine anlage, paket paeckchen sendung packerl paeckli, computer pc rechner edv laptop, kunde kundschaft kundin kundinnen,
@@ -26,11 +29,11 @@ const GERMAN = `reinigen putzen saeubern sauber wischen abwischen schrubben,
 
 const ENGLISH = `clean wash scrub wipe, install fit mount, repair fix mend, check inspect test examine verify,
   cut chop slice dice trim, build construct, part component, machine machinery, vegetable veg veggie,
-  clothes garment, house apartment,
-  make prepare produce create do, handle process deal, change replace, plan organize coordinate arrange,
+  carry haul lug, enter input, buy purchase, clothes garment, house apartment,
+  make prepare produce create do, handle process deal, change replace swap, plan organize coordinate arrange,
   operate run use, deliver delivery, maintain maintenance, stock restock stack fill refill replenish,
   manage lead supervise, car vehicle auto automobile automotive, truck lorry hgv, parcel package,
-  goods product merchandise item, customer client, staff employee colleague, team crew, licence license certificate,
+  goods product merchandise item, customer client, staff employee colleague coworker, team crew, licence license certificate,
   tyre tire, mould mold, shelf shelves, child children kid, phone telephone, computer pc, elderly senior old,
   relative mother father parent grandmother grandfather grandma grandpa nan granny mum mom dad, trash rubbish garbage waste, box carton crate, lawn grass, toilet restroom washroom,
   shop store, food meal, help assist, answer respond reply, technician tech, labourer laborer`;
@@ -40,9 +43,21 @@ const FAMILIES = new Map([
   ...wordGroups(ENGLISH, (word) => stemOf(word, 'en')),
 ]);
 
+// Nouns that people leave in English in a German sentence: "ich habe machines bedient".
+const BORROWED = `maschine machine, tisch table, teller plate, kunde customer, regal shelf, zimmer room, paket parcel,
+  rechnung invoice, lkw truck, gast guest, karton box, palette pallet, bett bed`;
+
+const GERMAN_BY_BORROWED = new Map(
+  BORROWED.split(',').map((pair) => {
+    const [german = '', english = ''] = wordList(pair);
+    return [stemOf(english, 'en'), stemOf(german, 'de')];
+  }),
+);
+
 export const FAMILY_MEMBERS = [...FAMILIES.keys()];
 
 /** One key for words that stand in for each other inside a phrase: "Fenster putzen", "Fenster reinigen". */
 export function familyOf(stem: string): string {
-  return FAMILIES.get(stem) ?? stem;
+  const family = FAMILIES.get(stem) ?? stem;
+  return GERMAN_BY_BORROWED.get(family) ?? family;
 }

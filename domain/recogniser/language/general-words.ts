@@ -34,14 +34,14 @@ export const GENERAL_ACTIVITIES = new Set([
 /** Activities that name a skill of their own, unless their object names one: "Reinigungsmittel dosieren". */
 export const BROAD_ACTIVITIES = stems(
   `montieren reparieren warten ausbessern dosieren messen dekorieren versenden programmieren
-  zusammenbauen transportieren kennzeichnen`,
+  zusammenbauen transportieren kennzeichnen abschleifen`,
   'assemble program',
 );
 
 /** Activities that mean something else with an object that the catalogue does not list: "Kontakte pflegen". */
 export const FIGURATIVE_ACTIVITIES = stems(
   `waschen pflegen drehen pressen trocknen mischen polieren kleben drucken reiben senken ausbauen verwalten
-  fertigen fuettern zerlegen tippen steuern beschriften`,
+  fertigen fuettern zerlegen tippen steuern beschriften malen`,
   'polish',
 );
 
@@ -57,6 +57,9 @@ export const GENERAL_PERSONS = stems(
   labourer apprentice trainee journeyman contractor professional engineer expert maker builder tender
   operative consultant analyst designer provider processor`,
 );
+
+/** Compounds that do not mean what their parts say. */
+export const WHOLE_COMPOUNDS = stems('kindergarten biergarten', 'homework');
 
 /** Three-letter words that do occur in compounds. Any others would cut words apart by chance. */
 export const SHORT_PARTS = stems(

@@ -22,6 +22,7 @@ const WORDS_BY_ROLE = {
     bisschen bissl etwas wenig gern gerne mich mir dir ihnen mein meine meinen meinem meiner dann da dort frueher
     zwei drei vier fuenf sechs sieben acht neun zehn zwanzig monate zuletzt vorher lang lange jahrelang jahr jahre jahren seit bisher eher richtig besonders halt eben also mehr alles alle
     ihn ihm ihre ihren uns unser unsere unseren sich selbst jeden taeglich manchmal hauptsaechlich danach
+    morgens mittags abends lieber
     erfahrung erfahrungen ahnung kenntnisse gelernt anfangen gesucht wanted very really much some bit little lot lots any my
     their me them him her his our then every daily mostly mainly sometimes usually too often always ever yet been years year experience quite all`,
 };
@@ -40,5 +41,6 @@ export function roleOf(word: string): Role {
 }
 
 export const VERB_PARTICLES = wordList(
-  'zusammen entgegen zurueck nach fest durch raus rein hoch bei ein aus auf vor her hin mit weg ab an um zu',
+  `zusammen entgegen zurueck weiter heraus herum bereit drauf dran nach fest durch raus rein hoch voll los rum
+  bei ein aus auf vor her hin mit weg ab an um zu`,
 );

@@ -17,6 +17,7 @@ export function soundOf(word: string): string {
     .replace(/([aoui])e/g, '$1')
     .replace(/([aeiout])h/g, '$1')
     .replace(/ph|v/g, 'f')
+    .replace(/\Bbl/g, 'pl')
     .replace(/xc|chs|cks/g, 'x')
     .replace(/sch/g, 'sh')
     .replace(/c(?!h)/g, 'k')

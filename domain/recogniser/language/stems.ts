@@ -20,6 +20,12 @@ const GERMAN_ENDS = wordGroups(`nehmen nahme nahmen, geben gabe gaben, montieren
   kaufmann kauffrau kaufleute, fachmann fachfrau fachleute, material materialien, zug zuege zuegen,
   mail mails, buero bueros, auto autos, foto fotos, video videos, lkw lkws, pkw pkws, pc pcs, pizza pizzen pizzas,
   kamera kameras, sandwich sandwiches, handy handys, menue menues, taxi taxis, baby babys, bus busse bussen,
+  sack saecke, stuhl stuehle, loch loecher, stall staelle, huhn huehner, tuch tuecher, fass faesser, lohn loehne,
+  flug fluege, draht draehte, verband verbaende, fluss fluesse, hahn haehne, strauch straeucher, busch buesche,
+  vorhang vorhaenge, vorrat vorraete, satz saetze, kunft kuenfte, firma firmen, saft saefte,
+  feld felder, brett bretter, buffet buffets, azubi azubis, cocktail cocktails, drink drinks, laptop laptops,
+  sofa sofas, ticket tickets, event events, meeting meetings, party partys, kita kitas, wc wcs, dessert desserts,
+  snack snacks, shop shops, kollege kollegin kolleginnen, mitarbeiter mitarbeitende,
   kaufmaennisch kaufm, technisch techn`);
 const GERMAN_END = new RegExp(`(?:${[...GERMAN_ENDS.keys()].join('|')})$`);
 const LAST_LETTERS = new Set([...GERMAN_ENDS.keys()].map((end) => end.slice(-3)));
@@ -37,6 +43,10 @@ export function genderless(word: string): string {
     return word.replace(FEMININE, '$1').replace(FEMININE_OF_E, '$1e');
   }
   return word.replace(ADJECTIVE, '$1e');
+}
+
+export function isIrregularNoun(word: string): boolean {
+  return GERMAN_ENDS.has(word);
 }
 
 /** What a German word would be in the singular if it is a plural with an umlaut: "baerte" → "bart". */

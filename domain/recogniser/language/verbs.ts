@@ -7,24 +7,32 @@ const GERMAN_IRREGULAR = wordGroups(`nehmen nommen nimmt nimmst nahm, schneiden 
   helfen holfen hilft hilfst half, binden bunden, biegen bogen, wiegen wogen, heben hoben, melken molken,
   streichen strichen strich, sprechen sprochen spricht sprichst, fahren fuhr faehrt faehrst,
   waschen wusch waescht, tragen trug traegt traegst, laden lud laedt laedst, lesen liest, messen misst,
-  reissen rissen, treiben trieben, werben worben, weisen wiesen, halten hielt haelt haeltst,
+  reissen rissen, treiben trieben, werben worben, weisen wiesen, halten gehalten hielt haelt haeltst,
   geben gibt gibst gab, bringen bracht brachte brachten, sitzen sessen sass, stehen stand standen, schmelzen schmolzen,
   flechten flochten, reiten ritten, senden sandt, fangen faengt faengst, schieben schoben, brennen brannt,
   scheren schoren, machen mocht, stechen stochen, graben graebt, braten braet briet,
-  beraten beriet beraet, werfen worfen wirft, gehen gangen ging,
+  beraten beriet beraet, werfen worfen wirft, finden funden, bieten boten, gehen gangen ging,
   gewinnen gewonnen, singen sungen, schlagen schlaegt, empfehlen empfohlen empfahl, empfangen empfing`);
 const GERMAN_IRREGULAR_END = new RegExp(`(?:${[...GERMAN_IRREGULAR.keys()].join('|')})$`);
 // "je" and "g" are the dialects' "ge": jeputzt, gschweißt.
 const INFIX = new RegExp(
-  `^(${VERB_PARTICLES.join('|')}|heraus|gross|instand|staub|sauber|bereit)?(?:ge|zu|je|g(?=[^aeioulr]))(?=.{3,}(?:t|e[lr]?n)$)`,
+  `^(${VERB_PARTICLES.join('|')}|gross|instand|staub|sauber)?(?:ge|zu|je|g(?=[^aeioulr]))(?=.{3,}(?:t|e[lr]?n)$)`,
 );
 const SPOKEN_PARTICLE = /^(?:drauf|dran|rum|mit)(?=ge)/;
+const ANY_PARTICLE = new RegExp(
+  `^(?:${VERB_PARTICLES.join('|')}|runter|fertig|klein|neu)(?=ge.{3,}(?:t|en)$)`,
+);
 
 const ENGLISH_IRREGULAR = wordGroups(`drive drove driven, sell sold, build built, make made, take took taken,
   write wrote written, teach taught, lay laid, lead led, keep kept, feed fed, sweep swept, speak spoke spoken,
   buy bought, dig dug, grow grew grown, hang hung, run ran, deal dealt, sew sewn, draw drew drawn,
   do did done, bring brought, pay paid, babysit babysat, stand stood, ring rang, hold held, give gave given, send sent, mow mown,
   bend bent, get got gotten, find found, catch caught, stick stuck, tear tore torn, win won, oversee oversaw, show shown`);
+
+/** A participle without its particle: "zugesaegt" → "gesaegt". */
+export function plainParticiple(word: string): string {
+  return word.replace(ANY_PARTICLE, '');
+}
 
 export function isIrregularForm(word: string, locale: Locale): boolean {
   return ((locale === 'en' ? ENGLISH_IRREGULAR : GERMAN_IRREGULAR).get(word) ?? word) !== word;
@@ -33,12 +41,13 @@ export function isIrregularForm(word: string, locale: Locale): boolean {
 /** Infinitives that a word may be a form of. Most guesses are no words; the caller keeps those it knows. */
 export function possibleInfinitives(word: string, locale: Locale): string[] {
   if (locale === 'en') return [ENGLISH_IRREGULAR.get(word) ?? []].flat();
-  const guesses = [word, word.replace(SPOKEN_PARTICLE, '').replace(INFIX, '$1')].flatMap((form) => [
+  const withoutInfix = [word, word.replace(SPOKEN_PARTICLE, '')].map((form) => form.replace(INFIX, '$1'));
+  const guesses = [...new Set([word, ...withoutInfix])].flatMap((form) => [
     form.replace(GERMAN_IRREGULAR_END, (end) => GERMAN_IRREGULAR.get(end) ?? end),
     form.replace(/(...)e?t(?:en?)?$/, '$1en').replace(/een$/, 'en'),
     form.replace(/(...)st$/, '$1en').replace(/een$/, 'en'),
     form.replace(/le$/, 'eln').replace(/([^i]e[lr])t$/, '$1n'),
-    form.replace(/([bdfgkpstxz]|ch)n$/, '$1en'),
+    form.replace(/([bdfgkpstxz]|ch)n$/, '$1en').replace(/ie?rn$/, 'ieren'),
   ]);
   return [...new Set(guesses)].filter((guess) => guess !== word);
 }

@@ -63,7 +63,7 @@ export const onboarding = defineTexts({
     correct: '{{label}} ändern',
     keep: 'Bei „{{answer}}“ bleiben',
     searchHere: 'Ja, dort suchen',
-    finish: 'Meine Jobs zeigen',
+    finish: 'Passende Jobs zeigen',
     soFar: 'Deine Antworten',
     signOut: {
       action: 'Abmelden',
@@ -75,7 +75,7 @@ export const onboarding = defineTexts({
     title: 'Your profile',
     intro: {
       title: 'Just say what you can do',
-      text: 'Six short questions, no résumé. A company sees your profile only after you apply there.',
+      text: 'Six short questions, no CV. A company sees your profile only after you apply there.',
     },
     question: {
       firstName: 'Hello! What is your name? Your first name is enough.',
@@ -83,16 +83,16 @@ export const onboarding = defineTexts({
         'Good to have you here, {{name}}! What have you done before, paid or not? Name a job, or say what you can do.',
       areas: 'Which areas would you like to work in? I have ticked what suits you.',
       jobType: 'Are you looking for a flexible job, such as a side job, or a permanent one?',
-      place: 'Where are you looking for work? Companies never see your place, only the rough distance.',
-      radiusKm: 'Last question: how far from {{place}} may a job be?',
+      place: 'Where are you looking for work? Companies never see your location, only the rough distance.',
+      radiusKm: 'Last question: how far from {{place}} can a job be?',
     },
     correction: {
       firstName: 'What shall I call you?',
       skills: 'What would you like to change about your skills?',
-      areas: 'Which areas shall it be?',
+      areas: 'Which areas would you like?',
       jobType: 'What would you prefer: flexible, permanent or both?',
       place: 'Where shall I search instead?',
-      radiusKm: 'How far may a job be?',
+      radiusKm: 'How far away can a job be?',
     },
     reply: {
       nameUnclear: 'I did not get that. Please write just your first name.',
@@ -116,7 +116,7 @@ export const onboarding = defineTexts({
       positionUnavailable: pickers.en.place.unavailable,
       radiusUnclear: 'About how many kilometres is that?',
     },
-    farewell: 'Thank you, {{name}}! That was all.',
+    farewell: 'Thank you, {{name}}! That’s everything.',
     placeholder: {
       firstName: 'Your first name',
       skills: 'I was … I can …',
