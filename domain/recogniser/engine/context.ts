@@ -81,10 +81,13 @@ function isRuledByObject({ pieces }: Match<unknown>, matches: Match<unknown>[], 
   const [verb] = pieces;
   if (!verb || pieces.length > 1) return false;
   const object = placeOfObject(verb.word, text);
-  if (object?.role !== 'content' || mayBeVerb(object)) return false;
-  if (isNextVerb(object, verb.word, matches)) return false;
-  if (FIGURATIVE_ACTIVITIES.has(verb.stem)) return true;
+  if (object?.role !== 'content' || isNextVerb(object, verb.word, matches)) return false;
+  if (FIGURATIVE_ACTIVITIES.has(verb.stem)) return !mayBeVerb(object);
+  // Before a participle, "Markisen" is a plural and no infinitive.
+  const isPlural =
+    verb.word.text.endsWith('t') && object.text.endsWith('en') && !PARTICIPLE.test(object.text);
   return (
+    (isPlural || !mayBeVerb(object)) &&
     BROAD_ACTIVITIES.has(verb.stem) &&
     matches.some((other) => other.words.includes(object) && !isOnlyGoods(other))
   );

@@ -160,8 +160,9 @@ function judge<Meaning>(phrase: Phrase<Meaning>, pieces: Piece[], text: Word[]):
   const isVerbatim =
     words.map((word) => genderless(word.text)).join('') === phrase.words.map(genderless).join('');
   const partialWords = words.length - pieces.filter(({ indexInReading }) => indexInReading === 0).length;
-  if (partialWords > 1) return undefined;
   const isPartial = partialWords > 0;
+  // The end of a compound is weak proof, and takes no second doubt: "Abendbrot gemacht" bakes no bread.
+  if (partialWords > 1 || (isPartial && words.length > 1 && related + contentBetween > 0)) return undefined;
   const score =
     pieces.length +
     words.length * BONUS.word +

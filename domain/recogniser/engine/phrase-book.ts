@@ -1,5 +1,6 @@
 import { Tally } from '@/domain/catalogue/tally';
 import { familyOf } from '../language/families';
+import { isEnglishStem } from '../language/stems';
 import { append } from './append';
 
 interface PhrasePart {
@@ -28,12 +29,18 @@ interface ActivityObject<Meaning> {
   verbs: Wording[];
 }
 
+/** In the language's usual order: "Hof kehren", "sweep yard". */
 function pair<Meaning>({ meaning, object }: ActivityObject<Meaning>, verb: Wording): Phrase<Meaning> {
-  const verbParts = verb.parts.map((part) => ({ ...part, word: part.word + object.words.length }));
+  const [first, second] = verb.parts.some(({ stem }) => isEnglishStem(stem))
+    ? [verb, object]
+    : [object, verb];
   return {
     meaning,
-    words: [...object.words, ...verb.words],
-    parts: [...object.parts, ...verbParts],
+    words: [...first.words, ...second.words],
+    parts: [
+      ...first.parts,
+      ...second.parts.map((part) => ({ ...part, word: part.word + first.words.length })),
+    ],
     isList: object.isList || verb.isList,
     isPaired: true,
   };

@@ -34,6 +34,7 @@ export const GOODS =
 export const WORK_CUES = new Set(
   wordList(`kann konnte kenne kenn beherrsche spreche arbeite arbeiten gearbeitet jobbe gejobbt ausgeholfen
   taetig beschaeftigt angestellt zustaendig beruf beruflich job ausbildung lehre praktikum gelernt erfahrung
+  gekuemmert kuemmere verantwortlich aufgaben responsible duties
   kenntnisse jahr jahre jahren jahrelang monate frueher can know speak work worked working experience
   experienced skills trained years months`),
 );
