@@ -40,6 +40,21 @@ test('iOS asks only for location in use, dictation and photos', () => {
   expect(infoPlist.UIBackgroundModes).toBeUndefined();
 });
 
+test('iOS claims no push service', () => {
+  expect(Object.keys(config._internal.modResults.ios.entitlements)).toEqual([
+    'com.apple.developer.associated-domains',
+  ]);
+});
+
+test('a release allows no plain HTTP to the internet', () => {
+  const { ios, android } = config._internal.modResults;
+  expect(ios.infoPlist.NSAppTransportSecurity).toEqual({
+    NSAllowsArbitraryLoads: false,
+    NSAllowsLocalNetworking: true,
+  });
+  expect(android.manifest.manifest.application[0].$).not.toHaveProperty('android:usesCleartextTraffic');
+});
+
 test.each(PURPOSES)('%s is worded in German and in English', (purpose) => {
   expect(config.locales.de.ios[purpose]).toMatch(/\b(du|deinen?)\b/);
   expect(config.locales.en.ios[purpose]).toMatch(/\byour?\b/);

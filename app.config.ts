@@ -1,4 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
+import { withEntitlementsPlist } from 'expo/config-plugins';
 import { colors } from './components/shared/theme/colors.js';
 
 const appId = process.env.APP_ID ?? 'de.kannwas.app';
@@ -34,7 +35,12 @@ const config: ExpoConfig = {
     supportsTablet: true,
     associatedDomains: domain ? [`webcredentials:${domain}`] : undefined,
     config: { usesNonExemptEncryption: false },
-    infoPlist: { CFBundleAllowMixedLocalizations: true, ...purposes.en },
+    infoPlist: {
+      CFBundleAllowMixedLocalizations: true,
+      // Plain HTTP reaches only the local network, where a development server is.
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+      ...purposes.en,
+    },
   },
   android: {
     package: appId,
@@ -52,6 +58,8 @@ const config: ExpoConfig = {
       'android.permission.SYSTEM_ALERT_WINDOW',
       'android.permission.USE_BIOMETRIC',
       'android.permission.USE_FINGERPRINT',
+      'android.permission.RECEIVE_BOOT_COMPLETED',
+      'com.google.android.c2dm.permission.RECEIVE',
     ],
   },
   web: { output: 'single', favicon: './assets/favicon.png', themeColor: colors.surface },
@@ -73,4 +81,8 @@ const config: ExpoConfig = {
   },
 };
 
-export default config;
+// expo-notifications claims Apple's push service, and all notifications here are local.
+export default withEntitlementsPlist(config, (project) => {
+  delete project.modResults['aps-environment'];
+  return project;
+});
