@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create, type StoreApi, type UseBoundStore } from 'zustand';
-import { createJSONStorage, persist, type StateStorage } from 'zustand/middleware';
+import { persist } from 'zustand/middleware';
+import { deviceStorage } from './device-storage';
 import { useSession } from './session';
 
 /** All that the device keeps for an account lies under such a key, so that no other account ever reads it. */
@@ -13,16 +14,10 @@ export async function wipeAccount(userId: string): Promise<void> {
   await AsyncStorage.multiRemove(keys.filter((key) => key.startsWith(accountKey(userId, ''))));
 }
 
-async function forSignedIn<T>(name: string, access: (key: string) => Promise<T>): Promise<T | null> {
+function signedInKey(name: string): string | null {
   const { session } = useSession.getState();
-  return session && access(accountKey(session.userId, name));
+  return session && accountKey(session.userId, name);
 }
-
-const signedInStorage: StateStorage = {
-  getItem: (name) => forSignedIn(name, (key) => AsyncStorage.getItem(key)),
-  setItem: (name, value) => forSignedIn(name, (key) => AsyncStorage.setItem(key, value)),
-  removeItem: (name) => forSignedIn(name, (key) => AsyncStorage.removeItem(key)),
-};
 
 type Draft<State> = State & { loaded: boolean };
 
@@ -35,7 +30,7 @@ export function createDraftStore<State extends object>(
     persist<Draft<State>>(() => ({ ...empty, loaded: false }), {
       name,
       version: 1,
-      storage: createJSONStorage(() => signedInStorage),
+      storage: deviceStorage(signedInKey),
       merge: (stored) => ({ ...empty, ...(stored as State | undefined), loaded: true }),
       skipHydration: !useSession.getState().session,
     }),

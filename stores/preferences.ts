@@ -1,7 +1,7 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
-import { createJSONStorage, persist } from 'zustand/middleware';
+import { persist } from 'zustand/middleware';
 import type { Locale } from '@/domain/vocabulary';
+import { deviceStorage } from './device-storage';
 
 interface Preferences {
   /** Null follows the device. */
@@ -16,7 +16,7 @@ export const usePreferences = create(
   persist<Preferences>(() => ({ locale: null, installationId: null, askedForNotifications: false }), {
     name: 'preferences',
     version: 1,
-    storage: createJSONStorage(() => AsyncStorage),
+    storage: deviceStorage(),
     skipHydration: true,
   }),
 );

@@ -9,6 +9,11 @@ jest.mock(
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
+// react-native-deck-swiper uses the deprecated InteractionManager.
+jest.mock('react-native/Libraries/Utilities/warnOnce', () => ({
+  default: (key, message) => key !== 'interaction-manager-deprecated' && console.warn(message),
+  __esModule: true,
+}));
 jest.mock('react-native-maps', () => ({ __esModule: true, default: 'MapView', Circle: 'MapCircle' }));
 jest.mock('expo-font', () => ({ ...jest.requireActual('expo-font'), isLoaded: () => true }));
 jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));

@@ -12,7 +12,7 @@ import { type AppSocket, openSocket } from './socket';
 import { watchConnection } from './watch-connection';
 
 /** A session's line to the server. */
-export interface Link {
+interface Link {
   socket: AppSocket;
   outbox: Outbox;
   close: () => void;

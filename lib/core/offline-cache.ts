@@ -3,6 +3,7 @@ import { dehydrate, hydrate } from '@tanstack/react-query';
 import { AppState } from 'react-native';
 import { PAGE_SIZE } from '@/domain/limits';
 import type { MessagePage } from '@/domain/types/chat';
+import { hasCode } from '@/lib/api/api-error';
 import { accountKey } from '@/stores/account-storage';
 import type { Pages } from './pages';
 import { queryClient } from './query-client';
@@ -31,7 +32,7 @@ function firstPage(data: object): object {
 function snapshot(): string {
   // The default would drop a list whose last refresh failed, which offline is all of them.
   const { queries } = dehydrate(queryClient, {
-    shouldDehydrateQuery: ({ state }) => typeof state.data === 'object',
+    shouldDehydrateQuery: ({ state }) => typeof state.data === 'object' && !hasCode(state.error, 'forbidden'),
   });
   let room = MAX_CHARACTERS;
   return JSON.stringify({
@@ -67,7 +68,8 @@ export async function openOfflineCache(userId: string): Promise<() => Promise<vo
   };
   const stopSaving = queryClient.getQueryCache().subscribe((event) => {
     const changesData =
-      event.type === 'removed' || (event.type === 'updated' && event.action.type === 'success');
+      event.type === 'removed' ||
+      (event.type === 'updated' && ['success', 'error'].includes(event.action.type));
     if (changesData) saveTimer ??= setTimeout(save, SAVE_DELAY_MS);
   });
   // An app that is closed, or a page that is reloaded, would come back with what it showed a second before.
@@ -78,6 +80,6 @@ export async function openOfflineCache(userId: string): Promise<() => Promise<vo
     leaving.remove();
     clearTimeout(saveTimer);
     queryClient.clear();
-    await AsyncStorage.removeItem(key);
+    await AsyncStorage.removeItem(key).catch(carryOn);
   };
 }

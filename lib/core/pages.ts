@@ -49,6 +49,15 @@ export function patchItem<Item extends { id: string }>(queryKey: QueryKey, chang
   );
 }
 
+export function removeItem(queryKey: QueryKey, id: string): void {
+  patchPages<{ id: string }>(queryKey, (items) => items.filter((item) => item.id !== id));
+}
+
+export function prependItem(queryKey: QueryKey, item: { id: string }): void {
+  removeItem(queryKey, item.id);
+  patchPages(queryKey, (items, page) => (page === 0 ? [item, ...items] : items));
+}
+
 /** Query options that show a list's copy of an item while the item itself loads, and offline. */
 export function fromList<Item extends { id: string }>(
   listKey: QueryKey,

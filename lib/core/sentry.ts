@@ -38,6 +38,11 @@ init({
   // Breadcrumbs hold URLs, console text and the labels of what was tapped.
   maxBreadcrumbs: 0,
   beforeSend: anonymous,
+  // What the native SDKs report by themselves does not pass through beforeSend, and names the installation.
+  enableNativeCrashHandling: false,
+  enableNdk: false,
+  enableAppHangTracking: false,
+  enableWatchdogTerminationTracking: false,
 });
 
 export { captureException };

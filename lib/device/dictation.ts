@@ -2,10 +2,11 @@ import {
   type ExpoSpeechRecognitionErrorCode,
   ExpoSpeechRecognitionModule as speech,
 } from 'expo-speech-recognition';
+import { AppState } from 'react-native';
 import type { Locale } from '@/domain/vocabulary';
 import { askForSpeech, type SpeechPermission, speechPermission } from './speech-permission';
 
-export type DictationOutcome = 'done' | 'denied' | 'unsupported' | 'silent' | 'failed';
+type DictationOutcome = 'done' | 'denied' | 'unsupported' | 'silent' | 'failed';
 
 const LANGUAGE_TAGS: Record<Locale, string> = { de: 'de-DE', en: 'en-US' };
 
@@ -40,7 +41,7 @@ interface Listening {
   signal: AbortSignal;
 }
 
-/** Listens until the speaker pauses. */
+/** Listens until the speaker pauses or leaves the app. */
 export async function dictate({ locale, onTranscript, signal }: Listening): Promise<DictationOutcome> {
   if (!(await askForSpeech())) return 'denied';
   const lang = LANGUAGE_TAGS[locale];
@@ -51,6 +52,8 @@ export async function dictate({ locale, onTranscript, signal }: Listening): Prom
     let outcome: DictationOutcome = 'done';
     const abort = (): void => speech.abort();
     const subscriptions = [
+      // Not before now: on Android, asking for the permission also sends the app to the background.
+      AppState.addEventListener('change', (state) => state === 'background' && abort()),
       speech.addListener('result', ({ results: [best] }) => {
         if (best?.transcript && !signal.aborted) onTranscript(best.transcript);
       }),

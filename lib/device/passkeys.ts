@@ -9,8 +9,10 @@ import { ApiError } from '@/lib/api/api-error';
 
 export { isSupported as passkeysSupported } from 'react-native-passkeys';
 
-function nullIfCancelled({ name, message }: Error): null {
-  if (name === 'NotAllowedError' || /user ?cancel/i.test(message)) return null;
+/** A browser says so in the name, iOS in the code and Android in the message. */
+function nullIfCancelled({ name, code, message }: Error & { code?: unknown }): null {
+  if (name === 'NotAllowedError' || code === 'ERR_USER_CANCELLED' || message.includes('UserCancelled'))
+    return null;
   throw new ApiError('passkey_refused');
 }
 

@@ -1,5 +1,6 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { showFailure } from './toast';
 
 export interface TextFile {
   name: string;
@@ -14,10 +15,11 @@ export async function saveFile({ name, type, content }: TextFile): Promise<void>
   const file = new File(sharedFiles(), name);
   file.create({ intermediates: true, overwrite: true });
   file.write(content);
-  await shareAsync(file.uri, { mimeType: type });
+  // Not awaited: on iOS it never settles when the user picks an app and then backs out of it.
+  shareAsync(file.uri, { mimeType: type }).catch(showFailure);
 }
 
-export function eraseSavedFiles(): void {
+export async function eraseSavedFiles(): Promise<void> {
   const directory = sharedFiles();
   if (directory.exists) directory.delete();
 }

@@ -9,4 +9,4 @@ export async function saveFile({ name, type, content }: TextFile): Promise<void>
 }
 
 /** A download belongs to the user, and the app keeps no copy. */
-export function eraseSavedFiles(): void {}
+export async function eraseSavedFiles(): Promise<void> {}

@@ -8,7 +8,7 @@ import { i18n, useLocale } from './i18n';
 
 type Moment = Date | string | number;
 
-export interface Format {
+interface Format {
   /** 14:05 */
   time: (moment: Moment) => string;
   /** 7 January 2027 */

@@ -9,15 +9,22 @@ export interface Shelf {
   remove: (clientId: string) => Promise<void>;
 }
 
+/** A damaged entry must not hold up all the others. */
+function readable(json: string | null): OutboxEntry[] {
+  try {
+    return json ? [JSON.parse(json)] : [];
+  } catch {
+    return [];
+  }
+}
+
 /** One key for each entry, so that two browser tabs never write over each other. */
 export function createShelf(storage: OutboxStorage, keyPrefix: string): Shelf {
   return {
     list: async () => {
       const keys = (await storage.getAllKeys()).filter((key) => key.startsWith(keyPrefix)).sort();
       const stored = await storage.multiGet(keys);
-      return stored
-        .flatMap(([, json]): OutboxEntry[] => (json ? [JSON.parse(json)] : []))
-        .sort((a, b) => a.queuedAt - b.queuedAt);
+      return stored.flatMap(([, json]) => readable(json)).sort((a, b) => a.queuedAt - b.queuedAt);
     },
     put: (entry) => storage.setItem(keyPrefix + entry.clientId, JSON.stringify(entry)),
     remove: (clientId) => storage.removeItem(keyPrefix + clientId),

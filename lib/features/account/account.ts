@@ -35,7 +35,11 @@ export function useChangeSettings(): UseMutationResult<Account, Error, SettingsC
       patchAccount(change);
       return before;
     },
-    onError: (_error, _change, before) => before && patchAccount(before),
+    onError: (_error, change, before) => {
+      // Another switch may have been saved meanwhile, or someone else may have signed in.
+      if (!before || before.id !== cachedAccount()?.id) return;
+      patchAccount(Object.fromEntries(Object.entries(before).filter(([setting]) => setting in change)));
+    },
   });
 }
 

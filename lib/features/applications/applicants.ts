@@ -9,8 +9,8 @@ import type { ApplicantsQuery, DeclineManyInput } from '@/domain/schemas/applica
 import type { Applicant, Application } from '@/domain/types/application';
 import type { List } from '@/domain/types/list';
 import { api } from '@/lib/api/client';
-import { pagedOptions, type PagedQuery, patchItem } from '@/lib/core/pages';
-import { refresh } from '@/lib/core/query-client';
+import { pagedOptions, type PagedQuery, patchItem, removeItem } from '@/lib/core/pages';
+import { queryClient, refresh } from '@/lib/core/query-client';
 
 export const APPLICANTS_KEY = ['applicants'];
 
@@ -59,9 +59,16 @@ export function concealApplicant(id: string): void {
   patchItem(APPLICANTS_KEY, { id, skills: undefined, jobType: undefined, distanceKm: undefined });
 }
 
+/** For when someone may have left without an event that names them, as by deleting their account. */
+export function forgetUnwatchedApplicants(): void {
+  queryClient.removeQueries({ queryKey: APPLICANTS_KEY, type: 'inactive' });
+}
+
 export function updateApplicant(application: Application): void {
+  const { id, status } = application;
+  if (status === 'withdrawn') return removeItem(APPLICANTS_KEY, id);
   patchItem(APPLICANTS_KEY, application);
-  if (application.status !== 'pending' && application.status !== 'matched') concealApplicant(application.id);
+  if (status !== 'pending' && status !== 'matched') concealApplicant(id);
 }
 
 export function useAccept(): UseMutationResult<Application, Error, string> {

@@ -5,7 +5,14 @@ import type { JobCard } from '@/domain/types/job';
 import { api } from '@/lib/api/client';
 import { useOutbox } from '@/lib/core/link';
 import type { QueuedSwipe } from '@/lib/core/outbox/items';
-import { itemsOf, pagedOptions, type PagedQuery, type Pages, patchPages } from '@/lib/core/pages';
+import {
+  itemsOf,
+  pagedOptions,
+  type PagedQuery,
+  type Pages,
+  patchPages,
+  prependItem,
+} from '@/lib/core/pages';
 import { queryClient, refresh } from '@/lib/core/query-client';
 
 export const OWN_APPLICATIONS_KEY = ['applications'];
@@ -52,9 +59,7 @@ export function listNewApplication(card: JobCard, { applicationId, seekerId, cre
     jobViewable: true,
     hasNews: false,
   };
-  patchPages<OwnApplication>(OWN_APPLICATIONS_KEY, (items, page) =>
-    page === 0 ? [application, ...items] : items,
-  );
+  prependItem(OWN_APPLICATIONS_KEY, application);
 }
 
 /** An answer is news as soon as it arrives: by the next load, it may have been marked as seen along with another. */

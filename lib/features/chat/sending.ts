@@ -3,8 +3,7 @@ import { useShallow } from 'zustand/react/shallow';
 import type { MessageInput } from '@/domain/schemas/chat';
 import { currentLink, useOutbox } from '@/lib/core/link';
 import type { QueuedMessage } from '@/lib/core/outbox/items';
-import { showToast } from '@/lib/device/toast';
-import { errorText } from '@/lib/translations/error-text';
+import { showFailure } from '@/lib/device/toast';
 import { addToChatDraft, chatDraft } from '@/stores/chat-drafts';
 
 /** Resolves once the message is stored on the device. It never waits for the network. */
@@ -18,8 +17,8 @@ export async function sendDraft(conversationId: string): Promise<void> {
   const body = draft.getState().text.trim();
   if (!body) return;
   draft.setState({ text: '' });
-  await sendMessage({ conversationId, body }).catch((error: unknown) => {
-    showToast('error', errorText(error));
+  await sendMessage({ conversationId, body }).catch((error: Error) => {
+    showFailure(error);
     addToChatDraft(conversationId, body);
   });
 }

@@ -3,6 +3,8 @@ import { create } from 'zustand';
 import type { JobCard } from '@/domain/types/job';
 import type { SwipeDirection } from '@/domain/vocabulary';
 import { currentLink } from '@/lib/core/link';
+import { showToast } from '@/lib/device/toast';
+import { i18n } from '@/lib/translations/i18n';
 import { useSession, useSignedIn } from '@/stores/session';
 
 interface Skip {
@@ -30,6 +32,12 @@ export function useCanUndoSkip(): boolean {
 
 export async function undoSkip(): Promise<void> {
   const { skip } = useLastSkip.getState();
+  if (!skip) return;
   useLastSkip.setState({ skip: undefined });
-  if (skip) await currentLink().outbox.add({ kind: 'undo', clientId: randomUUID(), ...skip });
+  try {
+    await currentLink().outbox.add({ kind: 'undo', clientId: randomUUID(), ...skip });
+  } catch {
+    useLastSkip.setState({ skip });
+    showToast('error', i18n.t('discover:notStored'));
+  }
 }

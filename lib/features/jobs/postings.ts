@@ -8,7 +8,14 @@ import {
 import type { JobChange, JobInput } from '@/domain/schemas/job';
 import type { JobPosting } from '@/domain/types/job';
 import { api } from '@/lib/api/client';
-import { fromList, pagedOptions, type PagedQuery, patchItem, patchPages } from '@/lib/core/pages';
+import {
+  fromList,
+  pagedOptions,
+  type PagedQuery,
+  patchItem,
+  prependItem,
+  removeItem,
+} from '@/lib/core/pages';
 import { queryClient, refresh } from '@/lib/core/query-client';
 import { wouldChange } from './job-input';
 
@@ -18,8 +25,6 @@ const postingKey = (id: string): string[] => [...POSTINGS_KEY, 'one', id];
 
 const listOptions = pagedOptions(LIST_KEY, (cursor) => api('GET /jobs', { query: { cursor } }));
 const refreshPostings = (): void => refresh(POSTINGS_KEY);
-const without = (items: JobPosting[], job: JobPosting): JobPosting[] =>
-  items.filter(({ id }) => id !== job.id);
 
 export function usePostings(): PagedQuery<JobPosting> {
   return useInfiniteQuery(listOptions);
@@ -43,8 +48,7 @@ async function createJob({ clientId, ...body }: JobInput): Promise<JobPosting> {
 export function useCreateJob(): UseMutationResult<JobPosting, Error, JobInput> {
   return useMutation({
     mutationFn: createJob,
-    onSuccess: (job) =>
-      patchPages<JobPosting>(LIST_KEY, (items, page) => (page === 0 ? [job, ...without(items, job)] : items)),
+    onSuccess: (job) => prependItem(LIST_KEY, job),
     onSettled: refreshPostings,
   });
 }
@@ -64,7 +68,7 @@ export function useDeleteJob(onDeleted: () => void): UseMutationResult<JobPostin
   return useMutation({
     mutationFn: (id) => api('DELETE /jobs/:id', { id }),
     onSuccess: (job) => {
-      patchPages<JobPosting>(LIST_KEY, (items) => without(items, job));
+      removeItem(LIST_KEY, job.id);
       queryClient.removeQueries({ queryKey: postingKey(job.id) });
       onDeleted();
     },

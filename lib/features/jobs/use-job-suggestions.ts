@@ -4,7 +4,7 @@ import { useSkillReading } from '@/lib/features/skills/use-skill-reading';
 
 const MOST_SKILLS = 8;
 
-export interface JobSuggestions {
+interface JobSuggestions {
   area?: Area;
   skills: string[];
 }

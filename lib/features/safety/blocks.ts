@@ -2,7 +2,7 @@ import { useInfiniteQuery, useMutation, type UseMutationResult } from '@tanstack
 import type { Subject } from '@/domain/schemas/safety';
 import type { Block } from '@/domain/types/account';
 import { api } from '@/lib/api/client';
-import { pagedOptions, type PagedQuery, patchPages } from '@/lib/core/pages';
+import { pagedOptions, type PagedQuery, removeItem } from '@/lib/core/pages';
 import { refresh } from '@/lib/core/query-client';
 
 const BLOCKS_KEY = ['blocks'];
@@ -27,7 +27,7 @@ export function useUnblock(id: string, onUnblocked: () => void): UseMutationResu
   return useMutation({
     mutationFn: () => api('DELETE /blocks/:id', { id }),
     onSuccess: () => {
-      patchPages<Block>(BLOCKS_KEY, (blocks) => blocks.filter((block) => block.id !== id));
+      removeItem(BLOCKS_KEY, id);
       onUnblocked();
     },
     onSettled: refreshBlocks,

@@ -1,7 +1,6 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { createClient } from '@/lib/api/create-client';
 import { serverUrl } from '@/lib/core/config';
-import { eraseSavedFiles } from '@/lib/device/save-file';
 import { showToast } from '@/lib/device/toast';
 import { i18n } from '@/lib/translations/i18n';
 import { wipeAccount } from '@/stores/account-storage';
@@ -23,7 +22,6 @@ function useLeave(sayFarewell: (session: Session) => Promise<void> | void): Leav
       await sayFarewell(session);
       await closeSession(session.id);
       await wipeAccount(session.userId);
-      eraseSavedFiles();
     },
   });
 }

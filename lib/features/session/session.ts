@@ -2,21 +2,22 @@ import { getLinkingURL } from 'expo-linking';
 import { jwtDecode } from 'jwt-decode';
 import type { Account, SignedIn, TokenClaims } from '@/domain/types/account';
 import { api } from '@/lib/api/client';
+import { reportCrash } from '@/lib/core/crash-reports';
 import { inTurns } from '@/lib/core/in-turns';
 import { openLink } from '@/lib/core/link';
 import { openOfflineCache } from '@/lib/core/offline-cache';
-import { queryClient, refresh } from '@/lib/core/query-client';
+import { queryClient } from '@/lib/core/query-client';
 import { onChangeByOtherTab } from '@/lib/device/other-tabs';
+import { eraseSavedFiles } from '@/lib/device/save-file';
 import { clearToken, loadToken, storeToken } from '@/lib/device/token-storage';
 import { ACCOUNT_KEY } from '@/lib/features/account/account';
 import { restoreLanguage, shareLanguageWithServer } from '@/lib/features/account/language';
 import { followOutbox } from '@/lib/features/sync/follow-outbox';
-import { followServer } from '@/lib/features/sync/follow-server';
+import { catchUpWithServer, followServer } from '@/lib/features/sync/follow-server';
 import { loadLateModules } from '@/lib/late/modules';
 import { type Session, useSession } from '@/stores/session';
 
 const RENEW_TOKEN_AFTER_S = 7 * 24 * 3600;
-const EVERYTHING: [] = [];
 const SIGNED_IN_PATH = /\/(seeker|employer|chat|account)\/.+/;
 
 // One session has ended completely before the next begins.
@@ -39,7 +40,7 @@ async function open(session: Session, account?: Account): Promise<void> {
   const link = openLink(session, {
     onOutcome: followOutbox,
     onReachable: () => {
-      refresh(EVERYTHING);
+      catchUpWithServer();
       shareLanguageWithServer();
     },
   });
@@ -48,8 +49,10 @@ async function open(session: Session, account?: Account): Promise<void> {
     link.close();
     useSession.setState({ session: null, offersPasskey: false });
     await eraseCache();
+    await eraseSavedFiles().catch(reportCrash);
   };
-  await link.outbox.load();
+  // If the queue cannot be read just now, flushing tries again.
+  await link.outbox.load().catch(reportCrash);
   useSession.setState({ session });
   link.outbox.flush();
   // The next start tries again, and a token lasts for months.
@@ -75,7 +78,7 @@ export function beginSession({ token, user }: SignedIn): Promise<void> {
 export function closeSession(sessionId: string): Promise<void> {
   return inTurn(async () => {
     if (useSession.getState().session?.id !== sessionId) return;
-    await clearToken();
+    await clearToken().catch(reportCrash);
     await switchTo(null);
   });
 }

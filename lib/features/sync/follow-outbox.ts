@@ -1,5 +1,5 @@
 import type { Outcome } from '@/lib/core/outbox/outbox';
-import { refresh } from '@/lib/core/query-client';
+import { queryClient, refresh } from '@/lib/core/query-client';
 import { showToast } from '@/lib/device/toast';
 import { listNewApplication, OWN_APPLICATIONS_KEY } from '@/lib/features/applications/own-applications';
 import { patchConversation } from '@/lib/features/chat/conversations';
@@ -19,6 +19,9 @@ export function followOutbox({ entry, refusal, swipe, message }: Outcome): void 
   if (refusal) showToast('error', `${entry.card.title}: ${errorText(refusal)}`);
   settleInDeck(entry);
   if (swipe) listNewApplication(entry.card, swipe);
-  if (entry.kind === 'swipe' && entry.direction === 'right')
-    refresh(OWN_APPLICATIONS_KEY, jobDetailKey(entry.card.id));
+  if (entry.kind === 'undo') return;
+  const queryKey = jobDetailKey(entry.card.id);
+  if (entry.direction === 'right') refresh(OWN_APPLICATIONS_KEY, queryKey);
+  // The details of skipped jobs would crowd the chats out of the offline cache.
+  else queryClient.removeQueries({ queryKey, type: 'inactive' });
 }

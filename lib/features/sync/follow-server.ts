@@ -3,7 +3,11 @@ import type { StaleTopic } from '@/domain/events';
 import { refresh } from '@/lib/core/query-client';
 import type { AppSocket } from '@/lib/core/socket';
 import { ACCOUNT_KEY, BADGES_KEY } from '@/lib/features/account/account';
-import { APPLICANTS_KEY, updateApplicant } from '@/lib/features/applications/applicants';
+import {
+  APPLICANTS_KEY,
+  forgetUnwatchedApplicants,
+  updateApplicant,
+} from '@/lib/features/applications/applicants';
 import { OWN_APPLICATIONS_KEY, updateOwnApplication } from '@/lib/features/applications/own-applications';
 import { CONVERSATIONS_KEY, patchConversation } from '@/lib/features/chat/conversations';
 import { receiveMessage } from '@/lib/features/chat/messages';
@@ -16,9 +20,20 @@ const STALE_KEYS: Record<StaleTopic, QueryKey[]> = {
   jobs: [POSTINGS_KEY, APPLICANTS_KEY, DISCOVER_KEY],
 };
 
+const EVERYTHING: QueryKey = [];
+
+/** For when the server can be reached again: any event may have been missed. */
+export function catchUpWithServer(): void {
+  forgetUnwatchedApplicants();
+  refresh(EVERYTHING);
+}
+
 /** Keeps the cache in step with the server's events: patched at once where they tell enough, then loaded again. */
 export function followServer(socket: AppSocket, userId: string): void {
-  socket.on('data:stale', ({ topic }) => refresh(...STALE_KEYS[topic]));
+  socket.on('data:stale', ({ topic }) => {
+    if (topic === 'applications') forgetUnwatchedApplicants();
+    refresh(...STALE_KEYS[topic]);
+  });
 
   socket.on('application:update', (application) => {
     updateOwnApplication(application);
