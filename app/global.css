@@ -3,6 +3,10 @@
 @tailwind utilities;
 
 @layer base {
+  html {
+    background-color: theme('colors.page');
+  }
+
   input::placeholder,
   textarea::placeholder {
     color: theme('colors.placeholder');

@@ -19,6 +19,8 @@
       }
       body {
         overflow: hidden;
+        /* Shows until the scripts have run and the first screen covers it. */
+        background: url(/splash.svg) center no-repeat;
       }
       #root {
         display: flex;

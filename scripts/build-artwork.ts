@@ -1,3 +1,4 @@
+import { writeFile } from 'node:fs/promises';
 import sharp from 'sharp';
 import { MARK } from '@/components/shared/brand/shapes';
 import { colors } from '@/components/shared/theme/colors';
@@ -40,6 +41,7 @@ async function main(): Promise<void> {
     if (artwork.groundRadius === 0) image.removeAlpha();
     await image.png({ compressionLevel: 9 }).toFile(`assets/${name}.png`);
   }
+  await writeFile('public/splash.svg', draw({ pixels: 72, scale: 1, groundRadius: MARK.cornerRadius }));
 }
 
 void main();

@@ -1,10 +1,17 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
+import createIconSet from '@expo/vector-icons/createIconSet';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import glyphs from '@/assets/icons.json';
 import { colors } from '@/components/shared/theme/colors';
 import type { ColorName } from '@/components/shared/theme/tones';
 
-export type IconName = keyof typeof Ionicons.glyphMap;
+/** For another of the Ionicons, write its name where it is needed and run `npm run icons:build`. */
+export type IconName = keyof typeof glyphs;
+
+const Ionicons = createIconSet(glyphs, 'icons', require('@/assets/icons.ttf'));
+
+// Ahead of the first icon. If this fails, that icon asks again.
+Ionicons.loadFont().catch(() => {});
 
 interface IconProps {
   name: IconName;
