@@ -10,7 +10,6 @@ import { JobOverview, type JobOverviewProps } from './JobOverview';
 export function JobCardView(props: JobOverviewProps): ReactElement {
   const { card, preview, roomy, fixedHeight } = props;
   const skillLabel = useSkillLabel();
-  const tight = fixedHeight && !roomy;
   const fit = roomy ? 'oneLine' : 'small';
   const chipsOf = (skills: string[], variant?: 'matched' | 'missing'): ReactElement[] =>
     skills.map((id) => (
@@ -22,14 +21,14 @@ export function JobCardView(props: JobOverviewProps): ReactElement {
 
   return (
     <Card flush className={fixedHeight ? 'flex-1' : ''}>
-      <View className={`shrink grow justify-between ${tight ? 'gap-2 p-[12px]' : 'gap-3 p-[16px]'}`}>
-        <JobOverview {...props} />
-        {chips.length > 0 && (
-          <View className={`shrink border-t border-hairline ${tight ? 'pt-2' : 'pt-3'}`}>
-            {fixedHeight ? <FittedChips chips={chips} fit={fit} /> : <ChipRow>{chips}</ChipRow>}
-          </View>
-        )}
-      </View>
+      <JobOverview {...props} />
+      {chips.length > 0 && (
+        <View
+          className={`shrink-[100] border-t border-hairline ${roomy ? 'mx-4 min-h-14 py-3' : 'mx-3 py-2'}`}
+        >
+          {fixedHeight ? <FittedChips chips={chips} fit={fit} /> : <ChipRow>{chips}</ChipRow>}
+        </View>
+      )}
     </Card>
   );
 }

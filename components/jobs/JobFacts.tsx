@@ -2,62 +2,39 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Fact } from '@/components/shared/content/Fact';
-import { IconDisc } from '@/components/shared/content/IconDisc';
+import { Icon } from '@/components/shared/content/Icon';
 import { Text } from '@/components/shared/content/Text';
 import type { CardSize } from './card-size';
 
-const FACTS = [
-  { name: 'place', icon: 'location-outline' },
-  { name: 'pay', icon: 'cash-outline' },
-  { name: 'hours', icon: 'time-outline' },
-] as const;
+const LONG_PAY = 28;
 
-const LONG_FACT = 30;
+interface Props extends CardSize {
+  pay: string | null;
+  place: string;
+  hours: string | null;
+}
 
-type Props = CardSize & Record<(typeof FACTS)[number]['name'], string | null>;
-
-export function JobFacts({ roomy, fixedHeight, ...texts }: Props): ReactElement {
+export function JobFacts({ pay, place, hours, roomy, fixedHeight }: Props): ReactElement {
   const { t } = useTranslation('jobCard');
-  const facts = FACTS.map((fact) => ({ ...fact, text: texts[fact.name] }));
-
-  if (!roomy) {
-    return (
-      <View className="gap-1">
-        {facts.map(({ name, icon, text }) =>
-          text ? (
-            <Fact
-              key={name}
-              icon={icon}
-              text={text}
-              color="ink"
-              numberOfLines={fixedHeight ? 1 : undefined}
-            />
-          ) : null,
-        )}
-      </View>
-    );
-  }
-
+  const cutAfter = (lines: number): number | undefined => (fixedHeight ? lines : undefined);
   return (
-    <View className="gap-2.5">
-      {facts.map(({ name, icon, text }) => (
-        <View key={name} accessible className="flex-row items-center gap-3">
-          <IconDisc icon={icon} tone={text ? 'action' : 'neutral'} size={40} />
-          <View className="flex-1">
-            <Text variant="caption" color="muted">
-              {t(name)}
-            </Text>
-            <Text
-              variant={text && text.length > LONG_FACT ? 'small' : 'body'}
-              weight={text ? 'semibold' : 'regular'}
-              color={text ? 'ink' : 'muted'}
-              numberOfLines={fixedHeight ? 2 : undefined}
-            >
-              {text || t('notStated')}
-            </Text>
-          </View>
+    <View className="gap-1">
+      {pay ? (
+        <View className="flex-row items-center gap-2">
+          <Icon name="cash-outline" size={16} color="ink" />
+          <Text
+            variant={roomy && pay.length <= LONG_PAY ? 'cardTitle' : 'label'}
+            weight="bold"
+            numberOfLines={cutAfter(roomy ? 2 : 1)}
+          >
+            {pay}
+          </Text>
         </View>
-      ))}
+      ) : (
+        <Fact icon="cash-outline" text={t('noPay')} numberOfLines={cutAfter(1)} />
+      )}
+      <Fact icon="location-outline" text={place} color="ink" numberOfLines={cutAfter(1)} />
+      {hours ? <Fact icon="time-outline" text={hours} color="ink" numberOfLines={cutAfter(1)} /> : null}
     </View>
   );
 }

@@ -1,24 +1,25 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Pill } from '@/components/shared/content/Pill';
 import { ProgressBar } from '@/components/shared/content/ProgressBar';
 import { Text } from '@/components/shared/content/Text';
 import type { JobCard } from '@/domain/types/job';
 import { useFormat } from '@/lib/translations/format';
 import type { CardSize } from './card-size';
+import { CardHead } from './CardHead';
 import { CompanyLine } from './CompanyLine';
 import { JobFacts } from './JobFacts';
 import { scoreLook } from './score-look';
-import { ScorePill } from './ScorePill';
 
 export interface JobOverviewProps extends CardSize {
   card: JobCard;
   /** No seeker is looking, so there is no score and no distance. */
   preview?: boolean;
+  /** Goes under the facts. */
+  children?: ReactNode;
 }
 
-const LONG_TITLE = 45;
+const LONG_TITLE = 38;
 
 function Verdict({ card: { score, matchedSkills, missingSkills } }: { card: JobCard }): ReactElement {
   const { t } = useTranslation('jobCard');
@@ -39,40 +40,35 @@ function Verdict({ card: { score, matchedSkills, missingSkills } }: { card: JobC
   );
 }
 
-/** The rows of a job's card above its skills. The card around them sets their spacing. */
-export function JobOverview({ card, preview, roomy, fixedHeight }: JobOverviewProps): ReactElement {
-  const { t } = useTranslation();
+/** A job's card down to its skills, for a `Card` that is flush. */
+export function JobOverview({ card, preview, children, ...size }: JobOverviewProps): ReactElement {
   const { km } = useFormat();
+  const { roomy, fixedHeight } = size;
   const largeTitle = card.title.length > LONG_TITLE ? 'title' : 'display';
-  const titleLines = roomy ? 3 : 2;
 
   return (
     <>
-      <View className="flex-row flex-wrap items-start gap-1.5">
-        <View className="shrink grow basis-40 flex-row flex-wrap gap-1.5">
-          <Pill tone="action" label={t(`area.${card.area}`)} />
-          <Pill label={t(`jobType.${card.jobType}`)} />
+      <CardHead {...size} area={card.area} jobType={card.jobType} score={preview ? undefined : card.score} />
+      <View className={`grow justify-around ${roomy ? 'gap-2 px-4 py-2.5' : 'gap-1.5 px-3 py-2'}`}>
+        <View className={roomy ? 'gap-1.5' : 'gap-1'}>
+          <CompanyLine card={card} fixedHeight={fixedHeight} />
+          <Text
+            variant={roomy ? largeTitle : 'cardTitle'}
+            heading={2}
+            numberOfLines={fixedHeight ? 2 : undefined}
+          >
+            {card.title}
+          </Text>
         </View>
-        {!preview && <ScorePill score={card.score} />}
+        {!preview && <Verdict card={card} />}
+        <JobFacts
+          {...size}
+          pay={card.payText}
+          place={preview ? card.placeLabel : `${km(card.distanceKm)} · ${card.placeLabel}`}
+          hours={card.hoursText}
+        />
+        {children}
       </View>
-      <View className={roomy ? 'gap-2.5' : 'gap-1'}>
-        <CompanyLine card={card} roomy={roomy} fixedHeight={fixedHeight} />
-        <Text
-          variant={roomy ? largeTitle : 'cardTitle'}
-          heading={2}
-          numberOfLines={fixedHeight ? titleLines : undefined}
-        >
-          {card.title}
-        </Text>
-      </View>
-      {!preview && <Verdict card={card} />}
-      <JobFacts
-        roomy={roomy}
-        fixedHeight={fixedHeight}
-        place={preview ? card.placeLabel : `${km(card.distanceKm)} · ${card.placeLabel}`}
-        pay={card.payText}
-        hours={card.hoursText}
-      />
     </>
   );
 }

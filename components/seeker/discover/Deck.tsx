@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { type ReactElement, useCallback, useDeferredValue, useEffect, useRef } from 'react';
+import { memo, type ReactElement, useCallback, useDeferredValue, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DOUBLE_TAP_MS } from '@/components/seeker/job/use-decide';
 import type { JobCard } from '@/domain/types/job';
@@ -10,11 +10,12 @@ import { useFormat } from '@/lib/translations/format';
 import { DeckButtons } from './DeckButtons';
 import { DeckLayout, useIsRoomy } from './DeckLayout';
 import { DetailsPane } from './DetailsPane';
-import { STACK_SIZE, StackLayer } from './StackLayer';
+import { StackLayer } from './StackLayer';
 import { SwipeCard, type SwipeCardHandle } from './SwipeCard';
 import { useArrowKeys } from './use-arrow-keys';
 
-function useAnnouncedCard({ id, title, companyName: company, distanceKm, score }: JobCard): void {
+const Announcement = memo(function Announcement({ card }: { card: JobCard }): null {
+  const { id, title, companyName: company, distanceKm, score } = card;
   const { t } = useTranslation('discover');
   const { km } = useFormat();
   const focused = useIsFocused();
@@ -22,14 +23,22 @@ function useAnnouncedCard({ id, title, companyName: company, distanceKm, score }
   useEffect(() => {
     if (focused) announce(text);
   }, [id, text, focused]);
+  return null;
+});
+
+interface Props extends Pick<SteadyCards, 'hold'> {
+  top: JobCard;
+  second?: JobCard;
+  third?: JobCard;
 }
 
-export function Deck({ top, cards, hold }: SteadyCards & { top: JobCard }): ReactElement {
+/** It takes only the cards in sight, so that changes in the outbox or further down do not render it. */
+export const Deck = memo(function Deck({ top, second, third, hold }: Props): ReactElement {
   const roomy = useIsRoomy();
   const topCard = useRef<SwipeCardHandle>(null);
   const lastPress = useRef(-Infinity);
-  // The next card does not wait for its details to be drawn.
-  const detailedId = useDeferredValue(top.id);
+  // The next card does not wait for its details to be drawn or its announcement to be worded.
+  const settled = useDeferredValue(top);
 
   const choose = useCallback((direction: SwipeDirection) => {
     if (performance.now() - lastPress.current < DOUBLE_TAP_MS) return;
@@ -38,17 +47,22 @@ export function Deck({ top, cards, hold }: SteadyCards & { top: JobCard }): Reac
   }, []);
   const open = useCallback(() => topCard.current?.open(), []);
   useArrowKeys(choose);
-  useAnnouncedCard(top);
 
   return (
-    <DeckLayout
-      stack={cards.slice(0, STACK_SIZE).map((card, depth) => (
-        <StackLayer key={card.id} depth={depth} label={card.title}>
-          <SwipeCard ref={depth === 0 ? topCard : undefined} card={card} roomy={roomy} hold={hold} />
-        </StackLayer>
-      ))}
-      buttons={<DeckButtons roomy={roomy} onChoose={choose} onOpen={open} />}
-      details={<DetailsPane jobId={detailedId} />}
-    />
+    <>
+      <Announcement card={settled} />
+      <DeckLayout
+        stack={[top, second, third].map(
+          (card, depth) =>
+            card && (
+              <StackLayer key={card.id} depth={depth} label={card.title}>
+                <SwipeCard ref={depth === 0 ? topCard : undefined} card={card} roomy={roomy} hold={hold} />
+              </StackLayer>
+            ),
+        )}
+        buttons={<DeckButtons roomy={roomy} onChoose={choose} onOpen={open} />}
+        details={<DetailsPane jobId={settled.id} />}
+      />
+    </>
   );
-}
+});

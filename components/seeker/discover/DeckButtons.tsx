@@ -59,7 +59,7 @@ export const DeckButtons = memo(function DeckButtons({ roomy, onChoose, onOpen }
   const { t } = useTranslation('discover');
   const size = roomy ? 64 : 48;
   return (
-    <View className={`flex-row items-end justify-center ${roomy ? 'pb-[12px] pt-[4px]' : 'pb-[6px]'}`}>
+    <View className={`flex-row items-end justify-center ${roomy ? 'pb-3 pt-1' : 'pb-1.5'}`}>
       <UndoButton />
       <RoundButton label={t('skip')} icon={CHOICES.left.icon} size={size} onPress={() => onChoose('left')} />
       <RoundButton

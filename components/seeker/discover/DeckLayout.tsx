@@ -10,11 +10,10 @@ import { PEEK, STACK_SIZE } from './StackLayer';
 
 const ROOMY_FROM = { width: 350, height: 750 };
 
-// Larger text also wraps more, so a card grows half as fast again, and the deck scrolls. The classes do that in a browser.
-const GROWTH = 1.5;
+// A card grows with the text size, and the deck then scrolls. The classes do that in a browser.
 const HEIGHTS = {
-  roomy: { className: 'min-h-[480px] web:min-h-[calc(45rem-240px)] max-h-[608px]', points: 480 },
-  tight: { className: 'min-h-[336px] web:min-h-[calc(31.5rem-168px)] max-h-[460px]', points: 336 },
+  roomy: { className: 'min-h-[30rem] max-h-[608px]', points: 480 },
+  tight: { className: 'min-h-[21rem] max-h-[500px]', points: 336 },
 };
 
 /** Whether the screen has room for the large form of a card. */
@@ -37,7 +36,7 @@ export function DeckLayout({ stack, buttons, details }: Props): ReactElement {
   const wide = useIsWide();
   const roomy = useIsRoomy();
   const { className, points } = HEIGHTS[roomy ? 'roomy' : 'tight'];
-  const enlarged = points * (1 + GROWTH * (fontScale - 1));
+  const enlarged = points * fontScale;
   const cards = (
     <View
       className={`z-10 w-full max-w-[27rem] grow self-center ${className}`}
@@ -69,9 +68,7 @@ export function DeckLayout({ stack, buttons, details }: Props): ReactElement {
             </View>
           </Column>
         ) : (
-          <View className={`grow justify-center ${roomy ? 'px-[16px] pt-[16px]' : 'px-[12px] pt-[10px]'}`}>
-            {cards}
-          </View>
+          <View className={`grow justify-center ${roomy ? 'px-4 pt-4' : 'px-3 pt-2.5'}`}>{cards}</View>
         )}
       </ScrollView>
       {!wide && buttons}

@@ -5,32 +5,18 @@ import { Text } from '@/components/shared/content/Text';
 import { Skeleton, SkeletonCards } from '@/components/shared/states/Skeleton';
 import { DeckLayout } from './DeckLayout';
 
-const FACT_WIDTHS = ['w-1/2', 'w-2/5', 'w-3/5'];
+const LINES = ['h-4 w-2/5', 'h-7 w-4/5', 'h-2', 'h-5 w-3/5', 'h-4 w-1/2', 'h-4 w-3/5', 'mt-4 h-8 w-3/4'];
 
 export function DeckSkeleton({ label }: { label: string }): ReactElement {
   return (
     <DeckLayout
       stack={
-        <Card accessible role="progressbar" aria-label={label} className="grow justify-between gap-3">
-          <View className="flex-row justify-between">
-            <Skeleton className="h-6 w-1/2 rounded-full" />
-            <Skeleton className="h-6 w-14 rounded-full" />
-          </View>
-          <View className="gap-3">
-            <Skeleton className="h-4 w-2/5 rounded-full" />
-            <Skeleton className="h-6 w-4/5 rounded-full" />
-          </View>
-          <View className="gap-3">
-            {FACT_WIDTHS.map((width) => (
-              <View key={width} className="flex-row items-center gap-3">
-                <Skeleton className="h-9 w-9 rounded-full" />
-                <Skeleton className={`h-4 rounded-full ${width}`} />
-              </View>
+        <Card flush accessible role="progressbar" aria-label={label} className="grow">
+          <Skeleton className="grow" />
+          <View className="gap-4 p-4">
+            {LINES.map((size) => (
+              <Skeleton key={size} className={`rounded-full ${size}`} />
             ))}
-          </View>
-          <View className="flex-row gap-2">
-            <Skeleton className="h-8 w-1/3 rounded-full" />
-            <Skeleton className="h-8 w-2/5 rounded-full" />
           </View>
         </Card>
       }

@@ -57,8 +57,8 @@ function Suggestions(): ReactElement {
   const { cards, hold } = useSteadyCards(deck.data?.cards, fromCache);
   useFocusEffect(reloadDeckIfDue);
 
-  const [top] = cards;
-  if (top) return <Deck top={top} cards={cards} hold={hold} />;
+  const [top, second, third] = cards;
+  if (top) return <Deck top={top} second={second} third={third} hold={hold} />;
   return (
     <>
       <WithoutCards deck={deck} fromCache={fromCache} />

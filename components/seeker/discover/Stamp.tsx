@@ -31,9 +31,9 @@ export function Stamp({
 
   return (
     <Animated.View aria-hidden testID={`stamp-${name}`} style={[StyleSheet.absoluteFill, { opacity }]}>
-      <View className={`flex-1 rounded-2xl border-[3px] px-[20px] pt-[48px] ${LOOKS[direction].frame}`}>
+      <View className={`flex-1 rounded-2xl border-[3px] px-5 pt-12 ${LOOKS[direction].frame}`}>
         <View
-          className={`max-w-full flex-row items-center gap-[6px] rounded-[12px] px-[14px] py-[8px] ${LOOKS[direction].stamp}`}
+          className={`max-w-full flex-row items-center gap-1.5 rounded-[12px] px-3.5 py-2 ${LOOKS[direction].stamp}`}
           style={[shadows.floating, { transform: [{ rotate: `${-10 * sign}deg` }] }]}
         >
           <Icon name={icon} size={28} color="inverse" />

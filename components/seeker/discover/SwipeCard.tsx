@@ -14,6 +14,7 @@ import type { SteadyCards } from '@/lib/features/discover/steady-cards';
 import { CHOICES, SWIPE_DISTANCE } from './choices';
 import { Stamp } from './Stamp';
 import { TapArea } from './TapArea';
+import { Teaser } from './Teaser';
 
 export interface SwipeCardHandle {
   fling: (direction: SwipeDirection) => void;
@@ -89,7 +90,9 @@ export const SwipeCard = memo(function SwipeCard({ card, roomy, hold, ref }: Pro
       renderCard={(face) => (
         <TapArea onTap={open}>
           <Animated.View style={{ flex: 1, opacity: pull.interpolate(FADE) }}>
-            <JobCardView {...face} fixedHeight />
+            <JobCardView {...face} fixedHeight>
+              {face.roomy && <Teaser jobId={card.id} />}
+            </JobCardView>
             {SWIPE_DIRECTIONS.map((direction) => (
               <Stamp key={direction} direction={direction} pull={pull} />
             ))}

@@ -22,6 +22,8 @@ export function TapArea({ onTap, children }: TapAreaProps): ReactElement {
     <div
       ref={area}
       className="flex min-h-0 flex-1 cursor-grab touch-pan-y touch-pinch-zoom select-none flex-col active:cursor-grabbing"
+      // The focus stays where it is, since react-native-web ends a drag when the screen around it loses the focus.
+      onMouseDown={(event) => event.preventDefault()}
       onPointerDown={({ clientX: x, clientY: y }) => {
         start.current = { x, y };
         drag.current = undefined;

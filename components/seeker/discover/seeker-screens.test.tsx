@@ -3,59 +3,10 @@ import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
 import { Platform } from 'react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import MapView from 'react-native-maps';
-import { NOW, pageOf, renderApp, SEEKER } from '@/components/testing/render-app';
+import { pageOf, renderApp, SEEKER } from '@/components/testing/render-app';
+import { application, card, detail } from '@/components/testing/samples';
 import { ApiError } from '@/lib/api/api-error';
 import { notifier } from '@/lib/device/notifications';
-
-const card = (title) => ({
-  id: title,
-  title,
-  area: 'logistics',
-  jobType: 'permanent',
-  requiredSkills: ['forklift', 'stocktaking'],
-  niceSkills: [],
-  matchedSkills: ['forklift'],
-  missingSkills: ['stocktaking'],
-  payText: '16 € an hour',
-  hoursText: null,
-  placeLabel: 'Taucha',
-  createdAt: NOW,
-  companyId: 'company',
-  companyName: 'Auenlager GmbH',
-  logoUrl: null,
-  replySpeed: 'day',
-  score: 61,
-  distanceKm: 10,
-});
-
-const detail = ({ id }) => ({
-  ...card(id),
-  description: 'You load lorries with the team.',
-  companyDescription: '',
-  open: true,
-  scoreParts: {
-    required: { points: 35, outOf: 70 },
-    nice: { points: 20, outOf: 20 },
-    distance: { points: 6, outOf: 10 },
-  },
-  location: { lat: 51.38, lng: 12.49 },
-  nearbyTowns: [],
-  application: null,
-  otherJobs: [],
-});
-
-const application = {
-  id: 'application',
-  jobId: 'Packer',
-  jobTitle: 'Packer',
-  companyId: 'company',
-  companyName: 'Auenlager GmbH',
-  logoUrl: null,
-  status: 'pending',
-  conversationId: null,
-  createdAt: NOW,
-  jobViewable: true,
-};
 
 const open = (path, titles, replies = {}) =>
   renderApp(path, {

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { Section } from '@/components/shared/content/Section';
 import { Text } from '@/components/shared/content/Text';
 import type { JobDetail } from '@/domain/types/job';
 import { useProfile } from '@/lib/features/profile/profile';
 import { useFormat } from '@/lib/translations/format';
 import { JobMap } from './map/JobMap';
-import { Section } from './Section';
 
 export function DescriptionSection({ job }: { job: JobDetail }): ReactElement {
   const { t } = useTranslation('jobDetail');

@@ -4,12 +4,13 @@ import { View } from 'react-native';
 import { CompanyLine } from '@/components/jobs/CompanyLine';
 import { ScorePill } from '@/components/jobs/ScorePill';
 import { Icon } from '@/components/shared/content/Icon';
+import { Section } from '@/components/shared/content/Section';
 import { Text } from '@/components/shared/content/Text';
+import { ChipRow } from '@/components/shared/controls/ChipRow';
 import { Touchable } from '@/components/shared/controls/Touchable';
 import { jobPath } from '@/domain/screen-paths';
 import type { JobCard, JobDetail } from '@/domain/types/job';
 import { useFormat } from '@/lib/translations/format';
-import { Section } from './Section';
 
 function OtherJob({ card }: { card: JobCard }): ReactElement {
   const { t } = useTranslation();
@@ -17,16 +18,18 @@ function OtherJob({ card }: { card: JobCard }): ReactElement {
   return (
     <Touchable
       href={jobPath(card.id)}
-      className="flex-row items-center gap-2 rounded-xl bg-fill py-2 pl-3 pr-2"
+      className="flex-row items-center gap-2 rounded-xl bg-fill py-3 pl-3 pr-2"
     >
-      <View className="flex-1">
+      <View className="flex-1 gap-1.5">
         <Text variant="label">{card.title}</Text>
-        <Text
-          variant="caption"
-          color="muted"
-        >{`${km(card.distanceKm)} · ${t(`jobType.${card.jobType}`)}`}</Text>
+        <ChipRow>
+          <ScorePill score={card.score} />
+          <Text
+            variant="small"
+            color="muted"
+          >{`${km(card.distanceKm)} · ${t(`jobType.${card.jobType}`)}`}</Text>
+        </ChipRow>
       </View>
-      <ScorePill score={card.score} />
       <Icon name="chevron-forward" size={16} />
     </Touchable>
   );

@@ -30,7 +30,7 @@ function Sections({ job }: { job: JobDetail }): ReactElement {
   return (
     <View className={wide ? 'flex-row items-start gap-4' : 'gap-4'}>
       <View className={column}>
-        <Card className="gap-4">
+        <Card flush>
           <JobOverview card={job} roomy />
         </Card>
         <DescriptionSection job={job} />

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { scoreLook } from '@/components/jobs/score-look';
 import { ProgressBar } from '@/components/shared/content/ProgressBar';
+import { Section } from '@/components/shared/content/Section';
 import { Text } from '@/components/shared/content/Text';
 import { Button } from '@/components/shared/controls/Button';
 import { Chip } from '@/components/shared/controls/Chip';
@@ -12,7 +13,6 @@ import { wholePoints } from '@/lib/features/discover/whole-points';
 import { useProfile } from '@/lib/features/profile/profile';
 import { useSkillLabel } from '@/lib/features/skills/skill-label';
 import { useFormat } from '@/lib/translations/format';
-import { Section } from './Section';
 import { useAddSkill } from './use-add-skill';
 
 function MissingSkill({ id }: { id: string }): ReactElement {

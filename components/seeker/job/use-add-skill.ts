@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { LIMITS } from '@/domain/limits';
-import { showToast } from '@/lib/device/toast';
+import { showFailure, showToast } from '@/lib/device/toast';
 import { useChangeProfile, useProfile } from '@/lib/features/profile/profile';
 import { useSkillLabel } from '@/lib/features/skills/skill-label';
-import { errorText } from '@/lib/translations/error-text';
 
 interface SkillAdder {
   add: (skillId: string) => void;
@@ -22,10 +21,7 @@ export function useAddSkill(options?: Parameters<typeof useChangeProfile>[0]): S
     if (full) return showToast('error', t('score.profileFull', { max }));
     change
       .mutateAsync(({ skills }) => ({ skills: [...new Set([...skills, skillId])] }))
-      .then(
-        () => showToast('success', t('score.added', { skill: skillLabel(skillId) })),
-        (error) => showToast('error', errorText(error)),
-      );
+      .then(() => showToast('success', t('score.added', { skill: skillLabel(skillId) })), showFailure);
   };
   return { add, busy: change.isPending };
 }

@@ -34,4 +34,16 @@ const colors = {
   'mist-deep': '#e2e8f0',
 };
 
-module.exports = { colors };
+/** For pictures: a ground and three shades to draw with. */
+const hues = {
+  sky: { tint: '#e0f2fe', soft: '#bae6fd', mid: '#38bdf8', deep: '#0c4a6e' },
+  indigo: { tint: '#e0e7ff', soft: '#c7d2fe', mid: '#818cf8', deep: '#312e81' },
+  orange: { tint: '#ffedd5', soft: '#fed7aa', mid: '#fb923c', deep: '#7c2d12' },
+  rose: { tint: '#ffe4e6', soft: '#fecdd3', mid: '#fb7185', deep: '#881337' },
+  violet: { tint: '#ede9fe', soft: '#ddd6fe', mid: '#a78bfa', deep: '#4c1d95' },
+  teal: { tint: '#d9f7f1', soft: '#aeece0', mid: '#2dd4bf', deep: '#134e4a' },
+  lime: { tint: '#eef8d8', soft: '#d9efab', mid: '#84cc16', deep: '#365314' },
+  slate: { tint: '#e9eef5', soft: '#d5dde8', mid: '#94a3b8', deep: '#1e293b' },
+};
+
+module.exports = { colors, hues };

@@ -12,10 +12,7 @@ export const jobCard = defineTexts({
     },
     skillCount_one: '{{matched, number}} von {{count}} Fähigkeit',
     skillCount_other: '{{matched, number}} von {{count}} Fähigkeiten',
-    place: 'Ort',
-    pay: 'Bezahlung',
-    hours: 'Arbeitszeit',
-    notStated: 'Keine Angabe',
+    noPay: 'Keine Angabe zur Bezahlung',
   },
   en: {
     score: '{{score, number}}%',
@@ -28,9 +25,6 @@ export const jobCard = defineTexts({
     },
     skillCount_one: '{{matched, number}} of {{count}} skill',
     skillCount_other: '{{matched, number}} of {{count}} skills',
-    place: 'Location',
-    pay: 'Pay',
-    hours: 'Working hours',
-    notStated: 'Not stated',
+    noPay: 'Pay not stated',
   },
 });

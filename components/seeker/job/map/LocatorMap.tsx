@@ -92,7 +92,7 @@ function Drawing({ width, ...places }: MapProps & { width: number }): ReactEleme
       />
       <Label text={places.job.label} box={job.labelBox} color="action-ink" />
       <Label text={t('map.you')} box={home.labelBox} color="selected" />
-      <View className="flex-1 flex-row items-center gap-[4px] border-t border-hairline bg-surface px-[6px]">
+      <View className="flex-1 flex-row items-center gap-1 border-t border-hairline bg-surface px-1.5">
         <View className="h-[5px] border-x border-b border-muted" style={{ width: scale.width }} />
         <Label text={km(scale.km)} />
         <Text

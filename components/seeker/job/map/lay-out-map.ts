@@ -13,7 +13,7 @@ export interface Box {
   height: number;
 }
 
-export interface MapLayout {
+interface MapLayout {
   job: Spot & { radius: number; labelBox: Box };
   home: Spot & { labelBox: Box };
   towns: (Spot & { label: string; labelBox: Box })[];
