@@ -1,6 +1,6 @@
 import { applyTo, newApplication, newMatch, newSeeker, say } from '@/server/testing/people';
 import { createCable } from './support/cable';
-import { chooseFromMenu, input, message, thread, tick, write } from './support/chat';
+import { chooseFromMenu, input, message, readOut, thread, tick, write } from './support/chat';
 import { inspect } from './support/inspect';
 import { expect, LAPTOP, test } from './support/test';
 
@@ -149,7 +149,9 @@ test('messages written offline outlive a reload, and both sides catch up in orde
 
   cable.restore();
   await expect(tick(page, 'line four', 'Sent')).toBeVisible();
-  await expect(message(page, 'line')).toHaveText([/four/, /three/, /two/, /one/]);
+  await expect
+    .poll(() => readOut(page, /^line/))
+    .toEqual(['line one', 'line two', 'line three', 'line four']);
   await expect
     .poll(() => employer.items(`/conversations/${conversationId}/messages`))
     .toMatchObject([

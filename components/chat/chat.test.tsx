@@ -1,37 +1,14 @@
 import * as Notifications from 'expo-notifications';
 import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
 import { AppState, Platform } from 'react-native';
-import { TEST_ID } from 'react-native-gifted-chat';
+import { layOutChat } from '@/components/testing/lay-out-chat';
 import { EMPLOYER, NOW, pageOf, renderApp, SEEKER } from '@/components/testing/render-app';
+import { CHAT, conversation, greeting } from '@/components/testing/samples';
 import { askForNotificationsOnce } from '@/lib/features/notifications/permission';
 import { reportDeadSession, useSession } from '@/stores/session';
 
-const CHAT = '0b5e6f1c-7a52-4d0e-9c1b-2f3a4b5c6d7e';
 const CHAT_PATH = `/chat/${CHAT}`;
 
-const greeting = {
-  id: 'm1',
-  conversationId: CHAT,
-  seq: 1,
-  senderId: 'them',
-  clientId: 'c1',
-  body: 'Can you start in May?',
-  interview: null,
-  erased: false,
-  sentAt: NOW,
-  readAt: null,
-};
-const conversation = {
-  id: CHAT,
-  active: true,
-  lastMessageAt: NOW,
-  jobId: 'job',
-  jobTitle: 'Packer',
-  counterpart: { userId: 'them', name: 'Robin', logoUrl: null, deleted: false },
-  lastMessage: greeting,
-  unreadCount: 1,
-  counterpartReadUpTo: 0,
-};
 const replies = {
   'GET /conversations': pageOf(conversation),
   'GET /conversations/:id': conversation,
@@ -50,13 +27,6 @@ const allowNotifications = (granted, canAskAgain = false) =>
 const tapFor = (userId) => ({
   notification: { request: { content: { data: { userId, path: CHAT_PATH } } } },
 });
-
-// GiftedChat draws nothing until it knows its size.
-async function layOutChat() {
-  const layout = { width: 390, height: 700 };
-  fireEvent(await screen.findByTestId(TEST_ID.WRAPPER), 'layout', { nativeEvent: { layout } });
-  await screen.findByText(greeting.body);
-}
 
 beforeEach(() => {
   AppState.currentState = 'active';

@@ -22,13 +22,13 @@ export function InterviewCard({ entry, icon, tone, children }: InterviewCardProp
   const { ground, ink } = TONES[tone];
   return (
     <Card flush className="w-full max-w-sm">
-      <View className={`flex-row items-center gap-2 px-[14px] py-3 ${ground}`}>
+      <View className={`flex-row items-center gap-2 px-3.5 py-3 ${ground}`}>
         <Icon name={icon} color={ink} />
         <Text weight="bold" color={ink}>
           {textOf(entry)}
         </Text>
       </View>
-      <View className="gap-3 p-[14px] pb-2">
+      <View className="gap-3 p-3.5 pb-2">
         {children}
         <View className="flex-row flex-wrap items-center gap-x-2">
           <Text variant="caption" color="muted">

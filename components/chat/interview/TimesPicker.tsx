@@ -41,7 +41,7 @@ export function TimesPicker({ value, onChange }: TimesPickerProps): ReactElement
       <View
         role="group"
         aria-label={t('timesOn', { day: format.fullDate(day) })}
-        className="flex-row flex-wrap gap-[6px]"
+        className="flex-row flex-wrap gap-1.5"
       >
         {halfHoursOf(day).map((time) => {
           const chosen = value.includes(time);

@@ -43,10 +43,9 @@ export function WeekStrip({ value, onChange, marked }: WeekStripProps): ReactEle
           onPress={() => onChange(addDays(value, WEEK))}
         />
       </View>
-      <View role="radiogroup" aria-label={t('day')} className="-mx-[10px] flex-row">
+      <View role="radiogroup" aria-label={t('day')} className="-mx-2.5 flex-row">
         {days.map((day) => {
           const selected = isSameDay(day, value);
-          const dot = selected ? 'bg-inverse' : 'bg-action';
           return (
             <Touchable
               key={day.getTime()}
@@ -54,16 +53,16 @@ export function WeekStrip({ value, onChange, marked }: WeekStripProps): ReactEle
               aria-checked={selected}
               aria-label={format.fullDate(day)}
               onPress={() => onChange(day)}
-              className={`flex-1 items-center rounded-2xl pb-1.5 pt-2 ${selected ? 'bg-ink' : 'bg-surface'}`}
+              className={`flex-1 items-center rounded-2xl border-2 pb-1 pt-1.5 ${selected ? 'border-action bg-action-tint' : 'border-surface bg-surface'}`}
             >
-              <Text variant="caption" color={selected ? 'inverse' : 'muted'} numberOfLines={1}>
+              <Text variant="caption" color={selected ? 'action-ink' : 'muted'} numberOfLines={1}>
                 {format.weekday(day)}
               </Text>
-              <Text weight="bold" color={selected ? 'inverse' : 'ink'} numberOfLines={1}>
+              <Text weight="bold" color={selected ? 'action-ink' : 'ink'} numberOfLines={1}>
                 {day.getDate()}
               </Text>
               <View
-                className={`h-[6px] w-[6px] rounded-full ${marked.some((time) => isSameDay(time, day)) ? dot : ''}`}
+                className={`h-[6px] w-[6px] rounded-full ${marked.some((time) => isSameDay(time, day)) ? 'bg-action' : ''}`}
               />
             </Touchable>
           );

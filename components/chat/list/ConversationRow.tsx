@@ -51,7 +51,7 @@ export const ConversationRow = memo(function ConversationRow({
       {...(selected === undefined ? { href: chatPath(id) } : { onPress: () => router.setParams({ id }) })}
       aria-label={label.filter(Boolean).join(', ')}
       aria-current={selected}
-      className={`flex-row items-center gap-[12px] border-b border-hairline px-[16px] py-3 web:-outline-offset-4 ${selected ? 'bg-fill' : 'bg-surface'}`}
+      className={`flex-row items-center gap-3 border-b border-hairline px-4 py-3 web:-outline-offset-4 ${selected ? 'bg-fill' : 'bg-surface'}`}
     >
       {selected && <View className="absolute inset-y-0 left-0 w-[3px] bg-action" />}
       <CounterpartAvatar counterpart={counterpart} size={52} />

@@ -57,7 +57,7 @@ export const Composer = memo(function Composer({
 
   return (
     <View className="border-t border-hairline bg-surface" style={{ paddingBottom }}>
-      <View className="px-[12px] py-[10px]" style={THREAD_COLUMN}>
+      <View className="px-3 py-2.5" style={THREAD_COLUMN}>
         <View id={noteId}>
           {note && (
             <Announced text={note} className="px-1 pb-2.5">
@@ -69,7 +69,7 @@ export const Composer = memo(function Composer({
             </Announced>
           )}
         </View>
-        <View className="flex-row items-end gap-[8px]">
+        <View className="flex-row items-end gap-2">
           {active && role === 'employer' && (
             <ProposeInterview conversationId={conversationId} jobId={jobId} onSend={onSend} />
           )}

@@ -5,21 +5,26 @@ import { AgreedCard } from '@/components/chat/interview/AgreedCard';
 import { ProposalCard } from '@/components/chat/interview/ProposalCard';
 import type { ChatEntry } from '@/lib/features/chat/timeline';
 import { Bubble } from './Bubble';
+import { DayLabel } from './DayLabel';
 import { RefusedNote, WaitingNote } from './UnsentNotes';
 
 // Flat, so that a row renders again only when something in it has changed.
 interface MessageRowProps extends ChatEntry {
+  rowId: string;
   conversationId: string;
   counterpartName: string;
   active: boolean;
+  startsDay: boolean;
   /** The message above is from the same side. */
   continues: boolean;
 }
 
 export const MessageRow = memo(function MessageRow({
+  rowId,
   conversationId,
   counterpartName,
   active,
+  startsDay,
   continues,
   ...entry
 }: MessageRowProps): ReactElement {
@@ -35,14 +40,17 @@ export const MessageRow = memo(function MessageRow({
   };
 
   return (
-    <View
-      role="group"
-      aria-label={delivery ? t('you') : counterpartName}
-      className={`w-[88%] max-w-[580px] ${continues ? 'pt-1' : 'pt-3'} ${delivery ? 'items-end self-end pr-[16px]' : 'items-start pl-[16px]'}`}
-    >
-      {content()}
-      {delivery === 'queued' && <WaitingNote />}
-      {delivery === 'refused' && <RefusedNote {...inChat} />}
+    <View id={rowId}>
+      {startsDay && <DayLabel time={entry.time} />}
+      <View
+        role="group"
+        aria-label={delivery ? t('you') : counterpartName}
+        className={`w-[88%] max-w-[580px] ${continues ? 'pt-1' : 'pt-3'} ${delivery ? 'items-end self-end pr-4' : 'items-start pl-4'}`}
+      >
+        {content()}
+        {delivery === 'queued' && <WaitingNote />}
+        {delivery === 'refused' && <RefusedNote {...inChat} />}
+      </View>
     </View>
   );
 });

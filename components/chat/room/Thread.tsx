@@ -1,8 +1,9 @@
-import { type ReactElement, type RefObject, useCallback, useMemo, useRef, useState } from 'react';
+import { isSameDay } from 'date-fns/isSameDay';
+import { type ReactElement, type RefObject, useCallback, useId, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, View } from 'react-native';
 import type { FlatList } from 'react-native-gesture-handler';
-import { disableMaintenanceNotice, GiftedChat, type IMessage, utils } from 'react-native-gifted-chat';
+import { disableMaintenanceNotice, GiftedChat, type IMessage } from 'react-native-gifted-chat';
 import { useChatWords } from '@/components/chat/use-chat-words';
 import { IconButton } from '@/components/shared/controls/IconButton';
 import { useBottomInset } from '@/components/shared/layout/use-bottom-inset';
@@ -14,7 +15,6 @@ import { useReading } from '@/lib/features/chat/reading';
 import { useUnsentMessages } from '@/lib/features/chat/sending';
 import { type ChatEntry, timeline } from '@/lib/features/chat/timeline';
 import { Composer } from './Composer';
-import { DayLabel } from './DayLabel';
 import { LIST_PROPS } from './list-props';
 import { MessageRow } from './MessageRow';
 import { OpeningLines } from './OpeningLines';
@@ -64,9 +64,27 @@ export function Thread({ conversation, top }: ThreadProps): ReactElement {
   useReading(conversation, messages, inView);
   useAnnounceIncoming(conversation, data?.items, inView);
 
+  const threadId = useId();
+  const rowId = ({ _id }: Line): string => `${threadId}${_id}`;
   const list = useRef<FlatList<Line>>(null);
   const [scrolledAway, setScrolledAway] = useState(false);
   const showLatest = useCallback(() => list.current?.scrollToOffset({ offset: 0, animated: false }), []);
+
+  // Not `renderMessage`: GiftedChat would wrap each row in views that all render again with every message.
+  const renderItem = ({ item, index }: { item: Line; index: number }): ReactElement => {
+    const above = lines[index + 1];
+    return (
+      <MessageRow
+        {...item.entry}
+        rowId={rowId(item)}
+        conversationId={id}
+        counterpartName={name}
+        active={active}
+        startsDay={!above || !isSameDay(item.createdAt, above.createdAt)}
+        continues={item.user === above?.user}
+      />
+    );
+  };
 
   // GiftedChat brings its own GestureHandlerRootView. On phones, the root layout has the KeyboardProvider.
   return (
@@ -85,21 +103,14 @@ export function Thread({ conversation, top }: ThreadProps): ReactElement {
       }}
       listProps={{
         ...LIST_PROPS,
+        renderItem,
         role: 'region',
         'aria-label': t('messages'),
+        // The flipped list holds the newest row first, which is how a browser would read it out.
+        ...(Platform.OS === 'web' && { 'aria-owns': lines.map(rowId).reverse().join(' ') }),
         onScroll: ({ contentOffset }) => setScrolledAway(contentOffset.y > AWAY_FROM_END),
         ListFooterComponent: <ThreadStart conversation={conversation} history={history} older={older} />,
       }}
-      renderDay={({ createdAt }) => <DayLabel time={Number(createdAt)} />}
-      renderMessage={({ currentMessage, previousMessage }) => (
-        <MessageRow
-          {...currentMessage.entry}
-          conversationId={id}
-          counterpartName={name}
-          active={active}
-          continues={utils.isSameUser(currentMessage, previousMessage)}
-        />
-      )}
       renderFooter={() => active && data && lines.length === 0 && <OpeningLines conversationId={id} />}
       renderChatFooter={() =>
         scrolledAway && (

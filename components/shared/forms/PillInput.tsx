@@ -4,6 +4,8 @@ import { colors } from '@/components/shared/theme/colors';
 
 interface PillInputProps extends Omit<TextInputProps, 'className' | 'style' | 'onFocus' | 'onBlur'> {
   label: string;
+  disabled?: boolean;
+  invalid?: boolean;
   trailing?: ReactNode;
   ref?: Ref<TextInput>;
   /** Enter without Shift, in a browser. react-native-web's own submitting would also take the focus away. */
@@ -11,8 +13,17 @@ interface PillInputProps extends Omit<TextInputProps, 'className' | 'style' | 'o
 }
 
 /** A composer's field, which grows with its text. */
-export function PillInput({ label, trailing, onEnter, ...input }: PillInputProps): ReactElement {
+export function PillInput({
+  label,
+  disabled,
+  invalid,
+  trailing,
+  onEnter,
+  ...input
+}: PillInputProps): ReactElement {
   const [focused, setFocused] = useState(false);
+  const calmBorder = focused ? colors.action : colors.outline;
+  const border = invalid ? colors.danger : calmBorder;
 
   const onKeyPress = (event: TextInputKeyPressEvent): void => {
     const { key, shiftKey, isComposing } = event.nativeEvent as KeyboardEvent;
@@ -23,17 +34,22 @@ export function PillInput({ label, trailing, onEnter, ...input }: PillInputProps
 
   return (
     <View
-      className="flex-1 flex-row items-end rounded-[22px] border bg-page"
-      style={{ borderColor: focused ? colors.action : colors.outline }}
+      className={`flex-1 flex-row items-end rounded-[22px] border ${disabled ? 'bg-fill' : 'bg-surface'}`}
+      style={{
+        borderColor: disabled ? colors.hairline : border,
+        boxShadow: `0 0 0 ${focused ? 1 : 0}px ${border}`,
+      }}
     >
       <TextInput
         aria-label={label}
+        aria-disabled={disabled}
+        aria-invalid={invalid}
         multiline
         placeholderTextColor={colors.placeholder}
-        className={`max-h-[140px] min-w-0 flex-1 py-[9px] pl-[16px] text-base text-ink web:outline-none web:[field-sizing:content] ${trailing ? 'pr-[4px]' : 'pr-[16px]'}`}
+        className={`-my-px max-h-[140px] min-h-11 min-w-0 flex-1 py-2.5 pl-4 text-base text-ink web:outline-none web:[field-sizing:content] ${trailing ? 'pr-1' : 'pr-4'}`}
         onFocus={() => setFocused(true)}
         onBlur={() => setFocused(false)}
-        {...(Platform.OS === 'web' && { numberOfLines: 1, onKeyPress })}
+        {...(Platform.OS === 'web' && { numberOfLines: 1, enterKeyHint: 'send', onKeyPress })}
         {...input}
       />
       <View className="-m-px">{trailing}</View>

@@ -69,7 +69,7 @@ export function TextField({
           style={prominent && { textAlign: 'center' }}
           placeholderTextColor={colors.placeholder}
           textAlignVertical={input.multiline ? 'top' : 'center'}
-          className={`min-w-0 flex-1 rounded-xl p-3 text-ink web:scroll-mb-32 web:scroll-mt-10 web:outline-none ${prominent ? 'text-[1.625rem] font-bold tracking-[8px]' : 'text-[1rem]'} ${input.multiline ? 'min-h-36' : 'min-h-12'}`}
+          className={`min-w-0 flex-1 rounded-xl p-3 text-ink web:scroll-mb-32 web:scroll-mt-10 web:outline-none ${prominent ? 'text-[1.625rem] font-bold tracking-[8px]' : 'text-[1rem]'} ${input.multiline ? 'max-h-96 min-h-36 leading-6 web:[field-sizing:content]' : 'min-h-12'}`}
           onFocus={(event) => {
             setFocused(true);
             onFocus?.(event);
