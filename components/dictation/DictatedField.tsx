@@ -11,7 +11,7 @@ interface DictatedFieldProps extends Omit<TextFieldProps, 'trailing'> {
 export function DictatedField({ onChangeText, placeholder, ...field }: DictatedFieldProps): ReactElement {
   const { t } = useTranslation('pickers');
   const dictation = useDictation(field.value, onChangeText);
-  const { status, cancel } = dictation;
+  const { status, problem, cancel } = dictation;
   const empty = field.value === '';
   useEffect(() => {
     if (empty) cancel();
@@ -20,6 +20,7 @@ export function DictatedField({ onChangeText, placeholder, ...field }: DictatedF
   return (
     <TextField
       {...field}
+      error={problem ?? field.error}
       placeholder={status === 'listening' ? t('dictation.listening') : placeholder}
       trailing={<MicButton dictation={dictation} />}
       onChangeText={(typed) => {

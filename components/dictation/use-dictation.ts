@@ -1,14 +1,14 @@
-import { useCallback, useEffect, useId, useRef } from 'react';
+import { useCallback, useEffect, useId, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppState } from 'react-native';
 import { create } from 'zustand';
 import { dictate, dictationAccess, finishDictating } from '@/lib/device/dictation';
-import { showToast } from '@/lib/device/toast';
 import { useLocale } from '@/lib/translations/i18n';
 
 export interface Dictation {
   /** `taken`: another field is listening. */
   status: 'unavailable' | 'idle' | 'listening' | 'taken';
+  /** Why the last try gave no text. It shows beside the field, since a toast would lie under a sheet. */
+  problem: string | undefined;
   start: () => void;
   finish: () => void;
   /** For when the text is sent or edited: later words must not overwrite it. */
@@ -31,7 +31,11 @@ export function useDictation(text: string, onChangeText: (text: string) => void)
   const locale = useLocale();
   const id = useId();
   const running = useRef<AbortController>(undefined);
-  const cancel = useCallback(() => running.current?.abort(), []);
+  const [problem, setProblem] = useState<string>();
+  const cancel = useCallback(() => {
+    running.current?.abort();
+    setProblem(undefined);
+  }, []);
 
   const status = useMicrophone(({ usable, holder }): Dictation['status'] => {
     if (!usable) return 'unavailable';
@@ -41,14 +45,11 @@ export function useDictation(text: string, onChangeText: (text: string) => void)
 
   useEffect(() => {
     void checkAccess();
-    const appState = AppState.addEventListener('change', (state) => state === 'background' && cancel());
-    return () => {
-      appState.remove();
-      cancel();
-    };
+    return cancel;
   }, [cancel]);
 
   const listen = async (): Promise<void> => {
+    setProblem(undefined);
     running.current = new AbortController();
     useMicrophone.setState({ holder: id });
     const outcome = await dictate({
@@ -57,8 +58,8 @@ export function useDictation(text: string, onChangeText: (text: string) => void)
       onTranscript: (transcript) => onChangeText(`${text.trim()} ${transcript.trim()}`.trim()),
     }).catch(() => 'failed' as const);
     useMicrophone.setState({ holder: undefined, usable: outcome !== 'denied' && outcome !== 'unsupported' });
-    if (outcome !== 'done') showToast('info', t(`dictation.${outcome}`));
+    if (outcome !== 'done') setProblem(t(`dictation.${outcome}`));
   };
 
-  return { status, start: () => void listen(), finish: finishDictating, cancel };
+  return { status, problem, start: () => void listen(), finish: finishDictating, cancel };
 }

@@ -9,6 +9,7 @@ import { PillInput } from '@/components/shared/forms/PillInput';
 import { Column } from '@/components/shared/layout/Column';
 import { useIsWide } from '@/components/shared/layout/use-is-wide';
 import { ErrorNotice } from '@/components/shared/states/ErrorNotice';
+import { Notice } from '@/components/shared/states/Notice';
 import { hasAnswer } from '@/lib/features/onboarding/dialogue';
 import type { Onboarding } from '@/lib/features/onboarding/use-onboarding';
 import { type Step, useOnboardingDraft } from '@/stores/onboarding-draft';
@@ -39,27 +40,30 @@ function AnswerInput({ onboarding, step }: { onboarding: Onboarding; step: Step 
   };
 
   return (
-    <View className="flex-row items-end gap-[8px]">
-      <PillInput
-        label={t('answer')}
-        placeholder={
-          dictation.status === 'listening' ? t('pickers:dictation.listening') : t(`placeholder.${step}`)
-        }
-        ref={input}
-        autoComplete="off"
-        enterKeyHint="send"
-        submitBehavior="submit"
-        value={unsent}
-        trailing={dictation.status !== 'unavailable' && <MicButton dictation={dictation} />}
-        onChangeText={(typed) => {
-          dictation.cancel();
-          setUnsent(typed);
-        }}
-        onEnter={send}
-        onSubmitEditing={send}
-      />
-      <IconButton icon="arrow-up" tone="primary" label={t('send')} disabled={!sendable} onPress={send} />
-    </View>
+    <>
+      {dictation.problem && <Notice announced icon="mic-off" text={dictation.problem} />}
+      <View className="flex-row items-end gap-2">
+        <PillInput
+          label={t('answer')}
+          placeholder={
+            dictation.status === 'listening' ? t('pickers:dictation.listening') : t(`placeholder.${step}`)
+          }
+          ref={input}
+          autoComplete="off"
+          enterKeyHint="send"
+          submitBehavior="submit"
+          value={unsent}
+          trailing={dictation.status !== 'unavailable' && <MicButton dictation={dictation} />}
+          onChangeText={(typed) => {
+            dictation.cancel();
+            setUnsent(typed);
+          }}
+          onEnter={send}
+          onSubmitEditing={send}
+        />
+        <IconButton icon="arrow-up" tone="primary" label={t('send')} disabled={!sendable} onPress={send} />
+      </View>
+    </>
   );
 }
 
@@ -73,7 +77,7 @@ export function AnswerBar({ onboarding }: { onboarding: Onboarding }): ReactElem
 
   return (
     <View className="border-t border-hairline bg-surface">
-      <Column className="gap-2 px-[16px] py-[12px]">
+      <Column className="gap-2 px-4 py-3">
         <ErrorNotice error={failure?.error} onRetry={step && failure?.retry} />
         {awaitsTicks && (
           <Button label={t('common:next')} disabled={!hasAnswer(dialogue, step)} onPress={() => confirm()} />

@@ -25,7 +25,7 @@ export function AnswersSoFar({ dialogue }: { dialogue: Dialogue }): ReactElement
   const answerTexts = useAnswerTexts(dialogue.answers);
   return (
     <Card flush className="max-h-full w-[340px] self-start">
-      <ScrollView {...scrollDefaults} contentContainerClassName="gap-4 p-[20px]">
+      <ScrollView {...scrollDefaults} contentContainerClassName="gap-4 p-5">
         <Text variant="cardTitle" heading={2}>
           {t('soFar')}
         </Text>

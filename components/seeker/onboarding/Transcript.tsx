@@ -44,7 +44,7 @@ export function Transcript({ onboarding }: { onboarding: Onboarding }): ReactEle
       contentContainerStyle={{ flexGrow: 1 }}
       onLayout={() => setTurn((same) => ({ ...same }))}
     >
-      <Column className="grow px-[16px] pb-3">
+      <Column className="grow px-4 pb-3">
         <View className="max-w-md grow items-center justify-center gap-4 self-center px-2 py-8">
           <IconDisc icon="chatbubbles" tone="action" />
           <Headline title={t('intro.title')} text={t('intro.text')} />

@@ -49,9 +49,10 @@ export function Dialog({
       <ScrollView
         keyboardShouldPersistTaps="handled"
         alwaysBounceVertical={false}
-        contentContainerClassName="gap-5 p-[20px]"
+        contentContainerClassName="gap-5 p-5"
       >
-        <View className="items-center gap-4 pt-1">
+        {/* It takes the first focus, so the question is read out and a stray Enter decides nothing. */}
+        <View tabIndex={-1} className="items-center gap-4 pt-1 web:outline-none">
           <IconDisc icon={icon} tone={tone} />
           <Headline title={title} text={text} />
         </View>

@@ -7,7 +7,8 @@ import {
   useState,
 } from 'react';
 import { Modal, Platform, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SafeAreaProvider, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { FullWindowOverlay } from 'react-native-screens';
 import { KeyboardAvoidingView } from '@/components/shared/layout/keyboard';
 import { colors } from '@/components/shared/theme/colors';
 import { Backdrop } from './Backdrop';
@@ -20,29 +21,65 @@ const PLACEMENTS = {
 } as const;
 
 /** Lets an overlay that opens inside another hide the outer one meanwhile. */
-const CoverContext = createContext((_covered: boolean) => {});
+const CoverContext = createContext<((covered: boolean) => void) | null>(null);
 
-interface OverlayProps {
-  visible: boolean;
-  label: string;
+interface PanelProps {
   placement: keyof typeof PLACEMENTS;
   onClose: () => void;
   children: ReactNode;
 }
 
-/** A panel on a scrim. Modal holds and restores the focus, and reports Escape and Android's back button. */
-export function Overlay({ visible, label, placement, onClose, children }: OverlayProps): ReactElement | null {
+function Panel({ placement, hidden, onClose, children }: PanelProps & { hidden: boolean }): ReactElement {
   const { top, bottom } = useSafeAreaInsets();
   const { frame, width, corners, rise } = PLACEMENTS[placement];
   const homeBar = placement === 'sheet' ? { paddingBottom: bottom } : { marginBottom: bottom };
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      style={{ flex: 1, paddingTop: top, backgroundColor: colors.scrim, opacity: hidden ? 0 : 1 }}
+    >
+      <View className={`flex-1 items-center ${frame}`} onAccessibilityEscape={onClose}>
+        <Backdrop onPress={onClose} />
+        <View className={`w-full shrink ${width}`}>
+          <Rise distance={rise}>
+            <View className={`shrink overflow-hidden bg-surface ${corners}`} style={homeBar}>
+              {children}
+            </View>
+          </Rise>
+        </View>
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+interface OverlayProps extends PanelProps {
+  visible: boolean;
+  label: string;
+}
+
+/** A panel on a scrim. Modal holds and restores the focus, and reports Escape and Android's back button. */
+export function Overlay({ visible, label, ...panel }: OverlayProps): ReactElement | null {
   const [covered, setCovered] = useState(false);
   const coverOuter = useContext(CoverContext);
   useLayoutEffect(() => {
-    if (!visible) return;
+    if (!visible || !coverOuter) return;
     coverOuter(true);
     return () => coverOuter(false);
   }, [visible, coverOuter]);
   if (!visible) return null;
+
+  // The insets are measured anew, since those of the place that opens it, such as a chat, may not be the window's.
+  const content = (
+    <SafeAreaProvider>
+      <CoverContext value={setCovered}>
+        <Panel {...panel} hidden={covered} />
+      </CoverContext>
+    </SafeAreaProvider>
+  );
+
+  // iOS cannot dismiss two stacked modals at once: the outer one would stay and swallow every touch.
+  if (Platform.OS === 'ios' && coverOuter)
+    return <FullWindowOverlay unstable_accessibilityContainerViewIsModal>{content}</FullWindowOverlay>;
 
   // In a browser, Modal is no dialog and holds no focus until its own animation has ended.
   return (
@@ -54,23 +91,9 @@ export function Overlay({ visible, label, placement, onClose, children }: Overla
       aria-hidden={Platform.OS === 'web' && covered}
       animationType={Platform.OS === 'web' ? 'none' : 'fade'}
       supportedOrientations={['portrait', 'landscape']}
-      onRequestClose={onClose}
+      onRequestClose={panel.onClose}
     >
-      <KeyboardAvoidingView
-        behavior="padding"
-        style={{ flex: 1, paddingTop: top, backgroundColor: colors.scrim, opacity: covered ? 0 : 1 }}
-      >
-        <View className={`flex-1 items-center ${frame}`} onAccessibilityEscape={onClose}>
-          <Backdrop onPress={onClose} />
-          <View className={`w-full shrink ${width}`}>
-            <Rise distance={rise}>
-              <View className={`shrink overflow-hidden bg-surface ${corners}`} style={homeBar}>
-                <CoverContext value={setCovered}>{children}</CoverContext>
-              </View>
-            </Rise>
-          </View>
-        </View>
-      </KeyboardAvoidingView>
+      {content}
     </Modal>
   );
 }

@@ -7,11 +7,10 @@ import { shadows } from '@/components/shared/theme/shadows';
 import { useReducedMotion } from '@/components/shared/theme/use-reduced-motion';
 import type { ToastKind } from '@/lib/device/toast';
 
-const BELOW_HEADER = 68;
-
+/** It lies over the header, clear of the back button, since what it tells of is often a list's first row. */
 function ToastCard({ kind, text }: { kind: ToastKind; text: string }): ReactElement {
   return (
-    <View className="mx-4 max-w-[480px] rounded-xl" style={shadows.floating}>
+    <View className="ml-14 mr-2 max-w-[480px] self-end rounded-xl" style={shadows.floating}>
       <Notice announced kind={kind} text={text} />
     </View>
   );
@@ -33,7 +32,7 @@ export function ToastHost(): ReactElement {
   return (
     <Toast
       config={config}
-      topOffset={top + BELOW_HEADER}
+      topOffset={top + 8}
       animationConfig={{ type: 'timing', duration: still ? 0 : 180 }}
     />
   );
