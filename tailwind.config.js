@@ -1,4 +1,9 @@
+const { spacing } = require('tailwindcss/defaultTheme');
 const { colors } = require('./components/shared/theme/colors');
+
+const points = Object.fromEntries(
+  Object.keys(spacing).map((step) => [step, step === 'px' ? '1px' : `${4 * Number(step)}px`]),
+);
 
 /** @type {import('tailwindcss').Config} */
 module.exports = {
@@ -9,7 +14,13 @@ module.exports = {
   future: { hoverOnlyWhenSupported: true },
   theme: {
     colors: { transparent: 'transparent', ...colors },
-    // A thumb does not grow with the text size.
-    extend: { minHeight: { 11: '44px' }, minWidth: { 11: '44px' } },
+    // Neither a thumb nor the space around a text grows with the text size.
+    extend: {
+      padding: points,
+      margin: points,
+      gap: points,
+      minHeight: { 11: '44px', 12: '48px' },
+      minWidth: { 11: '44px' },
+    },
   },
 };

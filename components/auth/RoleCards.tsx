@@ -21,7 +21,7 @@ export function RoleCards({ onChoose }: { onChoose: (role: Role) => void }): Rea
           key={role}
           label={`${t(`role.${role}`)}. ${t(`roleHint.${role}`)}`}
           onPress={() => onChoose(role)}
-          className="min-h-[104px] flex-row items-center gap-[14px]"
+          className="min-h-[104px] flex-row items-center gap-3.5"
         >
           <IconDisc {...DISCS[role]} />
           <View className="flex-1 gap-0.5">

@@ -89,7 +89,7 @@ export function WelcomeScreen(): ReactElement {
           <LanguageChoice />
         </View>
         <View
-          className={`w-full grow self-center px-[20px] py-4 ${wide ? 'max-w-5xl flex-row items-center gap-20' : 'max-w-md justify-center gap-10'}`}
+          className={`w-full grow self-center px-5 py-4 ${wide ? 'max-w-5xl flex-row items-center gap-20' : 'max-w-md justify-center gap-10'}`}
         >
           <Pitch wide={wide} />
           <View className={`gap-8 ${wide ? 'flex-1' : ''}`}>

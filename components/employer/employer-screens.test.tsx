@@ -2,7 +2,8 @@ import { ImageManipulator } from 'expo-image-manipulator';
 import { launchImageLibraryAsync } from 'expo-image-picker';
 import * as Notifications from 'expo-notifications';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
-import { arriveAt, EMPLOYER, NOW, pageOf, press, renderApp } from '@/components/testing/render-app';
+import { arriveAt, EMPLOYER, pageOf, press, renderApp } from '@/components/testing/render-app';
+import { APPLICANT, JOB } from '@/components/testing/samples';
 import { ApiError } from '@/lib/api/api-error';
 
 jest.mock('expo-image-picker', () => ({ launchImageLibraryAsync: jest.fn() }));
@@ -13,36 +14,6 @@ jest.mock('expo-image-manipulator', () => {
 });
 
 const PHOTO = { uri: 'file:///photo.heic', width: 6048, height: 8064, fileSize: 9_000_000 };
-
-const JOB = {
-  id: 'job',
-  title: 'Warehouse worker',
-  description: 'You pick orders and load lorries.',
-  area: 'logistics',
-  jobType: 'permanent',
-  requiredSkills: ['forklift', 'order-picking'],
-  niceSkills: [],
-  payText: null,
-  hoursText: null,
-  address: null,
-  placeLabel: 'Leipzig',
-  status: 'open',
-  takenDown: false,
-  waitingApplicants: 2,
-  newApplicants: 1,
-};
-
-const APPLICANT = {
-  id: 'application',
-  jobId: 'job',
-  status: 'pending',
-  firstName: 'Mira',
-  skills: ['forklift'],
-  jobType: 'both',
-  distanceKm: 4,
-  seenAt: null,
-  createdAt: NOW,
-};
 
 async function type(label, text) {
   const input = await screen.findByLabelText(label);

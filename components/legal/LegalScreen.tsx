@@ -2,16 +2,16 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { NotFoundScreen } from '@/components/navigation/NotFoundScreen';
-import { Card } from '@/components/shared/content/Card';
+import { PushedScreen } from '@/components/navigation/PushedScreen';
+import { Section } from '@/components/shared/content/Section';
 import { Text } from '@/components/shared/content/Text';
-import { Screen } from '@/components/shared/layout/Screen';
 import { ScrollBody } from '@/components/shared/layout/ScrollBody';
 import { QueryState } from '@/components/shared/states/QueryState';
 import { Skeleton } from '@/components/shared/states/Skeleton';
 import { LEGAL_PAGES, type LegalPage, useOperator } from '@/lib/features/legal/public-pages';
 import { useLocale } from '@/lib/translations/i18n';
 import { deleteAccount } from '@/lib/translations/legal/delete-account';
-import type { LegalDocument, Section } from '@/lib/translations/legal/documents';
+import type { LegalDocument, Section as SectionTexts } from '@/lib/translations/legal/documents';
 import { imprint } from '@/lib/translations/legal/imprint';
 import { privacy } from '@/lib/translations/legal/privacy';
 import { terms } from '@/lib/translations/legal/terms';
@@ -24,25 +24,22 @@ const DOCUMENTS: Record<LegalPage, LegalDocument> = {
   'delete-account': deleteAccount,
 };
 
-function SectionCard({ heading, paragraphs }: Section): ReactElement {
+function SectionCard({ heading, paragraphs }: SectionTexts): ReactElement {
   return (
-    <Card className="gap-3">
-      <Text variant="cardTitle" heading={2}>
-        {heading}
-      </Text>
+    <Section title={heading}>
       {paragraphs.map((paragraph) => (
         <Text key={paragraph} selectable>
           {paragraph}
         </Text>
       ))}
-    </Card>
+    </Section>
   );
 }
 
 function OperatorCard(): ReactElement {
   const { t } = useTranslation('legal');
   return (
-    <QueryState query={useOperator()} skeleton={<Skeleton className="h-36 w-full" />}>
+    <QueryState query={useOperator()} skeleton={<Skeleton className="h-36 rounded-2xl" />}>
       {({ name, address, email }) => (
         <SectionCard heading={t('operator')} paragraphs={[`${name}\n${address}`, email]} />
       )}
@@ -58,7 +55,7 @@ export function LegalScreen(): ReactElement {
   if (!page) return <NotFoundScreen />;
 
   return (
-    <Screen title={t(`page.${page}`)} back="/">
+    <PushedScreen over="settings" title={t(`page.${page}`)}>
       <ScrollBody>
         {page === 'imprint' && <OperatorCard />}
         {DOCUMENTS[page][locale].map((section) => (
@@ -67,6 +64,6 @@ export function LegalScreen(): ReactElement {
         {page !== 'imprint' && <OperatorCard />}
         <LegalLinks pages={LEGAL_PAGES.filter((other) => other !== page)} />
       </ScrollBody>
-    </Screen>
+    </PushedScreen>
   );
 }

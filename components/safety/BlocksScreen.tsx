@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { PushedScreen } from '@/components/navigation/PushedScreen';
 import { Avatar } from '@/components/shared/content/Avatar';
 import { Card } from '@/components/shared/content/Card';
 import { Text } from '@/components/shared/content/Text';
 import { Button } from '@/components/shared/controls/Button';
-import { Screen } from '@/components/shared/layout/Screen';
 import { EmptyState } from '@/components/shared/states/EmptyState';
 import { ErrorNotice } from '@/components/shared/states/ErrorNotice';
 import { PagedList } from '@/components/shared/states/PagedList';
@@ -15,7 +15,6 @@ import { itemsOf } from '@/lib/core/pages';
 import { showToast } from '@/lib/device/toast';
 import { useBlocks, useUnblock } from '@/lib/features/safety/blocks';
 import { useFormat } from '@/lib/translations/format';
-import { useSignedIn } from '@/stores/session';
 
 function BlockCard({ block }: { block: Block }): ReactElement {
   const { t } = useTranslation(['safety', 'common']);
@@ -51,7 +50,6 @@ function BlockCard({ block }: { block: Block }): ReactElement {
 
 export function BlocksScreen(): ReactElement {
   const { t } = useTranslation('safety');
-  const { role } = useSignedIn();
   const blocks = useBlocks();
   const hint = (
     <Text variant="small" color="muted">
@@ -60,7 +58,7 @@ export function BlocksScreen(): ReactElement {
   );
 
   return (
-    <Screen title={t('blocks.title')} back={`/${role}/settings`}>
+    <PushedScreen over="settings" title={t('blocks.title')}>
       <PagedList
         query={blocks}
         keyOf={({ id }) => id}
@@ -68,6 +66,6 @@ export function BlocksScreen(): ReactElement {
         header={itemsOf(blocks.data).length > 0 ? hint : undefined}
         empty={<EmptyState icon="ban-outline" title={t('blocks.empty')} text={t('blocks.emptyText')} />}
       />
-    </Screen>
+    </PushedScreen>
   );
 }

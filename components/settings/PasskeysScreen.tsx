@@ -1,9 +1,9 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { PushedScreen } from '@/components/navigation/PushedScreen';
 import { Text } from '@/components/shared/content/Text';
 import { Button } from '@/components/shared/controls/Button';
 import { IconButton } from '@/components/shared/controls/IconButton';
-import { Screen } from '@/components/shared/layout/Screen';
 import { ScrollBody } from '@/components/shared/layout/ScrollBody';
 import { Dialog } from '@/components/shared/overlays/Dialog';
 import { SettingsCard } from '@/components/shared/settings/SettingsCard';
@@ -15,7 +15,6 @@ import type { Passkey } from '@/domain/types/account';
 import { passkeysSupported } from '@/lib/device/passkeys';
 import { useAddPasskey, usePasskeys, useRemovePasskey } from '@/lib/features/account/passkeys';
 import { useFormat } from '@/lib/translations/format';
-import { useSignedIn } from '@/stores/session';
 
 function PasskeyRow({ id, name, createdAt, lastUsedAt }: Passkey): ReactElement {
   const { t } = useTranslation('passkeys');
@@ -62,7 +61,7 @@ function AddPasskey(): ReactElement {
 export function PasskeysScreen(): ReactElement {
   const { t } = useTranslation('passkeys');
   return (
-    <Screen title={t('title')} back={`/${useSignedIn().role}/settings`}>
+    <PushedScreen over="settings" title={t('title')}>
       <QueryState query={usePasskeys()}>
         {({ items }) => (
           <ScrollBody footer={<AddPasskey />}>
@@ -81,6 +80,6 @@ export function PasskeysScreen(): ReactElement {
           </ScrollBody>
         )}
       </QueryState>
-    </Screen>
+    </PushedScreen>
   );
 }

@@ -8,7 +8,7 @@ import { ApiError } from '@/lib/api/api-error';
 import { buildSettings, serverUrl } from '@/lib/core/config';
 
 const mockFiles = new Map();
-jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => {}) }));
 jest.mock('expo-file-system', () => ({
   Paths: {},
   Directory: jest.fn(() => ({ exists: true, delete: () => mockFiles.clear() })),
@@ -88,7 +88,7 @@ test('passkeys are listed, and a device without them says so', async () => {
   const items = [{ id: 'p', name: 'Pixel 9', createdAt: NOW, lastUsedAt: null }];
   await renderApp('/account/passkeys', { as: SEEKER, replies: { 'GET /me/passkeys': { items } } });
   expect(await screen.findByText('Pixel 9')).toBeTruthy();
-  expect(screen.getByText('This device cannot make passkeys.')).toBeTruthy();
+  expect(screen.getByText('This device cannot create passkeys.')).toBeTruthy();
 });
 
 test.each(['privacy', 'terms', 'imprint', 'delete-account'])('/legal/%s names the operator', async (page) => {

@@ -39,6 +39,7 @@ export function SkillBoard({
   const offers = [...new Set([...suggestions, ...implied])].filter(
     (id) => !exclude.includes(id) && (ticked.includes(id) || !value.includes(id)),
   );
+  const canTickAny = offers.some((id) => value.length < max || value.includes(id));
   const chosen = value.filter((id) => !offers.includes(id));
 
   const tick = (skillIds: string[]): void => {
@@ -61,7 +62,7 @@ export function SkillBoard({
       )}
       <SkillLimitNotice value={value} max={max} />
       {children}
-      {offers.length > 0 && (
+      {canTickAny && (
         <View className="gap-2">
           <Text variant="small" color="muted">
             {t('skills.offers')}

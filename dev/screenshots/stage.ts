@@ -21,7 +21,7 @@ export interface Stage extends Pick<SmtpInbox, 'codeFor'> {
 async function seed(databaseUrl: string, url: string): Promise<void> {
   const ctx = await openContext({
     config: readConfig(localEnvironment(databaseUrl, url)),
-    log: createLogger('warn'),
+    log: createLogger('error'),
     clock: () => new Date(),
     mailer: createMailFake(),
     createPush: createPushFake().createPush,

@@ -4,10 +4,9 @@ import { LIMITS } from '@/domain/limits';
 import type { Applicant } from '@/domain/types/application';
 import type { JobPosting } from '@/domain/types/job';
 import { announce } from '@/lib/device/announce';
-import { showToast } from '@/lib/device/toast';
+import { showFailure, showToast } from '@/lib/device/toast';
 import { type ApplicantFilter, useFindApplicants } from '@/lib/features/applications/applicants';
 import { compareSkills } from '@/lib/features/applications/compare-skills';
-import { errorText } from '@/lib/translations/error-text';
 
 const MOST = LIMITS.applicationsAtOnce.max;
 
@@ -45,7 +44,7 @@ export function useSelection(job: JobPosting): Selection {
           else if (found.length > MOST) showToast('info', t('select.limit', { count: MOST }));
           else announce(t('select.count', { count: found.length }));
         },
-        onError: (error) => showToast('error', errorText(error)),
+        onError: showFailure,
       },
     );
   };

@@ -131,7 +131,7 @@ export function CompanyForm({ company }: { company?: Company }): ReactElement {
           />
         </Card>
       </ScrollBody>
-      {company && <LeaveGuard active={formState.isDirty || logo !== undefined} />}
+      <LeaveGuard active={formState.isDirty || logo !== undefined} />
     </>
   );
 }

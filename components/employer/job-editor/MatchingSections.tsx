@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { ViewProps } from 'react-native';
+import { Section } from '@/components/shared/content/Section';
 import { ActionChip } from '@/components/shared/controls/Chip';
 import { ChipRow } from '@/components/shared/controls/ChipRow';
 import { ChoiceChips } from '@/components/shared/forms/ChoiceChips';
@@ -12,7 +13,6 @@ import { SkillPicker } from '@/components/skills/SkillPicker';
 import { LIMITS } from '@/domain/limits';
 import { AREAS, JOB_TYPES } from '@/domain/vocabulary';
 import { useJobSuggestions } from '@/lib/features/jobs/use-job-suggestions';
-import { FormSection } from './FormSection';
 import type { SectionProps } from './job-form';
 
 const REQUIRED_WITHOUT_HINT = 5;
@@ -56,7 +56,7 @@ export function MatchingSections({
 
   return (
     <>
-      <FormSection title={t('section.kind')} onLayout={onAreaLayout}>
+      <Section title={t('section.kind')} onLayout={onAreaLayout}>
         <ChoiceChips
           label={t('field.area')}
           options={AREAS}
@@ -81,14 +81,14 @@ export function MatchingSections({
           options={JOB_TYPES}
           labelOf={(option) => t(`common:jobType.${option}`)}
         />
-      </FormSection>
-      <FormSection title={t('section.skills')}>
+      </Section>
+      <Section title={t('section.skills')}>
         <SkillsField form={form} name="requiredSkills" suggestions={suggested.skills} />
         {required.length > REQUIRED_WITHOUT_HINT && (
           <Notice announced kind="warning" icon="eye-off" text={t('manyRequired')} />
         )}
         <SkillsField form={form} name="niceSkills" suggestions={required.length > 0 ? leftOver : undefined} />
-      </FormSection>
+      </Section>
     </>
   );
 }

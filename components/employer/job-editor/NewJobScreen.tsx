@@ -2,8 +2,6 @@ import { useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Dialog } from '@/components/shared/overlays/Dialog';
-import { SettingsCard } from '@/components/shared/settings/SettingsCard';
-import { SettingsRow } from '@/components/shared/settings/SettingsRow';
 import { EMPTY_JOB, jobInput } from '@/lib/features/jobs/job-input';
 import { useJobDraft } from '@/stores/job-draft';
 import { EditorScreen } from './EditorScreen';
@@ -30,16 +28,11 @@ function ResumedOrEmpty(): ReactElement {
         visible={asking}
         icon="create-outline"
         title={t('resume.title')}
-        text={t('resume.text')}
+        text={t('resume.text', { title })}
         confirm={{ label: t('resume.confirm'), onPress: resume }}
         cancel={{ label: t('common:discard'), onPress: discard }}
         onClose={resume}
-      >
-        {/* It takes the dialog's first focus, so that a stray Enter discards nothing. */}
-        <SettingsCard>
-          <SettingsRow icon="briefcase-outline" label={title} onPress={resume} />
-        </SettingsCard>
-      </Dialog>
+      />
     </>
   );
 }

@@ -3,8 +3,8 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Fact } from '@/components/shared/content/Fact';
+import { Section } from '@/components/shared/content/Section';
 import { FormTextField } from '@/components/shared/forms/FormTextField';
-import { FormSection } from './FormSection';
 import type { SectionProps } from './job-form';
 
 export function OfferSection({ form: { control } }: SectionProps): ReactElement {
@@ -13,7 +13,7 @@ export function OfferSection({ form: { control } }: SectionProps): ReactElement 
   const shared = { control, optional: true, autoComplete: 'off' } as const;
 
   return (
-    <FormSection title={t('section.offer')}>
+    <Section title={t('section.offer')}>
       <View className="gap-1.5">
         <FormTextField
           {...shared}
@@ -31,6 +31,6 @@ export function OfferSection({ form: { control } }: SectionProps): ReactElement 
         label={t('field.hoursText')}
         placeholder={t('example.hoursText')}
       />
-    </FormSection>
+    </Section>
   );
 }

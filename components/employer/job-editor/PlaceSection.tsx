@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { type Address, AddressField } from '@/components/places/AddressField';
+import { Section } from '@/components/shared/content/Section';
 import { Button } from '@/components/shared/controls/Button';
 import { useFormField } from '@/components/shared/forms/use-form-field';
 import type { JobInput } from '@/domain/schemas/job';
 import { useCompany } from '@/lib/features/company/company';
-import { FormSection } from './FormSection';
 import type { SectionProps } from './job-form';
 
 /** A job without an address of its own shows the company's, and moves with it. */
@@ -29,7 +29,7 @@ export function PlaceSection({ form: { control, setValue } }: SectionProps): Rea
   };
 
   return (
-    <FormSection title={t('section.place')}>
+    <Section title={t('section.place')}>
       <AddressField
         ref={ref}
         label={t('field.address')}
@@ -49,6 +49,6 @@ export function PlaceSection({ form: { control, setValue } }: SectionProps): Rea
           onPress={() => moveTo(company)}
         />
       )}
-    </FormSection>
+    </Section>
   );
 }

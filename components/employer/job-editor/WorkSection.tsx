@@ -2,13 +2,13 @@ import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { Section } from '@/components/shared/content/Section';
 import { Text } from '@/components/shared/content/Text';
 import { ActionChip } from '@/components/shared/controls/Chip';
 import { ChipRow } from '@/components/shared/controls/ChipRow';
 import { FormTextField } from '@/components/shared/forms/FormTextField';
 import { LIMITS } from '@/domain/limits';
 import { withGenderMarker } from '@/lib/features/jobs/gender-marker';
-import { FormSection } from './FormSection';
 import type { SectionProps } from './job-form';
 
 export function WorkSection({ form: { control, setValue } }: SectionProps): ReactElement {
@@ -16,7 +16,7 @@ export function WorkSection({ form: { control, setValue } }: SectionProps): Reac
   const marked = withGenderMarker(useWatch({ control, name: 'title' }));
 
   return (
-    <FormSection title={t('section.work')}>
+    <Section title={t('section.work')}>
       <View className="gap-2">
         <FormTextField
           control={control}
@@ -46,6 +46,6 @@ export function WorkSection({ form: { control, setValue } }: SectionProps): Reac
         multiline
         limit={LIMITS.jobDescription.max}
       />
-    </FormSection>
+    </Section>
   );
 }

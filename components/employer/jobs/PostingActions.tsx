@@ -3,10 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { Button, type ButtonProps } from '@/components/shared/controls/Button';
 import { ButtonRow } from '@/components/shared/controls/ButtonRow';
 import type { JobPosting } from '@/domain/types/job';
-import { showToast } from '@/lib/device/toast';
+import { showFailure, showToast } from '@/lib/device/toast';
 import { useChangeJob, useDeleteJob } from '@/lib/features/jobs/postings';
 import { askForNotificationsOnce } from '@/lib/features/notifications/permission';
-import { errorText } from '@/lib/translations/error-text';
 import { type Ending, EndJobDialog } from './EndJobDialog';
 
 export function PostingActions({ job }: { job: JobPosting }): ReactElement {
@@ -30,7 +29,7 @@ export function PostingActions({ job }: { job: JobPosting }): ReactElement {
           showToast('success', t('nowIs.open'));
           askForNotificationsOnce();
         },
-        onError: (failure) => showToast('error', errorText(failure)),
+        onError: showFailure,
       },
     );
 

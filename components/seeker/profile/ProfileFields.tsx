@@ -1,9 +1,7 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { type UseFormReturn, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Card } from '@/components/shared/content/Card';
-import { Text } from '@/components/shared/content/Text';
+import { Section } from '@/components/shared/content/Section';
 import { FormChoice } from '@/components/shared/forms/FormChoice';
 import { FormTextField } from '@/components/shared/forms/FormTextField';
 import { useFormField } from '@/components/shared/forms/use-form-field';
@@ -16,32 +14,6 @@ import { AREAS, JOB_TYPE_PREFERENCES } from '@/domain/vocabulary';
 import { useProfile } from '@/lib/features/profile/profile';
 import { useFormat } from '@/lib/translations/format';
 import { PlaceField } from './PlaceField';
-
-function Section({
-  title,
-  hint,
-  children,
-}: {
-  title: string;
-  hint?: string;
-  children: ReactNode;
-}): ReactElement {
-  return (
-    <Card className="gap-5">
-      <View className="gap-0.5">
-        <Text variant="cardTitle" heading={2}>
-          {title}
-        </Text>
-        {hint ? (
-          <Text variant="small" color="muted">
-            {hint}
-          </Text>
-        ) : null}
-      </View>
-      {children}
-    </Card>
-  );
-}
 
 export function ProfileFields({
   form: { control, setValue },

@@ -4,20 +4,19 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { LeaveGuard } from '@/components/navigation/LeaveGuard';
+import { PushedScreen } from '@/components/navigation/PushedScreen';
 import { Opportunities } from '@/components/seeker/discover/Opportunities';
 import { DataCard } from '@/components/settings/DataCard';
 import { Button } from '@/components/shared/controls/Button';
-import { Screen } from '@/components/shared/layout/Screen';
 import { ScrollBody } from '@/components/shared/layout/ScrollBody';
 import { useIsWide } from '@/components/shared/layout/use-is-wide';
 import { ErrorNotice } from '@/components/shared/states/ErrorNotice';
 import { Notice } from '@/components/shared/states/Notice';
 import type { ProfileInput } from '@/domain/schemas/profile';
 import { showFieldErrors } from '@/lib/api/field-errors';
-import { showToast } from '@/lib/device/toast';
+import { showFailure, showToast } from '@/lib/device/toast';
 import { profileInput, useChangeProfile, useProfile } from '@/lib/features/profile/profile';
 import { phoneChecks } from '@/lib/late/modules';
-import { errorText } from '@/lib/translations/error-text';
 import { PauseCard } from './PauseCard';
 import { ProfileFields } from './ProfileFields';
 
@@ -62,7 +61,7 @@ export function ProfileScreen(): ReactElement {
     if (dirtyFields.areas) form.setValue('areas', areas);
     adding.mutate((saved) => joined(saved, more), {
       onSuccess: () => showToast('success', t('common:saved')),
-      onError: (error) => showToast('error', errorText(error)),
+      onError: showFailure,
     });
   };
 
@@ -83,7 +82,7 @@ export function ProfileScreen(): ReactElement {
   );
 
   return (
-    <Screen title={t('title')} back="/seeker/settings" width={wide ? 'wide' : 'narrow'}>
+    <PushedScreen over="settings" title={t('title')} width={wide ? 'wide' : 'narrow'}>
       <ScrollBody footer={footer}>
         <View className={wide ? 'flex-row items-start gap-4' : 'gap-4'}>
           <View className={wide ? 'flex-1 gap-4' : 'gap-4'}>
@@ -100,6 +99,6 @@ export function ProfileScreen(): ReactElement {
         </View>
       </ScrollBody>
       <LeaveGuard active={Object.keys(dirtyFields).length > 0} />
-    </Screen>
+    </PushedScreen>
   );
 }

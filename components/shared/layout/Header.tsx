@@ -1,7 +1,7 @@
-import type { Href } from 'expo-router';
-import type { ReactElement, ReactNode } from 'react';
+import { type Href, useFocusEffect } from 'expo-router';
+import { type ReactElement, type ReactNode, useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { BackHandler, Platform, View } from 'react-native';
 import { Text } from '@/components/shared/content/Text';
 import { IconButton } from '@/components/shared/controls/IconButton';
 import { Column } from './Column';
@@ -16,6 +16,31 @@ export interface HeaderProps {
   actions?: ReactNode;
 }
 
+function BackButton({ back }: Required<Pick<HeaderProps, 'back'>>): ReactElement {
+  const { t } = useTranslation();
+  // Android's own button would leave the screen.
+  useFocusEffect(
+    useCallback(() => {
+      if (Platform.OS !== 'android' || typeof back !== 'function') return;
+      const listener = BackHandler.addEventListener('hardwareBackPress', () => {
+        back();
+        return true;
+      });
+      return () => listener.remove();
+    }, [back]),
+  );
+
+  return (
+    <View className="-mx-2.5">
+      <IconButton
+        icon="arrow-back"
+        label={t('back')}
+        onPress={typeof back === 'function' ? back : () => goBack(back)}
+      />
+    </View>
+  );
+}
+
 export function Header({
   title,
   subtitle,
@@ -24,19 +49,10 @@ export function Header({
   actions,
   level = 1,
 }: HeaderProps & { level?: 1 | 2 }): ReactElement {
-  const { t } = useTranslation();
   return (
     <View className="border-b border-hairline bg-surface">
       <Column className="min-h-[60px] flex-row items-center gap-3 px-4 py-1">
-        {back && (
-          <View className="-mx-2.5">
-            <IconButton
-              icon="arrow-back"
-              label={t('back')}
-              onPress={typeof back === 'function' ? back : () => goBack(back)}
-            />
-          </View>
-        )}
+        {back && <BackButton back={back} />}
         {leading}
         <View className="flex-1">
           <Text variant={subtitle ? 'cardTitle' : 'title'} heading={level} numberOfLines={subtitle ? 1 : 2}>

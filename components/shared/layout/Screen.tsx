@@ -6,6 +6,7 @@ import { Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { type ColumnWidth, ColumnWidthContext } from './Column';
 import { Header, type HeaderProps } from './Header';
+import { useArrivalFocus } from './use-arrival-focus';
 
 /** What a layout puts here shows under the header of each of its screens. */
 export const ScreenBannerContext = createContext<ReactNode>(null);
@@ -33,12 +34,15 @@ export function Screen({ bare, width = 'narrow', children, ...header }: ScreenPr
   const { t } = useTranslation();
   const { left, right } = useSafeAreaInsets();
   const focused = useIsFocused();
+  const screen = useArrivalFocus(focused);
 
   // In a browser, a tab that was left stays on the page, where the keyboard would still reach it.
   return (
     <View
+      ref={screen}
       role="main"
-      className={`flex-1 bg-page ${focused ? '' : 'web:invisible'}`}
+      {...(Platform.OS === 'web' && { tabIndex: -1, 'aria-label': header.title })}
+      className={`flex-1 bg-page web:outline-none ${focused ? '' : 'web:invisible'}`}
       style={{ paddingLeft: left, paddingRight: right }}
     >
       {Platform.OS === 'web' && (

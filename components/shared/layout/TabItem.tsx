@@ -53,7 +53,7 @@ export function TabItem({ tab: { title, icon, count = 0 }, selected, onPress }: 
       {...control}
       accessibilityShowsLargeContentViewer
       accessibilityLargeContentTitle={title}
-      className="flex-1 items-center gap-[2px] rounded-2xl py-[8px] web:-outline-offset-2 web:hover:!filter-none"
+      className="flex-1 items-center gap-0.5 rounded-2xl py-2 web:-outline-offset-2 web:hover:!filter-none"
     >
       <View
         className={`h-[30px] w-[56px] items-center justify-center rounded-full web:hover:brightness-95 ${ground}`}

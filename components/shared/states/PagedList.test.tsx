@@ -3,6 +3,9 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Text } from '@/components/shared/content/Text';
 import { PagedList } from './PagedList';
 
+// The list draws further rows on a timer.
+jest.useFakeTimers();
+
 function Jobs({ load }) {
   const query = useInfiniteQuery({
     queryKey: ['jobs'],

@@ -90,7 +90,7 @@ export function PagedList<Item>({
           data={[...new Map(pages.flatMap(({ items }) => items).map((item) => [keyOf(item), item])).values()]}
           keyExtractor={keyOf}
           renderItem={({ item }) =>
-            columns > 1 ? <View className="w-1/2 px-[6px]">{renderItem(item)}</View> : renderItem(item)
+            columns > 1 ? <View className="w-1/2 px-1.5">{renderItem(item)}</View> : renderItem(item)
           }
           numColumns={columns}
           columnWrapperStyle={columns > 1 ? { marginHorizontal: -SPACED.gap / 2 } : undefined}

@@ -21,7 +21,7 @@ export const chat = defineTexts({
       title: 'Ihr habt ein Match',
       past: 'Ihr hattet ein Match',
       caution:
-        'Kein ehrlicher Arbeitgeber fragt hier nach Geld, Bankdaten, einer Ausweiskopie oder einem Wechsel zu einem Messenger.',
+        'Keine ehrliche Firma fragt hier nach Geld, Bankdaten oder einer Ausweiskopie oder will zu einem Messenger wechseln.',
       earlier: 'Frühere Nachrichten laden',
       notLoaded: 'Die Nachrichten konnten nicht geladen werden.',
     },
@@ -41,7 +41,7 @@ export const chat = defineTexts({
     delivery: { queued: 'Wartet auf Versand', sent: 'Gesendet', read: 'Gelesen', refused: 'Nicht gesendet' },
     messages: 'Verlauf',
     you: 'Du',
-    toLatest: 'Zum Ende springen',
+    toLatest: 'Zur neuesten Nachricht',
     composer: {
       label: 'Nachricht',
       send: 'Senden',
@@ -69,7 +69,7 @@ export const chat = defineTexts({
       },
       emptyAction: { seeker: 'Discover jobs', employer: 'See applicants' },
       choose: 'Choose a chat',
-      chooseText: 'This is where you clear up questions and agree on an interview, without any calls.',
+      chooseText: 'Ask questions and arrange an interview here, with no calls.',
       newMatch: 'New match. Say hello!',
       noMessages: 'No messages',
       own: 'You: {{text}}',
@@ -85,9 +85,9 @@ export const chat = defineTexts({
       notLoaded: 'The messages could not be loaded.',
     },
     openers: {
-      title: 'Ways to begin',
+      title: 'Ways to start',
       seeker: {
-        hello: 'Hello! I am glad that we matched.',
+        hello: 'Hello! I’m glad we matched.',
         ask: 'What are the working hours?',
         meet: 'When can I come and meet you?',
       },

@@ -29,8 +29,8 @@ export const legal = defineTexts({
     operator: 'Operator and contact',
     unsubscribe: {
       title: 'Turn off e-mails',
-      question: 'No more e-mails about news?',
-      effect: 'You will learn of applications and messages only in the app. Sign-in codes still reach you.',
+      question: 'Stop getting updates by e-mail?',
+      effect: 'You will hear about applications and messages only in the app. Sign-in codes still reach you.',
       done: 'E-mails are turned off',
       undo: 'You can turn them on again in Settings.',
       badLink: 'This link is incomplete. You can also turn the e-mails off in Settings.',

@@ -49,10 +49,10 @@ export const myJobs = defineTexts({
     duplicate: 'Duplicate',
     statusAction: { draft: 'Publish', open: 'Close', closed: 'Reopen' },
     nowIs: { draft: 'Saved as a draft', open: 'Your job is live', closed: 'The job is closed' },
-    deleted: 'The job is deleted',
+    deleted: 'The job has been deleted',
     close: {
       title: 'Close this job?',
-      text: 'Nobody can apply to “{{title}}” any more. Your chats stay, and you can reopen the job.',
+      text: 'Nobody will be able to apply to “{{title}}”. Your chats stay, and you can reopen the job.',
       confirm: 'Close job',
     },
     delete: {

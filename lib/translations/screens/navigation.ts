@@ -2,7 +2,7 @@ import { defineTexts } from '@/lib/translations/define-texts';
 
 export const navigation = defineTexts({
   de: {
-    notFound: 'Diese Seite gibt es nicht.',
+    notFound: 'Diese Seite gibt es nicht',
     toStart: 'Zum Start',
     crashed: 'Hier ist etwas schiefgegangen',
     crashedKept: 'Deine Daten und alles, was noch gesendet wird, sind sicher.',
@@ -13,10 +13,10 @@ export const navigation = defineTexts({
     stuckSwipe: 'Deine Wahl zu „{{title}}“ kommt nicht durch.',
   },
   en: {
-    notFound: 'There is no such page.',
+    notFound: 'There is no such page',
     toStart: 'Go to the start',
     crashed: 'Something went wrong here',
-    crashedKept: 'Your data, and whatever waits to be sent, is safe.',
+    crashedKept: 'Your data is safe, and so is anything waiting to be sent.',
     leaveQuestion: 'Discard your changes?',
     leaveEffect: 'You have not saved them yet.',
     keepEditing: 'Keep editing',

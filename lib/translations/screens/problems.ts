@@ -14,7 +14,7 @@ export const problems = defineTexts({
     no_skill: 'Füge mindestens eine Fähigkeit hinzu',
     no_required_skill: 'Füge mindestens eine nötige Fähigkeit hinzu',
     no_area: 'Wähle mindestens einen Bereich',
-    skills_overlap: 'Eine Fähigkeit ist entweder nötig oder ein Plus, nicht beides',
+    skills_overlap: 'Eine Fähigkeit ist entweder nötig oder von Vorteil, nicht beides',
     place_not_found: errors.de.place_not_found,
     place_ambiguous: errors.de.place_ambiguous,
     time_passed: 'Wähle eine Zeit in der Zukunft',

@@ -30,13 +30,13 @@ export const safety = defineTexts({
     },
     blocks: {
       title: 'Blockierte Nutzer',
-      hint: 'Nach dem Freigeben könnt ihr euch wieder finden. Beendete Chats bleiben beendet.',
+      hint: 'Nach dem Entsperren könnt ihr euch wieder finden. Beendete Chats bleiben beendet.',
       since: 'Blockiert am {{date}}',
-      unblock: 'Freigeben',
-      unblockName: '{{name}} freigeben',
+      unblock: 'Entsperren',
+      unblockName: '{{name}} entsperren',
       done: '{{name}} ist nicht mehr blockiert.',
       empty: 'Du hast niemanden blockiert',
-      emptyText: 'Wenn dich jemand stört, kannst du ihn im Menü des Chats blockieren.',
+      emptyText: 'Wenn dich jemand stört, kannst du die Person im Menü des Chats blockieren.',
     },
   },
   en: {

@@ -25,7 +25,7 @@ export const signIn = defineTexts({
     email: 'E-Mail-Adresse',
     sendCode: 'Code senden',
     agreement:
-      'Wenn du weitermachst, akzeptierst du unsere Nutzungsbedingungen. Was mit deinen Daten passiert, steht im Datenschutz.',
+      'Wenn du weitermachst, akzeptierst du unsere Nutzungsbedingungen. Was mit deinen Daten passiert, steht unter „Datenschutz“.',
     codeQuestion: 'Schau in dein Postfach',
     codeSentTo: 'Wir haben einen Code an {{email}} geschickt. Er gilt {{minutes, number}} Minuten.',
     code: 'Code',
@@ -34,16 +34,16 @@ export const signIn = defineTexts({
     resendIn: 'Neuer Code in {{seconds, number}} s',
     resent: 'Ein neuer Code ist unterwegs.',
     roleQuestion: 'Was möchtest du tun?',
-    roleIsFinal: 'Ein Konto ist für eines von beiden. Du kannst es später nicht wechseln.',
+    roleIsFinal: 'Mit einem Konto geht nur eins von beiden. Das kannst du später nicht ändern.',
     hasOtherRole: {
       seeker: 'Diese Adresse hat schon ein Konto für die Jobsuche.',
-      employer: 'Diese Adresse hat schon ein Konto als Arbeitgeber.',
+      employer: 'Diese Adresse hat schon ein Firmenkonto.',
     },
   },
   en: {
     welcome: 'Welcome',
     claim: 'Show what you can do.',
-    promise: 'Jobs near you. No CV, no calls.',
+    promise: 'Jobs near you.\nNo CV, no calls.',
     steps: {
       say: 'Say what you can do, in your own words.',
       swipe: 'Swipe right when you like a job.',
@@ -59,7 +59,7 @@ export const signIn = defineTexts({
     signUp: 'Get started',
     withPasskey: 'Use a passkey',
     emailQuestion: 'What is your e-mail address?',
-    emailWhy: 'We will send you a code. You need no password, and nobody else sees your address.',
+    emailWhy: 'We will send you a code. You do not need a password, and nobody else sees your address.',
     email: 'E-mail address',
     sendCode: 'Send code',
     agreement: 'By continuing you accept our terms. The privacy notice says what happens to your data.',
@@ -71,7 +71,7 @@ export const signIn = defineTexts({
     resendIn: 'New code in {{seconds, number}} s',
     resent: 'A new code is on its way.',
     roleQuestion: 'What would you like to do?',
-    roleIsFinal: 'An account is for one of the two. You cannot switch later.',
+    roleIsFinal: 'An account is for one or the other. You cannot switch later.',
     hasOtherRole: {
       seeker: 'This address already has an account for finding work.',
       employer: 'This address already has an employer account.',
