@@ -1,4 +1,4 @@
-import { and, desc, eq } from 'drizzle-orm';
+import { and, desc, eq, gt, sql } from 'drizzle-orm';
 import type { Subject } from '@/domain/schemas/safety';
 import { DELETED_USER } from '@/domain/vocabulary';
 import type { Actor } from '@/server/access/sessions';
@@ -55,29 +55,28 @@ async function recentMessages(
   targetId: string,
   conversationId?: string,
 ): Promise<string[]> {
-  const latest = db
-    .select()
-    .from(messages)
-    .where(eq(messages.conversationId, conversations.id))
-    .orderBy(desc(messages.seq))
-    .limit(RECENT_MESSAGES)
-    .as('latest');
   const recent = await db
     .select({
-      senderId: latest.senderId,
-      sentAt: latest.sentAt,
-      body: latest.body,
-      interview: latest.interview,
+      senderId: messages.senderId,
+      sentAt: messages.sentAt,
+      body: messages.body,
+      interview: messages.interview,
     })
     .from(conversations)
-    .crossJoinLateral(latest)
+    .innerJoin(
+      messages,
+      and(
+        eq(messages.conversationId, conversations.id),
+        gt(messages.seq, sql`${conversations.lastSeq} - ${RECENT_MESSAGES}`),
+      ),
+    )
     .where(
       and(
         isBetween(conversations, pairOf(reporter, targetId)),
         conversationId ? eq(conversations.id, conversationId) : undefined,
       ),
     )
-    .orderBy(desc(latest.sentAt), desc(latest.seq))
+    .orderBy(desc(messages.sentAt), desc(messages.seq))
     .limit(RECENT_MESSAGES);
   return recent
     .reverse()
