@@ -62,11 +62,11 @@ test('an employer gets through 60 applicants: sorts, filters, declines many with
   await expect(row(page, 'Nora').getByRole('img', { name: 'Order picking: missing' })).toBeVisible();
   await select('Select all');
   await expect(button(page, 'Decline 60')).toBeVisible();
-  await page.getByRole('checkbox', { name: 'Has all required skills' }).click();
+  await page.getByRole('checkbox', { name: 'Has all required' }).click();
   await expect(first).toHaveText('Luca');
   await expect(button(page, 'Clear selection')).toBeHidden();
 
-  await select('All who lack a required skill');
+  await select('Everyone missing a required skill');
   await button(page, 'Decline 21').click();
   await page.getByRole('radio', { name: 'Some skills for this job are missing' }).click();
   await inspect(page, 'applicants-decline');

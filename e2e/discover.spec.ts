@@ -67,6 +67,7 @@ test('acceptance 4: the card shows a score of 96, and its details say why', asyn
     '10 km',
     job.payText,
     job.hoursText,
+    job.description,
   ]) {
     await expect(card).toContainText(text);
   }
@@ -76,7 +77,7 @@ test('acceptance 4: the card shows a score of 96, and its details say why', asyn
   await card.click();
   await expect(page).toHaveURL(`/seeker/job/${job.id}`);
   await expect(page.getByText(/^\d+ of \d+$/)).toHaveText(['70 of 70', '20 of 20', '6 of 10', '96 of 100']);
-  await expect(page.getByText(job.description)).toBeVisible();
+  await expect(page.getByRole('main').getByText(job.description)).toBeVisible();
   await expect(page.getByRole('img', { name: /^Map/ })).toContainText(/Taucha.*You.*km.*OpenStreetMap/);
   await inspect(page, 'job-detail');
 
@@ -222,11 +223,13 @@ test('a paused profile gets no cards until it resumes, and a tiny screen counts 
   const page = await open(DISCOVER, { as: seeker, viewport: SMALL_PHONE });
   await expect(page.getByRole('heading', { name: 'Your profile is paused' })).toBeVisible();
   await expect(topCard(page)).toBeHidden();
+  await inspect(page, 'discover-paused');
 
   await deckButton(page, 'Resume').click();
   await expect(topCard(page).getByTestId('more-chips')).toHaveCSS('opacity', '1');
   await expect(topCard(page).getByTestId('more-chips')).toBeInViewport({ ratio: 1 });
   await expect(deckButton(page, 'Apply')).toBeInViewport({ ratio: 1 });
+  await inspect(page, 'discover-small');
 });
 
 test("a double click applies to just the company's other job, and a blocked company is gone", async ({

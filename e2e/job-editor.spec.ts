@@ -37,6 +37,8 @@ test('from sign-up to a first job at a real address, with a logo and the editorâ
   await signUpInBrowser(page, server, 'employer');
   await field(page, 'Company name').fill('Isarlager GmbH');
   await field(page, 'Address').fill('Xyzzyhausen');
+  const question = page.waitForEvent('dialog').then((dialog) => dialog.dismiss());
+  await Promise.all([question, page.evaluate(() => location.reload())]);
   await button(page, 'Continue').click();
   await expect(page.getByText('Place not found, try a postcode')).toBeVisible();
   await field(page, 'Address').fill('Marienplatz 8, 80331 Muenchen');
@@ -71,6 +73,7 @@ test('from sign-up to a first job at a real address, with a logo and the editorâ
 
   await page.goto('/employer/company');
   await expect(page.locator('img[src*="/logos/"]')).toHaveJSProperty('naturalWidth', 384);
+  await inspect(page, 'company');
   await button(page, 'Remove logo').click();
   await field(page, 'Address').fill('Markt 1, 04109 Leipzig');
   await button(page, 'Save').click();

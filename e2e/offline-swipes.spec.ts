@@ -18,7 +18,7 @@ test('acceptance 9: two swipes made offline become exactly two applications', as
   await page.context().setOffline(true);
   await expect(banner(page)).toBeVisible();
   await topCard(page).click();
-  await expect(page.getByText(jobs[0].description)).toBeVisible();
+  await expect(page.getByRole('main', { name: 'Job Detail' }).getByText(jobs[0].description)).toBeVisible();
   await page.goBack();
 
   await dragCard(page, 'right');

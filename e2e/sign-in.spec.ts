@@ -96,7 +96,13 @@ test('the legal pages are readable while signed out, in both languages', async (
     await page.getByRole('link', { name }).click();
     await expect(page.getByRole('heading', { name, level: 1 })).toBeVisible();
     await expect(page.getByRole('main').getByText('Kannwas Beispiel GmbH')).toBeVisible();
+    await inspect(page, name);
   }
+  await page.goto('/unsubscribe?token=cut-off');
+  await page.getByRole('button', { name: 'Turn off e-mails' }).click();
+  await expect(page.getByRole('alert')).toContainText('This link is incomplete.');
+  await inspect(page, 'unsubscribe');
+
   const german = await open('/legal/privacy', { locale: 'de-DE' });
   await expect(german.getByRole('heading', { name: 'Betreiber und Kontakt' })).toBeVisible();
   await inspect(german, 'privacy');

@@ -46,7 +46,7 @@ export function TimesPicker({ value, onChange }: TimesPickerProps): ReactElement
         {halfHoursOf(day).map((time) => {
           const chosen = value.includes(time);
           return (
-            <View key={time} className="min-w-12 grow basis-[18%] lg:min-w-[2.75rem] lg:basis-[8.5%]">
+            <View key={time} className="min-w-12 grow basis-[18%] lg:basis-[15%]">
               <Touchable
                 role="checkbox"
                 aria-checked={chosen}

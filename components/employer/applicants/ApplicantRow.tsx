@@ -78,7 +78,7 @@ export const ApplicantRow = memo(function ApplicantRow({
     <Card flush role="group" aria-label={name}>
       {wide && comparison ? (
         <View className="flex-row items-center gap-3 px-4 py-3">
-          <View className="w-[30%] flex-row items-center">{heading}</View>
+          <View className="w-[33%] flex-row items-center">{heading}</View>
           <View className="flex-1">
             <ApplicantSkills {...comparison} />
           </View>

@@ -1,6 +1,6 @@
 import { Fragment, type ReactElement, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { Platform, ScrollView, View } from 'react-native';
 import { Headline } from '@/components/shared/content/Headline';
 import { IconDisc } from '@/components/shared/content/IconDisc';
 import { Column } from '@/components/shared/layout/Column';
@@ -12,6 +12,14 @@ import { Choices } from './Choices';
 import { useAnswerTexts, useGuideText } from './use-wording';
 
 const GLIMPSE_OF_THE_ANSWER = 44;
+
+/** A chosen chip goes with its question, so in a browser the next choices take over its focus. */
+const catchFocus = Platform.OS === 'web' && {
+  tabIndex: -1 as const,
+  ref: (choices: (View & HTMLElement) | null): void => {
+    if (document.activeElement === document.body) choices?.focus({ preventScroll: true });
+  },
+};
 
 export function Transcript({ onboarding }: { onboarding: Onboarding }): ReactElement {
   const { t } = useTranslation('onboarding');
@@ -57,7 +65,7 @@ export function Transcript({ onboarding }: { onboarding: Onboarding }): ReactEle
             {bubble(line)}
           </Fragment>
         ))}
-        <View key={`choices-${latest?.key}`} className="mt-3">
+        <View key={`choices-${latest?.key}`} className="mt-3 web:outline-none" {...catchFocus}>
           {step && <Choices onboarding={onboarding} step={step} />}
         </View>
       </Column>

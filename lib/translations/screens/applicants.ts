@@ -69,7 +69,7 @@ export const applicants = defineTexts({
     status: { pending: 'Pending', matched: 'Accepted', declined: 'Declined', closed: 'Closed' },
     sortBy: 'Sort by',
     sort: { fit: 'Skill fit', distance: 'Distance', date: 'Date' },
-    allRequired: 'Has all required skills',
+    allRequired: 'Has all required',
     new: 'New',
     required: '{{has, number}} of {{count}} required',
     missing: 'Missing:',
