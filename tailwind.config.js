@@ -19,6 +19,7 @@ module.exports = {
       padding: points,
       margin: points,
       gap: points,
+      borderRadius: { xl: '12px', '2xl': '16px', '3xl': '24px' },
       minHeight: { 11: '44px', 12: '48px' },
       minWidth: { 11: '44px' },
     },

@@ -48,7 +48,7 @@ export function CardHead({ area, jobType, score, roomy, fixedHeight }: Props): R
   const [cramped, setCramped] = useState(!roomy);
   return (
     <View
-      className="max-h-[200px] shrink grow-[3] border-b-[3px] px-3 pt-2.5"
+      className="max-h-[200px] shrink grow-[3] border-b-[3px] px-3 pt-2.5 lg:max-h-[240px]"
       style={{ backgroundColor: tint, borderColor: soft }}
     >
       <View className="flex-row flex-wrap items-start gap-1.5 pb-2">
@@ -67,7 +67,7 @@ export function CardHead({ area, jobType, score, roomy, fixedHeight }: Props): R
         {score !== undefined && <ScorePill score={score} />}
       </View>
       <View
-        className={fixedHeight ? `shrink grow ${roomy ? 'h-[72px]' : ''}` : 'h-[96px]'}
+        className={fixedHeight ? `shrink grow ${roomy ? 'h-[72px]' : ''}` : 'h-[96px] shrink'}
         onLayout={({ nativeEvent }) => setCramped(nativeEvent.layout.height < SMALLEST_PICTURE)}
       >
         {!cramped && <AreaPicture area={area} />}

@@ -45,11 +45,12 @@ export function JobOverview({ card, preview, children, ...size }: JobOverviewPro
   const { km } = useFormat();
   const { roomy, fixedHeight } = size;
   const largeTitle = card.title.length > LONG_TITLE ? 'title' : 'display';
+  const leastSpacing = roomy ? 'gap-2 px-4 py-2.5' : 'gap-1.5 px-3 py-2';
 
   return (
     <>
       <CardHead {...size} area={card.area} jobType={card.jobType} score={preview ? undefined : card.score} />
-      <View className={`grow justify-around ${roomy ? 'gap-2 px-4 py-2.5' : 'gap-1.5 px-3 py-2'}`}>
+      <View className={`grow justify-around ${fixedHeight ? leastSpacing : 'gap-3 p-4'}`}>
         <View className={roomy ? 'gap-1.5' : 'gap-1'}>
           <CompanyLine card={card} fixedHeight={fixedHeight} />
           <Text
