@@ -49,6 +49,11 @@ module.exports = defineConfig([
     },
   },
   {
+    files: ['e2e/support/**'],
+    // Playwright reads a fixture's needs from this pattern, even if it has none.
+    rules: { 'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }] },
+  },
+  {
     files: ['domain/**/*.ts'],
     ignores: TESTS,
     rules: { 'no-restricted-imports': ['error', { patterns: ['react*', 'expo*', 'node:*'] }] },
