@@ -44,16 +44,19 @@ async function showOnboarding(stage: Stage): Promise<void> {
 
 async function showSeeker(stage: Stage): Promise<void> {
   const page = await openAs(stage, DEMO_SEEKER.email, 'seeker');
-  await page.getByRole('article').waitFor();
+  await page.getByRole('button', { name: 'Überspringen' }).click();
   await save(page, 'discover');
 
   await page.getByRole('button', { name: 'Details' }).click();
-  await page.getByRole('heading', { name: 'Darum geht es' }).waitFor();
+  await page.getByRole('heading', { name: 'So gut passt der Job' }).evaluate((heading) => {
+    heading.style.scrollMarginTop = '28px';
+    heading.scrollIntoView();
+  });
   await save(page, 'job-detail');
 
   await page.goto('/seeker/chats');
   await page.getByRole('link', { name: DEMO_EMPLOYER.name }).click();
-  await page.getByRole('radio').first().waitFor();
+  await page.getByRole('radio').first().click();
   await save(page, 'chat');
 }
 

@@ -1,4 +1,5 @@
 import { chromium, type Page, type ViewportSize } from '@playwright/test';
+import { subHours } from 'date-fns/subHours';
 import { chromiumOptions } from '@/dev/chromium';
 import { createScratchDatabase } from '@/dev/databases';
 import { seedDemoData } from '@/dev/demo/seed';
@@ -12,17 +13,25 @@ import { readConfig } from '@/server/config';
 import { closeContext, openContext } from '@/server/context';
 import { createLogger } from '@/server/log';
 
+const AFTERNOON_UTC = 14;
+
 export interface Stage extends Pick<SmtpInbox, 'codeFor'> {
   url: string;
   /** A device of its own, signed in with the token. */
   newPage: (token: string, locale: Locale, viewport: ViewportSize) => Promise<Page>;
 }
 
+/** So that the demo's chats took place by day, whenever the pictures are made. */
+function lastAfternoon(): Date {
+  const now = new Date();
+  return subHours(now, (now.getUTCHours() + 24 - AFTERNOON_UTC) % 24);
+}
+
 async function seed(databaseUrl: string, url: string): Promise<void> {
   const ctx = await openContext({
     config: readConfig(localEnvironment(databaseUrl, url)),
     log: createLogger('error'),
-    clock: () => new Date(),
+    clock: lastAfternoon,
     mailer: createMailFake(),
     createPush: createPushFake().createPush,
   });
