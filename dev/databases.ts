@@ -4,8 +4,6 @@ import pg from 'pg';
 
 // Development, tests and benchmarks use the PostgreSQL server of DATABASE_URL, but never the database that it names.
 
-export class PostgresUnavailable extends Error {}
-
 export interface ScratchDatabase {
   name: string;
   url: string;
@@ -19,9 +17,9 @@ const SERVER_URLS = process.env.DATABASE_URL
       (user) => `postgres://${encodeURIComponent(user)}@localhost/postgres`,
     );
 
-function unavailable(error: unknown): PostgresUnavailable {
+function unavailable(error: unknown): Error {
   const { message, code } = error as NodeJS.ErrnoException;
-  return new PostgresUnavailable(
+  return new Error(
     `Cannot use PostgreSQL (${message || code}): start it, or set DATABASE_URL=postgres://user:password@host:5432/postgres for a user who may create databases.`,
   );
 }

@@ -31,7 +31,6 @@ export const LIMITS = {
 export const LOGO_LIMITS = { bytes: 5 * 1024 * 1024, pixels: 25_000_000 } as const;
 /** A logo is stored at most this many pixels wide and high. */
 export const LOGO_SIDE = 384;
-export const LOGO_TYPES = ['image/jpeg', 'image/png', 'image/webp'] as const;
 
 export const SIGN_IN_CODE = { digits: 6, validMinutes: 10, resendSeconds: 60 } as const;
 

@@ -45,7 +45,6 @@ export const REPLY_SPEEDS = ['day', 'three_days', 'week', 'slow'] as const;
 export type ReplySpeed = (typeof REPLY_SPEEDS)[number];
 
 export const REPORT_REASONS = ['spam', 'abuse', 'fake', 'other'] as const;
-export type ReportReason = (typeof REPORT_REASONS)[number];
 
 export const NOTICE_KINDS = ['application', 'reminder', 'match', 'decline', 'job_closed', 'message'] as const;
 export type NoticeKind = (typeof NOTICE_KINDS)[number];

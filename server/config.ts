@@ -21,8 +21,6 @@ export interface Config {
   androidCertificates: string[];
 }
 
-export class ConfigError extends Error {}
-
 export function isLoopback({ hostname }: URL): boolean {
   return /^(localhost|127(\.\d+){3}|\[::1\])$/.test(hostname);
 }
@@ -87,7 +85,7 @@ function readEnvironment(
   try {
     return environmentSchema.validateSync(Object.fromEntries(given), { abortEarly: false });
   } catch (error) {
-    throw yup.ValidationError.isError(error) ? new ConfigError(error.errors.join('\n')) : error;
+    throw yup.ValidationError.isError(error) ? new Error(error.errors.join('\n')) : error;
   }
 }
 
