@@ -22,7 +22,7 @@ export const ACTIVITIES: ActivityEntry[] = [
   other,
 ].flat();
 
-/** Any of a line's objects goes with any of its verbs. */
+/** Any of a line's objects goes with any of its verbs. In a line without verbs, they go with every verb. */
 export function readActivity(line: string): { objects: string[]; verbs: string[] } {
   const [objects = [], verbs = []] = line.split(' + ').map((side) => side.split(', '));
   return { objects, verbs };

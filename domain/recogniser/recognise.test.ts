@@ -6,15 +6,9 @@ import { SKILLS } from '@/domain/catalogue/skills';
 import { areasForSkills } from './areas';
 import { TOPIC_BY_END, TOPIC_BY_START } from './language/topics';
 import { recognise } from './recognise';
+import { skillsIn, testSkills } from './testing/test-skills';
 
 const idsOf = (entries) => entries.map(({ id }) => id);
-const skillsIn = (text) => idsOf(recognise(text).skills);
-
-function testSkills(cases) {
-  test.each(Object.entries(cases))('%s → %s', (text, ids) => {
-    expect(skillsIn(text).join(' ')).toBe(ids);
-  });
-}
 
 describe('sentences', () => {
   testSkills({
@@ -221,8 +215,8 @@ describe('the whole catalogue', () => {
       lines.map(readActivity).flatMap(({ objects, verbs }) => objects.map((object) => say(object, verbs[0])));
     const lost = ACTIVITIES.flatMap(({ skill, de, en }) =>
       [
-        ...sentences(de, (object, verb) => `ich kann ${object} ${verb}`),
-        ...sentences(en, (object, verb) => `I can ${verb} ${object}`),
+        ...sentences(de, (object, verb = 'holen') => `ich kann ${object} ${verb}`),
+        ...sentences(en, (object, verb = 'fetch') => `I can ${verb} ${object}`),
       ]
         .filter((text) => !skillsIn(text).includes(skill))
         .map((text) => `${text} (${skill}) → ${skillsIn(text)}`),

@@ -3,7 +3,7 @@ import { findSkills, type Skill } from '@/domain/catalogue/skills';
 import { Tally } from '@/domain/catalogue/tally';
 import { completeIndex, nameIndex, type NameIndex } from './engine/catalogue-index';
 import { skillEvidence } from './engine/guess-skill';
-import { readWords } from './engine/readings';
+import { readWords } from './engine/sentence';
 import { searchable } from './language/spelling';
 import { recognise } from './recognise';
 

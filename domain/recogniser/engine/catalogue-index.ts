@@ -3,17 +3,22 @@ import { OCCUPATIONS, type Occupation } from '@/domain/catalogue/occupations';
 import { SKILL_ENTRIES } from '@/domain/catalogue/skill-entries';
 import { SKILLS } from '@/domain/catalogue/skills';
 import { LOCALES, type Locale } from '@/domain/vocabulary';
+import { BROADER_WORDS } from '../language/broader-words';
 import { familyOf } from '../language/families';
 import { searchable } from '../language/spelling';
 import { tokenise, type Token } from '../language/tokens';
+import { TRANSLATIONS } from '../language/translations';
 import { append } from './append';
 import { Lexicon } from './lexicon';
 import { PhraseBook, type Wording } from './phrase-book';
+import type { Reading } from './readings';
 import { Speller } from './speller';
+import { Thesaurus } from './thesaurus';
 
 export interface CatalogueIndex {
   lexicon: Lexicon;
   speller: Speller;
+  thesaurus: Thesaurus;
   /** The meanings are skill ids. */
   skills: PhraseBook<string>;
   titles: PhraseBook<Occupation>;
@@ -27,6 +32,7 @@ const SLICE_MS = 6;
 const index: CatalogueIndex = {
   lexicon: new Lexicon(),
   speller: new Speller(),
+  thesaurus: new Thesaurus(),
   skills: new PhraseBook(),
   titles: new PhraseBook(),
   occupationsBySkill: new Map(),
@@ -53,7 +59,7 @@ function learnWords(text: string, locale: Locale): () => Wording {
   const isList = tokens.some(joinsWords);
   const words = neededWords(tokens);
   const stems = words.map((word) => index.lexicon.learn(word, locale));
-  words.forEach((word) => index.speller.learn(word));
+  words.forEach((word) => index.speller.learn(word, locale));
   return () => {
     const parts = stems.flatMap((whole, word) =>
       index.lexicon.settle(whole).map((stem) => ({ stem, family: familyOf(stem), word })),
@@ -69,13 +75,29 @@ function learn<Meaning>(
   locale: Locale,
 ): () => void {
   const cut = learnWords(text, locale);
-  return () => book.add({ meaning, isPaired: false, ...cut() });
+  return () => book.add({ meaning, kind: 'name', ...cut() });
 }
 
 function fileActivity(skill: string, line: string, locale: Locale): void {
   const { objects, verbs } = readActivity(line);
   const cut = (text: string): Wording => learnWords(text, locale)();
   index.skills.addActivity(skill, objects.map(cut), verbs.map(cut));
+}
+
+function learnReadings(words: string[], locale: Locale): Reading[] {
+  return words.map((word) => index.lexicon.settle(index.lexicon.learnStem(word, locale)));
+}
+
+function* fillThesaurus(): Generator<void, void> {
+  for (const [germanWords, englishWords] of TRANSLATIONS) {
+    const [german, english] = [learnReadings(germanWords, 'de'), learnReadings(englishWords, 'en')];
+    index.thesaurus.add(german, english);
+    yield index.thesaurus.add(english, german);
+  }
+  for (const locale of LOCALES) {
+    for (const [broad, narrow] of BROADER_WORDS[locale])
+      yield index.thesaurus.add(learnReadings(narrow, locale), learnReadings(broad, locale));
+  }
 }
 
 function searchLines(names: string[]): string {
@@ -110,6 +132,7 @@ function* buildSteps(): Generator<void, void> {
       activity[locale].forEach((line) => fileActivity(activity.skill, line, locale));
     yield;
   }
+  yield* fillThesaurus();
 }
 
 const remainingSteps = buildSteps();

@@ -1,13 +1,16 @@
 import { GOODS } from '../language/everyday-words';
 import { BROAD_ACTIVITIES, FIGURATIVE_ACTIVITIES } from '../language/general-words';
 import { isEnglishStem } from '../language/stems';
+import { isPastForm } from '../language/verbs';
 import type { Match } from './matches';
+import { namesPerson } from './persons';
 import type { Word } from './readings';
 import { selectMatches, type Chosen } from './select';
+import { isPast, statementAround } from './statements';
 
 const PLURAL_NOUN = /(?:ung|ion|anlag|maschin|bank|dat|war|flaech|pflanz|kart|list|kund)en$/;
 const VERB_FORM = /(?:en|[el][rl]n|iert|ing|ed)$|ge.{2,}t$|^(?:be|ver|ent).{3,}t$/;
-const PARTICIPLE = /^(?:ab|an|auf|aus|ein|um|zu)?ge.{3,}(?:t|en)$/;
+const PURPOSE = /\b(?:fuers?|zu[mr]?|for)(?: (?:de[nmr]|die|das|the))?$/;
 const OPENS_CLAUSE = /^(?:ich|suche|brauche|arbeite|i|need|work)$/;
 
 function mayBeVerb({ text }: Word): boolean {
@@ -36,7 +39,7 @@ function jumpsParticiple(words: Word[], text: Word[]): boolean {
   if (!last || mayBeVerb(last)) return false;
   return text
     .slice(words[0]?.position, last.position)
-    .some((word) => word.role === 'content' && !words.includes(word) && PARTICIPLE.test(word.text));
+    .some((word) => word.role === 'content' && !words.includes(word) && isPastForm(word.text, 'de'));
 }
 
 /** "Karten abgerissen und Popcorn verkauft" sells no tickets, while "Karten und Popcorn verkauft" does. */
@@ -82,15 +85,10 @@ function isRuledByObject({ pieces }: Match<unknown>, matches: Match<unknown>[], 
   if (!verb || pieces.length > 1) return false;
   const object = placeOfObject(verb.word, text);
   if (object?.role !== 'content' || isNextVerb(object, verb.word, matches)) return false;
-  if (FIGURATIVE_ACTIVITIES.has(verb.stem)) return !mayBeVerb(object);
   // Before a participle, "Markisen" is a plural and no infinitive.
-  const isPlural =
-    verb.word.text.endsWith('t') && object.text.endsWith('en') && !PARTICIPLE.test(object.text);
-  return (
-    (isPlural || !mayBeVerb(object)) &&
-    BROAD_ACTIVITIES.has(verb.stem) &&
-    matches.some((other) => other.words.includes(object) && !isOnlyGoods(other))
-  );
+  const isNoun = isPast(verb.word) ? !isPast(object) : !mayBeVerb(object);
+  const namesSkill = matches.some((other) => other.words.includes(object) && !isOnlyGoods(other));
+  return isNoun && (FIGURATIVE_ACTIVITIES.has(verb.stem) || (BROAD_ACTIVITIES.has(verb.stem) && namesSkill));
 }
 
 /** "Gemüse geschnitten und gewaschen" ends in no laundry, and "cleaned offices and toilets" in no toileting. */
@@ -101,16 +99,59 @@ function onlyEndsList({ pieces, isVerbatim }: Match<unknown>, matches: Match<unk
   return (
     (isEnglishNoun || FIGURATIVE_ACTIVITIES.has(last.stem)) &&
     matches.some(
-      ({ spansList, phrase, words }) => (spansList || phrase.isPaired) && words.at(-1) === last.word,
+      ({ spansList, phrase, words }) => (spansList || phrase.kind === 'pair') && words.at(-1) === last.word,
     )
   );
+}
+
+function namesSkillAlone(match: Match<unknown>): boolean {
+  const isVague = match.pieces.every(
+    ({ stem }) => BROAD_ACTIVITIES.has(stem) || FIGURATIVE_ACTIVITIES.has(stem),
+  );
+  return (
+    match.words.length === 1 &&
+    !match.isPartial &&
+    !isVague &&
+    !isOnlyGoods(match) &&
+    !match.words.some(namesPerson)
+  );
+}
+
+/** A word that names a skill as it stands is not read as a broader one: a Siebträgermaschine is more than some machine. */
+function blursWord({ pieces, looseWords }: Match<unknown>, matches: Match<unknown>[]): boolean {
+  const isBlurred = (word: Word): boolean =>
+    looseWords.includes(word) || !pieces.some((piece) => piece.word === word && piece.indexInReading === 0);
+  return pieces.some(
+    ({ word }) =>
+      isBlurred(word) && matches.some((other) => other.words[0] === word && namesSkillAlone(other)),
+  );
+}
+
+/** "Termine für den Außendienst vereinbart" tells whom the work was for, not what it was. */
+function isOnlyPurpose(
+  { words: [word, ...more] }: Match<unknown>,
+  matches: Match<unknown>[],
+  text: Word[],
+): boolean {
+  if (!word || more.length > 0 || isPast(word)) return false;
+  const before = text.slice(Math.max(0, word.position - 2), word.position).map((other) => other.text);
+  if (!PURPOSE.test(before.join(' '))) return false;
+  const verbs = statementAround([word], text).filter(isPast);
+  return matches.some(({ words }) => words.length > 1 && verbs.some((verb) => words.includes(verb)));
 }
 
 /** Settles overlaps, leaving out the matches to which the words around them give another meaning. */
 export function selectInContext<Meaning>(possible: Match<Meaning>[], text: Word[]): Chosen<Meaning>[] {
   const hasGoodsAsObject = possible.some(isOnlyGoods) && namesMoreThanGoods(possible, text);
   const chosen = selectMatches(
-    possible.filter((match) => !(hasGoodsAsObject && isOnlyGoods(match)) && !onlyEndsList(match, possible)),
+    possible.filter(
+      (match) =>
+        !(hasGoodsAsObject && isOnlyGoods(match)) &&
+        !onlyEndsList(match, possible) &&
+        !blursWord(match, possible),
+    ),
   );
-  return chosen.filter((match) => !isRuledByObject(match, chosen, text));
+  return chosen.filter(
+    (match) => !isRuledByObject(match, chosen, text) && !isOnlyPurpose(match, chosen, text),
+  );
 }

@@ -4,7 +4,7 @@ import { GENERAL_ACTIVITIES } from '../language/general-words';
 import type { Role } from '../language/grammar';
 import { TOPIC_BY_END, TOPIC_BY_START } from '../language/topics';
 import type { CatalogueIndex } from './catalogue-index';
-import { findMatches } from './matches';
+import { findMatches } from './find-matches';
 import { likeliestStems, type Word } from './readings';
 import { selectMatches } from './select';
 
@@ -70,6 +70,7 @@ function topicOf(
 function skillBeforeGeneralEnd(words: Word[], { skills }: CatalogueIndex): string | undefined {
   const shortened = words.map((word) => ({
     ...word,
+    looseReadings: [],
     readings: word.readings
       .filter((stems) => stems.length > 2 && GENERAL_ACTIVITIES.has(stems.at(-1) ?? ''))
       .map((stems) => stems.slice(0, -1)),

@@ -31,6 +31,13 @@ export class Lexicon {
     return stem;
   }
 
+  /** Knows a word by its stem only, so that "plane" stays German although it is an English word too. */
+  learnStem(word: string, locale: Locale): string {
+    const stem = this.stem(word, locale);
+    this.uses.add(stem, USES_OF_UNKNOWN);
+    return stem;
+  }
+
   /** Fixes how a learnt stem is split. Call it once all words are learnt. */
   settle(stem: string): string[] {
     const parts = this.parts(stem);

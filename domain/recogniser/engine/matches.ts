@@ -1,8 +1,6 @@
-import { familyOf } from '../language/families';
 import { EMPTY_HEADS } from '../language/general-words';
 import { genderless, isEnglishStem } from '../language/stems';
-import { append } from './append';
-import type { Phrase, PhraseBook } from './phrase-book';
+import type { Phrase } from './phrase-book';
 import type { Reading, Word } from './readings';
 
 /** A stem at its place in the text. */
@@ -21,6 +19,8 @@ export interface Match<Meaning> {
   words: Word[];
   score: number;
   isVerbatim: boolean;
+  /** Those of its words that fit by a loose reading only. */
+  looseWords: Word[];
   /** It leaves the start of a compound unexplained: "schweißen" in "Titanschweißen". */
   isPartial: boolean;
   /** It reaches over an "and" or a comma: "putze … Fenster" in "putze Büros und Fenster". */
@@ -32,10 +32,13 @@ export interface Match<Meaning> {
 
 const PREPOSITION = /^(?:fuer|beim?|aus|for|at|from)$/;
 const ARTICLE = /^(?:de[mnr]|eine[mr]|the|a)$/;
-const MOST_WORDS_APART = 8;
 const MOST_CONTENT_BETWEEN = 3;
+const MOST_CONTENT_BETWEEN_LOOSE = 1;
 const PENALTY = {
   relatedWord: 0.3,
+  looseWord: 0.35,
+  // Its translation may have more stems than a word, but explains no more of the text.
+  addedStem: 1,
   wordBetween: 0.25,
   distance: 0.02,
   reordered: 0.15,
@@ -47,51 +50,23 @@ const PENALTY = {
 };
 const BONUS = { verbatim: 0.2, word: 0.05 };
 
-/** The pieces of each clause, by their family. */
-function clausesOf(words: Word[]): Map<string, Piece[]>[] {
-  let pieces = new Map<string, Piece[]>();
-  const clauses = [pieces];
-  for (const word of words) {
-    if (word.role === 'stop') {
-      pieces = new Map();
-      clauses.push(pieces);
-    }
-    for (const reading of word.readings) {
-      reading.forEach((stem, indexInReading) =>
-        append(pieces, familyOf(stem), { stem, word, reading, indexInReading }),
-      );
-    }
-  }
-  return clauses;
+type Flaws = typeof PENALTY;
+const FLAW_NAMES = Object.keys(PENALTY) as (keyof Flaws)[];
+
+function isContent({ role }: Word): boolean {
+  return role === 'content';
 }
 
-function precedes(a: Piece, b: Piece): boolean {
+function isLoose({ word, reading }: Piece): boolean {
+  return !word.readings.includes(reading);
+}
+
+function wordsOf(pieces: Piece[]): Word[] {
+  return [...new Set(pieces.map(({ word }) => word))];
+}
+
+export function precedes(a: Piece, b: Piece): boolean {
   return a.word === b.word ? a.indexInReading < b.indexInReading : a.word.position < b.word.position;
-}
-
-function goTogether(a: Piece, b: Piece): boolean {
-  if (a.word === b.word) return a !== b && a.reading === b.reading;
-  return Math.abs(a.word.position - b.word.position) <= MOST_WORDS_APART;
-}
-
-/** Every way to find all parts of a phrase near each other. */
-function placements(phrase: Phrase<unknown>, available: Map<string, Piece[]>): Piece[][] {
-  let found: Piece[][] = [[]];
-  for (const { family } of phrase.parts) {
-    found = found.flatMap((placed) => {
-      const fitting = (available.get(family) ?? []).filter((piece) =>
-        placed.every((other) => goTogether(piece, other)),
-      );
-      return nearestOnEachSide(fitting, placed[placed.length - 1]).map((piece) => [...placed, piece]);
-    });
-  }
-  return found;
-}
-
-function nearestOnEachSide(pieces: Piece[], anchor: Piece | undefined): Piece[] {
-  if (!anchor) return pieces;
-  const countBefore = pieces.filter((piece) => precedes(piece, anchor)).length;
-  return pieces.slice(Math.max(0, countBefore - 1), countBefore + 1);
 }
 
 /** A compound is what its head says: a Kassenzettel is no Kasse. */
@@ -131,62 +106,82 @@ function isPlace({ position }: Word, text: Word[]): boolean {
   return text[position - (hasArticle ? 2 : 1)]?.role === 'place';
 }
 
-function judge<Meaning>(phrase: Phrase<Meaning>, pieces: Piece[], text: Word[]): Match<Meaning> | undefined {
-  const words = [...new Set(pieces.map(({ word }) => word))].sort((a, b) => a.position - b.position);
-  const positions = words.map(({ position }) => position);
-  const between = text
-    .slice(Math.min(...positions), Math.max(...positions))
-    .filter((word) => !words.includes(word));
-  const contentBetween = between.filter(({ role }) => role === 'content').length;
-  const related = pieces.filter(({ stem }, at) => stem !== phrase.parts[at]?.stem).length;
-  if (contentBetween > MOST_CONTENT_BETWEEN || (pieces.length === 1 && related > 0) || !coversHeads(pieces))
-    return undefined;
-
-  let isReordered = false;
-  for (const [at, piece] of pieces.entries()) {
+/** "Werkzeuge an der Maschine" are no Werkzeugmaschinen, and Maschinenbau is not Baumaschinen. */
+function breaksCompound({ parts }: Phrase<unknown>, pieces: Piece[], text: Word[]): boolean {
+  return pieces.some((piece, at) => {
     const next = pieces[at + 1];
-    if (!next) break;
-    const isOneCompound = phrase.parts[at]?.word === phrase.parts[at + 1]?.word;
-    if (precedes(piece, next)) {
-      // "Werkzeuge an der Maschine" are no Werkzeugmaschinen.
-      if (isOneCompound && next.word !== piece.word && isPlace(next.word, text)) return undefined;
-      continue;
-    }
-    // Maschinenbau is not Baumaschinen.
-    if (isOneCompound && next.word === piece.word) return undefined;
-    isReordered = true;
-  }
+    if (!next || parts[at]?.word !== parts[at + 1]?.word) return false;
+    return next.word === piece.word
+      ? !precedes(piece, next)
+      : precedes(piece, next) && isPlace(next.word, text);
+  });
+}
+
+/** A German phrase ends in its verb, but learners put that first: "ich bringen Essen putzen Tisch". */
+function isOutOfOrder(pieces: Piece[], text: Word[]): boolean {
+  const isReordered = pieces.some((piece, at) => precedes(piece, pieces[at - 1] ?? piece));
+  const [subject, verb] = text;
+  const putsVerbsFirst = subject?.text === 'ich' && verb?.role === 'content' && /e[lr]?n$/.test(verb.text);
+  return putsVerbsFirst && wordsOf(pieces).length > 1 ? !isReordered : isReordered;
+}
+
+/** How often the text departs from the phrase in each way. */
+function flawsOf(phrase: Phrase<unknown>, pieces: Piece[], between: Word[], text: Word[]): Flaws {
+  const count = (test: (piece: Piece, at: number) => boolean): number => pieces.filter(test).length;
+  return {
+    relatedWord: count((piece, at) => !isLoose(piece) && piece.stem !== phrase.parts[at]?.stem),
+    looseWord: wordsOf(pieces.filter(isLoose)).length,
+    addedStem: count(
+      (piece) => isLoose(piece) && piece.indexInReading >= (piece.word.readings[0]?.length ?? 1),
+    ),
+    wordBetween: between.filter(isContent).length,
+    distance: between.length,
+    reordered: Number(isOutOfOrder(pieces, text)),
+    partial: wordsOf(pieces).length - count(({ indexInReading }) => indexInReading === 0),
+    skippedStem: Number(skipsStem(pieces)),
+    laterReading: count(({ word, reading }) => reading !== word.readings[0]),
+    paired: Number(phrase.kind === 'pair'),
+    modifier: Number(endsInModifier(pieces, text)),
+  };
+}
+
+function isTooFlawed(flaws: Flaws, phrase: Phrase<unknown>, words: Word[]): boolean {
+  const { relatedWord, looseWord, wordBetween, partial } = flaws;
+  if (wordBetween > (looseWord > 0 ? MOST_CONTENT_BETWEEN_LOOSE : MOST_CONTENT_BETWEEN)) return true;
+  if (looseWord > 0 && (phrase.isList || phrase.words.length < 2 || words.filter(isContent).length < 2))
+    return true;
+  if (relatedWord > 0 && phrase.parts.length === 1) return true;
+  // The end of a compound is weak proof, and takes no second doubt: "Abendbrot gemacht" bakes no bread.
+  return partial > 1 || (partial > 0 && words.length > 1 && relatedWord + looseWord + wordBetween > 0);
+}
+
+/** Scores one placement of a phrase in the text, unless it is too far from the phrase. */
+export function toMatch<Meaning>(
+  phrase: Phrase<Meaning>,
+  pieces: Piece[],
+  text: Word[],
+): Match<Meaning> | undefined {
+  if (!coversHeads(pieces) || breaksCompound(phrase, pieces, text)) return undefined;
+  const words = wordsOf(pieces).sort((a, b) => a.position - b.position);
+  const between = text
+    .slice(words[0]?.position, words.at(-1)?.position)
+    .filter((word) => !words.includes(word));
+  const flaws = flawsOf(phrase, pieces, between, text);
+  if (isTooFlawed(flaws, phrase, words)) return undefined;
 
   const isVerbatim =
     words.map((word) => genderless(word.text)).join('') === phrase.words.map(genderless).join('');
-  const partialWords = words.length - pieces.filter(({ indexInReading }) => indexInReading === 0).length;
-  const isPartial = partialWords > 0;
-  // The end of a compound is weak proof, and takes no second doubt: "Abendbrot gemacht" bakes no bread.
-  if (partialWords > 1 || (isPartial && words.length > 1 && related + contentBetween > 0)) return undefined;
-  const score =
-    pieces.length +
-    words.length * BONUS.word +
-    Number(isVerbatim) * BONUS.verbatim -
-    related * PENALTY.relatedWord -
-    contentBetween * PENALTY.wordBetween -
-    between.length * PENALTY.distance -
-    Number(isReordered) * PENALTY.reordered -
-    Number(isPartial) * PENALTY.partial -
-    Number(phrase.isPaired) * PENALTY.paired -
-    Number(endsInModifier(pieces, text)) * PENALTY.modifier -
-    Number(skipsStem(pieces)) * PENALTY.skippedStem -
-    pieces.filter(({ word, reading }) => reading !== word.readings[0]).length * PENALTY.laterReading;
-  const spansList = !(phrase.isList && contentBetween === 0) && between.some(separatesItems);
-  const spansPreposition = between.some(({ text }) => PREPOSITION.test(text));
-  const places = words.filter((word) => isPlace(word, text));
-  return { phrase, pieces, words, score, isVerbatim, isPartial, spansList, spansPreposition, places };
-}
-
-/** All phrases of a book that the text holds within a clause, in any word order. They may overlap. */
-export function findMatches<Meaning>(book: PhraseBook<Meaning>, text: Word[]): Match<Meaning>[] {
-  return clausesOf(text).flatMap((clause) =>
-    book
-      .phrasesWithin(clause)
-      .flatMap((phrase) => placements(phrase, clause).flatMap((pieces) => judge(phrase, pieces, text) ?? [])),
-  );
+  const penalty = FLAW_NAMES.reduce((sum, name) => sum + flaws[name] * PENALTY[name], 0);
+  return {
+    phrase,
+    pieces,
+    words,
+    score: pieces.length + words.length * BONUS.word + Number(isVerbatim) * BONUS.verbatim - penalty,
+    isVerbatim,
+    looseWords: wordsOf(pieces.filter(isLoose)),
+    isPartial: flaws.partial > 0,
+    spansList: !(phrase.isList && flaws.wordBetween === 0) && between.some(separatesItems),
+    spansPreposition: between.some((word) => PREPOSITION.test(word.text)),
+    places: words.filter((word) => isPlace(word, text)),
+  };
 }

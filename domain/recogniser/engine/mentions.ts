@@ -4,13 +4,16 @@ import { stancesOf, type Stance } from '../language/scope';
 import { activityOf } from '../language/stems';
 import type { CatalogueIndex } from './catalogue-index';
 import { mixesStatements, selectInContext } from './context';
+import { findMatches } from './find-matches';
 import { guessSkill, isTechnicalTerm } from './guess-skill';
-import { findMatches, type Match } from './matches';
+import { inferSkills, settleSkills, type NamedSkill } from './inference';
+import type { Match } from './matches';
 import { isIntroduced, isSomeoneElse } from './persons';
 import type { PhraseBook } from './phrase-book';
-import { isAboutWork, isChanceMatch, isSureMatch, type Finding } from './plausibility';
-import { readWords, type Word } from './readings';
+import { isAboutWork, isChanceMatch, isIdleThing, type Finding } from './plausibility';
+import type { Word } from './readings';
 import { selectMatches } from './select';
+import { readWords } from './sentence';
 import { findTitles, type Title } from './titles';
 
 export interface Mention<Meaning> {
@@ -22,11 +25,6 @@ export interface Mentions {
   skills: Mention<string>[];
   /** Words for a person come before workplaces. */
   occupations: Mention<Occupation>[];
-}
-
-interface NamedSkill extends Finding {
-  id: string;
-  isFromTitle?: boolean;
 }
 
 const DEFINING_SKILLS = 3;
@@ -66,6 +64,7 @@ function skillInTitle({ words, head, occupation }: Title, index: CatalogueIndex)
   const asActivity = words.map((word, position) => ({
     ...word,
     position,
+    looseReadings: [],
     readings: word === head ? [...word.readings.map(toActivity), ...word.readings] : word.readings,
   }));
   const fitting = findMatches(index.skills, asActivity).filter(({ phrase }) =>
@@ -116,7 +115,7 @@ export function findMentions(text: string, index: CatalogueIndex): Mentions {
   const words = readWords(text, index);
   const possibleTitles = findTitles(plausibleMatches(index.titles, words), words, index).sort(byPosition);
   const possibleSkills = plausibleMatches(index.skills, words).filter(
-    (match) => !isOnlyPartOfTitle(match, possibleTitles),
+    (match) => !isOnlyPartOfTitle(match, possibleTitles) && !isIdleThing(match, words, index),
   );
   const matches = selectInContext(possibleSkills, words);
   const realTitles = possibleTitles.filter(
@@ -124,12 +123,10 @@ export function findMentions(text: string, index: CatalogueIndex): Mentions {
   );
   const persons = realTitles.filter(({ head }) => head);
   const titles = [...persons, ...realTitles.filter(({ head }) => !head)];
+  const findings = { text: words, matches, titles };
   const skills = [
-    ...matches.map((match) => ({
-      id: match.phrase.meaning,
-      words: match.ownWords,
-      isSure: isSureMatch(match),
-    })),
+    ...settleSkills(findings, possibleSkills, index),
+    ...inferSkills(findings, index),
     ...persons
       .filter((title) => !isSomeoneElse(title.words, words))
       .flatMap((title) => skillInTitle(title, index)),

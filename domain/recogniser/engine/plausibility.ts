@@ -8,8 +8,10 @@ import {
 import { GENERAL_ACTIVITIES } from '../language/general-words';
 import type { Role } from '../language/grammar';
 import { isEnglishStem } from '../language/stems';
+import type { CatalogueIndex } from './catalogue-index';
 import type { Match } from './matches';
 import type { Word } from './readings';
+import { isPast, isWorkVerb, statementAround } from './statements';
 
 export interface Finding {
   words: Word[];
@@ -49,7 +51,7 @@ function standsAsVerb(word: Word, text: Word[]): boolean {
 /** "Machen" is no "Produktion": neither in "meine Arbeit war sauber machen", nor as the start of a compound. */
 function restsOnDoing({ pieces, phrase }: Match<unknown>): boolean {
   const at = pieces.findIndex(({ word }) => DOING.test(word.text));
-  if (at < 0 || phrase.isPaired) return false;
+  if (at < 0 || phrase.kind === 'pair') return false;
   const startsCompound = phrase.parts[at]?.word === phrase.parts[at + 1]?.word;
   return startsCompound || pieces.every(({ stem }) => GENERAL_ACTIVITIES.has(stem));
 }
@@ -76,6 +78,21 @@ export function isChanceMatch(match: Match<unknown>, text: Word[]): boolean {
   return (
     ACTIVITY.test(phrase.words.join('')) && !PLAIN_VERB_FORM.test(word.text) && !standsAsVerb(word, text)
   );
+}
+
+/** A thing names its skill only if it is called by its own name and something is done with it. */
+export function isIdleThing(
+  { phrase, pieces, words, isVerbatim, isPartial }: Match<unknown>,
+  text: Word[],
+  index: CatalogueIndex,
+): boolean {
+  if (phrase.kind !== 'thing') return false;
+  const isInflected =
+    !isPartial &&
+    words.length === phrase.words.length &&
+    pieces.every(({ stem, word }, at) => stem === phrase.parts[at]?.stem && !isPast(word));
+  const neighbours = statementAround(words, text).filter((word) => !words.includes(word));
+  return !(isVerbatim || isInflected) || !neighbours.some((word) => isPast(word) || isWorkVerb(word, index));
 }
 
 export function isSureMatch({ words, isPartial }: Match<unknown>): boolean {

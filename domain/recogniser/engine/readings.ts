@@ -1,7 +1,6 @@
 import { LOCALES, type Locale } from '@/domain/vocabulary';
 import { EVERYDAY_WORDS } from '../language/everyday-words';
 import { FIGURATIVE_ACTIVITIES } from '../language/general-words';
-import { VERB_PARTICLES } from '../language/grammar';
 import {
   activityOf,
   genderless,
@@ -9,8 +8,13 @@ import {
   isIrregularNoun,
   singularWithoutUmlaut,
 } from '../language/stems';
-import { tokenise, type Token } from '../language/tokens';
-import { isIrregularForm, plainParticiple, possibleInfinitives } from '../language/verbs';
+import type { Token } from '../language/tokens';
+import {
+  isIrregularForm,
+  plainParticiple,
+  possibleInfinitives,
+  standardParticiples,
+} from '../language/verbs';
 import type { CatalogueIndex } from './catalogue-index';
 import type { Lexicon } from './lexicon';
 
@@ -19,17 +23,20 @@ export type Reading = string[];
 
 export interface Word extends Token {
   position: number;
+  /** Its text before any correction. */
+  typed: string;
   readings: Reading[];
+  looseReadings: Reading[];
+  /** The position at which its statement starts. */
+  statement: number;
   isCorrected: boolean;
 }
 
 const PARTICIPLE = /ge(?:.{3,}t|.{2,}[^t]en)$|^(?:be|ver|er).{3,}(?:t|en)$/;
 const LONGEST_WORD = 50;
 const SHORTEST_GUESSED_FORM = 9;
-const FARTHEST_PARTICLE = 8;
-const FARTHEST_SHARED_END = 8;
 
-function isListed(text: string, lexicon: Lexicon): boolean {
+export function isListed(text: string, lexicon: Lexicon): boolean {
   return LOCALES.some((locale) => lexicon.hasWord(text, locale));
 }
 
@@ -44,9 +51,11 @@ function knownStems(text: string, locale: Locale, lexicon: Lexicon): string[] {
   const mayBeVerbForm =
     locale === 'en' || !lexicon.hasStem(stem) || PARTICIPLE.test(text) || isIrregularForm(text, locale);
   const infinitives = mayBeVerbForm ? possibleInfinitives(text, locale) : [];
-  return [stem, ...infinitives.map((form) => lexicon.stem(form, locale))].filter((guess) =>
-    lexicon.hasStem(guess),
-  );
+  const known = infinitives.filter((form) => lexicon.hasStem(lexicon.stem(form, locale)));
+  // "Gerüstet" comes from rüsten, not from Gerüst.
+  const withoutGe = known.filter((form) => !(text.startsWith('ge') && form.startsWith(text.slice(0, 4))));
+  const verbs = (withoutGe.length > 0 ? withoutGe : known).map((form) => lexicon.stem(form, locale));
+  return lexicon.hasStem(stem) ? [stem, ...verbs] : verbs;
 }
 
 /** Some words belong to both languages although the catalogue spells them out in one only: "stand", "Handy". */
@@ -58,17 +67,19 @@ function isWordOf(text: string, locale: Locale, lexicon: Lexicon): boolean {
   );
 }
 
-function knownReadings(text: string, lexicon: Lexicon): Reading[] {
+export function knownReadings(text: string, lexicon: Lexicon): Reading[] {
   const known = LOCALES.filter((locale) => isWordOf(text, locale, lexicon));
   const locales = known.length > 0 ? known : LOCALES;
   const stems = locales.flatMap((locale) => knownStems(text, locale, lexicon));
   return [...new Set(stems)].map((stem) => lexicon.parts(stem));
 }
 
-/** "Bärte" is read as Bart, and "zugesägt" as sägen. "Durchgedreht" is no drehen, though. */
+/** "Bärte" is read as Bart, "ogwaschn" as abwaschen and "zugesägt" as sägen. "Durchgedreht" is no drehen, though. */
 function readingsOfPlainerForm(text: string, lexicon: Lexicon): Reading[] {
   const singular = singularWithoutUmlaut(text);
   if (lexicon.hasWord(singular, 'de')) return knownReadings(singular, lexicon);
+  const inStandardGerman = standardParticiples(text).flatMap((form) => knownReadings(form, lexicon));
+  if (inStandardGerman.length > 0) return inStandardGerman;
   const participle = plainParticiple(text);
   if (participle === text) return [];
   return knownReadings(participle, lexicon).filter(([stem = '']) => !FIGURATIVE_ACTIVITIES.has(stem));
@@ -88,10 +99,18 @@ function isAgentOfKnownActivity(stem: string, lexicon: Lexicon): boolean {
 }
 
 /** Tries the surest explanation first: a known word, a misspelling, a compound of known words, a typo, a known head. */
-function readWord(token: Token, position: number, index: CatalogueIndex): Word {
+export function readWord(token: Token, position: number, index: CatalogueIndex): Word {
   const { lexicon, speller } = index;
   const { text, role } = token;
-  const word: Word = { ...token, position, readings: [], isCorrected: false };
+  const word: Word = {
+    ...token,
+    position,
+    typed: text,
+    readings: [],
+    looseReadings: [],
+    statement: position,
+    isCorrected: false,
+  };
 
   if (text.length > LONGEST_WORD || (role !== 'content' && !isUsedInPhrases(text, lexicon))) return word;
   word.readings = knownReadings(text, lexicon);
@@ -106,68 +125,6 @@ function readWord(token: Token, position: number, index: CatalogueIndex): Word {
   const corrected = wellFormed.length > 0 ? speller.soundingLike(text) : correction(text, index);
   if (!corrected) return { ...word, readings: wellFormed.length > 0 ? wellFormed : splits };
   return { ...word, text: corrected, readings: knownReadings(corrected, lexicon), isCorrected: true };
-}
-
-/** Dictation and learners break words apart. Halves that are known words match without being joined. */
-function joinBrokenWords(tokens: Token[], lexicon: Lexicon): Token[] {
-  const joined: Token[] = [];
-  for (const token of tokens) {
-    const previous = joined[joined.length - 1];
-    const text = (previous?.text ?? '') + token.text;
-    const isBroken =
-      previous?.role === 'content' &&
-      token.role === 'content' &&
-      isListed(text, lexicon) &&
-      !(isListed(previous.text, lexicon) && isListed(token.text, lexicon));
-    if (isBroken) previous.text = text;
-    else joined.push(token);
-  }
-  return joined;
-}
-
-/** In "ich räume Regale ein", "räume" is also read as "einräumen". */
-function reuniteSplitVerb(particle: Word, words: Word[], lexicon: Lexicon): void {
-  const endsClause = words[particle.position + 1]?.role !== 'content';
-  const before = words.slice(
-    Math.max(0, particle.position - FARTHEST_PARTICLE),
-    particle.position - (endsClause ? 0 : 1),
-  );
-  for (const verb of before.reverse()) {
-    if (verb.role === 'stop') return;
-    const isFinite =
-      [-1, 1].some((side) => words[verb.position + side]?.role === 'subject') || /(?:e|st)$/.test(verb.text);
-    const isFullVerb = verb.role === 'content' || verb.text.startsWith('kenn');
-    if (!isFullVerb || !isFinite) continue;
-    const readings = knownReadings(particle.text + verb.text, lexicon);
-    verb.readings = [...readings, ...verb.readings];
-    // In "ich baue Teile aus" the noun only looks like "austeilen", so the search goes on to the verb's place.
-    const opensClause =
-      words[verb.position - 1]?.role !== 'content' && words[verb.position - 1]?.role !== 'link';
-    if (readings.length > 0 && opensClause) return;
-  }
-}
-
-function borrowStart(word: Word, words: Word[]): void {
-  const start = words[word.position - 2]?.readings[0]?.slice(0, -1) ?? [];
-  word.readings = word.readings.map((reading) => [...start, ...reading]);
-}
-
-function borrowEnd(word: Word, words: Word[]): void {
-  const whole = words
-    .slice(word.position, word.position + FARTHEST_SHARED_END)
-    .find(({ role, lacksEnd }) => role === 'content' && !lacksEnd);
-  const end = whole?.readings[0]?.at(-1);
-  if (end) word.readings = [...word.readings, ...word.readings.map((reading) => [...reading, end])];
-}
-
-export function readWords(text: string, index: CatalogueIndex): Word[] {
-  const words = joinBrokenWords(tokenise(text), index.lexicon).map((token, at) => readWord(token, at, index));
-  for (const word of words) {
-    if (word.position > 0 && VERB_PARTICLES.includes(word.text)) reuniteSplitVerb(word, words, index.lexicon);
-    if (word.lacksStart) borrowStart(word, words);
-    if (word.lacksEnd) borrowEnd(word, words);
-  }
-  return words;
 }
 
 function isEnglish([stem = '']: Reading): boolean {

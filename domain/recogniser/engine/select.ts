@@ -34,7 +34,9 @@ export function selectMatches<Meaning>(matches: Match<Meaning>[]): Chosen<Meanin
 }
 
 /** German dictation drops the commas of a list, but English nouns in a row are one thing: "inspected car parts". */
-function mayShareWords({ pieces, isVerbatim, spansList, spansPreposition }: Match<unknown>): boolean {
+function mayShareWords(match: Match<unknown>): boolean {
+  const { pieces, isVerbatim, looseWords, spansList, spansPreposition } = match;
+  if (looseWords.length > 0 && !spansList) return false;
   return isVerbatim || (!spansPreposition && (spansList || !pieces.some(({ stem }) => isEnglishStem(stem))));
 }
 

@@ -30,13 +30,13 @@ function verbEnding(word = ''): string | undefined {
 
 /** Stems alone would take "Pizza kochen" for "Pizzakoch", so the words must stand together and be no verbs. */
 function readsAsTitle(match: Match<Occupation>, text: Word[]): boolean {
-  const { phrase, pieces, words, isVerbatim, isPartial, spansList } = match;
+  const { phrase, pieces, words, isVerbatim, looseWords, isPartial, spansList } = match;
   const start = words[0]?.position ?? 0;
   const stretch = text.slice(start, words.at(-1)?.position);
   const isUnbroken = stretch.every(
     (word) => words.includes(word) || ROLES_INSIDE_A_TITLE.includes(word.role),
   );
-  if (!isUnbroken || isPartial || spansList) return false;
+  if (!isUnbroken || looseWords.length > 0 || isPartial || spansList) return false;
   if (isVerbatim || text[start - 1]?.role === 'place') return true;
   const ending = verbEnding(pieces.at(-1)?.word.text);
   return ending === verbEnding(phrase.words.at(-1)) || (ending === undefined && pieces.length > 1);

@@ -1,4 +1,4 @@
-import { wordGroups, wordList } from './spelling';
+import { wordGroups } from './spelling';
 import { stemOf } from './stems';
 
 const GERMAN = `reinigen putzen saeubern sauber wischen abwischen schrubben,
@@ -43,21 +43,9 @@ const FAMILIES = new Map([
   ...wordGroups(ENGLISH, (word) => stemOf(word, 'en')),
 ]);
 
-// Nouns that people leave in English in a German sentence: "ich habe machines bedient".
-const BORROWED = `maschine machine, tisch table, teller plate, kunde customer, regal shelf, zimmer room, paket parcel,
-  rechnung invoice, lkw truck, gast guest, karton box, palette pallet, bett bed`;
-
-const GERMAN_BY_BORROWED = new Map(
-  BORROWED.split(',').map((pair) => {
-    const [german = '', english = ''] = wordList(pair);
-    return [stemOf(english, 'en'), stemOf(german, 'de')];
-  }),
-);
-
 export const FAMILY_MEMBERS = [...FAMILIES.keys()];
 
 /** One key for words that stand in for each other inside a phrase: "Fenster putzen", "Fenster reinigen". */
 export function familyOf(stem: string): string {
-  const family = FAMILIES.get(stem) ?? stem;
-  return GERMAN_BY_BORROWED.get(family) ?? family;
+  return FAMILIES.get(stem) ?? stem;
 }

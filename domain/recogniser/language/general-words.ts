@@ -34,15 +34,15 @@ export const GENERAL_ACTIVITIES = new Set([
 /** Activities that name a skill of their own, unless their object names one: "Reinigungsmittel dosieren". */
 export const BROAD_ACTIVITIES = stems(
   `montieren reparieren warten ausbessern dosieren messen dekorieren versenden programmieren
-  zusammenbauen transportieren kennzeichnen abschleifen`,
+  zusammenbauen transportieren kennzeichnen abschleifen verschweissen nageln`,
   'assemble program',
 );
 
 /** Activities that mean something else with an object that the catalogue does not list: "Kontakte pflegen". */
 export const FIGURATIVE_ACTIVITIES = stems(
   `waschen pflegen drehen pressen trocknen mischen polieren kleben drucken reiben senken ausbauen verwalten
-  fertigen fuettern zerlegen tippen steuern beschriften malen`,
-  'polish',
+  fertigen fuettern zerlegen tippen steuern beschriften malen heften falzen bestuecken folieren grundieren abschreiben`,
+  'polish buff',
 );
 
 /** Words for a working person that leave the trade to the rest of the title: "Lagerhelfer", "solar technician". */

@@ -16,7 +16,7 @@ const WORDS_BY_ROLE = {
   wish: 'moechte moechten will wollte wuerde wuerd waere interessiere interested want wanna would wish hope',
   yes: 'ja schon gut geht super perfekt fliessend ok okay yes good well fine fluent fluently',
   place: 'im in ins bei beim auf aufm aufs am an at on',
-  link: `der die das den dem des ein eine einen einem einer eines ne nen von vom mit mitm mitn fuer zu zur zum nach aus
+  link: `der die das den dem des ein eine einen einem einer eines ne nen ans von vom mit mitm mitn fuer zu zur zum nach aus
     um ueber per als the a of for with to from by as up out off into`,
   filler: `auch noch sehr so ganz gar ueberhaupt leider wirklich eigentlich echt viel viele oft immer mal
     bisschen bissl etwas wenig gern gerne mich mir dir ihnen mein meine meinen meinem meiner dann da dort frueher
@@ -24,7 +24,8 @@ const WORDS_BY_ROLE = {
     ihn ihm ihre ihren uns unser unsere unseren sich selbst jeden taeglich manchmal hauptsaechlich danach
     morgens mittags abends lieber
     erfahrung erfahrungen ahnung kenntnisse gelernt anfangen gesucht wanted very really much some bit little lot lots any my
-    their me them him her his our then every daily mostly mainly sometimes usually too often always ever yet been years year experience quite all`,
+    their me them him her his our then every daily mostly mainly sometimes usually too often always ever yet been years year experience quite all
+    two three four five six seven eight nine ten twelve twenty each peoples jede ihr`,
 };
 
 /** What a word does in a sentence. Everything that carries meaning of its own is `content`. */

@@ -1,4 +1,5 @@
 const SPELLED_OUT: Record<string, string> = { ä: 'ae', ö: 'oe', ü: 'ue', ß: 'ss' };
+const BLURRED: Record<string, string> = { p: 'b', t: 'd', k: 'g', z: 's', w: 'f', a: 'e' };
 
 /** Lower case, umlauts spelled out, accents and apostrophes dropped: "Büfett-Café" → "buefett-cafe". */
 export function plainSpelling(text: string): string {
@@ -18,11 +19,27 @@ export function soundOf(word: string): string {
     .replace(/([aeiout])h/g, '$1')
     .replace(/ph|v/g, 'f')
     .replace(/\Bbl/g, 'pl')
-    .replace(/xc|chs|cks/g, 'x')
+    .replace(/xc|chs|c?ks/g, 'x')
     .replace(/sch/g, 'sh')
     .replace(/c(?!h)/g, 'k')
     .replace(/tz|t(?=ion)/g, 'z')
     .replace(/y/g, 'i')
+    .replace(/(.)\1/g, '$1');
+}
+
+/** Also blurs what learners and dialects mix up: b and p, d and t, g and k, s and z, ä and e, ü and i. */
+export function roughSoundOf(word: string): string {
+  return soundOf(
+    word
+      .replace(/aeu|oe?i/g, 'eu')
+      .replace(/^ch/, 'k')
+      .replace(/[ao]e/g, 'e')
+      .replace(/ue/g, 'i')
+      .replace(/pf/g, 'f')
+      .replace(/[ao]u/g, 'u'),
+  )
+    .replace(/e([lnr])$/, '$1')
+    .replace(/[ptkzwa]/g, (letter) => BLURRED[letter] ?? letter)
     .replace(/(.)\1/g, '$1');
 }
 
@@ -36,6 +53,14 @@ export function searchable(text: string): string {
 
 export function wordList(words: string): string[] {
   return words.trim().split(/\s+/);
+}
+
+/** Reads pairs of lists like "rohr = pipe tube, tour route = route". */
+export function wordPairs(pairs: string): [string[], string[]][] {
+  return pairs.split(',').map((pair) => {
+    const [left = [], right = []] = pair.split('=').map(wordList);
+    return [left, right];
+  });
 }
 
 /** Reads groups like "go went gone, do did done" into a map from each word to its group's first. */

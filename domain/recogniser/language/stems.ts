@@ -31,7 +31,7 @@ const GERMAN_END = new RegExp(`(?:${[...GERMAN_ENDS.keys()].join('|')})$`);
 const LAST_LETTERS = new Set([...GERMAN_ENDS.keys()].map((end) => end.slice(-3)));
 
 const THING_IN_UNG =
-  /(?:^rechn|zeit|wohn|^lad|kleid|send|^dicht|heiz|^zeichn|ordn|^buch|zahl|^mahn|^schal|^schalt|^pass)ung(?:en)?$/;
+  /(?:(?:^|[td]en|gs)rechn|zeit|wohn|^lad|kleid|send|^dicht|heiz|^zeichn|ordn|^buch|zahl|^mahn|^schal|^schalt|^pass|^sicher)ung(?:en)?$/;
 const FEMININE = /(er|ist|ent|ant|eur|oer|or|ar|aer|wirt|wart|schmied|at|chef|graf|ekt|eut|nom)in(?:nen)?$/;
 const FEMININE_OF_E = /(hilf|bot|log|gog|beamt|gesell|lots|expert)in(?:nen)?$/;
 const ADJECTIVE =

@@ -19,6 +19,7 @@ const CLIPPED_ADJECTIVE = /\b(kaufm|techn|med|gepr|staatl|u)\./gi;
 const ANSWERED_QUESTION = /[:?](?= ?(?:leider )?(?:nein|nee|no|nicht|keinen?) ?(?:[.,!]|$))/gi;
 const PREFIX = `(?:${VERB_PARTICLES.join('|')}|be|ent|ver|de|im|ex)`;
 const SHARED_VERB = new RegExp(`\\b(${PREFIX})(?:- ?(?:und|oder|u|&|/) ?)(${PREFIX})([a-zäöüß]{3,})`, 'gi');
+const LACKS_HYPHEN = /\b(?:be(?= und ent)|auf(?= und ab(?:ge|bau|lad))|ein(?= und aus(?:ge|\w+en\b)))/gi;
 const LETTER = 'a-zA-Z0-9À-ÖØ-öø-ɏ\\u0300-\\u036f';
 const PIECE = new RegExp(
   `\\d+[.,]\\d+|(?: -)?[${LETTER}]+(?:['’\`´][a-zA-Z]+)?(?:-(?=[ ,/]))?|[,/&+()•]|[.!?;:\\n]`,
@@ -60,7 +61,8 @@ function inContext(token: Token, at: number, tokens: Token[]): Token {
   return isLiking ? { ...token, text: 'moegen', role: 'auxiliary' } : token;
 }
 
-export function tokenise(text: string): Token[] {
+export function tokenise(typed: string): Token[] {
+  const text = typed.replace(LACKS_HYPHEN, '$&-');
   const cleaned = /[^a-zA-ZäöüÄÖÜß ]/.test(text)
     ? text
         .replace(GENDER_NOTE, ' ')
