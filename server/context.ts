@@ -1,4 +1,6 @@
+import { LRUCache } from 'lru-cache';
 import type pg from 'pg';
+import type { TokenClaims } from '@/domain/types/account';
 import { createRateLimits, type RateLimits } from './access/rate-limits';
 import type { Config } from './config';
 import { createPool, type Db, dbOf } from './db/client';
@@ -22,11 +24,15 @@ export interface Context extends Omit<Parts, 'createPush'> {
   pool: pg.Pool;
   db: Db;
   keys: Keys;
+  /** Tokens whose signature was found good. Checking one goes through the thread pool. */
+  verifiedTokens: LRUCache<string, TokenClaims>;
   skillCodes: SkillCodes;
   rateLimits: RateLimits;
   realtime: Realtime;
   push: PushGateway;
 }
+
+const TOKENS_REMEMBERED = 10_000;
 
 /** Needs a migrated database. */
 export async function openContext({ createPush, ...parts }: Parts): Promise<Context> {
@@ -34,10 +40,12 @@ export async function openContext({ createPush, ...parts }: Parts): Promise<Cont
   const pool = createPool(config.databaseUrl, config.poolSize, log);
   const db = dbOf(pool);
   const keys = await deriveKeys(config.secret);
+  const verifiedTokens = new LRUCache<string, TokenClaims>({ max: TOKENS_REMEMBERED });
   const skillCodes = await loadSkillCodes(db);
   const realtime = createRealtime(config.databaseUrl, log);
   const rateLimits = createRateLimits(pool, keys, config.requestsPerMinute);
-  return { ...parts, pool, db, keys, skillCodes, rateLimits, realtime, push: createPush(db, realtime) };
+  const push = createPush(db, realtime);
+  return { ...parts, pool, db, keys, verifiedTokens, skillCodes, rateLimits, realtime, push };
 }
 
 export async function closeContext(ctx: Context): Promise<void> {

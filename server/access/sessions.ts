@@ -1,4 +1,5 @@
 import { addDays } from 'date-fns/addDays';
+import { fromUnixTime } from 'date-fns/fromUnixTime';
 import { and, eq, gt, lte, type SQL } from 'drizzle-orm';
 import { jwtVerify, SignJWT } from 'jose';
 import { RETENTION_DAYS } from '@/domain/limits';
@@ -68,16 +69,23 @@ export function endExpiredSessions(work: Work): Promise<void> {
   return endSessions(work, lte(sessions.expiresAt, work.now));
 }
 
-/** Says whose token this is, not whether its session still lives. */
-export async function readToken(ctx: Context, token: unknown): Promise<SessionUser> {
-  if (typeof token !== 'string') throw new Refusal('unauthorized');
+async function verifyToken(ctx: Context, token: string): Promise<TokenClaims> {
   const { payload } = await jwtVerify<TokenClaims>(token, ctx.keys.session, {
     algorithms: ['HS256'],
     currentDate: ctx.clock(),
   }).catch(() => {
     throw new Refusal('unauthorized');
   });
-  return { id: payload.sub, role: payload.role, sessionId: payload.sid };
+  ctx.verifiedTokens.set(token, payload);
+  return payload;
+}
+
+/** Says whose token this is, not whether its session still lives. */
+export async function readToken(ctx: Context, token: unknown): Promise<SessionUser> {
+  if (typeof token !== 'string') throw new Refusal('unauthorized');
+  const claims = ctx.verifiedTokens.get(token) ?? (await verifyToken(ctx, token));
+  if (fromUnixTime(claims.exp) <= ctx.clock()) throw new Refusal('unauthorized');
+  return { id: claims.sub, role: claims.role, sessionId: claims.sid };
 }
 
 const liveSession = prepared((db) =>
