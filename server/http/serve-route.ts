@@ -6,7 +6,8 @@ import { admit, readToken, type SessionUser } from '@/server/access/sessions';
 import type { Context } from '@/server/context';
 import { Refusal } from '@/server/errors';
 import { validate } from '@/server/validate';
-import { FileReply, type Route } from './route';
+import type { Route } from './route';
+import { sendReply } from './send-reply';
 
 const parseJson = promisify(express.json({ limit: '64kb', inflate: false }));
 const parseBytes = promisify(express.raw({ limit: LOGO_LIMITS.bytes, inflate: false, type: () => true }));
@@ -30,19 +31,6 @@ async function readBody(route: Route, request: Request, response: Response): Pro
   return validate(route.body ?? noFields, request.body ?? {});
 }
 
-function send(response: Response, reply: unknown): void {
-  if (reply instanceof FileReply) {
-    const { type, downloadAs, cacheControl } = reply.options;
-    if (downloadAs) response.attachment(downloadAs);
-    if (cacheControl) response.set('Cache-Control', cacheControl);
-    response.type(type).send(reply.content);
-  } else if (reply === undefined) {
-    response.status(204).end();
-  } else {
-    response.json(reply);
-  }
-}
-
 export function serveRoute(ctx: Context, route: Route): RequestHandler<{ id?: string }> {
   return async (request, response) => {
     response.set('Cache-Control', 'no-store');
@@ -51,6 +39,6 @@ export function serveRoute(ctx: Context, route: Route): RequestHandler<{ id?: st
     if (id !== undefined && !ID_PATTERN.test(id)) throw new Refusal('forbidden');
     const query = route.query && validate(route.query, request.query);
     const body = await readBody(route, request, response);
-    send(response, await route.handle({ ctx, user, id, body, query, ip: request.ip ?? '' }));
+    sendReply(response, await route.handle({ ctx, user, id, body, query, ip: request.ip ?? '' }));
   };
 }
