@@ -14,12 +14,13 @@ import { MIN_SCORE, score } from './score';
 const integer = (value: number): SQL => sql.raw(String(value));
 
 const ranked = sql`select ${jobs.id}, ${jobs.createdAt}, ${score(CANDIDATE)} as score`;
-const best = (count: number): SQL =>
-  sql`order by score desc, created_at desc, id desc limit ${integer(count)}`;
+const bestFirst = sql`order by score desc, created_at desc, id desc`;
+const best = (count: number): SQL => sql`${bestFirst} limit ${integer(count)}`;
 
-/** Gives `id`, `created_at` and `score`, best first. */
+/** Gives `id`, `created_at` and `score`, best first. Swipes are looked up after sorting, and only until it has enough. */
 export function bestOf(candidates: SQL, count: number): SQL {
-  return sql`select * from (${ranked} ${candidates} and ${isUnswiped.many} ${best(count)}) best where score >= ${MIN_SCORE}`;
+  return sql`select * from (${ranked} ${candidates} ${bestFirst} offset 0) ${jobs}
+    where score >= ${MIN_SCORE} and ${isUnswiped.few} ${best(count)}`;
 }
 
 /**
