@@ -89,7 +89,7 @@ export const Composer = memo(function Composer({
           />
         </View>
       </View>
-      <PhoneWarning visible={warning} onSend={send} onClose={() => setWarning(false)} />
+      {warning && <PhoneWarning visible onSend={send} onClose={() => setWarning(false)} />}
     </View>
   );
 });

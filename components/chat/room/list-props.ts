@@ -26,7 +26,7 @@ export const LIST_PROPS = {
   ListFooterComponentStyle: { flexGrow: 1 },
   ListEmptyComponent: null,
   initialNumToRender: 16,
-  windowSize: 3,
+  windowSize: 2,
   onEndReachedThreshold: 1,
   maintainVisibleContentPosition: { minIndexForVisible: 0, autoscrollToTopThreshold: 80 },
 };
