@@ -55,8 +55,10 @@ test('the main job is done by keyboard alone, and each new screen takes the focu
   await expectFocusOn(his, 'New job');
   await type(his, 'Title', 'Warehouse worker');
   await type(his, 'Description', 'You drive a forklift for us.');
+  // The offers change their order once the description has been read.
+  await expect(his.getByRole('checkbox').first()).toHaveAccessibleName('Forklift');
   await press(his, 'radio', 'Warehouse & logistics');
-  await press(his, 'checkbox', /forklift/i);
+  await press(his, 'checkbox', 'Forklift');
   await expectFocusOn(his, 'New job');
   await press(his, 'button', 'Save');
   await expectFocusOn(his, 'My Jobs');
