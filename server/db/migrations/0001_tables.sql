@@ -10,7 +10,7 @@ CREATE TYPE "public"."reply_speed" AS ENUM('day', 'three_days', 'week', 'slow');
 CREATE TYPE "public"."report_reason" AS ENUM('spam', 'abuse', 'fake', 'other');--> statement-breakpoint
 CREATE TYPE "public"."role" AS ENUM('seeker', 'employer');--> statement-breakpoint
 CREATE TYPE "public"."swipe_direction" AS ENUM('right', 'left');--> statement-breakpoint
-CREATE TYPE "public"."moderation_kind" AS ENUM('resolve_report', 'take_down_job', 'suspend', 'restore');--> statement-breakpoint
+CREATE TYPE "public"."moderation_kind" AS ENUM('resolve_report', 'take_down_job', 'suspend', 'restore', 'export', 'erase');--> statement-breakpoint
 CREATE TYPE "public"."report_outcome" AS ENUM('upheld', 'dismissed');--> statement-breakpoint
 CREATE TABLE "deleted_addresses" (
 	"address_hash" text PRIMARY KEY NOT NULL,
@@ -140,6 +140,7 @@ CREATE TABLE "jobs" (
 	"nice_skills" text[] NOT NULL,
 	"required_codes" integer[] NOT NULL,
 	"nice_codes" integer[] NOT NULL,
+	"required_count" integer GENERATED ALWAYS AS (cardinality(required_codes)) STORED NOT NULL,
 	"description" text NOT NULL,
 	"pay_text" text,
 	"hours_text" text,
@@ -147,7 +148,7 @@ CREATE TABLE "jobs" (
 	"place_label" text NOT NULL,
 	"lat" double precision NOT NULL,
 	"lng" double precision NOT NULL,
-	"lat_band" integer GENERATED ALWAYS AS (floor((lat) * 8)::int) STORED NOT NULL,
+	"lat_band" integer GENERATED ALWAYS AS (floor((lat) * 4)::int) STORED NOT NULL,
 	"status" "job_status" NOT NULL,
 	"suspended" boolean DEFAULT false NOT NULL,
 	"taken_down" boolean DEFAULT false NOT NULL,
@@ -306,7 +307,9 @@ CREATE INDEX "conversations_employer_unread" ON "conversations" USING btree ("em
 CREATE UNIQUE INDEX "messages_seq" ON "messages" USING btree ("conversation_id","seq");--> statement-breakpoint
 CREATE UNIQUE INDEX "messages_client" ON "messages" USING btree ("sender_id","client_id");--> statement-breakpoint
 CREATE INDEX "messages_interview" ON "messages" USING btree ("conversation_id","seq") WHERE "messages"."interview" is not null;--> statement-breakpoint
-CREATE INDEX "jobs_discover" ON "jobs" USING btree ("area","lat_band","lng","lat","created_at","job_type","id","company_id","required_codes","nice_codes") WHERE "jobs"."status" = 'open' and not "jobs"."suspended";--> statement-breakpoint
+CREATE INDEX "jobs_by_area" ON "jobs" USING btree ("area","lat_band","lng","lat","required_count","job_type","created_at","id","company_id","required_codes","nice_codes") WHERE "jobs"."status" = 'open' and not "jobs"."suspended";--> statement-breakpoint
+CREATE INDEX "jobs_by_skill_1" ON "jobs" USING btree (("required_codes"[1]),"lat","lng","area","required_count","job_type","created_at","id","company_id","required_codes","nice_codes") WHERE "jobs"."status" = 'open' and not "jobs"."suspended";--> statement-breakpoint
+CREATE INDEX "jobs_by_skill_2" ON "jobs" USING btree (("required_codes"[2]),"lat","lng","area","required_count","job_type","created_at","id","company_id","required_codes","nice_codes") WHERE "jobs"."status" = 'open' and not "jobs"."suspended";--> statement-breakpoint
 CREATE INDEX "jobs_company" ON "jobs" USING btree ("company_id","created_at","id");--> statement-breakpoint
 CREATE UNIQUE INDEX "jobs_client" ON "jobs" USING btree ("company_id","client_id") WHERE "jobs"."client_id" is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX "swipes_client" ON "swipes" USING btree ("seeker_id","client_id");--> statement-breakpoint

@@ -1,2 +1,0 @@
-ALTER TYPE "public"."moderation_kind" ADD VALUE 'export';--> statement-breakpoint
-ALTER TYPE "public"."moderation_kind" ADD VALUE 'erase';
