@@ -45,7 +45,11 @@ function text({ min, max }: Range, tidy: (typed: string) => string): Text {
 }
 
 export function line(length: Range): Text {
-  return text(length, (typed) => typed.normalize().replace(/\s+/g, ' '));
+  return text(length, (typed) => {
+    const spaced = typed.replace(/\s+/g, ' ');
+    // Normalising a long run of accents takes quadratic time, and cannot shorten a text this much.
+    return spaced.length > 8 * length.max ? spaced : spaced.normalize();
+  });
 }
 
 export function paragraphs(length: Range): Text {
@@ -76,8 +80,9 @@ export function instant(): Text {
       name: 'real-date',
       message: INVALID,
       skipAbsent: true,
-      // parseISO refuses 30 February, and Date.parse an offset of 99 hours.
-      test: (value) => parseISO(value).getTime() > 0 && Date.parse(value) < LAST_INSTANT,
+      // parseISO refuses 30 February but is slow on a long text. Date.parse refuses an offset of 99 hours.
+      test: (value) =>
+        value.length <= 40 && parseISO(value).getTime() > 0 && Date.parse(value) < LAST_INSTANT,
     });
 }
 
