@@ -3,7 +3,7 @@ const expoConfig = require('eslint-config-expo/flat');
 
 const APP_LAYERS = ['app', 'components', 'contexts', 'lib', 'stores', 'domain'];
 const TOOLING = ['dev', 'bench', 'e2e', 'scripts'];
-const TESTS = ['**/*.test.{ts,tsx}', '**/testing/**', 'e2e/**'];
+const TESTS = ['**/*.{test,spec}.{ts,tsx}', '**/testing/**', 'e2e/**'];
 
 const folders = (names) => names.map((name) => `./${name}`);
 
