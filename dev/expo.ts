@@ -31,7 +31,8 @@ async function warmUp(url: string, signal: AbortSignal): Promise<void> {
 export function startExpo(ports: Ports): RunningExpo {
   const expo = spawnExpo(
     ['start', '--dev-client', '--port', String(ports.app)],
-    { EXPO_PUBLIC_API_PORT: String(ports.server) },
+    // Built lazily, each screen would keep its first visitor waiting for seconds.
+    { EXPO_NO_METRO_LAZY: '1', EXPO_PUBLIC_API_PORT: String(ports.server) },
     ['ignore', 'pipe', 'pipe'],
   );
   for (const input of [expo.stdout, expo.stderr].filter((stream) => stream !== null)) {
