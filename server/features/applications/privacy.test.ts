@@ -17,7 +17,7 @@ import { testServer } from '@/server/testing/test-server';
 
 const server = testServer();
 
-test('an employer who never had an application from a seeker is refused, as for an id that nobody has', async () => {
+test('acceptance 7: without an application, an employer is refused a profile as if nobody had its id', async () => {
   const { seeker } = await newApplication(server);
   const { employer: stranger } = await newApplication(server);
 
