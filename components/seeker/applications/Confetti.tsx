@@ -1,6 +1,7 @@
-import { type ReactElement, useEffect, useState } from 'react';
-import { Animated, Easing, Platform, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { Animated, View } from 'react-native';
 import { colors } from '@/components/shared/theme/colors';
+import { useEaseOut } from '@/components/shared/theme/use-ease-out';
 
 const COLORS = [colors.action, colors.highlight, colors.success, colors.warning];
 const COUNT = 18;
@@ -13,17 +14,7 @@ const PIECES = Array.from({ length: COUNT }, (_, index) => ({
 
 /** One burst from the middle of its parent. */
 export function Confetti(): ReactElement {
-  const [flight] = useState(() => new Animated.Value(0));
-  useEffect(() => {
-    const burst = Animated.timing(flight, {
-      toValue: 1,
-      duration: 1400,
-      easing: Easing.out(Easing.cubic),
-      useNativeDriver: Platform.OS !== 'web',
-    });
-    burst.start();
-    return () => burst.stop();
-  }, [flight]);
+  const flight = useEaseOut(0, 1, 1400);
 
   return (
     <View aria-hidden className="pointer-events-none absolute inset-0 items-center justify-center">

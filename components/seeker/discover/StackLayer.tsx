@@ -1,5 +1,6 @@
-import { type ReactElement, type ReactNode, useDeferredValue, useEffect, useState } from 'react';
-import { Animated, Easing, Platform, StyleSheet } from 'react-native';
+import { type ReactElement, type ReactNode, useDeferredValue, useState } from 'react';
+import { Animated, StyleSheet } from 'react-native';
+import { useEaseOut } from '@/components/shared/theme/use-ease-out';
 import { useReducedMotion } from '@/components/shared/theme/use-reduced-motion';
 
 export const STACK_SIZE = 3;
@@ -20,22 +21,11 @@ export function StackLayer({ depth, label, children }: Props): ReactElement {
   const onTop = depth === 0;
   // A card that joins at the bottom is drawn once the swipe that made room for it shows.
   const drawn = useDeferredValue(true, false) || onTop;
-  const [level] = useState(() => new Animated.Value(depth));
+  const level = useEaseOut(depth, depth, still ? 0 : 160);
   const [transform] = useState(() => [
     { translateY: Animated.multiply(level, PEEK) },
     { scale: level.interpolate({ inputRange: [0, 1], outputRange: [1, 0.95] }) },
   ]);
-
-  useEffect(() => {
-    const move = Animated.timing(level, {
-      toValue: depth,
-      duration: still ? 0 : 160,
-      easing: Easing.out(Easing.cubic),
-      useNativeDriver: Platform.OS !== 'web',
-    });
-    move.start();
-    return () => move.stop();
-  }, [level, depth, still]);
 
   return (
     <Animated.View

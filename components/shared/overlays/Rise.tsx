@@ -1,22 +1,12 @@
-import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
-import { Animated, Easing, Platform } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { Animated } from 'react-native';
+import { useEaseOut } from '@/components/shared/theme/use-ease-out';
 import { useReducedMotion } from '@/components/shared/theme/use-reduced-motion';
 
 /** Lets its content glide up into place. */
 export function Rise({ distance, children }: { distance: number; children: ReactNode }): ReactElement {
   const still = useReducedMotion();
-  const [translateY] = useState(() => new Animated.Value(still ? 0 : distance));
-
-  useEffect(() => {
-    const glide = Animated.timing(translateY, {
-      toValue: 0,
-      duration: 220,
-      easing: Easing.out(Easing.cubic),
-      useNativeDriver: Platform.OS !== 'web',
-    });
-    glide.start();
-    return () => glide.stop();
-  }, [translateY]);
+  const translateY = useEaseOut(still ? 0 : distance, 0, 220);
 
   return <Animated.View style={{ flexShrink: 1, transform: [{ translateY }] }}>{children}</Animated.View>;
 }
