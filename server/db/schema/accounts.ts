@@ -1,4 +1,4 @@
-import { isNotNull } from 'drizzle-orm';
+import { isNotNull, type NotNull } from 'drizzle-orm';
 import { bigint, boolean, index, integer, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import { bytes, instant, locale, role } from './columns';
 
@@ -23,13 +23,17 @@ export const users = pgTable(
   (user) => [uniqueIndex('users_email').on(user.email).where(isNotNull(user.email))],
 );
 
+export function userReference(): NotNull<ReturnType<typeof uuid<''>>> {
+  return uuid()
+    .notNull()
+    .references(() => users.id);
+}
+
 export const sessions = pgTable(
   'sessions',
   {
     id: uuid().primaryKey().defaultRandom(),
-    userId: uuid()
-      .notNull()
-      .references(() => users.id),
+    userId: userReference(),
     createdAt: instant().notNull(),
     expiresAt: instant().notNull(),
   },
@@ -55,9 +59,7 @@ export const passkeys = pgTable(
   'passkeys',
   {
     id: uuid().primaryKey().defaultRandom(),
-    userId: uuid()
-      .notNull()
-      .references(() => users.id),
+    userId: userReference(),
     credentialId: text().notNull().unique('passkeys_credential'),
     publicKey: bytes().notNull(),
     counter: bigint({ mode: 'number' }).notNull(),

@@ -1,6 +1,6 @@
 import { sql } from 'drizzle-orm';
 import { boolean, index, integer, pgTable, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
-import { users } from './accounts';
+import { userReference } from './accounts';
 import { applicationStatus, declineReason, instant } from './columns';
 import { jobs } from './jobs';
 import { companies } from './profiles';
@@ -9,9 +9,7 @@ export const applications = pgTable(
   'applications',
   {
     id: uuid().primaryKey().defaultRandom(),
-    seekerId: uuid()
-      .notNull()
-      .references(() => users.id),
+    seekerId: userReference(),
     jobId: uuid()
       .notNull()
       .references(() => jobs.id),

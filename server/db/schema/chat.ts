@@ -1,7 +1,7 @@
 import { sql } from 'drizzle-orm';
 import { boolean, index, integer, jsonb, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import type { InterviewStep } from '@/domain/types/chat';
-import { users } from './accounts';
+import { userReference } from './accounts';
 import { applications } from './applications';
 import { instant } from './columns';
 import { jobs } from './jobs';
@@ -16,12 +16,8 @@ export const conversations = pgTable(
     jobId: uuid()
       .notNull()
       .references(() => jobs.id),
-    seekerId: uuid()
-      .notNull()
-      .references(() => users.id),
-    employerUserId: uuid()
-      .notNull()
-      .references(() => users.id),
+    seekerId: userReference(),
+    employerUserId: userReference(),
     active: boolean().notNull().default(true),
     lastSeq: integer().notNull().default(0),
     /** The time of the match until there is a message. */
@@ -51,9 +47,7 @@ export const messages = pgTable(
       .notNull()
       .references(() => conversations.id, { onDelete: 'cascade' }),
     seq: integer().notNull(),
-    senderId: uuid()
-      .notNull()
-      .references(() => users.id),
+    senderId: userReference(),
     clientId: text().notNull(),
     body: text().notNull(),
     interview: jsonb().$type<InterviewStep>(),

@@ -10,7 +10,7 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 import type { JobType } from '@/domain/vocabulary';
-import { users } from './accounts';
+import { userReference } from './accounts';
 import { area, instant, jobStatus, jobType, swipeDirection } from './columns';
 import { companies } from './profiles';
 
@@ -93,9 +93,7 @@ export const swipes = pgTable(
   'swipes',
   {
     id: uuid().primaryKey().defaultRandom(),
-    seekerId: uuid()
-      .notNull()
-      .references(() => users.id),
+    seekerId: userReference(),
     jobId: uuid()
       .notNull()
       .references(() => jobs.id),

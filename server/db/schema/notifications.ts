@@ -1,5 +1,5 @@
 import { index, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
-import { sessions, users } from './accounts';
+import { sessions, userReference } from './accounts';
 import { instant, noticeKind, platform } from './columns';
 
 export const pushTokens = pgTable(
@@ -8,9 +8,7 @@ export const pushTokens = pgTable(
     sessionId: uuid()
       .primaryKey()
       .references(() => sessions.id, { onDelete: 'cascade' }),
-    userId: uuid()
-      .notNull()
-      .references(() => users.id),
+    userId: userReference(),
     token: text().notNull(),
     platform: platform().notNull(),
     updatedAt: instant().notNull(),
@@ -22,9 +20,7 @@ export const pushTokens = pgTable(
 export const notices = pgTable(
   'notices',
   {
-    userId: uuid()
-      .notNull()
-      .references(() => users.id),
+    userId: userReference(),
     kind: noticeKind().notNull(),
     /** The conversation for a message, the job for a reminder, else the application. */
     subjectId: uuid().notNull(),

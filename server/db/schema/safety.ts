@@ -1,5 +1,5 @@
 import { index, pgEnum, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
-import { users } from './accounts';
+import { userReference } from './accounts';
 import { instant, reportReason } from './columns';
 import { jobs } from './jobs';
 
@@ -17,15 +17,9 @@ export const blocks = pgTable(
   'blocks',
   {
     id: uuid().primaryKey().defaultRandom(),
-    blockerId: uuid()
-      .notNull()
-      .references(() => users.id),
-    seekerId: uuid()
-      .notNull()
-      .references(() => users.id),
-    employerUserId: uuid()
-      .notNull()
-      .references(() => users.id),
+    blockerId: userReference(),
+    seekerId: userReference(),
+    employerUserId: userReference(),
     createdAt: instant().notNull(),
   },
   (block) => [
@@ -39,12 +33,8 @@ export const reports = pgTable(
   'reports',
   {
     id: uuid().primaryKey().defaultRandom(),
-    reporterId: uuid()
-      .notNull()
-      .references(() => users.id),
-    targetUserId: uuid()
-      .notNull()
-      .references(() => users.id),
+    reporterId: userReference(),
+    targetUserId: userReference(),
     jobId: uuid().references(() => jobs.id),
     clientId: text(),
     reason: reportReason().notNull(),
@@ -65,9 +55,7 @@ export const moderationActions = pgTable(
   {
     id: uuid().primaryKey().defaultRandom(),
     kind: moderationKind().notNull(),
-    targetUserId: uuid()
-      .notNull()
-      .references(() => users.id),
+    targetUserId: userReference(),
     jobId: uuid().references(() => jobs.id),
     reportId: uuid().references(() => reports.id, { onDelete: 'set null' }),
     reason: text(),
