@@ -1,6 +1,6 @@
 import type { Outcome } from '@/lib/core/outbox/outbox';
 import { queryClient, refresh } from '@/lib/core/query-client';
-import { showToast } from '@/lib/device/toast';
+import { showFailure, showToast } from '@/lib/device/toast';
 import { listNewApplication, OWN_APPLICATIONS_KEY } from '@/lib/features/applications/own-applications';
 import { patchConversation } from '@/lib/features/chat/conversations';
 import { receiveMessage } from '@/lib/features/chat/messages';
@@ -12,7 +12,7 @@ import { errorText } from '@/lib/translations/error-text';
 export function followOutbox({ entry, refusal, swipe, message }: Outcome): void {
   if (entry.kind === 'message') {
     if (message) receiveMessage(message);
-    if (refusal) showToast('error', errorText(refusal));
+    if (refusal) showFailure(refusal);
     if (refusal?.status === 403) patchConversation(entry.conversationId, { active: false });
     return;
   }
