@@ -78,6 +78,7 @@ export async function changeJob(
   jobId: string,
   change: JobChange,
 ): Promise<JobPosting> {
+  // The company is locked before its job, but an employer without one must get the same 403 as anyone else.
   await requireOwnJob(work.db, employerId, jobId);
   const company = await lockCompany(work, employerId, 'share');
   const job = await requireOwnJob(work.db, employerId, jobId, 'no key update');
