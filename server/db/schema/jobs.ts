@@ -54,9 +54,12 @@ export const jobs = pgTable(
       .notNull()
       .generatedAlwaysAs(latitudeBand(sql`lat`)),
     status: jobStatus().notNull(),
+    /** It is or has been open. Such a job is paused while it is a draft. */
+    wasPublished: boolean().notNull().default(true),
     /** Its employer is suspended. */
     suspended: boolean().notNull().default(false),
     takenDown: boolean().notNull().default(false),
+    /** When it was posted: a draft is dated anew as it is first published. */
     createdAt: instant().notNull(),
     deletedAt: instant(),
   },

@@ -1,4 +1,6 @@
 import { boolean, doublePrecision, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { OPEN_JOBS } from '@/domain/open-jobs';
+import { DEFAULT_RADIUS_KM } from '@/domain/radius';
 import { users } from './accounts';
 import { area, bytes, instant, jobType, replySpeed } from './columns';
 
@@ -20,8 +22,8 @@ export const seekerProfiles = pgTable('seeker_profiles', {
   lat: doublePrecision().notNull(),
   lng: doublePrecision().notNull(),
   placeLabel: text().notNull(),
-  radiusKm: integer().notNull(),
-  paused: boolean().notNull(),
+  radiusKm: integer().notNull().default(DEFAULT_RADIUS_KM),
+  paused: boolean().notNull().default(false),
   updatedAt: instant().notNull(),
 });
 
@@ -39,6 +41,8 @@ export const companies = pgTable('companies', {
   lat: doublePrecision().notNull(),
   lng: doublePrecision().notNull(),
   replySpeed: replySpeed(),
+  /** Only the operator changes it. */
+  openJobLimit: integer().notNull().default(OPEN_JOBS.perCompany),
 });
 
 export const logos = pgTable('logos', {
