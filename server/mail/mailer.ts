@@ -8,5 +8,11 @@ export interface Mail {
 }
 
 export interface Mailer {
+  /** Resolves once the mail server has taken the mail. */
   send: (mail: Mail) => Promise<void>;
+}
+
+/** The mail server will not take this mail for this address, however often it is asked. */
+export class MailRefused extends Error {
+  override name = 'MailRefused';
 }

@@ -1,9 +1,43 @@
-import { createTransport } from 'nodemailer';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { createTransport, type NodemailerError, type SendMailOptions } from 'nodemailer';
+import { encodeWord } from 'nodemailer/lib/mime-funcs';
 import { type Config, isLoopback } from '@/server/config';
-import type { Mailer } from './mailer';
+import { type Mail, type Mailer, MailRefused } from './mailer';
 
-// A sign-in waits for its mail, and the app gives up after 15 s.
-const STEP_TIMEOUT_MS = 6000;
+const CONNECTIONS = 3;
+// Providers count connections across all our processes, so an idle one soon makes room.
+const IDLE_CONNECTION_MS = 1000;
+const CONNECT_TIMEOUT_MS = 6000;
+const REPLY_TIMEOUT_MS = 20_000;
+const SEND_TIMEOUT_MS = 60_000;
+const BUSY = { responseCode: 421, pauseMs: 500 };
+const ENCODED_WORD_LENGTH = 52;
+
+/** Nodemailer passes an encoded word (RFC 2047) on as it is, and the reader's mail program would decode it. */
+function asHeaderText(text: string): string {
+  return text.includes('=?') ? encodeWord(text.replace(/\s/g, ' '), 'B', ENCODED_WORD_LENGTH) : text;
+}
+
+function toMessage({ to, subject, oneClickUnsubscribeUrl, ...content }: Mail): SendMailOptions {
+  return {
+    ...content,
+    to: { name: '', address: to },
+    subject: asHeaderText(subject),
+    textEncoding: 'quoted-printable',
+    headers: {
+      'Auto-Submitted': 'auto-generated',
+      ...(oneClickUnsubscribeUrl && {
+        'List-Unsubscribe': `<${oneClickUnsubscribeUrl}>`,
+        'List-Unsubscribe-Post': 'List-Unsubscribe=One-Click',
+      }),
+    },
+  };
+}
+
+/** A refused login or sender is not among these: the operator can mend it, and the mail then goes out. */
+function isRefusedForGood({ command, responseCode = 0 }: NodemailerError): boolean {
+  return (command === 'RCPT TO' || command === 'DATA') && (responseCode === 501 || responseCode >= 550);
+}
 
 export function createSmtpMailer({ smtpUrl, mailFrom }: Pick<Config, 'smtpUrl' | 'mailFrom'>): Mailer {
   const url = new URL(smtpUrl);
@@ -18,27 +52,26 @@ export function createSmtpMailer({ smtpUrl, mailFrom }: Pick<Config, 'smtpUrl' |
     auth: url.username
       ? { user: decodeURIComponent(url.username), pass: decodeURIComponent(url.password) }
       : undefined,
-    dnsTimeout: STEP_TIMEOUT_MS,
-    connectionTimeout: STEP_TIMEOUT_MS,
-    greetingTimeout: STEP_TIMEOUT_MS,
-    socketTimeout: 2 * STEP_TIMEOUT_MS,
+    pool: true,
+    maxConnections: CONNECTIONS,
+    idleTimeout: IDLE_CONNECTION_MS,
+    dnsTimeout: CONNECT_TIMEOUT_MS,
+    connectionTimeout: CONNECT_TIMEOUT_MS,
+    greetingTimeout: REPLY_TIMEOUT_MS,
+    socketTimeout: REPLY_TIMEOUT_MS,
   });
 
+  async function submit(message: SendMailOptions): Promise<void> {
+    await transport.sendMail(message).catch(async (error: NodemailerError) => {
+      if (isRefusedForGood(error)) throw new MailRefused();
+      if (error.responseCode !== BUSY.responseCode) throw error;
+      await sleep(BUSY.pauseMs);
+      await submit(message);
+    });
+  }
+
   return {
-    send: async ({ to, oneClickUnsubscribeUrl, ...content }) => {
-      await transport.sendMail({
-        ...content,
-        from: mailFrom,
-        to: { name: '', address: to },
-        textEncoding: 'quoted-printable',
-        headers: {
-          'Auto-Submitted': 'auto-generated',
-          ...(oneClickUnsubscribeUrl && {
-            'List-Unsubscribe': `<${oneClickUnsubscribeUrl}>`,
-            'List-Unsubscribe-Post': 'List-Unsubscribe=One-Click',
-          }),
-        },
-      });
-    },
+    send: (mail) =>
+      submit({ ...toMessage(mail), from: mailFrom, signal: AbortSignal.timeout(SEND_TIMEOUT_MS) }),
   };
 }
