@@ -1,5 +1,6 @@
 import { sql } from 'drizzle-orm';
-import { boolean, index, integer, pgTable, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import { boolean, index, integer, jsonb, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import type { Point } from '@/domain/geo';
 import { userReference } from './accounts';
 import { applicationStatus, declineReason, instant } from './columns';
 import { jobs } from './jobs';
@@ -16,10 +17,13 @@ export const applications = pgTable(
     companyId: uuid().references(() => companies.id, { onDelete: 'set null' }),
     status: applicationStatus().notNull().default('pending'),
     score: integer().notNull(),
-    // These three are cleared when the employer's access ends, or the list's order would still tell them.
+    // These five are cleared when the employer's access ends, or the list's order would still tell them.
     skillFit: integer(),
     hasAllRequired: boolean(),
     distanceKm: integer(),
+    distanceMarginKm: integer(),
+    /** Where the job lay when the seeker applied, and their distance from there. */
+    measured: jsonb().$type<Point & { km: number }>(),
     fitRank: integer()
       .notNull()
       .generatedAlwaysAs(sql`coalesce(skill_fit * 100000 - distance_km, -100000)`),
@@ -27,6 +31,11 @@ export const applications = pgTable(
       .notNull()
       .generatedAlwaysAs(sql`coalesce(-distance_km, -100000)`),
     declineReason: declineReason(),
+    // What the two sides and the job were called when it ended. Null until then.
+    keptJobTitle: text(),
+    keptCompanyName: text(),
+    keptLogoUrl: text(),
+    keptFirstName: text(),
     hasNews: boolean().notNull().default(false),
     seenAt: instant(),
     remindedAt: instant(),

@@ -19,6 +19,8 @@ export const conversations = pgTable(
     seekerId: userReference(),
     employerUserId: userReference(),
     active: boolean().notNull().default(true),
+    /** The match ended while an agreed interview lay ahead. */
+    interviewCancelled: boolean().notNull().default(false),
     lastSeq: integer().notNull().default(0),
     /** The time of the match until there is a message. */
     lastMessageAt: instant().notNull(),
@@ -26,6 +28,8 @@ export const conversations = pgTable(
     employerReadUpTo: integer().notNull().default(0),
     seekerUnread: integer().notNull().default(0),
     employerUnread: integer().notNull().default(0),
+    seekerRemoved: boolean().notNull().default(false),
+    employerRemoved: boolean().notNull().default(false),
   },
   (chat) => [
     index('conversations_seeker').on(chat.seekerId, chat.lastMessageAt, chat.id),
