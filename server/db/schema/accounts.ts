@@ -1,5 +1,15 @@
 import { isNotNull, type NotNull } from 'drizzle-orm';
-import { bigint, boolean, index, integer, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import {
+  bigint,
+  boolean,
+  index,
+  integer,
+  jsonb,
+  pgTable,
+  text,
+  uniqueIndex,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import { bytes, instant, locale, role } from './columns';
 
 /** A deleted user keeps a row without an address, because the other side's chats refer to it. */
@@ -11,6 +21,8 @@ export const users = pgTable(
     role: role().notNull(),
     email: text(),
     locale: locale().notNull(),
+    /** False while the language is only that of the device on which the user signed up. */
+    localeChosen: boolean().notNull().default(false),
     notifyApplications: boolean().notNull().default(true),
     notifyMessages: boolean().notNull().default(true),
     notifyByEmail: boolean().notNull().default(true),
@@ -35,6 +47,8 @@ export const sessions = pgTable(
     id: uuid().primaryKey().defaultRandom(),
     userId: userReference(),
     createdAt: instant().notNull(),
+    /** When its user last entered a code again. */
+    confirmedAt: instant(),
     expiresAt: instant().notNull(),
   },
   (session) => [index('sessions_user').on(session.userId)],
@@ -42,9 +56,14 @@ export const sessions = pgTable(
 
 export const signInCodes = pgTable('sign_in_codes', {
   addressHash: text().primaryKey(),
+  /** The last code that the mail server took. */
   codeHash: text(),
   locale: locale().notNull(),
   sentAt: instant().notNull(),
+  /** Codes that the mail server has not confirmed, newest first. Their mails may arrive all the same. */
+  unconfirmedCodes: jsonb().$type<{ codeHash: string; sentAt: string }[]>().notNull().default([]),
+  /** When the last request stopped waiting for the mail server, or will at the latest. */
+  sendingUntil: instant(),
   wrongTries: integer().notNull().default(0),
   lastWrongAt: instant(),
   lockedUntil: instant(),
