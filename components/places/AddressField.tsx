@@ -8,6 +8,7 @@ import { TextField } from '@/components/shared/forms/TextField';
 import type { Point } from '@/domain/geo';
 import { usePlacesWhileTyping } from '@/lib/features/places/places';
 import { useErrorText } from '@/lib/translations/error-text';
+import type { Correction } from '@/lib/translations/phone-refusal';
 
 /** It has a point only where the user chose one of several places. */
 export interface Address extends Partial<Point> {
@@ -16,6 +17,7 @@ export interface Address extends Partial<Point> {
 
 interface AddressFieldProps extends FieldText {
   value: Address;
+  correction?: Correction;
   onChange: (value: Address) => void;
   ref?: Ref<TextInput>;
 }

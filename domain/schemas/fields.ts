@@ -4,7 +4,8 @@ import { LIMITS, type Range } from '@/domain/limits';
 import { type FieldProblem, problem } from './problems';
 
 const UNSTORABLE = /(?![\t\n])[\p{Cc}\p{Cs}]/u;
-const INVISIBLE_ONLY = /^[\s\p{Cf}]*$/u;
+/** Unicode calls the last three visible: the blank Braille cell, a missing object and a note without a head. */
+const INVISIBLE = /[\p{Cf}\p{Default_Ignorable_Code_Point}\u2800\ufffc\u{1d159}]/gu;
 export const ID_PATTERN = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/;
 const LAST_INSTANT = Date.UTC(2100, 0);
 
@@ -31,13 +32,15 @@ export function string(tidy: (typed: string) => string = (typed) => typed): Text
     .defined(REQUIRED);
 }
 
+const visibleLength = (typed: string): number => [...typed.replace(INVISIBLE, '').trim()].length;
+
 function text({ min, max }: Range, tidy: (typed: string) => string): Text {
-  return string((typed) => (INVISIBLE_ONLY.test(typed) ? '' : tidy(typed).trim())).test({
+  return string((typed) => (visibleLength(typed) === 0 ? '' : tidy(typed).trim())).test({
     name: 'text',
     skipAbsent: true,
     test: (value, { createError }) => {
-      const length = [...value].length;
-      if (length > max) return createError({ message: problem(`too_long:${max}`) });
+      if ([...value].length > max) return createError({ message: problem(`too_long:${max}`) });
+      const length = visibleLength(value);
       if (length < min) return createError({ message: length ? problem(`too_short:${min}`) : REQUIRED });
       return !UNSTORABLE.test(value) || createError({ message: problem('bad_characters') });
     },

@@ -13,7 +13,7 @@ import { useFormField } from '@/components/shared/forms/use-form-field';
 import { ScrollBody } from '@/components/shared/layout/ScrollBody';
 import { ErrorNotice } from '@/components/shared/states/ErrorNotice';
 import { LIMITS } from '@/domain/limits';
-import type { CompanyInput } from '@/domain/schemas/company';
+import { type CompanyInput, companySchema } from '@/domain/schemas/company';
 import type { Company } from '@/domain/types/account';
 import { ApiError } from '@/lib/api/api-error';
 import { showFieldErrors } from '@/lib/api/field-errors';
@@ -21,7 +21,6 @@ import { logoUri } from '@/lib/core/config';
 import type { PickedLogo } from '@/lib/device/pick-logo';
 import { showToast } from '@/lib/device/toast';
 import { useSaveCompany } from '@/lib/features/company/company';
-import { phoneChecks } from '@/lib/late/modules';
 import { LogoField } from './LogoField';
 
 function companyInput({
@@ -40,7 +39,7 @@ function CompanyAddress({
 }: Pick<UseFormReturn<CompanyInput>, 'control' | 'setValue'>): ReactElement {
   const { t } = useTranslation('company');
   const { address = '', lat, lng } = useWatch({ control });
-  const { ref, onChange, error } = useFormField({ control, name: 'address' });
+  const { ref, onChange, error, correction } = useFormField({ control, name: 'address' });
 
   const moveTo = (place: Address): void => {
     setValue('lat', place.lat, { shouldDirty: true });
@@ -55,6 +54,7 @@ function CompanyAddress({
       hint={t('addressHint')}
       value={{ address, lat, lng }}
       error={error}
+      correction={correction}
       onChange={moveTo}
     />
   );
@@ -66,7 +66,7 @@ export function CompanyForm({ company }: { company?: Company }): ReactElement {
   const saving = useSaveCompany(() => showToast('error', t('logo.notSaved')));
   const [logo, setLogo] = useState<PickedLogo | null>();
   const { control, formState, handleSubmit, reset, setError, setValue } = useForm<CompanyInput>({
-    resolver: yupResolver(phoneChecks().companySchema),
+    resolver: yupResolver(companySchema),
     values: companyInput(company),
     resetOptions: { keepDirtyValues: true },
   });

@@ -18,6 +18,8 @@ interface FieldProps extends FieldText {
   /** Lets an input name the hint and the error as its description. */
   notesId?: string;
   counter?: ReactElement;
+  /** A button under the error that mends it. */
+  remedy?: ReactElement;
   children: ReactNode;
 }
 
@@ -30,6 +32,7 @@ export function Field({
   error,
   notesId,
   counter,
+  remedy,
   children,
 }: FieldProps): ReactElement {
   const { t } = useTranslation();
@@ -45,6 +48,7 @@ export function Field({
                 <Fact icon="alert-circle" text={error} color="danger-ink" />
               </Announced>
             ) : null}
+            {remedy}
             {hint ? (
               <Text variant="small" color="muted">
                 {hint}

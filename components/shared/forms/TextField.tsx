@@ -2,8 +2,10 @@ import { type ReactElement, type ReactNode, type Ref, useId, useState } from 're
 import { TextInput, type TextInputProps, View } from 'react-native';
 import { Icon, type IconName } from '@/components/shared/content/Icon';
 import { Text } from '@/components/shared/content/Text';
+import { Button } from '@/components/shared/controls/Button';
 import { colors } from '@/components/shared/theme/colors';
 import { useFormat } from '@/lib/translations/format';
+import type { Correction } from '@/lib/translations/phone-refusal';
 import { Field, type FieldText } from './Field';
 
 export interface TextFieldProps extends FieldText, Omit<TextInputProps, 'className' | 'style'> {
@@ -12,6 +14,7 @@ export interface TextFieldProps extends FieldText, Omit<TextInputProps, 'classNa
   limit?: number;
   /** Large, centred and spaced, for a short code. */
   prominent?: boolean;
+  correction?: Correction;
   icon?: IconName;
   trailing?: ReactNode;
   ref?: Ref<TextInput>;
@@ -36,6 +39,7 @@ export function TextField({
   error,
   limit,
   prominent,
+  correction,
   icon,
   trailing,
   onFocus,
@@ -51,6 +55,17 @@ export function TextField({
     <Field
       {...{ label, hideLabel, optional, hint, error, notesId }}
       counter={limit ? <Counter value={input.value} limit={limit} /> : undefined}
+      remedy={
+        correction && (
+          <Button
+            compact
+            variant="tinted"
+            className="self-start"
+            label={correction.label}
+            onPress={() => input.onChangeText?.(correction.text)}
+          />
+        )
+      }
     >
       <View
         className="flex-row items-center rounded-xl border bg-surface"

@@ -4,13 +4,14 @@ import { useForm } from 'react-hook-form';
 import { AccessibilityInfo } from 'react-native';
 import { Button } from '@/components/shared/controls/Button';
 import { choice, line, record, set } from '@/domain/schemas/fields';
+import { published } from '@/domain/schemas/published';
 import { AREAS } from '@/domain/vocabulary';
 import { i18n } from '@/lib/translations/i18n';
 import { FormChoice } from './FormChoice';
 import { FormTextField } from './FormTextField';
 
 const schema = record({
-  title: line({ min: 3, max: 80 }),
+  title: published(line({ min: 3, max: 80 })),
   areas: set(choice(AREAS), { min: 1, max: 8 }, 'no_area'),
 });
 
@@ -56,4 +57,18 @@ test('typed text and toggled chips reach the form', async () => {
 
   expect(screen.getByRole('checkbox', { name: 'office' })).toBeChecked();
   expect(onSave).toHaveBeenCalledWith({ title: 'Cook', areas: ['trades', 'office'] });
+});
+
+test('a refused phone number is quoted, and one tap removes it', async () => {
+  const onSave = jest.fn();
+  render(<Form onSave={onSave} />);
+  fireEvent.changeText(screen.getByLabelText('Title'), 'Cook 0171 2345678 from 01.03.2027');
+  await press('checkbox', 'trades');
+  await press('button', 'Save');
+  expect(screen.getByText(/^“0171 2345678” looks like a phone number/)).toBeOnTheScreen();
+
+  await press('button', 'Remove number');
+  expect(screen.queryByText(/phone number/)).toBeNull();
+  await press('button', 'Save');
+  expect(onSave).toHaveBeenCalledWith({ title: 'Cook from 01.03.2027', areas: ['trades'] });
 });

@@ -5,6 +5,7 @@ import {
   type FieldValues,
   useController,
 } from 'react-hook-form';
+import { type Correction, usePhoneRefusal } from '@/lib/translations/phone-refusal';
 import { useProblemText } from '@/lib/translations/problem-text';
 
 export interface FormBinding<Values extends FieldValues, Output> {
@@ -15,8 +16,14 @@ export interface FormBinding<Values extends FieldValues, Output> {
 /** A form's field, with its problem in the user's language. */
 export function useFormField<Values extends FieldValues, Output>(
   binding: FormBinding<Values, Output>,
-): ControllerRenderProps<Values> & { error: string | undefined } {
+): ControllerRenderProps<Values> & { error: string | undefined; correction: Correction | undefined } {
   const { field, fieldState } = useController(binding);
   const problemText = useProblemText();
-  return { ...field, error: fieldState.error && problemText(fieldState.error.message ?? 'invalid') };
+  const problem = fieldState.error && (fieldState.error.message ?? 'invalid');
+  const phoneRefusal = usePhoneRefusal(problem === 'phone_number' ? String(field.value) : '');
+  return {
+    ...field,
+    error: phoneRefusal?.message ?? problemText(problem),
+    correction: phoneRefusal?.correction,
+  };
 }
