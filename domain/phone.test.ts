@@ -1,4 +1,3 @@
-import fc from 'fast-check';
 import { getCountries, getExampleNumber } from 'libphonenumber-js';
 import examples from 'libphonenumber-js/mobile/examples';
 import { describe, expect, it } from 'vitest';
@@ -114,13 +113,10 @@ describe('containsPhoneNumber', () => {
   });
 
   it('finds a number right beside another figure', () => {
-    fc.assert(
-      fc.property(fc.constantFrom(...NUMBERS), fc.constantFrom(...OTHER_FIGURES), (number, figure) => {
-        expect(containsPhoneNumber(`${figure} ${number}`)).toBe(true);
-        expect(containsPhoneNumber(`${number} ${figure}`)).toBe(true);
-      }),
-      { seed: 1, numRuns: 500 },
+    const pairs = NUMBERS.flatMap((number) =>
+      OTHER_FIGURES.flatMap((figure) => [`${figure} ${number}`, `${number} ${figure}`]),
     );
+    expect(pairs.filter((pair) => !containsPhoneNumber(pair))).toEqual([]);
   });
 
   it('makes no number out of two figures in a row', () => {

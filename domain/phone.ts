@@ -17,13 +17,13 @@ const HOUR = String.raw`(?:[01]?\d|2[0-4])`;
 const CLOCK = String.raw`${HOUR}[0-5][05]`;
 const AMOUNT = String.raw`(?:[1-9]\d{0,2}(?:[ .,'’]\d{3})|\d{1,6})(?:[.,]\d\d?)?`;
 const CURRENCY = String.raw`€|(?:euro?|chf)\b`;
-const UNIT = String.raw`${CURRENCY}|%|(?:brutto|netto|km|kg|uhr|std|stunden|tage)\b`;
+const UNIT = String.raw`(?:${CURRENCY})(?! ?\d)|%|(?:brutto|netto|km|kg|uhr|std|stunden|tage)\b`;
 
 /** Figures that are never part of a phone number. */
 const CLEAR_FIGURE = [
   String.raw`(?:${DAY}\.? ?[/-] ?)?${DAY}[./-] ?${MONTH}[./-] ?${YEAR}`, // 01.03.2027, 02-05.03.2027
   String.raw`${AMOUNT}(?: ?- ?${AMOUNT})? ?(?:${UNIT})`, // 43650-48000 €, 100 km
-  String.raw`(?:${CURRENCY}) ?${AMOUNT} ?- ?${AMOUNT}`, // CHF 43650-48000
+  String.raw`(?:${CURRENCY}) ?(?!0)${AMOUNT} ?- ?${AMOUNT}`, // CHF 43650-48000
   String.raw`${HOUR}:[0-5]\d|\d{1,5},\d\d?`, // 06:00, 14,05
 ].join('|');
 
@@ -37,7 +37,7 @@ const FIGURE = [
   String.raw`${HOUR}\.[0-5]\d|${CLOCK} ?- ?${CLOCK}`, // 06.00, 0800-1630
   String.raw`${HOUR} ?- ?${HOUR}(?![.:]\d)`, // 06-14
   String.raw`[1-9]\d{0,2}(?:[.,'’]\d{3})+`, // 2.050
-  String.raw`0\d{4}(?:[ /-]+0\d{4})+`, // 01067-01099
+  String.raw`0\d{4}(?:[ /-]+0\d{4})+(?! [1-9]\d{3})`, // 01067-01099
   String.raw`(?:DE|AT|CH|LI)\d\d(?: \d{4}){4}(?: \d\d?)?`, // an IBAN
 ].join('|');
 
@@ -48,6 +48,8 @@ const STARTS_WITH = {
   figureOrNumber: new RegExp(String.raw`^(?:(?:${FIGURE})(?!\d)|0(?:[ /-]*\d){7})`, 'i'),
 };
 const DIGIT_GROUPS = new RegExp(String.raw`^\+?(?:[ ./()_*|·-]{0,5}\d+){1,${MAX_DIGITS.dialable}}`);
+/** Whoever writes seven digits in one block does not go on after a space. */
+const ENDS_UNGROUPED = /\D\d{7,}$/;
 /** "0600 1400" and "0815/2027" are as long as the shortest numbers. */
 const LOOKALIKE = new RegExp(String.raw`^(?:(?:(?=\d{4})${CLOCK}(?:[ /]+|$))+|\d{4}/20[2-9]\d)$`);
 
@@ -73,7 +75,8 @@ function leadingDigits(text: string): string {
   for (const group of groups) {
     const next = text.slice(taken.length + group.search(/\d/));
     const ending = STARTS_WITH[nationalLength(taken) < MAX_DIGITS.mobile ? 'clearFigure' : 'figureOrNumber'];
-    if (group.includes(' ') && (ending.test(next) || nationalLength(taken + group) > MAX_DIGITS.usual)) break;
+    const isComplete = ENDS_UNGROUPED.test(taken) || nationalLength(taken + group) > MAX_DIGITS.usual;
+    if (group.includes(' ') && (isComplete || ending.test(next))) break;
     if (nationalLength(taken + group) > MAX_DIGITS.dialable) break;
     taken += group;
   }
