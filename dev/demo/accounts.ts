@@ -9,7 +9,7 @@ import { reencodeLogo, setLogo } from '@/server/features/companies/logo';
 import { locate } from '@/server/features/places/locate';
 import { saveProfile } from '@/server/features/profiles/profile';
 import { validate } from '@/server/validate';
-import type { Work } from '@/server/work';
+import type { Transaction } from '@/server/transaction';
 import { drawLogo, type Logo } from './logos';
 
 export interface DemoCompany {
@@ -25,21 +25,21 @@ export interface DemoSeeker extends Pick<ProfileInput, 'firstName' | 'skills' | 
   address: string;
 }
 
-async function addUser({ db, now }: Work, email: string, role: Role): Promise<Actor> {
+async function addUser({ db, now }: Transaction, email: string, role: Role): Promise<Actor> {
   const user = { email, role, locale: 'de' as const, notifyByEmail: false, createdAt: now };
   return only(await db.insert(users).values(user).returning({ id: users.id, role: users.role }));
 }
 
-export async function addEmployer(work: Work, { email, logo, ...company }: DemoCompany): Promise<Actor> {
-  const employer = await addUser(work, email, 'employer');
-  await saveCompany(work, employer.id, validate(companySchema, company));
-  if (logo) await setLogo(work, employer.id, await reencodeLogo(await drawLogo(logo)));
+export async function addEmployer(tx: Transaction, { email, logo, ...company }: DemoCompany): Promise<Actor> {
+  const employer = await addUser(tx, email, 'employer');
+  await saveCompany(tx, employer.id, validate(companySchema, company));
+  if (logo) await setLogo(tx, employer.id, await reencodeLogo(await drawLogo(logo)));
   return employer;
 }
 
-export async function addSeeker(work: Work, { email, address, ...profile }: DemoSeeker): Promise<Actor> {
-  const seeker = await addUser(work, email, 'seeker');
+export async function addSeeker(tx: Transaction, { email, address, ...profile }: DemoSeeker): Promise<Actor> {
+  const seeker = await addUser(tx, email, 'seeker');
   const { label: placeLabel, ...home } = locate({ address });
-  await saveProfile(work, seeker.id, validate(profileSchema, { ...profile, ...home, placeLabel }));
+  await saveProfile(tx, seeker.id, validate(profileSchema, { ...profile, ...home, placeLabel }));
   return seeker;
 }

@@ -3,7 +3,7 @@ import { jobSchema } from '@/domain/schemas/job';
 import type { Actor } from '@/server/access/sessions';
 import { createJob } from '@/server/features/jobs/edit-job';
 import { validate } from '@/server/validate';
-import type { Work } from '@/server/work';
+import type { Transaction } from '@/server/transaction';
 import { addEmployer, type DemoCompany } from './accounts';
 import hospitality from './ads/hospitality.json';
 import logistics from './ads/logistics.json';
@@ -40,19 +40,19 @@ function hoursSinceFirstApplication(title: string): number {
 }
 
 /** Posts every ad around the cities, the same way each time. Gives the jobs in Berlin, where the stories play. */
-export async function addMarket(work: Work): Promise<PostedJob[]> {
+export async function addMarket(tx: Transaction): Promise<PostedJob[]> {
   const random = randomLcg(0.5);
   const inBerlin: PostedJob[] = [];
   for (const [area, companies] of Object.entries(COMPANIES_BY_AREA)) {
     for (const { ads, ...company } of companies) {
-      const employer = await addEmployer(atSignUp(work), company);
+      const employer = await addEmployer(atSignUp(tx), company);
       for (const { pay, ...fields } of ads) {
         const ad = validate(jobSchema, { ...fields, area });
         for (const { label: address, lat, lng, country, seenFrom } of pickSites(random)) {
           const isInBerlin = seenFrom.includes('Berlin');
           const age = random() ** 2 * AGE_SPREAD + (isInBerlin ? hoursSinceFirstApplication(ad.title) : 0);
           const job = { ...ad, address, lat, lng, payText: payText(pay, country) };
-          const { id, title } = await createJob(earlier(work, age), employer.id, job);
+          const { id, title } = await createJob(earlier(tx, age), employer.id, job);
           if (isInBerlin) inBerlin.push({ id, title, employer });
         }
       }

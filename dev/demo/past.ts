@@ -1,13 +1,13 @@
 import { subHours } from 'date-fns/subHours';
-import type { Work } from '@/server/work';
+import type { Transaction } from '@/server/transaction';
 
 export const DAY = 24;
 
 /** The same transaction, as if it ran that many hours ago. */
-export function earlier(work: Work, hours: number): Work {
-  return { ...work, now: subHours(work.now, hours).toISOString() };
+export function earlier(tx: Transaction, hours: number): Transaction {
+  return { ...tx, now: subHours(tx.now, hours).toISOString() };
 }
 
-export function atSignUp(work: Work): Work {
-  return earlier(work, 60 * DAY);
+export function atSignUp(tx: Transaction): Transaction {
+  return earlier(tx, 60 * DAY);
 }

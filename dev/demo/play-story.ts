@@ -11,39 +11,39 @@ import { markRead } from '@/server/features/chat/mark-read';
 import { sendMessage } from '@/server/features/chat/send-message';
 import { swipe } from '@/server/features/swipes/swipe';
 import { validate } from '@/server/validate';
-import type { Work } from '@/server/work';
+import type { Transaction } from '@/server/transaction';
 import type { PostedJob } from './market';
 import { earlier } from './past';
 import type { ChatLine, Story } from './stories';
 
-function proposal({ now }: Work, place: string): InterviewProposal {
+function proposal({ now }: Transaction, place: string): InterviewProposal {
   const slot = (workdays: number, hour: number): string =>
     setHours(addBusinessDays(startOfDay(now), workdays), hour).toISOString();
   return { step: 'proposal', place, times: [slot(3, 10), slot(4, 14), slot(6, 9)] };
 }
 
 async function playChat(
-  work: Work,
+  tx: Transaction,
   parties: Record<Role, Actor>,
   conversationId: string,
   lines: ChatLine[],
 ): Promise<void> {
   for (const { from, at, body, unread, interviewAt } of lines) {
-    const interview = interviewAt && proposal(work, interviewAt);
+    const interview = interviewAt && proposal(tx, interviewAt);
     const input = validate(messageSchema, { conversationId, body, interview, clientId: randomUUID() });
-    const then = earlier(work, at);
+    const then = earlier(tx, at);
     const { seq } = await sendMessage(then, parties[from], input);
     if (!unread) await markRead(then, parties[OTHER_ROLE[from]], { conversationId, upTo: seq });
   }
 }
 
 export async function playStory(
-  work: Work,
+  tx: Transaction,
   seeker: Actor,
   { id: jobId, employer }: PostedJob,
   story: Story,
 ): Promise<void> {
-  const onApplying = earlier(work, story.applied);
+  const onApplying = earlier(tx, story.applied);
   const { applicationId } = await swipe(onApplying, seeker.id, {
     jobId,
     direction: 'right',
@@ -51,11 +51,11 @@ export async function playStory(
   });
   if (!applicationId) throw new Error(`${story.seeker} could not apply to "${story.job}".`);
   if (story.seen)
-    await markApplicantsSeen(earlier(work, story.applied - 1), employer.id, jobId, [applicationId]);
+    await markApplicantsSeen(earlier(tx, story.applied - 1), employer.id, jobId, [applicationId]);
   if (!story.outcome) return;
 
   const { at, ...outcome } = story.outcome;
   const decider = outcome.status === 'withdrawn' ? seeker : employer;
-  const { conversationId } = await decide(earlier(work, at), decider, applicationId, outcome);
-  if (conversationId && story.chat) await playChat(work, { seeker, employer }, conversationId, story.chat);
+  const { conversationId } = await decide(earlier(tx, at), decider, applicationId, outcome);
+  if (conversationId && story.chat) await playChat(tx, { seeker, employer }, conversationId, story.chat);
 }

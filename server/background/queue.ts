@@ -1,7 +1,7 @@
 import { count, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 import { prepared } from '@/server/db/client';
 import { given } from '@/server/db/sql';
-import type { Work } from '@/server/work';
+import type { Transaction } from '@/server/transaction';
 
 /** The background tasks that a request can queue, with their payloads. */
 export interface QueuedTasks {
@@ -33,7 +33,7 @@ const addJobs = prepared((db) =>
 
 /** Queues in the caller's transaction, so a job exists exactly if its event does. */
 export async function enqueue<Task extends keyof QueuedTasks>(
-  { db }: Work,
+  { db }: Transaction,
   task: Task,
   jobs: QueuedJob<QueuedTasks[Task]>[],
 ): Promise<void> {
@@ -48,7 +48,7 @@ export async function enqueue<Task extends keyof QueuedTasks>(
 }
 
 /** Takes back the waiting jobs of any task that were queued under this key. */
-export async function dequeue({ db }: Work, key: string): Promise<void> {
+export async function dequeue({ db }: Transaction, key: string): Promise<void> {
   await db.execute(sql`
     select count(graphile_worker.remove_job(key)) from graphile_worker.jobs
     where split_part(key, ':', 2) = ${key}`);

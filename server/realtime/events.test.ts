@@ -3,7 +3,7 @@ import { Refusal } from '@/server/errors';
 import { allDelivered } from '@/server/testing/events';
 import { applyTo, newApplication, newSeeker, postJob, say, signIn } from '@/server/testing/people';
 import { testServer } from '@/server/testing/test-server';
-import { transact } from '@/server/work';
+import { transact } from '@/server/transaction';
 
 const server = testServer();
 

@@ -8,7 +8,7 @@ import type { Db } from '@/server/db/client';
 import { companies, logos } from '@/server/db/schema/profiles';
 import { only } from '@/server/db/sql';
 import { Refusal } from '@/server/errors';
-import type { Work } from '@/server/work';
+import type { Transaction } from '@/server/transaction';
 import { companyFields, lockCompany } from './company';
 
 // No decoder but those of the three formats ever sees an upload.
@@ -30,13 +30,13 @@ export async function reencodeLogo(upload: Buffer): Promise<Buffer> {
   }
 }
 
-export async function setLogo(work: Work, ownerUserId: string, image: Buffer | null): Promise<Company> {
-  const { db } = work;
-  const { id: companyId } = await lockCompany(work, ownerUserId, 'no key update');
+export async function setLogo(tx: Transaction, ownerUserId: string, image: Buffer | null): Promise<Company> {
+  const { db } = tx;
+  const { id: companyId } = await lockCompany(tx, ownerUserId, 'no key update');
   const id = randomUUID();
   await db.delete(logos).where(eq(logos.companyId, companyId));
   if (image) await db.insert(logos).values({ id, companyId, image });
-  work.emit([ownerUserId], 'data:stale', { topic: 'account' });
+  tx.emit([ownerUserId], 'data:stale', { topic: 'account' });
   return only(
     await db
       .update(companies)

@@ -1,22 +1,22 @@
 import { companySchema } from '@/domain/schemas/company';
 import { FileReply, type Route, route } from '@/server/http/route';
-import { transactAs } from '@/server/work';
+import { transactAs } from '@/server/transaction';
 import { saveCompany } from './company';
 import { readLogo, reencodeLogo, setLogo } from './logo';
 
 export const companyRoutes: Route[] = [
   route('PUT /me/company', { for: 'employer', body: companySchema }, ({ ctx, user, body }) =>
-    transactAs(ctx, user, (work) => saveCompany(work, user.id, body)),
+    transactAs(ctx, user, (tx) => saveCompany(tx, user.id, body)),
   ),
 
   route('PUT /me/company/logo', { for: 'employer', body: 'image' }, async ({ ctx, user, body }) => {
     await ctx.rateLimits.logosOfUser(user.id);
     const image = await reencodeLogo(body);
-    return transactAs(ctx, user, (work) => setLogo(work, user.id, image));
+    return transactAs(ctx, user, (tx) => setLogo(tx, user.id, image));
   }),
 
   route('DELETE /me/company/logo', { for: 'employer' }, ({ ctx, user }) =>
-    transactAs(ctx, user, (work) => setLogo(work, user.id, null)),
+    transactAs(ctx, user, (tx) => setLogo(tx, user.id, null)),
   ),
 
   // Public, since an image tag sends no token. The id is random and changes with each upload.

@@ -10,7 +10,7 @@ import type { Realtime } from './realtime/realtime';
 type Effect = () => unknown;
 
 /** One transaction. Its events and effects go out after the commit, and never after a rollback. */
-export interface Work {
+export interface Transaction {
   ctx: Context;
   db: Db;
   now: string;
@@ -19,15 +19,15 @@ export interface Work {
   afterCommit: (effect: Effect) => void;
 }
 
-type Task<T> = (work: Work) => Promise<T>;
+type Task<T> = (tx: Transaction) => Promise<T>;
 
 const DEADLOCK_RETRIES = 2;
 const EFFECTS_AT_ONCE = 10;
 
 async function attempt<T>(ctx: Context, task: Task<T>): Promise<{ result: T; effects: Effect[] }> {
   const effects: Effect[] = [];
-  const afterCommit: Work['afterCommit'] = (effect) => effects.push(effect);
-  const emit: Work['emit'] = (userIds, event, payload) =>
+  const afterCommit: Transaction['afterCommit'] = (effect) => effects.push(effect);
+  const emit: Transaction['emit'] = (userIds, event, payload) =>
     afterCommit(() => ctx.realtime.emit(userIds, event, payload));
 
   // Drizzle's own transaction() never gives its connection back when BEGIN fails.
@@ -83,9 +83,9 @@ const holdAccount = prepared((db) =>
 
 /** A transaction that a deletion, suspension or block of this user must wait for, so it leaves nothing behind. */
 export function transactAs<T>(ctx: Context, user: { id: string }, task: Task<T>): Promise<T> {
-  return transact(ctx, async (work) => {
-    const [live] = await holdAccount(work.db).execute({ id: user.id });
+  return transact(ctx, async (tx) => {
+    const [live] = await holdAccount(tx.db).execute({ id: user.id });
     if (!live) throw new Refusal('unauthorized');
-    return task(work);
+    return task(tx);
   });
 }
