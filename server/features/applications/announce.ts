@@ -2,7 +2,7 @@ import { addMinutes } from 'date-fns/addMinutes';
 import type { ApplicationStatus, NoticeKind } from '@/domain/vocabulary';
 import { enqueue } from '@/server/background/queue';
 import { type Notice, notify } from '@/server/features/notifications/notify';
-import type { Work } from '@/server/work';
+import type { Transaction } from '@/server/transaction';
 import type { ChangedApplication } from './application';
 
 const NOTICE_OF_STATUS: Record<ApplicationStatus, NoticeKind | null> = {
@@ -27,20 +27,20 @@ function noticeOf({
   return kind ? [{ userId, subjectId: id, payload: { kind, jobId, jobTitle, conversationId } }] : [];
 }
 
-export function showChanges(work: Work, changes: ChangedApplication[]): void {
+export function showChanges(tx: Transaction, changes: ChangedApplication[]): void {
   for (const { employerUserId, jobTitle, ...application } of changes) {
-    work.emit([application.seekerId, employerUserId], 'application:update', application);
+    tx.emit([application.seekerId, employerUserId], 'application:update', application);
   }
 }
 
-export async function announceStatus(work: Work, changes: ChangedApplication[]): Promise<void> {
-  showChanges(work, changes);
-  await notify(work, changes.flatMap(noticeOf));
+export async function announceStatus(tx: Transaction, changes: ChangedApplication[]): Promise<void> {
+  showChanges(tx, changes);
+  await notify(tx, changes.flatMap(noticeOf));
   const companyIds = new Set(changes.flatMap(({ companyId }) => companyId ?? []));
   // A burst of answers is rated once, and no run with older figures can overtake a later one.
-  const runAt = addMinutes(work.now, 1);
+  const runAt = addMinutes(tx.now, 1);
   await enqueue(
-    work,
+    tx,
     'rate_reply_speed',
     [...companyIds].map((companyId) => ({ payload: { companyId }, key: companyId, runAt })),
   );

@@ -16,7 +16,7 @@ import { applications } from '@/server/db/schema/applications';
 import { seekerProfiles } from '@/server/db/schema/profiles';
 import { isAnyOf } from '@/server/db/sql';
 import { requireOwnJob } from '@/server/features/jobs/postings';
-import type { Work } from '@/server/work';
+import type { Transaction } from '@/server/transaction';
 import { showChanges } from './announce';
 import { applicationFields, changedApplicationFields, isUnseenApplicant } from './application';
 import { settle } from './settle';
@@ -90,7 +90,7 @@ export async function readSeeker(
 
 /** Locks the job, so that two changes to many of its applications cannot deadlock. */
 async function ownApplicants(
-  { db }: Work,
+  { db }: Transaction,
   employerId: string,
   jobId: string,
   applicationIds: string[],
@@ -100,17 +100,17 @@ async function ownApplicants(
 }
 
 export async function markApplicantsSeen(
-  work: Work,
+  tx: Transaction,
   employerId: string,
   jobId: string,
   applicationIds: string[],
 ): Promise<void> {
-  const which = await ownApplicants(work, employerId, jobId, applicationIds);
+  const which = await ownApplicants(tx, employerId, jobId, applicationIds);
   showChanges(
-    work,
-    await work.db
+    tx,
+    await tx.db
       .update(applications)
-      .set({ seenAt: work.now })
+      .set({ seenAt: tx.now })
       .where(and(which, isUnseenApplicant))
       .returning(changedApplicationFields),
   );
@@ -118,14 +118,14 @@ export async function markApplicantsSeen(
 
 /** Declines those that are still pending, and gives all that are declined now. */
 export async function declineMany(
-  work: Work,
+  tx: Transaction,
   employerId: string,
   jobId: string,
   { applicationIds, reason }: DeclineManyInput,
 ): Promise<Application[]> {
-  const which = await ownApplicants(work, employerId, jobId, applicationIds);
-  await settle(work, which, { status: 'declined', declineReason: reason });
-  return work.db
+  const which = await ownApplicants(tx, employerId, jobId, applicationIds);
+  await settle(tx, which, { status: 'declined', declineReason: reason });
+  return tx.db
     .select(applicationFields)
     .from(applications)
     .where(and(which, eq(applications.status, 'declined')));

@@ -6,7 +6,7 @@ import { jobs } from '@/server/db/schema/jobs';
 import { seekerProfiles } from '@/server/db/schema/profiles';
 import { Refusal } from '@/server/errors';
 import { score, skillFitFields } from '@/server/features/discover/score';
-import type { Work } from '@/server/work';
+import type { Transaction } from '@/server/transaction';
 import { announceStatus } from './announce';
 import { changedApplicationFields } from './application';
 
@@ -17,8 +17,8 @@ interface Applying {
 }
 
 /** Does nothing if the seeker has ever applied to this job. */
-export async function apply(work: Work, { seekerId, home, jobId }: Applying): Promise<void> {
-  const { db, now } = work;
+export async function apply(tx: Transaction, { seekerId, home, jobId }: Applying): Promise<void> {
+  const { db, now } = tx;
   const [job] = await db
     .select({
       position: { lat: jobs.lat, lng: jobs.lng },
@@ -40,5 +40,5 @@ export async function apply(work: Work, { seekerId, home, jobId }: Applying): Pr
     .values({ ...match, seekerId, jobId, distanceKm: coarseKm, createdAt: now, updatedAt: now })
     .onConflictDoNothing()
     .returning(changedApplicationFields);
-  await announceStatus(work, created);
+  await announceStatus(tx, created);
 }

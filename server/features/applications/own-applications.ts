@@ -8,7 +8,7 @@ import { keyset, toPage } from '@/server/db/paging';
 import { applications } from '@/server/db/schema/applications';
 import { jobs } from '@/server/db/schema/jobs';
 import { companies } from '@/server/db/schema/profiles';
-import type { Work } from '@/server/work';
+import type { Transaction } from '@/server/transaction';
 import { applicationFields } from './application';
 
 const latestChangeFirst = keyset(applications.updatedAt, applications.id);
@@ -39,7 +39,7 @@ export async function listOwnApplications(
   );
 }
 
-export async function markNewsSeen({ db, emit }: Work, seekerId: string): Promise<void> {
+export async function markNewsSeen({ db, emit }: Transaction, seekerId: string): Promise<void> {
   const { rowCount } = await db
     .update(applications)
     .set({ hasNews: false })

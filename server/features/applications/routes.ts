@@ -6,7 +6,7 @@ import {
 } from '@/domain/schemas/application';
 import { pageQuerySchema } from '@/domain/schemas/paging';
 import { type Route, route } from '@/server/http/route';
-import { transactAs } from '@/server/work';
+import { transactAs } from '@/server/transaction';
 import { declineMany, listApplicants, markApplicantsSeen, readSeeker } from './applicants';
 import { listOwnApplications, markNewsSeen } from './own-applications';
 import { decide } from './settle';
@@ -17,24 +17,22 @@ export const applicationRoutes: Route[] = [
   ),
 
   route('POST /applications/seen', { for: 'seeker' }, ({ ctx, user }) =>
-    transactAs(ctx, user, (work) => markNewsSeen(work, user.id)),
+    transactAs(ctx, user, (tx) => markNewsSeen(tx, user.id)),
   ),
 
   route('POST /applications/:id/withdraw', { for: 'seeker' }, ({ ctx, user, id }) =>
-    transactAs(ctx, user, (work) => decide(work, user, id, { status: 'withdrawn' })),
+    transactAs(ctx, user, (tx) => decide(tx, user, id, { status: 'withdrawn' })),
   ),
 
   route('POST /applications/:id/accept', { for: 'employer' }, ({ ctx, user, id }) =>
-    transactAs(ctx, user, (work) => decide(work, user, id, { status: 'matched' })),
+    transactAs(ctx, user, (tx) => decide(tx, user, id, { status: 'matched' })),
   ),
 
   route(
     'POST /applications/:id/decline',
     { for: 'employer', body: declineSchema },
     ({ ctx, user, id, body }) =>
-      transactAs(ctx, user, (work) =>
-        decide(work, user, id, { status: 'declined', declineReason: body.reason }),
-      ),
+      transactAs(ctx, user, (tx) => decide(tx, user, id, { status: 'declined', declineReason: body.reason })),
   ),
 
   route(
@@ -47,14 +45,14 @@ export const applicationRoutes: Route[] = [
     'POST /jobs/:id/applicants/seen',
     { for: 'employer', body: seenApplicantsSchema },
     ({ ctx, user, id, body }) =>
-      transactAs(ctx, user, (work) => markApplicantsSeen(work, user.id, id, body.applicationIds)),
+      transactAs(ctx, user, (tx) => markApplicantsSeen(tx, user.id, id, body.applicationIds)),
   ),
 
   route(
     'POST /jobs/:id/applicants/decline',
     { for: 'employer', body: declineManySchema },
     async ({ ctx, user, id, body }) => ({
-      items: await transactAs(ctx, user, (work) => declineMany(work, user.id, id, body)),
+      items: await transactAs(ctx, user, (tx) => declineMany(tx, user.id, id, body)),
     }),
   ),
 

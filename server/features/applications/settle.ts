@@ -7,7 +7,7 @@ import type { Actor } from '@/server/access/sessions';
 import { applications } from '@/server/db/schema/applications';
 import { conversations } from '@/server/db/schema/chat';
 import { Refusal } from '@/server/errors';
-import type { Work } from '@/server/work';
+import type { Transaction } from '@/server/transaction';
 import { announceStatus } from './announce';
 import {
   applicationFields,
@@ -22,7 +22,7 @@ interface Outcome {
   declineReason?: DeclineReason | null;
 }
 
-async function openChat({ db, now }: Work, match: ChangedApplication): Promise<ChangedApplication> {
+async function openChat({ db, now }: Transaction, match: ChangedApplication): Promise<ChangedApplication> {
   const { id: applicationId, jobId, seekerId, employerUserId } = match;
   const id = randomUUID();
   await db
@@ -32,36 +32,36 @@ async function openChat({ db, now }: Work, match: ChangedApplication): Promise<C
 }
 
 /** The only way out of "pending". Of racing outcomes the first commit wins, since the others then find no row. */
-export async function settle(work: Work, which: SQL, outcome: Outcome): Promise<void> {
+export async function settle(tx: Transaction, which: SQL, outcome: Outcome): Promise<void> {
   const { status } = outcome;
   const isAnswer = status === 'matched' || status === 'declined';
-  const settled = await work.db
+  const settled = await tx.db
     .update(applications)
     .set({
       ...outcome,
       ...(status !== 'matched' && CONCEALED),
-      ...(isAnswer && { seenAt: sql`coalesce(${applications.seenAt}, ${work.now})` }),
+      ...(isAnswer && { seenAt: sql`coalesce(${applications.seenAt}, ${tx.now})` }),
       hasNews: status !== 'withdrawn',
-      updatedAt: work.now,
+      updatedAt: tx.now,
     })
     .where(and(which, isPending))
     .returning(changedApplicationFields);
   await announceStatus(
-    work,
-    status === 'matched' ? await Promise.all(settled.map((match) => openChat(work, match))) : settled,
+    tx,
+    status === 'matched' ? await Promise.all(settled.map((match) => openChat(tx, match))) : settled,
   );
 }
 
 /** Repeating the outcome that won succeeds; any other is a conflict. */
 export async function decide(
-  work: Work,
+  tx: Transaction,
   user: Actor,
   applicationId: string,
   outcome: Outcome,
 ): Promise<Application> {
   const which = sql`${eq(applications.id, applicationId)} and ${isPartyToApplication(user)}`;
-  await settle(work, which, outcome);
-  const application = orForbidden(await work.db.select(applicationFields).from(applications).where(which));
+  await settle(tx, which, outcome);
+  const application = orForbidden(await tx.db.select(applicationFields).from(applications).where(which));
   if (application.status !== outcome.status) throw new Refusal('already_decided');
   return application;
 }

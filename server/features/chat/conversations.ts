@@ -12,7 +12,7 @@ import { jobs } from '@/server/db/schema/jobs';
 import { companies, seekerProfiles } from '@/server/db/schema/profiles';
 import { isAnyOf } from '@/server/db/sql';
 import { CONCEALED } from '@/server/features/applications/skill-fit';
-import type { Work } from '@/server/work';
+import type { Transaction } from '@/server/transaction';
 
 const latestFirst = keyset(conversations.lastMessageAt, conversations.id);
 
@@ -83,7 +83,7 @@ export async function readConversation(db: Db, user: Actor, id: string): Promise
 }
 
 /** Tells both sides again where a chat had ended before, so that they also learn of a deletion. */
-export async function endConversations({ db, emit }: Work, which: SQL): Promise<void> {
+export async function endConversations({ db, emit }: Transaction, which: SQL): Promise<void> {
   const ended = await db.update(conversations).set({ active: false }).where(which).returning();
   const applicationIds = ended.flatMap(({ applicationId }) => applicationId ?? []);
   await db.update(applications).set(CONCEALED).where(isAnyOf(applications.id, applicationIds));

@@ -7,7 +7,7 @@ import type { Db } from '@/server/db/client';
 import { messages } from '@/server/db/schema/chat';
 import { Refusal } from '@/server/errors';
 import { invalidInput } from '@/server/validate';
-import type { Work } from '@/server/work';
+import type { Transaction } from '@/server/transaction';
 
 const inUtc = (time: string): string => new Date(time).toISOString();
 
@@ -24,7 +24,7 @@ async function openProposal(db: Db, conversationId: string, seq: number): Promis
 
 /** The employer proposes, and the seeker answers the latest proposal once. Gives the step as it is stored. */
 export async function checkInterviewStep(
-  { db, now }: Work,
+  { db, now }: Transaction,
   sender: Actor,
   conversationId: string,
   input: NonNullable<MessageInput['interview']>,

@@ -3,11 +3,15 @@ import type { ReadMark } from '@/domain/schemas/chat';
 import { orForbidden } from '@/server/access/policy';
 import type { Actor } from '@/server/access/sessions';
 import { conversations, messages } from '@/server/db/schema/chat';
-import type { Work } from '@/server/work';
+import type { Transaction } from '@/server/transaction';
 import { lockConversation } from './lock-conversation';
 
 /** Gives the reader's mark, which only rises and never passes the last message. */
-export async function markRead({ db, now, emit }: Work, reader: Actor, mark: ReadMark): Promise<number> {
+export async function markRead(
+  { db, now, emit }: Transaction,
+  reader: Actor,
+  mark: ReadMark,
+): Promise<number> {
   const { conversationId } = mark;
   const conversation = orForbidden(await lockConversation(db, reader, conversationId));
   const readUpTo = `${reader.role}ReadUpTo` as const;

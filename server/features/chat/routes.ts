@@ -2,7 +2,7 @@ import { messageSchema, messagesQuerySchema, readMarkSchema } from '@/domain/sch
 import { pageQuerySchema } from '@/domain/schemas/paging';
 import { FileReply, type Route, route } from '@/server/http/route';
 import { type SocketEvent, socketEvent } from '@/server/realtime/socket-event';
-import { transact, transactAs } from '@/server/work';
+import { transact, transactAs } from '@/server/transaction';
 import { interviewCalendar } from './calendar';
 import { endConversations, isOwnConversation, listConversations, readConversation } from './conversations';
 import { listMessages } from './history';
@@ -19,9 +19,9 @@ export const chatRoutes: Route[] = [
   ),
 
   route('POST /conversations/:id/end', { for: 'signed-in' }, ({ ctx, user, id }) =>
-    transactAs(ctx, user, async (work) => {
-      await endConversations(work, isOwnConversation(user, id));
-      return readConversation(work.db, user, id);
+    transactAs(ctx, user, async (tx) => {
+      await endConversations(tx, isOwnConversation(user, id));
+      return readConversation(tx.db, user, id);
     }),
   ),
 
@@ -45,10 +45,10 @@ export const chatRoutes: Route[] = [
 // The conversation's own lock lines these up with a deletion, so they need none on the account.
 export const chatEvents: SocketEvent[] = [
   socketEvent('message:send', messageSchema, async (ctx, user, input) => ({
-    message: await transact(ctx, (work) => sendMessage(work, user, input)),
+    message: await transact(ctx, (tx) => sendMessage(tx, user, input)),
   })),
 
   socketEvent('message:read', readMarkSchema, async (ctx, user, mark) => ({
-    upTo: await transact(ctx, (work) => markRead(work, user, mark)),
+    upTo: await transact(ctx, (tx) => markRead(tx, user, mark)),
   })),
 ];

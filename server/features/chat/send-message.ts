@@ -10,7 +10,7 @@ import { conversations, messages } from '@/server/db/schema/chat';
 import { given, only } from '@/server/db/sql';
 import { Refusal } from '@/server/errors';
 import { notify } from '@/server/features/notifications/notify';
-import type { Work } from '@/server/work';
+import type { Transaction } from '@/server/transaction';
 import { checkInterviewStep } from './interview';
 import { lockConversation } from './lock-conversation';
 
@@ -48,8 +48,8 @@ const append = prepared((db) => {
     .prepare('append_message');
 });
 
-export async function sendMessage(work: Work, sender: Actor, input: MessageInput): Promise<Message> {
-  const { db, now } = work;
+export async function sendMessage(tx: Transaction, sender: Actor, input: MessageInput): Promise<Message> {
+  const { db, now } = tx;
   const { conversationId, clientId } = input;
   const locked = await lockConversation(db, sender, conversationId);
 
@@ -59,7 +59,7 @@ export async function sendMessage(work: Work, sender: Actor, input: MessageInput
   const conversation = orForbidden(locked);
   if (!conversation.active) throw new Refusal('conversation_ended');
   const interview =
-    input.interview && (await checkInterviewStep(work, sender, conversationId, input.interview));
+    input.interview && (await checkInterviewStep(tx, sender, conversationId, input.interview));
 
   const seq = conversation.lastSeq + 1;
   // The clock was read before the lock was won, and times must not run backwards in a chat.
@@ -71,9 +71,9 @@ export async function sendMessage(work: Work, sender: Actor, input: MessageInput
   );
 
   const { seekerId, employerUserId, jobId, jobTitle } = conversation;
-  work.emit([seekerId, employerUserId], 'message:new', message);
+  tx.emit([seekerId, employerUserId], 'message:new', message);
   const userId = sender.role === 'seeker' ? employerUserId : seekerId;
-  await notify(work, [
+  await notify(tx, [
     { userId, subjectId: conversationId, payload: { kind: 'message', jobId, jobTitle, conversationId } },
   ]);
   return message;

@@ -12,7 +12,7 @@ import { conversations } from '@/server/db/schema/chat';
 import { notices } from '@/server/db/schema/notifications';
 import { isAnyOf } from '@/server/db/sql';
 import { layOut } from '@/server/mail/layout';
-import { transact, type Work } from '@/server/work';
+import { transact, type Transaction } from '@/server/transaction';
 import { digestLetter } from './digest-mail';
 import { MINUTES_UNTIL_MAIL, wantsNotice } from './notify';
 import { findUnseen, type Unseen } from './unseen';
@@ -38,9 +38,9 @@ function isAmong(some: NoticeKey[]): (notice: NoticeKey) => boolean {
   return (notice) => keys.has(keyOf(notice));
 }
 
-function queueDigests(work: Work, due: { userId: string; runAt: Date }[]): Promise<void> {
+function queueDigests(tx: Transaction, due: { userId: string; runAt: Date }[]): Promise<void> {
   const jobs = due.map(({ userId, runAt }) => ({ payload: { userId }, key: userId, runAt }));
-  return enqueue(work, 'mail_digest', jobs);
+  return enqueue(tx, 'mail_digest', jobs);
 }
 
 async function forget(db: Db, userId: string, done: NoticeKey[]): Promise<void> {
@@ -49,7 +49,7 @@ async function forget(db: Db, userId: string, done: NoticeKey[]): Promise<void> 
 }
 
 /** Forgets what was seen or is no longer wanted, and gives the rest. */
-async function siftNotices({ db, now }: Work, user: typeof users.$inferSelect): Promise<Unseen[]> {
+async function siftNotices({ db, now }: Transaction, user: typeof users.$inferSelect): Promise<Unseen[]> {
   const noted = await db
     .select({
       kind: notices.kind,
@@ -77,11 +77,11 @@ async function siftNotices({ db, now }: Work, user: typeof users.$inferSelect): 
 }
 
 /** Books the user's one mail of these minutes. If it is too early for one, the task comes again in time. */
-async function claimDigest(work: Work, userId: string): Promise<Digest | undefined> {
-  const { db, now } = work;
+async function claimDigest(tx: Transaction, userId: string): Promise<Digest | undefined> {
+  const { db, now } = tx;
   // The user before the chats, as in every request, and so that two runs cannot both book a mail.
   const [user] = await db.select().from(users).where(eq(users.id, userId)).for('no key update');
-  const unseen = user ? await siftNotices(work, user) : [];
+  const unseen = user ? await siftNotices(tx, user) : [];
   const [oldest] = unseen;
   if (!oldest || !user?.email) return undefined;
 
@@ -90,7 +90,7 @@ async function claimDigest(work: Work, userId: string): Promise<Digest | undefin
     addMinutes(user.lastDigestAt ?? 0, MINUTES_BETWEEN_MAILS),
   ]);
   if (isAfter(dueAt, now)) {
-    await queueDigests(work, [{ userId, runAt: dueAt }]);
+    await queueDigests(tx, [{ userId, runAt: dueAt }]);
     return undefined;
   }
   await db.update(users).set({ lastDigestAt: now }).where(eq(users.id, userId));
@@ -99,7 +99,7 @@ async function claimDigest(work: Work, userId: string): Promise<Digest | undefin
 
 /** Notices are forgotten only once their mail is out, so a failure or a crash drops none. */
 export async function mailDigest(ctx: Context, { userId }: { userId: string }): Promise<void> {
-  const digest = await transact(ctx, (work) => claimDigest(work, userId));
+  const digest = await transact(ctx, (tx) => claimDigest(tx, userId));
   if (!digest) return;
 
   const { config, db, mailer } = ctx;
@@ -120,8 +120,8 @@ export async function mailDigest(ctx: Context, { userId }: { userId: string }): 
 
 /** Queues a mail for each user who has notices and none queued yet. */
 export async function queueMissingDigests(ctx: Context): Promise<void> {
-  await transact(ctx, async (work) => {
-    const waiting = await work.db
+  await transact(ctx, async (tx) => {
+    const waiting = await tx.db
       .select({ userId: notices.userId, since: min(notices.createdAt) })
       .from(notices)
       .where(not(isQueued('mail_digest', notices.userId)))
@@ -129,10 +129,10 @@ export async function queueMissingDigests(ctx: Context): Promise<void> {
       // In one order, since each key is a row lock.
       .orderBy(notices.userId);
     await queueDigests(
-      work,
+      tx,
       waiting.map(({ userId, since }) => ({
         userId,
-        runAt: addMinutes(since ?? work.now, MINUTES_UNTIL_MAIL),
+        runAt: addMinutes(since ?? tx.now, MINUTES_UNTIL_MAIL),
       })),
     );
   });

@@ -7,7 +7,7 @@ import { prepared } from '@/server/db/client';
 import { users } from '@/server/db/schema/accounts';
 import { notices } from '@/server/db/schema/notifications';
 import { given } from '@/server/db/sql';
-import type { Work } from '@/server/work';
+import type { Transaction } from '@/server/transaction';
 
 export const MINUTES_UNTIL_MAIL = 3;
 
@@ -47,7 +47,7 @@ const noteWanted = prepared((db) =>
 );
 
 /** Pushes to those whose settings want it, and notes it for a mail in case it stays unseen. */
-export async function notify(work: Work, due: Notice[]): Promise<void> {
+export async function notify(tx: Transaction, due: Notice[]): Promise<void> {
   if (due.length === 0) return;
   const numbered = due.map(({ userId, subjectId, payload }, index) => ({
     index,
@@ -55,20 +55,20 @@ export async function notify(work: Work, due: Notice[]): Promise<void> {
     subjectId,
     kind: payload.kind,
   }));
-  const minute = startOfMinute(work.now).toISOString();
-  const rows = await noteWanted(work.db).execute({
+  const minute = startOfMinute(tx.now).toISOString();
+  const rows = await noteWanted(tx.db).execute({
     notices: JSON.stringify(numbered),
-    now: work.now,
+    now: tx.now,
     minute,
   });
 
   const wanted = new Set(rows.map(({ index }) => index));
   for (const { userId, payload } of due.filter((_notice, index) => wanted.has(index))) {
-    work.afterCommit(() => work.ctx.push.send(userId, payload));
+    tx.afterCommit(() => tx.ctx.push.send(userId, payload));
   }
   // A minute's notices share one job. Adding a job sends a NOTIFY, and PostgreSQL commits those one at a time.
   if (rows.some(({ needsJob }) => needsJob)) {
     const runAt = addMinutes(minute, MINUTES_UNTIL_MAIL);
-    await enqueue(work, 'queue_digests', [{ payload: {}, key: minute, runAt }]);
+    await enqueue(tx, 'queue_digests', [{ payload: {}, key: minute, runAt }]);
   }
 }

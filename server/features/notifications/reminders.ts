@@ -3,7 +3,7 @@ import { and, eq, isNull, lte } from 'drizzle-orm';
 import type { Context } from '@/server/context';
 import { applications } from '@/server/db/schema/applications';
 import { changedApplicationFields, isPending } from '@/server/features/applications/application';
-import { transact } from '@/server/work';
+import { transact } from '@/server/transaction';
 import { notify } from './notify';
 
 const HOURS_UNTIL_REMINDER = 3 * 24;
@@ -20,15 +20,15 @@ export async function remindEmployers(ctx: Context): Promise<void> {
     .from(applications)
     .where(isOverdue);
   for (const { jobId } of overdue) {
-    await transact(ctx, async (work) => {
-      const [waiting] = await work.db
+    await transact(ctx, async (tx) => {
+      const [waiting] = await tx.db
         .update(applications)
-        .set({ remindedAt: work.now })
+        .set({ remindedAt: tx.now })
         .where(and(eq(applications.jobId, jobId), isOverdue))
         .returning(changedApplicationFields);
       if (!waiting) return;
       const payload = { kind: 'reminder', jobId, jobTitle: waiting.jobTitle, conversationId: null } as const;
-      await notify(work, [{ userId: waiting.employerUserId, subjectId: jobId, payload }]);
+      await notify(tx, [{ userId: waiting.employerUserId, subjectId: jobId, payload }]);
     });
   }
 }

@@ -1,6 +1,6 @@
 import { pushTokenSchema, unsubscribeSchema } from '@/domain/schemas/account';
 import { type Route, route } from '@/server/http/route';
-import { transact } from '@/server/work';
+import { transact } from '@/server/transaction';
 import { unsubscribe } from './unsubscribe';
 
 export const notificationRoutes: Route[] = [
@@ -16,6 +16,6 @@ export const notificationRoutes: Route[] = [
   route('DELETE /push-tokens', { for: 'signed-in' }, ({ ctx, user }) => ctx.push.unregister(user.sessionId)),
 
   route('POST /mail/unsubscribe', { for: 'public', query: unsubscribeSchema }, ({ ctx, query }) =>
-    transact(ctx, (work) => unsubscribe(work, query.token)),
+    transact(ctx, (tx) => unsubscribe(tx, query.token)),
   ),
 ];

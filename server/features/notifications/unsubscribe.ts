@@ -5,7 +5,7 @@ import { UNSUBSCRIBE_PATH } from '@/domain/screen-paths';
 import type { Context } from '@/server/context';
 import { users } from '@/server/db/schema/accounts';
 import { Refusal } from '@/server/errors';
-import type { Work } from '@/server/work';
+import type { Transaction } from '@/server/transaction';
 
 function tokenOf({ keys }: Context, userId: string): string {
   return `${userId}.${keys.hash('unsubscribe', userId)}`;
@@ -17,7 +17,7 @@ export function unsubscribeUrls(ctx: Context, userId: string): { page: string; o
   return { page: urlOf(UNSUBSCRIBE_PATH), oneClick: urlOf(splitEndpoint('POST /mail/unsubscribe').path) };
 }
 
-export async function unsubscribe({ ctx, db, emit }: Work, token: string): Promise<void> {
+export async function unsubscribe({ ctx, db, emit }: Transaction, token: string): Promise<void> {
   const [userId = ''] = token.split('.');
   const given = Buffer.from(token);
   const expected = Buffer.from(tokenOf(ctx, userId));

@@ -15,7 +15,7 @@ import { only } from '@/server/db/sql';
 import { lockCaller } from '@/server/features/account/lock-users';
 import { settle } from '@/server/features/applications/settle';
 import { endConversations } from '@/server/features/chat/conversations';
-import type { Work } from '@/server/work';
+import type { Transaction } from '@/server/transaction';
 import { isBetween, pairOf } from './pair';
 import { targetOf } from './subject';
 
@@ -44,16 +44,16 @@ export function listBlocks(db: Db, user: Actor, cursor?: string): Promise<Page<B
   return findBlocks(db, user, newestFirst.after(cursor));
 }
 
-function refreshLists({ emit }: Work, blocker: Actor): void {
+function refreshLists({ emit }: Transaction, blocker: Actor): void {
   emit([blocker.id], 'data:stale', { topic: 'jobs' });
   emit([blocker.id], 'data:stale', { topic: 'applications' });
 }
 
 /** The other side sees what it would see anyway: an ended chat, a withdrawal or a refusal. */
-export async function block(work: Work, user: Actor, subject: Subject): Promise<Block> {
-  const { db, now } = work;
+export async function block(tx: Transaction, user: Actor, subject: Subject): Promise<Block> {
+  const { db, now } = tx;
   const targetId = await targetOf(db, user, subject);
-  await lockCaller(work, user.id, targetId);
+  await lockCaller(tx, user.id, targetId);
 
   const pair = pairOf(user, targetId);
   await db
@@ -61,21 +61,21 @@ export async function block(work: Work, user: Actor, subject: Subject): Promise<
     .values({ ...pair, blockerId: user.id, createdAt: now })
     .onConflictDoNothing();
   await settle(
-    work,
+    tx,
     sql`${eq(applications.seekerId, pair.seekerId)} and ${isPartyToApplication({ id: pair.employerUserId, role: 'employer' })}`,
     { status: user.role === 'seeker' ? 'withdrawn' : 'declined' },
   );
-  await endConversations(work, sql`${isBetween(conversations, pair)} and ${conversations.active}`);
-  refreshLists(work, user);
+  await endConversations(tx, sql`${isBetween(conversations, pair)} and ${conversations.active}`);
+  refreshLists(tx, user);
   return only((await findBlocks(db, user, isBetween(blocks, pair))).items);
 }
 
-export async function unblock(work: Work, user: Actor, id: string): Promise<void> {
+export async function unblock(tx: Transaction, user: Actor, id: string): Promise<void> {
   orForbidden(
-    await work.db
+    await tx.db
       .delete(blocks)
       .where(and(eq(blocks.id, id), eq(blocks.blockerId, user.id)))
       .returning(),
   );
-  refreshLists(work, user);
+  refreshLists(tx, user);
 }

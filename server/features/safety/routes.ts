@@ -1,7 +1,7 @@
 import { pageQuerySchema } from '@/domain/schemas/paging';
 import { reportSchema, subjectSchema } from '@/domain/schemas/safety';
 import { type Route, route } from '@/server/http/route';
-import { transact, transactAs } from '@/server/work';
+import { transact, transactAs } from '@/server/transaction';
 import { block, listBlocks, unblock } from './blocks';
 import { fileReport } from './reports';
 
@@ -15,10 +15,10 @@ export const safetyRoutes: Route[] = [
   ),
 
   route('POST /blocks', { for: 'signed-in', body: subjectSchema }, ({ ctx, user, body }) =>
-    transact(ctx, (work) => block(work, user, body)),
+    transact(ctx, (tx) => block(tx, user, body)),
   ),
 
   route('DELETE /blocks/:id', { for: 'signed-in' }, ({ ctx, user, id }) =>
-    transactAs(ctx, user, (work) => unblock(work, user, id)),
+    transactAs(ctx, user, (tx) => unblock(tx, user, id)),
   ),
 ];

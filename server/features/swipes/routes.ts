@@ -1,11 +1,11 @@
 import { swipeSchema, undoSkipSchema } from '@/domain/schemas/swipe';
 import { type Route, route } from '@/server/http/route';
-import { transactAs } from '@/server/work';
+import { transactAs } from '@/server/transaction';
 import { swipe, undoSkip } from './swipe';
 
 export const swipeRoutes: Route[] = [
   route('POST /swipes', { for: 'seeker', body: swipeSchema }, ({ ctx, user, body }) =>
-    transactAs(ctx, user, (work) => swipe(work, user.id, body)),
+    transactAs(ctx, user, (tx) => swipe(tx, user.id, body)),
   ),
 
   route('POST /swipes/undo', { for: 'seeker', body: undoSkipSchema }, ({ ctx, user, body }) =>

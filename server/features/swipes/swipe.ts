@@ -9,7 +9,7 @@ import { seekerProfiles } from '@/server/db/schema/profiles';
 import { columnsExcept, only, subquery } from '@/server/db/sql';
 import { Refusal } from '@/server/errors';
 import { apply } from '@/server/features/applications/apply';
-import type { Work } from '@/server/work';
+import type { Transaction } from '@/server/transaction';
 
 const swipeFields = {
   ...columnsExcept(swipes, 'undone'),
@@ -17,8 +17,8 @@ const swipeFields = {
     where ${swipes.direction} = 'right' and ${applications.seekerId} = ${swipes.seekerId} and ${applications.jobId} = ${swipes.jobId}`),
 };
 
-export async function swipe(work: Work, seekerId: string, input: SwipeInput): Promise<Swipe> {
-  const { db, now } = work;
+export async function swipe(tx: Transaction, seekerId: string, input: SwipeInput): Promise<Swipe> {
+  const { db, now } = tx;
   // The lock lines up a replay behind its first try, and a profile change behind the application that it affects.
   const [home] = await db
     .select({ lat: seekerProfiles.lat, lng: seekerProfiles.lng })
@@ -33,7 +33,7 @@ export async function swipe(work: Work, seekerId: string, input: SwipeInput): Pr
     .where(and(eq(swipes.seekerId, seekerId), eq(swipes.clientId, input.clientId)));
   if (first) return first;
 
-  if (input.direction === 'right') await apply(work, { seekerId, home, jobId: input.jobId });
+  if (input.direction === 'right') await apply(tx, { seekerId, home, jobId: input.jobId });
   else orForbidden(await db.select({ id: jobs.id }).from(jobs).where(eq(jobs.id, input.jobId)));
   return only(
     await db
