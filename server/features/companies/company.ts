@@ -7,12 +7,12 @@ import { companies } from '@/server/db/schema/profiles';
 import { columnsExcept, only } from '@/server/db/sql';
 import { Refusal } from '@/server/errors';
 import { locate } from '@/server/features/places/locate';
-import type { Work } from '@/server/work';
+import type { Transaction } from '@/server/transaction';
 
 export const companyFields = columnsExcept(companies, 'replySpeed');
 
 export async function lockCompany(
-  { db }: Work,
+  { db }: Transaction,
   ownerUserId: string,
   strength: LockStrength,
 ): Promise<Company> {
@@ -26,7 +26,7 @@ export async function lockCompany(
 }
 
 export async function saveCompany(
-  { db, emit }: Work,
+  { db, emit }: Transaction,
   ownerUserId: string,
   input: CompanyInput,
 ): Promise<Company> {

@@ -4,7 +4,7 @@ import { Argument, Command, InvalidArgumentError, Option } from 'commander';
 import { ID_PATTERN } from '@/domain/schemas/fields';
 import type { Context } from '@/server/context';
 import { reportOutcome } from '@/server/db/schema/safety';
-import { transact } from '@/server/work';
+import { transact } from '@/server/transaction';
 import {
   eraseOnRequest,
   exportOnRequest,
@@ -70,9 +70,9 @@ const MEASURES = [
 
 export function adminCommands(run: RunCommand): Command {
   const program = new Command('npm run admin --').description('Moderates Kannwas.');
-  const change = (done: string, task: (work: OperatorWork) => Promise<void>): Promise<void> =>
+  const change = (done: string, task: (tx: OperatorWork) => Promise<void>): Promise<void> =>
     run(async (ctx) => {
-      await transact(ctx, (work) => task({ ...work, operator: userInfo().username }));
+      await transact(ctx, (tx) => task({ ...tx, operator: userInfo().username }));
       return done;
     });
 
@@ -94,7 +94,7 @@ export function adminCommands(run: RunCommand): Command {
     .addArgument(report)
     .addArgument(new Argument('<outcome>').choices(reportOutcome.enumValues))
     .action((id: string, outcome: ReportOutcome) =>
-      change(`The report is ${outcome}.`, (work) => resolveReport(work, id, outcome)),
+      change(`The report is ${outcome}.`, (tx) => resolveReport(tx, id, outcome)),
     );
 
   for (const { name, does, target, apply, done } of MEASURES) {
@@ -104,7 +104,7 @@ export function adminCommands(run: RunCommand): Command {
       .addArgument(target)
       .addOption(reason)
       .action((id: string, options: { reason: string }) =>
-        change(done, (work) => apply(work, id, options.reason)),
+        change(done, (tx) => apply(tx, id, options.reason)),
       );
   }
 
@@ -114,8 +114,8 @@ export function adminCommands(run: RunCommand): Command {
     .addArgument(account)
     .argument('<file>', 'a JSON file that does not exist yet')
     .action((id: string, file: string) =>
-      change(`Wrote ${file}.`, async (work) =>
-        writeFile(file, await exportOnRequest(work, id), { flag: 'wx', mode: 0o600 }),
+      change(`Wrote ${file}.`, async (tx) =>
+        writeFile(file, await exportOnRequest(tx, id), { flag: 'wx', mode: 0o600 }),
       ),
     );
 
@@ -124,7 +124,7 @@ export function adminCommands(run: RunCommand): Command {
     .description('delete the account of a user who asks for it')
     .addArgument(account)
     .requiredOption('--for-good', 'confirms that this cannot be undone')
-    .action((id: string) => change('The account is deleted.', (work) => eraseOnRequest(work, id)));
+    .action((id: string) => change('The account is deleted.', (tx) => eraseOnRequest(tx, id)));
 
   program
     .command('log')

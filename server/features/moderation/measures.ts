@@ -16,10 +16,10 @@ import { endConversations } from '@/server/features/chat/conversations';
 import { updateLockedJob } from '@/server/features/jobs/edit-job';
 import { eraseAccount } from '@/server/features/privacy/erase-account';
 import { exportAccount } from '@/server/features/privacy/export-account';
-import type { Work } from '@/server/work';
+import type { Transaction } from '@/server/transaction';
 
 /** One transaction of the operator, who is named in the action log. */
-export interface OperatorWork extends Work {
+export interface OperatorWork extends Transaction {
   operator: string;
 }
 
@@ -35,17 +35,17 @@ async function record({ db, now, operator }: OperatorWork, action: Action): Prom
   ).id;
 }
 
-async function recordAndMail(work: OperatorWork, action: Action): Promise<void> {
-  await enqueue(work, 'mail_measure', [{ payload: { actionId: await record(work, action) } }]);
+async function recordAndMail(tx: OperatorWork, action: Action): Promise<void> {
+  await enqueue(tx, 'mail_measure', [{ payload: { actionId: await record(tx, action) } }]);
 }
 
-async function lockAccount(work: Work, idOrAddress: string): Promise<LiveUser> {
-  const found = await work.db
+async function lockAccount(tx: Transaction, idOrAddress: string): Promise<LiveUser> {
+  const found = await tx.db
     .select({ id: users.id })
     .from(users)
     .where(eq(ID_PATTERN.test(idOrAddress) ? users.id : users.email, idOrAddress));
   const [user] = await lockUsers(
-    work,
+    tx,
     found.map(({ id }) => id),
   );
   if (!user) throw new Error(`There is no account ${idOrAddress}.`);
@@ -53,38 +53,38 @@ async function lockAccount(work: Work, idOrAddress: string): Promise<LiveUser> {
 }
 
 export async function resolveReport(
-  work: OperatorWork,
+  tx: OperatorWork,
   reportId: string,
   outcome: ReportOutcome,
 ): Promise<void> {
-  const [report] = await work.db
+  const [report] = await tx.db
     .update(reports)
-    .set({ outcome, resolvedAt: work.now })
+    .set({ outcome, resolvedAt: tx.now })
     .where(and(eq(reports.id, reportId), isNull(reports.outcome)))
     .returning();
   if (!report) throw new Error(`There is no open report ${reportId}.`);
   const { targetUserId, jobId } = report;
-  await record(work, { kind: 'resolve_report', targetUserId, jobId, reportId, reason: outcome });
-  await enqueue(work, 'mail_report_outcome', [{ payload: { reportId } }]);
+  await record(tx, { kind: 'resolve_report', targetUserId, jobId, reportId, reason: outcome });
+  await enqueue(tx, 'mail_report_outcome', [{ payload: { reportId } }]);
 }
 
-export async function takeDownJob(work: OperatorWork, jobId: string, reason: string): Promise<void> {
+export async function takeDownJob(tx: OperatorWork, jobId: string, reason: string): Promise<void> {
   const isJob = eq(jobs.id, jobId);
-  const [owner] = await work.db
+  const [owner] = await tx.db
     .select({ id: companies.ownerUserId })
     .from(jobs)
     .innerJoin(companies, eq(companies.id, jobs.companyId))
     .where(isJob);
   if (!owner) throw new Error(`There is no job ${jobId}.`);
-  await lockAccount(work, owner.id);
-  const job = only(await work.db.select().from(jobs).where(isJob).for('no key update'));
+  await lockAccount(tx, owner.id);
+  const job = only(await tx.db.select().from(jobs).where(isJob).for('no key update'));
   if (job.takenDown) throw new Error('This job is already taken down.');
 
-  await updateLockedJob(work, owner.id, jobId, { status: 'closed', takenDown: true });
-  await recordAndMail(work, { kind: 'take_down_job', targetUserId: owner.id, jobId, reason });
+  await updateLockedJob(tx, owner.id, jobId, { status: 'closed', takenDown: true });
+  await recordAndMail(tx, { kind: 'take_down_job', targetUserId: owner.id, jobId, reason });
 }
 
-async function setSuspended({ db, now }: Work, userId: string, suspended: boolean): Promise<void> {
+async function setSuspended({ db, now }: Transaction, userId: string, suspended: boolean): Promise<void> {
   await db
     .update(users)
     .set({ suspendedAt: suspended ? now : null })
@@ -93,34 +93,34 @@ async function setSuspended({ db, now }: Work, userId: string, suspended: boolea
 }
 
 /** Nobody is left waiting for a suspended user: their applications and chats end, as if they had ended them. */
-export async function suspendAccount(work: OperatorWork, idOrAddress: string, reason: string): Promise<void> {
-  const user = await lockAccount(work, idOrAddress);
+export async function suspendAccount(tx: OperatorWork, idOrAddress: string, reason: string): Promise<void> {
+  const user = await lockAccount(tx, idOrAddress);
   if (user.suspendedAt) throw new Error('This account is already suspended.');
-  await setSuspended(work, user.id, true);
-  await endAllSessions(work, user.id);
-  await settle(work, isPartyToApplication(user), { status: user.role === 'seeker' ? 'withdrawn' : 'closed' });
-  await endConversations(work, sql`${isPartyToConversation(user)} and ${conversations.active}`);
-  await work.db.delete(notices).where(eq(notices.userId, user.id));
-  await recordAndMail(work, { kind: 'suspend', targetUserId: user.id, reason });
+  await setSuspended(tx, user.id, true);
+  await endAllSessions(tx, user.id);
+  await settle(tx, isPartyToApplication(user), { status: user.role === 'seeker' ? 'withdrawn' : 'closed' });
+  await endConversations(tx, sql`${isPartyToConversation(user)} and ${conversations.active}`);
+  await tx.db.delete(notices).where(eq(notices.userId, user.id));
+  await recordAndMail(tx, { kind: 'suspend', targetUserId: user.id, reason });
 }
 
-export async function restoreAccount(work: OperatorWork, idOrAddress: string, reason: string): Promise<void> {
-  const user = await lockAccount(work, idOrAddress);
+export async function restoreAccount(tx: OperatorWork, idOrAddress: string, reason: string): Promise<void> {
+  const user = await lockAccount(tx, idOrAddress);
   if (!user.suspendedAt) throw new Error('This account is not suspended.');
-  await setSuspended(work, user.id, false);
-  await recordAndMail(work, { kind: 'restore', targetUserId: user.id, reason });
+  await setSuspended(tx, user.id, false);
+  await recordAndMail(tx, { kind: 'restore', targetUserId: user.id, reason });
 }
 
 // A suspended user cannot sign in, and still has the rights to their data and to its erasure.
 
-export async function exportOnRequest(work: OperatorWork, idOrAddress: string): Promise<string> {
-  const user = await lockAccount(work, idOrAddress);
-  await record(work, { kind: 'export', targetUserId: user.id });
-  return exportAccount(work.db, user);
+export async function exportOnRequest(tx: OperatorWork, idOrAddress: string): Promise<string> {
+  const user = await lockAccount(tx, idOrAddress);
+  await record(tx, { kind: 'export', targetUserId: user.id });
+  return exportAccount(tx.db, user);
 }
 
-export async function eraseOnRequest(work: OperatorWork, idOrAddress: string): Promise<void> {
-  const user = await lockAccount(work, idOrAddress);
-  await record(work, { kind: 'erase', targetUserId: user.id });
-  await eraseAccount(work, user);
+export async function eraseOnRequest(tx: OperatorWork, idOrAddress: string): Promise<void> {
+  const user = await lockAccount(tx, idOrAddress);
+  await record(tx, { kind: 'erase', targetUserId: user.id });
+  await eraseAccount(tx, user);
 }

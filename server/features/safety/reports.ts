@@ -7,7 +7,7 @@ import type { Context } from '@/server/context';
 import type { Db } from '@/server/db/client';
 import { reports } from '@/server/db/schema/safety';
 import { only } from '@/server/db/sql';
-import { transactAs, type Work } from '@/server/work';
+import { transactAs, type Transaction } from '@/server/transaction';
 import { gatherEvidence } from './evidence';
 import { targetOf } from './subject';
 
@@ -23,8 +23,8 @@ async function firstTry(db: Db, reporter: Actor, { clientId }: ReportInput): Pro
     .where(and(eq(reports.reporterId, reporter.id), eq(reports.clientId, clientId)));
 }
 
-async function storeReport(work: Work, reporter: Actor, input: ReportInput): Promise<Receipt> {
-  const { db, now } = work;
+async function storeReport(tx: Transaction, reporter: Actor, input: ReportInput): Promise<Receipt> {
+  const { db, now } = tx;
   const { jobId, clientId, reason, note } = input;
   const targetUserId = await targetOf(db, reporter, input);
   const evidence = await gatherEvidence(db, reporter, targetUserId, input);
@@ -45,8 +45,8 @@ async function storeReport(work: Work, reporter: Actor, input: ReportInput): Pro
   if (!report) return only(await firstTry(db, reporter, input));
 
   const job = { payload: { reportId: report.id } };
-  await enqueue(work, 'mail_report_alert', [job]);
-  await enqueue(work, 'mail_report_receipt', [job]);
+  await enqueue(tx, 'mail_report_alert', [job]);
+  await enqueue(tx, 'mail_report_receipt', [job]);
   return report;
 }
 
@@ -54,5 +54,5 @@ export async function fileReport(ctx: Context, reporter: Actor, input: ReportInp
   const [first] = await firstTry(ctx.db, reporter, input);
   if (first) return first;
   await ctx.rateLimits.reportsOfUser(reporter.id);
-  return transactAs(ctx, reporter, (work) => storeReport(work, reporter, input));
+  return transactAs(ctx, reporter, (tx) => storeReport(tx, reporter, input));
 }
