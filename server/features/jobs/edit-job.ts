@@ -13,7 +13,7 @@ import { lockCompany } from '@/server/features/companies/company';
 import { locate } from '@/server/features/places/locate';
 import { encodeSkills } from '@/server/features/skills/skill-codes';
 import { invalidInput } from '@/server/validate';
-import type { Work } from '@/server/work';
+import type { Transaction } from '@/server/transaction';
 import { type JobRow, postingFields, requireOwnJob } from './postings';
 
 function placeOf(
@@ -28,7 +28,7 @@ function placeOf(
 }
 
 function codesOf(
-  { ctx }: Work,
+  { ctx }: Transaction,
   { requiredSkills, niceSkills }: Pick<JobRow, 'requiredSkills' | 'niceSkills'>,
 ): Pick<JobRow, 'requiredCodes' | 'niceCodes'> {
   if (skillsOverlap(requiredSkills, niceSkills)) throw invalidInput({ niceSkills: 'skills_overlap' });
@@ -38,10 +38,10 @@ function codesOf(
   };
 }
 
-export async function createJob(work: Work, employerId: string, input: JobInput): Promise<JobPosting> {
-  const { db, now } = work;
+export async function createJob(tx: Transaction, employerId: string, input: JobInput): Promise<JobPosting> {
+  const { db, now } = tx;
   // The lock also lines up a retry behind its first try.
-  const company = await lockCompany(work, employerId, 'no key update');
+  const company = await lockCompany(tx, employerId, 'no key update');
   if (input.clientId) {
     const [first] = await db
       .select(postingFields)
@@ -51,52 +51,52 @@ export async function createJob(work: Work, employerId: string, input: JobInput)
   }
   const job = {
     ...input,
-    ...codesOf(work, input),
+    ...codesOf(tx, input),
     ...placeOf(input, company),
     companyId: company.id,
     createdAt: now,
   };
-  work.emit([employerId], 'data:stale', { topic: 'jobs' });
+  tx.emit([employerId], 'data:stale', { topic: 'jobs' });
   return only(await db.insert(jobs).values(job).returning(postingFields));
 }
 
 /** The caller holds the job's row lock, so no application can land on it as it closes. */
 export async function updateLockedJob(
-  work: Work,
+  tx: Transaction,
   employerId: string,
   jobId: string,
   values: Partial<typeof jobs.$inferInsert>,
 ): Promise<JobPosting> {
-  if (values.status === 'closed') await settle(work, eq(applications.jobId, jobId), { status: 'closed' });
-  work.emit([employerId], 'data:stale', { topic: 'jobs' });
-  return only(await work.db.update(jobs).set(values).where(eq(jobs.id, jobId)).returning(postingFields));
+  if (values.status === 'closed') await settle(tx, eq(applications.jobId, jobId), { status: 'closed' });
+  tx.emit([employerId], 'data:stale', { topic: 'jobs' });
+  return only(await tx.db.update(jobs).set(values).where(eq(jobs.id, jobId)).returning(postingFields));
 }
 
 export async function changeJob(
-  work: Work,
+  tx: Transaction,
   employerId: string,
   jobId: string,
   change: JobChange,
 ): Promise<JobPosting> {
   // The company is locked before its job, but an employer without one must get the same 403 as anyone else.
-  await requireOwnJob(work.db, employerId, jobId);
-  const company = await lockCompany(work, employerId, 'share');
-  const job = await requireOwnJob(work.db, employerId, jobId, 'no key update');
+  await requireOwnJob(tx.db, employerId, jobId);
+  const company = await lockCompany(tx, employerId, 'share');
+  const job = await requireOwnJob(tx.db, employerId, jobId, 'no key update');
   if (job.takenDown) throw new Refusal('job_taken_down');
 
   const moves =
     change.lat !== undefined ||
     change.lng !== undefined ||
     (change.address !== undefined && change.address !== job.address);
-  const codes = codesOf(work, { ...job, ...change });
+  const codes = codesOf(tx, { ...job, ...change });
   const values = { ...change, ...codes, ...(moves && placeOf(change, company)) };
-  const posting = await updateLockedJob(work, employerId, jobId, values);
+  const posting = await updateLockedJob(tx, employerId, jobId, values);
   if (!isDeepStrictEqual(codes, { requiredCodes: job.requiredCodes, niceCodes: job.niceCodes }))
-    await refreshSkillFit(work, eq(applications.jobId, jobId));
+    await refreshSkillFit(tx, eq(applications.jobId, jobId));
   return posting;
 }
 
-export async function deleteJob(work: Work, employerId: string, jobId: string): Promise<JobPosting> {
-  await requireOwnJob(work.db, employerId, jobId, 'no key update');
-  return updateLockedJob(work, employerId, jobId, { status: 'closed', deletedAt: work.now });
+export async function deleteJob(tx: Transaction, employerId: string, jobId: string): Promise<JobPosting> {
+  await requireOwnJob(tx.db, employerId, jobId, 'no key update');
+  return updateLockedJob(tx, employerId, jobId, { status: 'closed', deletedAt: tx.now });
 }

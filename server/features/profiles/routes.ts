@@ -1,10 +1,10 @@
 import { profileSchema } from '@/domain/schemas/profile';
 import { type Route, route } from '@/server/http/route';
-import { transactAs } from '@/server/work';
+import { transactAs } from '@/server/transaction';
 import { saveProfile } from './profile';
 
 export const profileRoutes: Route[] = [
   route('PUT /me/profile', { for: 'seeker', body: profileSchema }, ({ ctx, user, body }) =>
-    transactAs(ctx, user, (work) => saveProfile(work, user.id, body)),
+    transactAs(ctx, user, (tx) => saveProfile(tx, user.id, body)),
   ),
 ];
