@@ -10,7 +10,7 @@ import { prepared } from '@/server/db/client';
 import { sessions } from '@/server/db/schema/accounts';
 import { given, only } from '@/server/db/sql';
 import { Refusal } from '@/server/errors';
-import type { Work } from '@/server/work';
+import type { Transaction } from '@/server/transaction';
 
 export interface Actor {
   id: string;
@@ -34,7 +34,7 @@ function signToken(ctx: Context, user: SessionUser): Promise<string> {
     .sign(ctx.keys.session);
 }
 
-export async function startSession({ ctx, db, now }: Work, user: Actor): Promise<string> {
+export async function startSession({ ctx, db, now }: Transaction, user: Actor): Promise<string> {
   const session = only(
     await db
       .insert(sessions)
@@ -52,21 +52,21 @@ export async function extendSession(ctx: Context, user: SessionUser): Promise<st
   return signToken(ctx, user);
 }
 
-async function endSessions(work: Work, which: SQL): Promise<void> {
-  const ended = await work.db.delete(sessions).where(which).returning({ id: sessions.id });
-  work.afterCommit(() => work.ctx.realtime.disconnect(ended.map(({ id }) => id)));
+async function endSessions(tx: Transaction, which: SQL): Promise<void> {
+  const ended = await tx.db.delete(sessions).where(which).returning({ id: sessions.id });
+  tx.afterCommit(() => tx.ctx.realtime.disconnect(ended.map(({ id }) => id)));
 }
 
-export function endSession(work: Work, sessionId: string): Promise<void> {
-  return endSessions(work, eq(sessions.id, sessionId));
+export function endSession(tx: Transaction, sessionId: string): Promise<void> {
+  return endSessions(tx, eq(sessions.id, sessionId));
 }
 
-export function endAllSessions(work: Work, userId: string): Promise<void> {
-  return endSessions(work, eq(sessions.userId, userId));
+export function endAllSessions(tx: Transaction, userId: string): Promise<void> {
+  return endSessions(tx, eq(sessions.userId, userId));
 }
 
-export function endExpiredSessions(work: Work): Promise<void> {
-  return endSessions(work, lte(sessions.expiresAt, work.now));
+export function endExpiredSessions(tx: Transaction): Promise<void> {
+  return endSessions(tx, lte(sessions.expiresAt, tx.now));
 }
 
 async function verifyToken(ctx: Context, token: string): Promise<TokenClaims> {

@@ -8,7 +8,7 @@ import { only } from '@/server/db/sql';
 import { Refusal } from '@/server/errors';
 import { companyFields } from '@/server/features/companies/company';
 import { profileFields } from '@/server/features/profiles/profile';
-import type { Work } from '@/server/work';
+import type { Transaction } from '@/server/transaction';
 
 export async function readAccount(db: Db, userId: string): Promise<Account> {
   const { email, ...account } = only(
@@ -36,7 +36,7 @@ export async function readAccount(db: Db, userId: string): Promise<Account> {
 }
 
 export async function changeSettings(
-  { db, emit }: Work,
+  { db, emit }: Transaction,
   userId: string,
   change: SettingsChange,
 ): Promise<Account> {

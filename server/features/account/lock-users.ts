@@ -1,7 +1,7 @@
 import { users } from '@/server/db/schema/accounts';
 import { isAnyOf } from '@/server/db/sql';
 import { Refusal } from '@/server/errors';
-import type { Work } from '@/server/work';
+import type { Transaction } from '@/server/transaction';
 
 export type UserRow = typeof users.$inferSelect;
 export type LiveUser = UserRow & { email: string };
@@ -10,7 +10,7 @@ export type LiveUser = UserRow & { email: string };
  * Waits for what these users have under way and holds back what they start, see `transactAs`. Gives those who are
  * not deleted. Locking in the order of ids keeps two such calls from deadlocking.
  */
-export async function lockUsers({ db }: Work, ids: string[]): Promise<LiveUser[]> {
+export async function lockUsers({ db }: Transaction, ids: string[]): Promise<LiveUser[]> {
   const rows = await db
     .select()
     .from(users)
@@ -21,8 +21,12 @@ export async function lockUsers({ db }: Work, ids: string[]): Promise<LiveUser[]
 }
 
 /** Like `lockUsers`, for a request whose caller may have been deleted or suspended since it was let in. */
-export async function lockCaller(work: Work, callerId: string, ...otherIds: string[]): Promise<LiveUser> {
-  const caller = (await lockUsers(work, [callerId, ...otherIds])).find(({ id }) => id === callerId);
+export async function lockCaller(
+  tx: Transaction,
+  callerId: string,
+  ...otherIds: string[]
+): Promise<LiveUser> {
+  const caller = (await lockUsers(tx, [callerId, ...otherIds])).find(({ id }) => id === callerId);
   if (!caller || caller.suspendedAt) throw new Refusal('unauthorized');
   return caller;
 }

@@ -11,7 +11,7 @@ import { signInCodes } from '@/server/db/schema/accounts';
 import { only } from '@/server/db/sql';
 import { Refusal } from '@/server/errors';
 import { layOut } from '@/server/mail/layout';
-import { transact, type Work } from '@/server/work';
+import { transact, type Transaction } from '@/server/transaction';
 import { codeLetter } from './code-mail';
 
 type CodeRow = typeof signInCodes.$inferSelect;
@@ -61,7 +61,7 @@ export async function sendCode(ctx: Context, email: string, locale: Locale): Pro
   }
 }
 
-async function countWrongTry({ db, now }: Work, row: CodeRow): Promise<void> {
+async function countWrongTry({ db, now }: Transaction, row: CodeRow): Promise<void> {
   const sameDay = row.lastWrongAt !== null && isBefore(now, addMinutes(row.lastWrongAt, DAY_LOCK.minutes));
   const wrongTries = (sameDay ? row.wrongTries : 0) + 1;
   const lock = [DAY_LOCK, SHORT_LOCK].find(({ tries }) => wrongTries % tries === 0);
@@ -75,8 +75,8 @@ async function countWrongTry({ db, now }: Work, row: CodeRow): Promise<void> {
  * Uses the code up and gives the language that it was asked for in. A wrong code gives undefined and does not
  * throw, since its count must be committed. A rollback leaves a right code valid.
  */
-export async function redeemCode(work: Work, email: string, code: string): Promise<Locale | undefined> {
-  const { ctx, db, now } = work;
+export async function redeemCode(tx: Transaction, email: string, code: string): Promise<Locale | undefined> {
+  const { ctx, db, now } = tx;
   const ofAddress = eq(signInCodes.addressHash, ctx.keys.hash('address', email));
   const [row] = await db.select().from(signInCodes).where(ofAddress).for('update');
   if (!row) return undefined;
@@ -87,7 +87,7 @@ export async function redeemCode(work: Work, email: string, code: string): Promi
     isBefore(now, addMinutes(row.sentAt, SIGN_IN_CODE.validMinutes)) &&
     timingSafeEqual(Buffer.from(row.codeHash), Buffer.from(hashCode(ctx, email, code)));
   if (!isRight) {
-    await countWrongTry(work, row);
+    await countWrongTry(tx, row);
     return undefined;
   }
   await db.delete(signInCodes).where(ofAddress);

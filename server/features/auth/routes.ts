@@ -5,7 +5,7 @@ import { endAllSessions, endSession, extendSession } from '@/server/access/sessi
 import type { Db } from '@/server/db/client';
 import { users } from '@/server/db/schema/accounts';
 import { type Route, route } from '@/server/http/route';
-import { transact } from '@/server/work';
+import { transact } from '@/server/transaction';
 import { sendCode } from './codes';
 import { signInWithCode } from './sign-in';
 
@@ -30,10 +30,10 @@ export const authRoutes: Route[] = [
   })),
 
   route('POST /auth/sign-out', { for: 'signed-in' }, ({ ctx, user }) =>
-    transact(ctx, (work) => endSession(work, user.sessionId)),
+    transact(ctx, (tx) => endSession(tx, user.sessionId)),
   ),
 
   route('POST /auth/sign-out-everywhere', { for: 'signed-in' }, ({ ctx, user }) =>
-    transact(ctx, (work) => endAllSessions(work, user.id)),
+    transact(ctx, (tx) => endAllSessions(tx, user.id)),
   ),
 ];

@@ -9,17 +9,17 @@ import { only } from '@/server/db/sql';
 import { Refusal } from '@/server/errors';
 import { readAccount } from '@/server/features/account/account';
 import type { UserRow } from '@/server/features/account/lock-users';
-import { transact, type Work } from '@/server/work';
+import { transact, type Transaction } from '@/server/transaction';
 import { redeemCode } from './codes';
 
 /** The caller holds a lock on the user's row, so that no suspension or deletion can miss the new session. */
-export async function signIn(work: Work, user: UserRow): Promise<SignedIn> {
+export async function signIn(tx: Transaction, user: UserRow): Promise<SignedIn> {
   if (user.suspendedAt) throw new Refusal('account_suspended');
-  return { token: await startSession(work, user), user: await readAccount(work.db, user.id) };
+  return { token: await startSession(tx, user), user: await readAccount(tx.db, user.id) };
 }
 
 async function register(
-  { ctx, db, now }: Work,
+  { ctx, db, now }: Transaction,
   { email, role }: CodeAnswer,
   locale: Locale,
 ): Promise<UserRow> {
@@ -33,11 +33,11 @@ async function register(
 }
 
 export async function signInWithCode(ctx: Context, answer: CodeAnswer): Promise<SignedIn> {
-  const signedIn = await transact(ctx, async (work) => {
-    const locale = await redeemCode(work, answer.email, answer.code);
+  const signedIn = await transact(ctx, async (tx) => {
+    const locale = await redeemCode(tx, answer.email, answer.code);
     if (!locale) return undefined;
-    const [known] = await work.db.select().from(users).where(eq(users.email, answer.email)).for('share');
-    return signIn(work, known ?? (await register(work, answer, locale)));
+    const [known] = await tx.db.select().from(users).where(eq(users.email, answer.email)).for('share');
+    return signIn(tx, known ?? (await register(tx, answer, locale)));
   });
   if (!signedIn) throw new Refusal('wrong_code');
   return signedIn;

@@ -5,7 +5,7 @@ import type { Context } from '@/server/context';
 import { passkeyChallenges } from '@/server/db/schema/accounts';
 import { only } from '@/server/db/sql';
 import { Refusal } from '@/server/errors';
-import type { Work } from '@/server/work';
+import type { Transaction } from '@/server/transaction';
 
 export const CHALLENGE_LIFE_MS = 5 * 60_000;
 
@@ -14,7 +14,7 @@ export function refusePasskey(): never {
 }
 
 export async function issueChallenge<Options extends { challenge: string }>(
-  { db, now }: Work,
+  { db, now }: Transaction,
   userId: string | null,
   options: Options,
 ): Promise<PasskeyChallenge<Options>> {

@@ -17,7 +17,7 @@ import { passkeys } from '@/server/db/schema/accounts';
 import { readAccount } from '@/server/features/account/account';
 import { lockCaller } from '@/server/features/account/lock-users';
 import { invalidInput } from '@/server/validate';
-import { transact, type Work } from '@/server/work';
+import { transact, type Transaction } from '@/server/transaction';
 import { CHALLENGE_LIFE_MS, issueChallenge, refusePasskey, takeChallenge } from './challenges';
 import { expectations, relyingPartyId } from './relying-party';
 
@@ -41,21 +41,21 @@ async function requireRoomForPasskey(db: Db, userId: string): Promise<{ id: stri
 }
 
 export async function offerNewPasskey(
-  work: Work,
+  tx: Transaction,
   userId: string,
 ): Promise<PasskeyChallenge<PublicKeyCredentialCreationOptionsJSON>> {
-  const { email, authId } = await readAccount(work.db, userId);
+  const { email, authId } = await readAccount(tx.db, userId);
   const options = await generateRegistrationOptions({
     rpName: 'Kannwas',
-    rpID: relyingPartyId(work.ctx.config),
+    rpID: relyingPartyId(tx.ctx.config),
     userID: isoUint8Array.fromUTF8String(authId),
     userName: email,
     userDisplayName: email,
     timeout: CHALLENGE_LIFE_MS,
-    excludeCredentials: await requireRoomForPasskey(work.db, userId),
+    excludeCredentials: await requireRoomForPasskey(tx.db, userId),
     authenticatorSelection: { residentKey: 'required', userVerification: 'required' },
   });
-  return issueChallenge(work, userId, options);
+  return issueChallenge(tx, userId, options);
 }
 
 /** We ask for no certificates, and the library would fetch a revocation list from any address that one names. */
@@ -86,10 +86,10 @@ export async function addPasskey(ctx: Context, userId: string, input: NewPasskey
   const { id, publicKey, counter } = await verifyNewCredential(ctx.config, input.credential, challenge).catch(
     refusePasskey,
   );
-  return transact(ctx, async (work) => {
-    await lockCaller(work, userId);
-    await requireRoomForPasskey(work.db, userId);
-    const [added] = await work.db
+  return transact(ctx, async (tx) => {
+    await lockCaller(tx, userId);
+    await requireRoomForPasskey(tx.db, userId);
+    const [added] = await tx.db
       .insert(passkeys)
       .values({
         userId,
@@ -97,7 +97,7 @@ export async function addPasskey(ctx: Context, userId: string, input: NewPasskey
         publicKey: Buffer.from(publicKey),
         counter,
         name: input.name,
-        createdAt: work.now,
+        createdAt: tx.now,
       })
       .onConflictDoNothing()
       .returning(passkeyFields);

@@ -9,20 +9,20 @@ import type { PasskeyChallenge, SignedIn } from '@/domain/types/account';
 import type { Context } from '@/server/context';
 import { passkeys, users } from '@/server/db/schema/accounts';
 import { signIn } from '@/server/features/auth/sign-in';
-import { transact, type Work } from '@/server/work';
+import { transact, type Transaction } from '@/server/transaction';
 import { CHALLENGE_LIFE_MS, issueChallenge, refusePasskey, takeChallenge } from './challenges';
 import { expectations, relyingPartyId } from './relying-party';
 
 /** Names no credentials, so it tells nobody who has an account. */
 export async function offerPasskeySignIn(
-  work: Work,
+  tx: Transaction,
 ): Promise<PasskeyChallenge<PublicKeyCredentialRequestOptionsJSON>> {
   const options = await generateAuthenticationOptions({
-    rpID: relyingPartyId(work.ctx.config),
+    rpID: relyingPartyId(tx.ctx.config),
     userVerification: 'required',
     timeout: CHALLENGE_LIFE_MS,
   });
-  return issueChallenge(work, null, options);
+  return issueChallenge(tx, null, options);
 }
 
 export async function signInWithPasskey(
@@ -30,8 +30,8 @@ export async function signInWithPasskey(
   { challengeId, credential }: PasskeyAnswer,
 ): Promise<SignedIn> {
   const expectedChallenge = await takeChallenge(ctx, null, challengeId);
-  return transact(ctx, async (work) => {
-    const [found] = await work.db
+  return transact(ctx, async (tx) => {
+    const [found] = await tx.db
       .select({ passkey: passkeys, user: users })
       .from(passkeys)
       .innerJoin(users, eq(users.id, passkeys.userId))
@@ -48,10 +48,10 @@ export async function signInWithPasskey(
     }).catch(refusePasskey);
     if (!verified) refusePasskey();
 
-    await work.db
+    await tx.db
       .update(passkeys)
-      .set({ counter: authenticationInfo.newCounter, lastUsedAt: work.now })
+      .set({ counter: authenticationInfo.newCounter, lastUsedAt: tx.now })
       .where(eq(passkeys.id, id));
-    return signIn(work, found.user);
+    return signIn(tx, found.user);
   });
 }

@@ -1,6 +1,6 @@
 import { newPasskeySchema, passkeyAnswerSchema } from '@/domain/schemas/passkey';
 import { type Route, route } from '@/server/http/route';
-import { transact, transactAs } from '@/server/work';
+import { transact, transactAs } from '@/server/transaction';
 import { addPasskey, listPasskeys, offerNewPasskey, removePasskey } from './own-passkeys';
 import { offerPasskeySignIn, signInWithPasskey } from './passkey-sign-in';
 import { androidAssociation, appleAssociation } from './relying-party';
@@ -25,7 +25,7 @@ export const passkeyRoutes: Route[] = [
   })),
 
   route('POST /me/passkeys/options', { for: 'signed-in' }, ({ ctx, user }) =>
-    transactAs(ctx, user, (work) => offerNewPasskey(work, user.id)),
+    transactAs(ctx, user, (tx) => offerNewPasskey(tx, user.id)),
   ),
 
   route('POST /me/passkeys', { for: 'signed-in', body: newPasskeySchema }, ({ ctx, user, body }) =>

@@ -3,7 +3,7 @@ import { beforeAll, expect, test } from 'vitest';
 import { lockCaller } from '@/server/features/account/lock-users';
 import { newMatch } from '@/server/testing/people';
 import { testServer } from '@/server/testing/test-server';
-import { transact } from '@/server/work';
+import { transact } from '@/server/transaction';
 import { eraseAccount } from './erase-account';
 import { exportAccount } from './export-account';
 
@@ -23,10 +23,10 @@ const read = new Set();
 const written = new Set();
 const deleted = new Set();
 
-function noting(work, pattern, tables) {
+function noting(tx, pattern, tables) {
   const logQuery = (query) =>
     [...query.matchAll(pattern)].forEach(([, verb, table]) => tables(verb).add(table));
-  return drizzle(work.db.$client, { casing: 'snake_case', logger: { logQuery } });
+  return drizzle(tx.db.$client, { casing: 'snake_case', logger: { logQuery } });
 }
 
 async function tablesBeyond(covered) {
@@ -37,15 +37,15 @@ async function tablesBeyond(covered) {
 beforeAll(async () => {
   const { seeker, employer } = await newMatch(server);
   for (const user of [seeker, employer]) {
-    await transact(server.ctx, async (work) => {
+    await transact(server.ctx, async (tx) => {
       await exportAccount(
-        noting(work, /(from|join) "(\w+)"/g, () => read),
+        noting(tx, /(from|join) "(\w+)"/g, () => read),
         user,
       );
-      const db = noting(work, /^(delete from|update|insert into) "(\w+)"/g, (verb) =>
+      const db = noting(tx, /^(delete from|update|insert into) "(\w+)"/g, (verb) =>
         verb === 'delete from' ? deleted : written,
       );
-      await eraseAccount({ ...work, db }, await lockCaller(work, user.id));
+      await eraseAccount({ ...tx, db }, await lockCaller(tx, user.id));
     });
   }
 });

@@ -15,12 +15,12 @@ import { rateLimits, socketIoAttachments } from '@/server/db/schema/cluster';
 import { notices } from '@/server/db/schema/notifications';
 import { blocks, moderationActions, reports } from '@/server/db/schema/safety';
 import type { LiveUser } from '@/server/features/account/lock-users';
-import type { Work } from '@/server/work';
+import type { Transaction } from '@/server/transaction';
 import { eraseChats } from './erase-chats';
 import { eraseEmployer, eraseSeeker } from './erase-role';
 
-async function eraseIdentity(work: Work, { id, email }: LiveUser): Promise<void> {
-  const { ctx, db, now } = work;
+async function eraseIdentity(tx: Transaction, { id, email }: LiveUser): Promise<void> {
+  const { ctx, db, now } = tx;
   await db
     .update(users)
     .set({
@@ -36,7 +36,7 @@ async function eraseIdentity(work: Work, { id, email }: LiveUser): Promise<void>
       deletedAt: now,
     })
     .where(eq(users.id, id));
-  await endAllSessions(work, id);
+  await endAllSessions(tx, id);
   await db.delete(passkeys).where(eq(passkeys.userId, id));
   await db.delete(passkeyChallenges).where(eq(passkeyChallenges.userId, id));
 
@@ -50,16 +50,16 @@ async function eraseIdentity(work: Work, { id, email }: LiveUser): Promise<void>
 }
 
 /** The text under a report is left to the purge, so that deleting an account hides no abuse. */
-async function eraseSafetyRecords({ db }: Work, userId: string): Promise<void> {
+async function eraseSafetyRecords({ db }: Transaction, userId: string): Promise<void> {
   await db.delete(blocks).where(or(eq(blocks.seekerId, userId), eq(blocks.employerUserId, userId)));
   await db.update(reports).set({ clientId: null }).where(eq(reports.reporterId, userId));
   await db.update(moderationActions).set({ reason: null }).where(eq(moderationActions.targetUserId, userId));
 }
 
-async function eraseTransients(work: Work, userId: string): Promise<void> {
-  const { db } = work;
+async function eraseTransients(tx: Transaction, userId: string): Promise<void> {
+  const { db } = tx;
   await db.delete(notices).where(eq(notices.userId, userId));
-  await dequeue(work, userId);
+  await dequeue(tx, userId);
   // A relayed event names its rooms, and a user's room is their id.
   await db
     .delete(socketIoAttachments)
@@ -68,11 +68,11 @@ async function eraseTransients(work: Work, userId: string): Promise<void> {
 }
 
 /** The caller holds the user's row lock. The row stays, empty, for the other side's chats to refer to. */
-export async function eraseAccount(work: Work, user: LiveUser): Promise<void> {
-  await eraseIdentity(work, user);
+export async function eraseAccount(tx: Transaction, user: LiveUser): Promise<void> {
+  await eraseIdentity(tx, user);
   // In this order each step has waited for whatever could still add to the next: a match opens a chat, a message a notice.
-  await (user.role === 'seeker' ? eraseSeeker : eraseEmployer)(work, user.id);
-  await eraseChats(work, user);
-  await eraseSafetyRecords(work, user.id);
-  await eraseTransients(work, user.id);
+  await (user.role === 'seeker' ? eraseSeeker : eraseEmployer)(tx, user.id);
+  await eraseChats(tx, user);
+  await eraseSafetyRecords(tx, user.id);
+  await eraseTransients(tx, user.id);
 }

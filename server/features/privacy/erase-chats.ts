@@ -6,13 +6,13 @@ import { users } from '@/server/db/schema/accounts';
 import { conversations, messages } from '@/server/db/schema/chat';
 import { notices } from '@/server/db/schema/notifications';
 import { endConversations } from '@/server/features/chat/conversations';
-import type { Work } from '@/server/work';
+import type { Transaction } from '@/server/transaction';
 
 /** Leaves the other side an ended chat with their own words only. The user is already marked as deleted. */
-export async function eraseChats(work: Work, user: Actor): Promise<void> {
-  const { db } = work;
+export async function eraseChats(tx: Transaction, user: Actor): Promise<void> {
+  const { db } = tx;
   const isOwn = isPartyToConversation(user);
-  await endConversations(work, isOwn);
+  await endConversations(tx, isOwn);
 
   const ownChats = db.select({ id: conversations.id }).from(conversations).where(isOwn);
   await db.delete(notices).where(inArray(notices.subjectId, ownChats));

@@ -7,7 +7,7 @@ import { companies, seekerProfiles } from '@/server/db/schema/profiles';
 import { isAnyOf } from '@/server/db/sql';
 import { changedApplicationFields } from '@/server/features/applications/application';
 import { settle } from '@/server/features/applications/settle';
-import type { Work } from '@/server/work';
+import type { Transaction } from '@/server/transaction';
 
 const STRIPPED_JOB = {
   status: 'closed',
@@ -22,7 +22,7 @@ const STRIPPED_JOB = {
 } as const;
 
 /** A deleted employer's job keeps its title for as long as somebody's application shows it. */
-async function eraseUnneededTitles({ db }: Work, jobIds: string[]): Promise<void> {
+async function eraseUnneededTitles({ db }: Transaction, jobIds: string[]): Promise<void> {
   const applied = db
     .select({ id: applications.id })
     .from(applications)
@@ -33,8 +33,8 @@ async function eraseUnneededTitles({ db }: Work, jobIds: string[]): Promise<void
     .where(and(isAnyOf(jobs.id, jobIds), isNull(jobs.companyId), notExists(applied)));
 }
 
-export async function eraseSeeker(work: Work, seekerId: string): Promise<void> {
-  const { db, emit } = work;
+export async function eraseSeeker(tx: Transaction, seekerId: string): Promise<void> {
+  const { db, emit } = tx;
   const { id, jobId, employerUserId } = changedApplicationFields;
   const erased = await db
     .delete(applications)
@@ -43,7 +43,7 @@ export async function eraseSeeker(work: Work, seekerId: string): Promise<void> {
   await db.delete(swipes).where(eq(swipes.seekerId, seekerId));
   await db.delete(seekerProfiles).where(eq(seekerProfiles.userId, seekerId));
   await eraseUnneededTitles(
-    work,
+    tx,
     erased.map((application) => application.jobId),
   );
 
@@ -56,8 +56,8 @@ export async function eraseSeeker(work: Work, seekerId: string): Promise<void> {
   emit(employerIds, 'data:stale', { topic: 'jobs' });
 }
 
-export async function eraseEmployer(work: Work, employerId: string): Promise<void> {
-  const { db, now, emit } = work;
+export async function eraseEmployer(tx: Transaction, employerId: string): Promise<void> {
+  const { db, now, emit } = tx;
   const [company] = await db
     .select({ id: companies.id })
     .from(companies)
@@ -70,7 +70,7 @@ export async function eraseEmployer(work: Work, employerId: string): Promise<voi
     .where(eq(jobs.companyId, company.id))
     .returning({ id: jobs.id });
   const toCompany = eq(applications.companyId, company.id);
-  await settle(work, toCompany, { status: 'closed' });
+  await settle(tx, toCompany, { status: 'closed' });
   const applicants = await db
     .selectDistinct({ id: applications.seekerId })
     .from(applications)
@@ -78,10 +78,10 @@ export async function eraseEmployer(work: Work, employerId: string): Promise<voi
 
   await db.delete(companies).where(eq(companies.id, company.id));
   await eraseUnneededTitles(
-    work,
+    tx,
     closed.map(({ id }) => id),
   );
-  await dequeue(work, company.id);
+  await dequeue(tx, company.id);
   emit(
     applicants.map(({ id }) => id),
     'data:stale',

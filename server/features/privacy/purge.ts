@@ -9,7 +9,7 @@ import { rateLimits } from '@/server/db/schema/cluster';
 import { swipes } from '@/server/db/schema/jobs';
 import { reports } from '@/server/db/schema/safety';
 import { DAY_LOCK } from '@/server/features/auth/codes';
-import { transact } from '@/server/work';
+import { transact } from '@/server/transaction';
 
 // A day early, so that the promised limit holds even when some runs are missed.
 const EVIDENCE_DAYS = RETENTION_DAYS.reportEvidence - 1;

@@ -1,6 +1,6 @@
 import { lockCaller } from '@/server/features/account/lock-users';
 import { FileReply, type Route, route } from '@/server/http/route';
-import { transact } from '@/server/work';
+import { transact } from '@/server/transaction';
 import { eraseAccount } from './erase-account';
 import { exportAccount } from './export-account';
 
@@ -16,6 +16,6 @@ export const privacyRoutes: Route[] = [
   ),
 
   route('DELETE /me', { for: 'signed-in' }, ({ ctx, user }) =>
-    transact(ctx, async (work) => eraseAccount(work, await lockCaller(work, user.id))),
+    transact(ctx, async (tx) => eraseAccount(tx, await lockCaller(tx, user.id))),
   ),
 ];
