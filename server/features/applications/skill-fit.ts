@@ -3,13 +3,13 @@ import { applications } from '@/server/db/schema/applications';
 import { jobs } from '@/server/db/schema/jobs';
 import { seekerProfiles } from '@/server/db/schema/profiles';
 import { skillFitFields } from '@/server/features/discover/score';
-import type { Work } from '@/server/work';
+import type { Transaction } from '@/server/transaction';
 
 /** Set on an application when its employer may no longer read the profile. */
 export const CONCEALED = { skillFit: null, hasAllRequired: null, distanceKm: null };
 
 /** Keeps the order of applicants true after a seeker's or a job's skills changed. */
-export async function refreshSkillFit({ db }: Work, which: SQL): Promise<void> {
+export async function refreshSkillFit({ db }: Transaction, which: SQL): Promise<void> {
   await db
     .update(applications)
     .set(skillFitFields)
