@@ -10,12 +10,12 @@ import { FormTextField } from '@/components/shared/forms/FormTextField';
 import { Sheet } from '@/components/shared/overlays/Sheet';
 import { ErrorNotice } from '@/components/shared/states/ErrorNotice';
 import { Notice } from '@/components/shared/states/Notice';
+import { containsPhoneNumber } from '@/domain/phone';
 import { type InterviewProposal, interviewProposalSchema } from '@/domain/schemas/chat';
 import { problem } from '@/domain/schemas/problems';
 import { useAccount } from '@/lib/features/account/account';
 import { useSendInterviewStep } from '@/lib/features/chat/interview';
 import { usePosting } from '@/lib/features/jobs/postings';
-import { phoneChecks } from '@/lib/late/modules';
 import { useProblemText } from '@/lib/translations/problem-text';
 import { TimesPicker } from './TimesPicker';
 
@@ -34,7 +34,7 @@ export function ProposeInterview({ conversationId, jobId, onSend }: ProposeInter
   const proposal = useSendInterviewStep(conversationId);
   const [open, setOpen] = useState(false);
   const [withPhoneNumber, setWithPhoneNumber] = useState<InterviewProposal>();
-  const { control, handleSubmit, reset, setError, formState } = useForm({
+  const { control, handleSubmit, reset, setError, setValue, formState } = useForm({
     resolver: yupResolver(interviewProposalSchema),
     defaultValues: { step: 'proposal', times: [], place },
   });
@@ -59,7 +59,7 @@ export function ProposeInterview({ conversationId, jobId, onSend }: ProposeInter
 
   const submit = handleSubmit((values) => {
     if (!values.times.every((time) => isFuture(time))) setError('times', { message: problem('time_passed') });
-    else if (phoneChecks().containsPhoneNumber(values.place)) setWithPhoneNumber(values);
+    else if (containsPhoneNumber(values.place)) setWithPhoneNumber(values);
     else send(values);
   });
 
@@ -82,7 +82,8 @@ export function ProposeInterview({ conversationId, jobId, onSend }: ProposeInter
         <TimesPicker value={times.value} onChange={times.onChange} />
         {withPhoneNumber && (
           <PhoneWarning
-            visible
+            text={withPhoneNumber.place}
+            onChangeText={(text) => setValue('place', text, { shouldDirty: true })}
             onSend={() => send(withPhoneNumber)}
             onClose={() => setWithPhoneNumber(undefined)}
           />

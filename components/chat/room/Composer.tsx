@@ -9,8 +9,8 @@ import { IconButton } from '@/components/shared/controls/IconButton';
 import { useBottomInset } from '@/components/shared/layout/use-bottom-inset';
 import { Announced } from '@/components/shared/states/Announced';
 import { LIMITS } from '@/domain/limits';
+import { containsPhoneNumber } from '@/domain/phone';
 import { sendDraft } from '@/lib/features/chat/sending';
-import { phoneChecks } from '@/lib/late/modules';
 import { chatDraft } from '@/stores/chat-drafts';
 import { useSignedIn } from '@/stores/session';
 import { MessageInput } from './MessageInput';
@@ -51,7 +51,7 @@ export const Composer = memo(function Composer({
   };
   const submit = (): void => {
     if (!sendable) return;
-    if (phoneChecks().containsPhoneNumber(draft.getState().text)) setWarning(true);
+    if (containsPhoneNumber(draft.getState().text)) setWarning(true);
     else send();
   };
 
@@ -89,7 +89,14 @@ export const Composer = memo(function Composer({
           />
         </View>
       </View>
-      {warning && <PhoneWarning visible onSend={send} onClose={() => setWarning(false)} />}
+      {warning && (
+        <PhoneWarning
+          text={draft.getState().text}
+          onChangeText={(text) => draft.setState({ text })}
+          onSend={send}
+          onClose={() => setWarning(false)}
+        />
+      )}
     </View>
   );
 });
