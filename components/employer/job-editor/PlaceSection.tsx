@@ -13,7 +13,7 @@ import type { SectionProps } from './job-form';
 export function PlaceSection({ form: { control, setValue } }: SectionProps): ReactElement {
   const { t } = useTranslation('jobEditor');
   const company = useCompany();
-  const { ref, onChange, error } = useFormField({ control, name: 'address' });
+  const { ref, onChange, error, correction } = useFormField({ control, name: 'address' });
   const own = useWatch({
     control,
     compute: ({ address, lat, lng }: JobInput) =>
@@ -36,6 +36,7 @@ export function PlaceSection({ form: { control, setValue } }: SectionProps): Rea
         hint={own ? ownHint : t('atCompany')}
         value={own ?? company}
         error={error}
+        correction={correction}
         onChange={moveTo}
       />
       {own && (

@@ -1,7 +1,6 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useForm, type UseFormProps, type UseFormReturn } from 'react-hook-form';
-import type { JobInput } from '@/domain/schemas/job';
-import { phoneChecks } from '@/lib/late/modules';
+import { type JobInput, jobSchema } from '@/domain/schemas/job';
 
 export interface SectionProps {
   form: UseFormReturn<JobInput>;
@@ -21,7 +20,7 @@ export const FIELD_ORDER = [
 
 export function useJobForm(options: UseFormProps<JobInput>): UseFormReturn<JobInput> {
   return useForm<JobInput>({
-    resolver: yupResolver(phoneChecks().jobSchema),
+    resolver: yupResolver(jobSchema),
     shouldFocusError: false,
     ...options,
   });

@@ -12,11 +12,10 @@ import { ScrollBody } from '@/components/shared/layout/ScrollBody';
 import { useIsWide } from '@/components/shared/layout/use-is-wide';
 import { ErrorNotice } from '@/components/shared/states/ErrorNotice';
 import { Notice } from '@/components/shared/states/Notice';
-import type { ProfileInput } from '@/domain/schemas/profile';
+import { type ProfileInput, profileSchema } from '@/domain/schemas/profile';
 import { showFieldErrors } from '@/lib/api/field-errors';
 import { showFailure, showToast } from '@/lib/device/toast';
 import { profileInput, useChangeProfile, useProfile } from '@/lib/features/profile/profile';
-import { phoneChecks } from '@/lib/late/modules';
 import { PauseCard } from './PauseCard';
 import { ProfileFields } from './ProfileFields';
 
@@ -37,7 +36,7 @@ export function ProfileScreen(): ReactElement {
   const saving = useChangeProfile();
   const adding = useChangeProfile();
   const form = useForm<ProfileInput>({
-    resolver: yupResolver(phoneChecks().profileSchema),
+    resolver: yupResolver(profileSchema),
     values: profileInput(useProfile()),
     resetOptions: { keepDirtyValues: true },
   });
