@@ -1,7 +1,8 @@
 import type { Place } from '@/domain/geo';
 import { RADIUS_STEPS_KM } from '@/domain/radius';
+import { firstNameSchema } from '@/domain/schemas/profile';
 import type { NoPosition } from '@/lib/device/location';
-import { type Catalogue, phoneChecks } from '@/lib/late/modules';
+import type { Catalogue } from '@/lib/late/modules';
 import type { Answers, Dialogue, Reply } from '@/stores/onboarding-draft';
 import { choose, confirm, hasAnswer, openStep, replyWith } from './dialogue';
 import { hearSkills } from './hear-skills';
@@ -32,7 +33,7 @@ export function hear(dialogue: Dialogue, said: string, catalogue: Catalogue, pla
   switch (step) {
     case 'firstName': {
       const firstName = catalogue.readFirstName(said);
-      return firstName && phoneChecks().firstNameSchema.isValidSync(firstName)
+      return firstName && firstNameSchema.isValidSync(firstName)
         ? settle({ firstName })
         : askAgain('nameUnclear');
     }
