@@ -1,6 +1,6 @@
 import type { InferType } from 'yup';
 import { LIMITS } from '@/domain/limits';
-import { DEFAULT_RADIUS_KM } from '@/domain/radius';
+import { keysOf } from '@/domain/objects';
 import { AREAS, JOB_TYPE_PREFERENCES } from '@/domain/vocabulary';
 import { choice, flag, integer, line, record, set } from './fields';
 import { latitude, longitude } from './place';
@@ -9,7 +9,13 @@ import { skillId } from './skill';
 
 export const firstNameSchema = published(line(LIMITS.firstName));
 
-export const profileSchema = record({
+/**
+ * All that a seeker says about themselves. Types, schemas and the form derive from it.
+ *
+ * A new field's rule is optional and has no default, so that a caller who omits it leaves it as it is. Its column
+ * holds the default.
+ */
+const PROFILE_FIELDS = {
   firstName: firstNameSchema,
   skills: set(skillId, LIMITS.seekerSkills, 'no_skill'),
   areas: set(choice(AREAS), { min: 1, max: AREAS.length }, 'no_area'),
@@ -17,7 +23,14 @@ export const profileSchema = record({
   lat: latitude,
   lng: longitude,
   placeLabel: line(LIMITS.placeLabel),
-  radiusKm: integer(LIMITS.radiusKm).default(DEFAULT_RADIUS_KM),
-  paused: flag().default(false),
-});
+  radiusKm: integer(LIMITS.radiusKm).optional(),
+  paused: flag().optional(),
+};
+
+export const PROFILE_FIELD_NAMES = keysOf(PROFILE_FIELDS);
+
+export const profileSchema = record(PROFILE_FIELDS);
 export type ProfileInput = InferType<typeof profileSchema>;
+
+export const profileChangeSchema = record(PROFILE_FIELDS).partial();
+export type ProfileChange = InferType<typeof profileChangeSchema>;

@@ -1,26 +1,20 @@
 import type { Place, Point } from '@/domain/geo';
-import type { ApplicationStatus, Area, JobStatus, JobType, ReplySpeed } from '@/domain/vocabulary';
+import type { JobFields } from '@/domain/schemas/job';
+import type { ApplicationStatus, Area, ReplySpeed } from '@/domain/vocabulary';
 
-export interface JobSummary {
+export interface JobSummary extends JobFields<'card'> {
   id: string;
-  title: string;
-  area: Area;
-  jobType: JobType;
-  requiredSkills: string[];
-  niceSkills: string[];
-  payText: string | null;
-  hoursText: string | null;
   placeLabel: string;
+  /** When it was posted: a draft is dated anew as it is first published. */
   createdAt: string;
 }
 
-/** A job as its employer sees it. */
-export interface JobPosting extends JobSummary, Point {
+/** A job as its employer sees it. Its `address` is null while it lies at the company's and moves with it. */
+export interface JobPosting extends JobSummary, JobFields {
   companyId: string;
-  description: string;
-  /** Null while the job lies at the company's address and moves with it. */
-  address: string | null;
-  status: JobStatus;
+  clientId: string | null;
+  /** It is or has been open. Such a job is paused while it is a draft. */
+  wasPublished: boolean;
   takenDown: boolean;
   waitingApplicants: number;
   /** Those of the waiting whom the employer has not seen yet. */
@@ -45,8 +39,7 @@ export interface ScorePart {
   outOf: number;
 }
 
-export interface JobDetail extends JobCard {
-  description: string;
+export interface JobDetail extends JobCard, JobFields<'detail'> {
   companyDescription: string;
   open: boolean;
   scoreParts: Record<'required' | 'nice' | 'distance', ScorePart>;

@@ -1,5 +1,6 @@
 import { randomInt, randomUUID } from 'node:crypto';
 import { KM_PER_DEGREE_LAT } from '@/domain/geo';
+import { OPEN_JOBS } from '@/domain/open-jobs';
 import { createClient } from './client';
 
 // Each of these goes through the API. `server` is anything with a `url` and a `codeFor(email)`.
@@ -64,7 +65,17 @@ export async function newEmployer(server, company = {}) {
   return { ...employer, company: await employer.ok('PUT /me/company', aCompany(company)) };
 }
 
-export const postJob = (employer, fields = {}) => employer.ok('POST /jobs', aJob(fields));
+const jobsPosted = new Map();
+
+/** The usual title, with a number once the employer has as many jobs as may share one. */
+export function nextTitle({ id }) {
+  const count = (jobsPosted.get(id) ?? 0) + 1;
+  jobsPosted.set(id, count);
+  return count > OPEN_JOBS.perTitleAndPlace ? `${aJob().title} ${count}` : aJob().title;
+}
+
+export const postJob = (employer, fields = {}) =>
+  employer.ok('POST /jobs', aJob({ title: nextTitle(employer), ...fields }));
 
 export const swipe = (seeker, job, direction, clientId = randomUUID()) =>
   seeker.call('POST /swipes', { jobId: job.id, direction, clientId });

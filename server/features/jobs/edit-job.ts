@@ -14,6 +14,7 @@ import { locate } from '@/server/features/places/locate';
 import { encodeSkills } from '@/server/features/skills/skill-codes';
 import { invalidInput } from '@/server/validate';
 import type { Transaction } from '@/server/transaction';
+import { requireRoomFor } from './open-limits';
 import { type JobRow, postingFields, requireOwnJob } from './postings';
 
 function placeOf(
@@ -54,8 +55,10 @@ export async function createJob(tx: Transaction, employerId: string, input: JobI
     ...codesOf(tx, input),
     ...placeOf(input, company),
     companyId: company.id,
+    wasPublished: input.status === 'open',
     createdAt: now,
   };
+  await requireRoomFor(db, company.id, job);
   tx.emit([employerId], 'data:stale', { topic: 'jobs' });
   return only(await db.insert(jobs).values(job).returning(postingFields));
 }
@@ -80,7 +83,7 @@ export async function changeJob(
 ): Promise<JobPosting> {
   // The company is locked before its job, but an employer without one must get the same 403 as anyone else.
   await requireOwnJob(tx.db, employerId, jobId);
-  const company = await lockCompany(tx, employerId, 'share');
+  const company = await lockCompany(tx, employerId, 'no key update');
   const job = await requireOwnJob(tx.db, employerId, jobId, 'no key update');
   if (job.takenDown) throw new Refusal('job_taken_down');
 
@@ -89,7 +92,13 @@ export async function changeJob(
     change.lng !== undefined ||
     (change.address !== undefined && change.address !== job.address);
   const codes = codesOf(tx, { ...job, ...change });
-  const values = { ...change, ...codes, ...(moves && placeOf(change, company)) };
+  const values = {
+    ...change,
+    ...codes,
+    ...(moves && placeOf(change, company)),
+    ...(change.status === 'open' && !job.wasPublished && { wasPublished: true, createdAt: tx.now }),
+  };
+  await requireRoomFor(tx.db, company.id, { ...job, ...values }, job);
   const posting = await updateLockedJob(tx, employerId, jobId, values);
   if (!isDeepStrictEqual(codes, { requiredCodes: job.requiredCodes, niceCodes: job.niceCodes }))
     await refreshSkillFit(tx, eq(applications.jobId, jobId));

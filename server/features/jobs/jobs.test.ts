@@ -1,4 +1,5 @@
 import { describe, expect, test } from 'vitest';
+import { JOB_FIELDS } from '@/domain/schemas/job';
 import { pushKindsTo } from '@/server/testing/events';
 import {
   aCompany,
@@ -98,6 +99,50 @@ test('an edit changes only the fields that it names', async () => {
   expect(await employer.ok(`PATCH /jobs/${job.id}`, { title: 'Packer' })).toEqual({
     ...job,
     title: 'Packer',
+  });
+});
+
+test('every declared field reaches those it is meant for, and nobody else', async () => {
+  const hamburg = { lat: 53.55, lng: 10 };
+  const seeker = await newSeeker(server, hamburg);
+  const job = await postJob(await newEmployer(server), { address: 'Jungfernstieg 1, Hamburg', ...hamburg });
+  const [card] = await seeker.items('/jobs/suggested');
+  const detail = await seeker.ok(`GET /jobs/${job.id}/detail`);
+
+  for (const [name, { reach }] of Object.entries(JOB_FIELDS)) {
+    expect(job[name], name).toBeDefined();
+    expect(card[name], name).toEqual(reach === 'card' ? job[name] : undefined);
+    expect(detail[name], name).toEqual(reach === 'employer' ? undefined : job[name]);
+  }
+});
+
+test('a draft is posted on the day it is published, and no pause or reopening makes it new again', async () => {
+  const munich = { lat: 48.14, lng: 11.58 };
+  const [seeker, employer] = await Promise.all([newSeeker(server, munich), newEmployer(server)]);
+  const setStatus = (job, status) => employer.ok(`PATCH /jobs/${job.id}`, { status });
+  const draft = await postJob(employer, { ...munich, status: 'draft' });
+  const older = await postJob(employer, munich);
+  await server.rows(`update jobs set created_at = created_at - interval '21 days' where id = $1`, [draft.id]);
+  expect(draft.wasPublished).toBe(false);
+
+  const published = await setStatus(draft, 'open');
+  expect(published.createdAt > older.createdAt).toBe(true);
+  expect(await setStatus(older, 'draft')).toMatchObject({ wasPublished: true });
+  for (const status of ['open', 'closed', 'open']) await setStatus(older, status);
+
+  expect(await seeker.items('/jobs/suggested')).toMatchObject(
+    [published, older].map(({ id, createdAt }) => ({ id, createdAt })),
+  );
+});
+
+test('pausing a job keeps its applications pending, and takes no new ones', async () => {
+  const { employer, job, applicationId } = await newApplication(server);
+  expect(await employer.ok(`PATCH /jobs/${job.id}`, { status: 'draft' })).toMatchObject({
+    waitingApplicants: 1,
+  });
+  expect(await swipe(await newSeeker(server), job, 'right')).toMatchObject({ status: 403 });
+  expect(await employer.ok(`POST /applications/${applicationId}/accept`)).toMatchObject({
+    status: 'matched',
   });
 });
 

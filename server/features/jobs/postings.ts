@@ -1,5 +1,7 @@
-import { and, eq, type SQL, sql } from 'drizzle-orm';
+import { and, eq, getTableColumns, type SQL, sql } from 'drizzle-orm';
 import type { LockStrength } from 'drizzle-orm/pg-core';
+import { pick } from '@/domain/objects';
+import { JOB_FIELD_NAMES, jobFieldsOn } from '@/domain/schemas/job';
 import type { JobPosting } from '@/domain/types/job';
 import type { Page } from '@/domain/types/list';
 import { orForbidden, ownsJob } from '@/server/access/policy';
@@ -12,19 +14,17 @@ import { isPending, isUnseenApplicant } from '@/server/features/applications/app
 
 export type JobRow = typeof jobs.$inferSelect;
 
+const columns = getTableColumns(jobs);
+
 export const jobSummaryFields = {
   id: jobs.id,
   companyId: sql<string>`${jobs.companyId}`,
-  title: jobs.title,
-  area: jobs.area,
-  jobType: jobs.jobType,
-  requiredSkills: jobs.requiredSkills,
-  niceSkills: jobs.niceSkills,
-  payText: jobs.payText,
-  hoursText: jobs.hoursText,
+  ...pick(columns, jobFieldsOn('card')),
   placeLabel: jobs.placeLabel,
   createdAt: jobs.createdAt,
 };
+
+export const jobDetailFields = pick(columns, jobFieldsOn('detail'));
 
 function countApplicants(which: SQL): SQL<number> {
   return subquery(
@@ -34,11 +34,9 @@ function countApplicants(which: SQL): SQL<number> {
 
 export const postingFields = {
   ...jobSummaryFields,
-  description: jobs.description,
-  address: jobs.address,
-  lat: jobs.lat,
-  lng: jobs.lng,
-  status: jobs.status,
+  ...pick(columns, JOB_FIELD_NAMES),
+  clientId: jobs.clientId,
+  wasPublished: jobs.wasPublished,
   takenDown: jobs.takenDown,
   waitingApplicants: countApplicants(isPending),
   newApplicants: countApplicants(isUnseenApplicant),

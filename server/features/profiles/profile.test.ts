@@ -22,6 +22,27 @@ test("a profile is tidied, gets its defaults, and reaches the user's other devic
   await expect.poll(() => socket.received('data:stale')).toEqual([{ topic: 'account' }]);
 });
 
+test('a field that the caller leaves out stays as it is', async () => {
+  const seeker = await newSeeker(server, { radiusKm: 70, paused: true });
+  const kept = { ...seeker.profile, updatedAt: expect.any(String) };
+  expect(await seeker.ok('PUT /me/profile', aProfile({ radiusKm: undefined }))).toEqual(kept);
+  expect(await seeker.ok('PATCH /me/profile', { firstName: 'Mia' })).toEqual({ ...kept, firstName: 'Mia' });
+});
+
+test('two devices that change different fields at once lose nothing', async () => {
+  const seeker = await newSeeker(server);
+  const changes = [{ radiusKm: 15 }, { paused: true }, { skills: ['excel'] }];
+  await Promise.all(changes.map((change) => seeker.ok('PATCH /me/profile', change)));
+  expect((await seeker.ok('GET /me')).profile).toMatchObject(Object.assign({}, ...changes));
+});
+
+test('only a profile that exists can be changed', async () => {
+  const seeker = await signIn(server, 'seeker');
+  expect(await seeker.call('PATCH /me/profile', { paused: true })).toMatchObject({
+    code: 'profile_required',
+  });
+});
+
 test.each([
   ['firstName', 'required', ' \u200B '],
   ['firstName', 'too_long:40', 'x'.repeat(41)],

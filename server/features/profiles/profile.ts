@@ -1,10 +1,11 @@
 import { isDeepStrictEqual } from 'node:util';
 import { eq } from 'drizzle-orm';
-import type { ProfileInput } from '@/domain/schemas/profile';
+import type { ProfileChange, ProfileInput } from '@/domain/schemas/profile';
 import type { SeekerProfile } from '@/domain/types/account';
 import { applications } from '@/server/db/schema/applications';
 import { seekerProfiles } from '@/server/db/schema/profiles';
 import { columnsExcept, only } from '@/server/db/sql';
+import { Refusal } from '@/server/errors';
 import { refreshSkillFit } from '@/server/features/applications/skill-fit';
 import { encodeSkills } from '@/server/features/skills/skill-codes';
 import type { Transaction } from '@/server/transaction';
@@ -37,4 +38,18 @@ export async function saveProfile(
     await refreshSkillFit(tx, eq(applications.seekerId, userId));
   tx.emit([userId], 'data:stale', { topic: 'account' });
   return profile;
+}
+
+export async function changeProfile(
+  tx: Transaction,
+  userId: string,
+  change: ProfileChange,
+): Promise<SeekerProfile> {
+  const [profile] = await tx.db
+    .select(profileFields)
+    .from(seekerProfiles)
+    .where(eq(seekerProfiles.userId, userId))
+    .for('no key update');
+  if (!profile) throw new Refusal('profile_required');
+  return saveProfile(tx, userId, { ...profile, ...change });
 }
