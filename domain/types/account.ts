@@ -11,7 +11,7 @@ export interface User extends Required<SettingsChange> {
   createdAt: string;
 }
 
-export interface SeekerProfile extends ProfileInput {
+export interface SeekerProfile extends Required<ProfileInput> {
   userId: string;
   updatedAt: string;
 }
