@@ -13,7 +13,7 @@ import type { JobChange, JobInput } from './schemas/job';
 import type { PageQuery } from './schemas/paging';
 import type { NewPasskey, PasskeyAnswer } from './schemas/passkey';
 import type { PlaceQuery } from './schemas/place';
-import type { ProfileInput } from './schemas/profile';
+import type { ProfileChange, ProfileInput } from './schemas/profile';
 import type { ReportInput, Subject } from './schemas/safety';
 import type { SwipeInput, UndoSkipInput } from './schemas/swipe';
 import type {
@@ -59,6 +59,7 @@ export interface Endpoints {
   'GET /me/badges': { reply: Badges };
   'GET /me/opportunities': { reply: Opportunities };
   'PUT /me/profile': { body: ProfileInput; reply: SeekerProfile };
+  'PATCH /me/profile': { body: ProfileChange; reply: SeekerProfile };
   'PUT /me/company': { body: CompanyInput; reply: Company };
   'PUT /me/company/logo': { body: ArrayBuffer; reply: Company };
   'DELETE /me/company/logo': { reply: Company };

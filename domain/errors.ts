@@ -20,6 +20,8 @@ export const ERROR_STATUS = {
   place_not_found: 404,
   already_decided: 409,
   interview_outdated: 409,
+  too_many_same_jobs: 409,
+  too_many_open_jobs: 409,
   too_large: 413,
   rate_limited: 429,
   resend_too_soon: 429,

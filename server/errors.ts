@@ -1,5 +1,6 @@
 import type { ErrorCode, ErrorDetails } from '@/domain/errors';
 import { LOGO_LIMITS, RETENTION_DAYS } from '@/domain/limits';
+import { OPEN_JOBS } from '@/domain/open-jobs';
 import { isOutage } from './db/failures';
 import type { Logger } from './log';
 
@@ -23,6 +24,8 @@ const MESSAGES: Record<ErrorCode, string> = {
   place_not_found: 'Place not found, try a postcode',
   already_decided: 'This application is no longer pending.',
   interview_outdated: 'This interview proposal is no longer open.',
+  too_many_same_jobs: `A company may have ${OPEN_JOBS.perTitleAndPlace} open jobs with one title at one place. Close or pause one.`,
+  too_many_open_jobs: 'This company has as many open jobs as it may have.',
   too_large: 'The request is too large.',
   rate_limited: 'Too many requests. Try again later.',
   resend_too_soon: 'A code was just sent. Wait before asking for another.',

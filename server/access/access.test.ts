@@ -40,6 +40,7 @@ const FOR_ROLES = {
   'GET /conversations': ROLES,
   'GET /blocks': ROLES,
   'PUT /me/profile': ['seeker'],
+  'PATCH /me/profile': ['seeker'],
   'GET /me/opportunities': ['seeker'],
   'GET /jobs/suggested': ['seeker'],
   'GET /jobs/:id/detail': ['seeker'],

@@ -13,6 +13,7 @@ import {
   fromOwnNetwork,
   LEIPZIG,
   newAddress,
+  nextTitle,
   postJob,
   say,
 } from './people';
@@ -57,6 +58,7 @@ const INPUTS = {
   }),
   'PATCH /me': () => ({ body: { locale: 'de', notifyMessages: false } }),
   'PUT /me/profile': () => ({ body: aProfile({ paused: false }) }),
+  'PATCH /me/profile': () => ({ body: { skills: ['packing'], radiusKm: 15 } }),
   'PUT /me/company': () => ({ body: aCompany(LEIPZIG) }),
   'PUT /me/company/logo': async () => ({ body: await aPicture().png().toBuffer() }),
   'POST /me/passkeys': async ({ owner }) => ({
@@ -68,8 +70,14 @@ const INPUTS = {
   'POST /swipes': ({ job }) => ({ body: { jobId: job.id, direction: 'left', clientId: randomUUID() } }),
   'POST /swipes/undo': () => ({ body: { swipeClientId: randomUUID() } }),
   'POST /applications/:id/withdraw': ofPending,
-  'POST /jobs': () => ({
-    body: aJob({ niceSkills: ['packing'], payText: '15 €', address: '04109', clientId: randomUUID() }),
+  'POST /jobs': ({ owner }) => ({
+    body: aJob({
+      title: nextTitle(owner),
+      niceSkills: ['packing'],
+      payText: '15 €',
+      address: '04109',
+      clientId: randomUUID(),
+    }),
   }),
   'GET /jobs/:id': ofJob,
   'PATCH /jobs/:id': ({ job }) => ({ id: job.id, body: aJob({ hoursText: 'Mornings', ...LEIPZIG }) }),

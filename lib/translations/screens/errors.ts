@@ -1,4 +1,5 @@
 import type { ErrorCode } from '@/domain/errors';
+import { OPEN_JOBS } from '@/domain/open-jobs';
 import { defineTexts } from '@/lib/translations/define-texts';
 
 export const errors = defineTexts({
@@ -17,6 +18,9 @@ export const errors = defineTexts({
     company_required: 'Fülle zuerst dein Firmenprofil aus.',
     job_not_open: 'Dieser Job ist nicht mehr offen.',
     job_taken_down: 'Dieser Job wurde nach einer Prüfung gesperrt.',
+    too_many_same_jobs: `Du hast an diesem Ort schon ${OPEN_JOBS.perTitleAndPlace} offene Jobs mit diesem Titel. Ein Job reicht auch für viele Stellen. Pausiere oder schließe zuerst einen.`,
+    too_many_open_jobs:
+      'Deine Firma hat schon so viele offene Jobs wie erlaubt. Pausiere oder schließe einen. Brauchst du mehr, schreib an die Adresse im Impressum.',
     conversation_ended: 'Dieses Match ist beendet.',
     not_found: 'Das haben wir nicht gefunden.',
     place_not_found: 'Ort nicht gefunden, versuche es mit einer Postleitzahl',
@@ -48,6 +52,9 @@ export const errors = defineTexts({
     company_required: 'Complete your company profile first.',
     job_not_open: 'This job is no longer open.',
     job_taken_down: 'This job was taken down after a review.',
+    too_many_same_jobs: `You already have ${OPEN_JOBS.perTitleAndPlace} open jobs with this title at this place. One job can fill many positions. Pause or close one first.`,
+    too_many_open_jobs:
+      'Your company has as many open jobs as it may have. Pause or close one. If you need more, write to the address in the Impressum.',
     conversation_ended: 'This match has ended.',
     not_found: 'We could not find that.',
     place_not_found: 'Place not found, try a postcode',

@@ -7,6 +7,7 @@ import { applications } from '@/server/db/schema/applications';
 import { conversations } from '@/server/db/schema/chat';
 import { jobs } from '@/server/db/schema/jobs';
 import { companies, seekerProfiles as seeker } from '@/server/db/schema/profiles';
+import { jobDetailFields } from '@/server/features/jobs/postings';
 import { townsAround } from '@/server/features/places/geocoder';
 import { cardFields, suggestOtherJobsOfCompany } from './cards';
 import { MATCH, points, WEIGHTS } from './score';
@@ -18,7 +19,7 @@ export async function readJobDetail(ctx: Context, seekerId: string, jobId: strin
     await ctx.db
       .select({
         ...cardFields,
-        description: jobs.description,
+        ...jobDetailFields,
         companyDescription: companies.description,
         open: jobIsOpenTo(seekerId),
         earned: points(MATCH),
