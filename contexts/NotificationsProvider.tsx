@@ -1,32 +1,33 @@
 import { router, usePathname } from 'expo-router';
 import { type PropsWithChildren, type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useOptionalSession } from '@/lib/core/session';
 import { notifier } from '@/lib/device/notifications';
 import { followPushes } from '@/lib/features/notifications/pushes';
-import { useSession } from '@/stores/session';
+import { useAuth } from '@/stores/auth';
 
 function openTappedNotifications(): () => void {
   return notifier.onTap(({ userId, path }) => {
-    if (userId === useSession.getState().session?.userId) router.navigate(path);
+    if (userId === useAuth.getState().credentials?.userId) router.navigate(path);
   });
 }
 
 function clearNotificationsAtSignOut(): () => void {
-  return useSession.subscribe(({ session }, previous) => {
-    if (previous.session && !session) void notifier.dismissAll();
+  return useAuth.subscribe(({ credentials }, previous) => {
+    if (previous.credentials && !credentials) void notifier.dismissAll();
   });
 }
 
 export function NotificationsProvider({ children }: PropsWithChildren): ReactNode {
   const { t } = useTranslation('notifications');
-  const session = useSession((state) => state.session);
+  const session = useOptionalSession();
   // On a cold start, the redirect to the home screen would replace the screen that a tap opens.
   const pastStart = usePathname() !== '/';
 
   useEffect(() => {
     void notifier.nameChannels({ messages: t('channel.messages'), applications: t('channel.applications') });
   }, [t]);
-  useEffect(() => (session ? followPushes(session.userId) : undefined), [session]);
+  useEffect(() => (session ? followPushes(session) : undefined), [session]);
   useEffect(() => (pastStart ? openTappedNotifications() : undefined), [pastStart]);
   useEffect(clearNotificationsAtSignOut, []);
   return children;

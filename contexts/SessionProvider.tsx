@@ -1,18 +1,29 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import * as SplashScreen from 'expo-splash-screen';
-import { type PropsWithChildren, type ReactElement, useEffect } from 'react';
-import { queryClient } from '@/lib/core/query-client';
-import { watchSession } from '@/lib/features/session/session';
-import { useSession } from '@/stores/session';
+import { type PropsWithChildren, type ReactElement, useEffect, useState } from 'react';
+import { useStore } from 'zustand';
+import { createQueryClient } from '@/lib/core/query-client';
+import { SessionContext } from '@/lib/core/session';
+import { createSessionManager, SessionManagerContext } from '@/lib/features/session/session-manager';
 
 void SplashScreen.preventAutoHideAsync();
 
 /** Holds the splash screen until the language, the session and its cache are restored. */
 export function SessionProvider({ children }: PropsWithChildren): ReactElement {
-  const restored = useSession((state) => state.restored);
-  useEffect(watchSession, []);
+  const [manager] = useState(createSessionManager);
+  const [signedOutClient] = useState(createQueryClient);
+  const { restored, session } = useStore(manager.state);
+  useEffect(() => manager.start(), [manager]);
   useEffect(() => {
     if (restored) SplashScreen.hide();
   }, [restored]);
-  return <QueryClientProvider client={queryClient}>{restored && children}</QueryClientProvider>;
+  return (
+    <SessionManagerContext value={manager}>
+      <SessionContext value={session}>
+        <QueryClientProvider client={session?.queryClient ?? signedOutClient}>
+          {restored && children}
+        </QueryClientProvider>
+      </SessionContext>
+    </SessionManagerContext>
+  );
 }

@@ -2,10 +2,10 @@ import { ApiError } from '@/lib/api/api-error';
 import { createClient } from '@/lib/api/create-client';
 import { deliver } from '@/lib/core/outbox/deliver';
 import { createOutbox, type Outbox, type Outcome } from '@/lib/core/outbox/outbox';
-import { createShelf, type OutboxStorage } from '@/lib/core/outbox/shelf';
+import { createOutboxStorage, type KeyValueStorage } from '@/lib/core/outbox/storage';
 import { openSocket } from '@/lib/core/socket';
 
-export function createMemoryStorage(): OutboxStorage {
+export function createMemoryStorage(): KeyValueStorage {
   const stored = new Map<string, string>();
   return {
     getAllKeys: async () => [...stored.keys()],
@@ -18,7 +18,7 @@ export function createMemoryStorage(): OutboxStorage {
 interface DeviceOptions {
   url: string;
   token: string;
-  storage: OutboxStorage;
+  storage: KeyValueStorage;
   onOutcome: (outcome: Outcome) => void;
   /** Hears of each try that fails, and of a socket that is refused for its session. */
   onFailure: (failure: ApiError) => void;
@@ -36,7 +36,7 @@ export function switchOnDevice({ url, token, storage, onFailure, ...options }: D
   const { socket, close } = openSocket(url, token, () => onFailure(new ApiError('unauthorized')));
   const outbox = createOutbox({
     ...options,
-    shelf: createShelf(storage, 'outbox:'),
+    storage: createOutboxStorage(storage, 'outbox:'),
     exclusively: (task) => task(),
     deliver: (item) =>
       deliver(item, client, socket).catch((failure: ApiError) => {

@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create, type StoreApi, type UseBoundStore } from 'zustand';
 import { persist } from 'zustand/middleware';
 import { deviceStorage } from './device-storage';
-import { useSession } from './session';
+import { useAuth } from './auth';
 
 /** All that the device keeps for an account lies under such a key, so that no other account ever reads it. */
 export function accountKey(userId: string, name: string): string {
@@ -15,8 +15,8 @@ export async function wipeAccount(userId: string): Promise<void> {
 }
 
 function signedInKey(name: string): string | null {
-  const { session } = useSession.getState();
-  return session && accountKey(session.userId, name);
+  const { credentials } = useAuth.getState();
+  return credentials && accountKey(credentials.userId, name);
 }
 
 type Draft<State> = State & { loaded: boolean };
@@ -32,12 +32,12 @@ export function createDraftStore<State extends object>(
       version: 1,
       storage: deviceStorage(signedInKey),
       merge: (stored) => ({ ...empty, ...(stored as State | undefined), loaded: true }),
-      skipHydration: !useSession.getState().session,
+      skipHydration: !useAuth.getState().credentials,
     }),
   );
-  useSession.subscribe(({ session }, previous) => {
-    if (session?.userId === previous.session?.userId) return;
-    if (session) void store.persist.rehydrate();
+  useAuth.subscribe(({ credentials }, previous) => {
+    if (credentials?.userId === previous.credentials?.userId) return;
+    if (credentials) void store.persist.rehydrate();
     else store.setState(store.getInitialState(), true);
   });
   return store;

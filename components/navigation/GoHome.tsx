@@ -1,12 +1,13 @@
 import { Redirect } from 'expo-router';
 import { type ReactElement, useState } from 'react';
-import { useSession } from '@/stores/session';
+import { useOptionalSession } from '@/lib/core/session';
+import { useAuth } from '@/stores/auth';
 
 const HOME = { seeker: '/seeker/discover', employer: '/employer/jobs' };
 
 export function GoHome(): ReactElement {
-  const session = useSession((state) => state.session);
+  const session = useOptionalSession();
   // Read once, since arriving there clears it.
-  const [wantedPath] = useState(useSession.getState().wantedPath);
+  const [wantedPath] = useState(useAuth.getState().wantedPath);
   return <Redirect href={session ? (wantedPath ?? HOME[session.role]) : '/welcome'} />;
 }

@@ -2,7 +2,7 @@ import type { ComponentProps, ReactElement } from 'react';
 import { View } from 'react-native';
 import { Screen } from '@/components/shared/layout/Screen';
 import { useIsWide } from '@/components/shared/layout/use-is-wide';
-import { useSession } from '@/stores/session';
+import { useOptionalSession } from '@/lib/core/session';
 import { RoleSidebar } from './RoleSidebar';
 
 interface PushedScreenProps extends ComponentProps<typeof Screen> {
@@ -11,7 +11,7 @@ interface PushedScreenProps extends ComponentProps<typeof Screen> {
 
 /** A page over one of the tabs. A laptop keeps its sidebar, if somebody is signed in. */
 export function PushedScreen({ over, ...screen }: PushedScreenProps): ReactElement {
-  const role = useSession(({ session }) => session?.role);
+  const role = useOptionalSession()?.role;
   return (
     <View className="flex-1 flex-row">
       {useIsWide() && role && <RoleSidebar selected={over} />}

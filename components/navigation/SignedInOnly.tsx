@@ -5,8 +5,9 @@ import { Screen } from '@/components/shared/layout/Screen';
 import { QueryState } from '@/components/shared/states/QueryState';
 import type { Account } from '@/domain/types/account';
 import type { Role } from '@/domain/vocabulary';
+import { useOptionalSession } from '@/lib/core/session';
 import { useAccountQuery } from '@/lib/features/account/account';
-import { useSession } from '@/stores/session';
+import { useAuth } from '@/stores/auth';
 
 interface Props {
   role?: Role;
@@ -25,9 +26,9 @@ function WithAccount({ children }: Props): ReactElement {
 }
 
 export function SignedInOnly({ role, children }: Props): ReactElement {
-  const session = useSession((state) => state.session);
+  const session = useOptionalSession();
   useEffect(() => {
-    if (session) useSession.setState({ wantedPath: null });
+    if (session) useAuth.setState({ wantedPath: null });
   }, [session]);
 
   if (!session || (role && role !== session.role)) return <Redirect href="/" />;

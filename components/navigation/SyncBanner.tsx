@@ -2,16 +2,16 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/shared/controls/Button';
 import { Banner } from '@/components/shared/states/Banner';
-import { currentLink, useOutbox } from '@/lib/core/link';
+import { useOptionalSession, useOutbox, useSession } from '@/lib/core/session';
 import { useConnection, useIsOffline } from '@/stores/connection';
 
-export function SyncBanner(): ReactElement {
+function SessionBanners(): ReactElement {
   const { t } = useTranslation(['navigation', 'common']);
   const offline = useIsOffline();
   // In a tunnel everything waits, and that is no reason to throw anything away.
   const cutOff = useConnection(({ socketDown, apiDown }) => socketDown && apiDown);
   const stuck = useOutbox((outbox) => outbox.stuck);
-  const { outbox } = currentLink();
+  const { outbox } = useSession();
   return (
     <>
       {offline && <Banner icon="cloud-offline-outline" text={t('common:offlineBanner')} />}
@@ -32,4 +32,8 @@ export function SyncBanner(): ReactElement {
       )}
     </>
   );
+}
+
+export function SyncBanner(): ReactElement | null {
+  return useOptionalSession() && <SessionBanners />;
 }

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import type { Tab } from '@/components/shared/layout/TabItem';
+import { useSession } from '@/lib/core/session';
 import { useBadges } from '@/lib/features/account/account';
-import { useSignedIn } from '@/stores/session';
 
 const OWN_TABS = {
   seeker: [
@@ -17,7 +17,7 @@ const OWN_TABS = {
 export function useRoleTabs(): Tab[] {
   const { t } = useTranslation();
   const badges = useBadges();
-  const [home, applications] = OWN_TABS[useSignedIn().role];
+  const [home, applications] = OWN_TABS[useSession().role];
   const tabs = [
     home,
     { ...applications, count: badges?.applications },

@@ -11,6 +11,9 @@ export const fakeServer = {
   /** The inputs of the calls to this endpoint or socket event so far. */
   inputsOf: (name) => fakeServer.calls.filter((call) => call.name === name).map(({ input }) => input),
   emit: (event, payload) => fakeServer.sockets.forEach((socket) => socket.emit(event, payload)),
+  /** Refuses the socket as the server does once a session has ended. */
+  endSession: (code = 'unauthorized') =>
+    fakeServer.emit('connect_error', { data: { error: { code, message: '' } } }),
 };
 
 export async function answer(name, input) {

@@ -1,10 +1,11 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, fireEvent, renderRouter, screen, waitFor } from 'expo-router/testing-library';
+import { act, cleanup, fireEvent, renderRouter, screen, waitFor } from 'expo-router/testing-library';
+import * as SplashScreen from 'expo-splash-screen';
 import { randomUUID } from 'node:crypto';
-import { storeToken } from '@/lib/device/token-storage';
-import { closeSession } from '@/lib/features/session/session';
+import * as passkeys from 'react-native-passkeys';
+import { clearToken, storeToken } from '@/lib/device/token-storage';
+import { useAuth } from '@/stores/auth';
 import { usePreferences } from '@/stores/preferences';
-import { useSession } from '@/stores/session';
 import { fakeServer } from './fake-server';
 
 export const NOW = '2027-01-07T09:00:00.000Z';
@@ -63,9 +64,10 @@ export function tokenOf({ id, role }) {
 }
 
 afterEach(async () => {
-  await act(() => closeSession(useSession.getState().session?.id));
+  cleanup();
   await act(() => jest.runOnlyPendingTimersAsync());
-  useSession.setState(useSession.getInitialState());
+  await clearToken();
+  useAuth.setState(useAuth.getInitialState());
   usePreferences.setState(usePreferences.getInitialState());
   await AsyncStorage.clear();
 });
@@ -85,8 +87,9 @@ export async function renderApp(path, { as, replies } = {}) {
     },
   });
   if (as) await storeToken(tokenOf(as));
+  SplashScreen.hide.mockClear();
   renderRouter('./app', { initialUrl: path });
-  await waitFor(() => expect(useSession.getState().restored).toBe(true));
+  await waitFor(() => expect(SplashScreen.hide).toHaveBeenCalled());
   return fakeServer;
 }
 
@@ -97,3 +100,14 @@ export async function press(name, role = 'button') {
 }
 
 export const arriveAt = (path) => waitFor(() => expect(screen).toHavePathname(path));
+
+/** From Welcome, with a passkey. */
+export async function signInAs(user) {
+  Object.assign(fakeServer.replies, {
+    'GET /me': user,
+    'POST /auth/passkey/options': { options: {} },
+    'POST /auth/passkey/verify': { token: tokenOf(user), user },
+  });
+  passkeys.get.mockResolvedValueOnce({ response: {} });
+  await press('Use a passkey');
+}

@@ -16,6 +16,7 @@ jest.mock('react-native/Libraries/Utilities/warnOnce', () => ({
 }));
 jest.mock('react-native-maps', () => ({ __esModule: true, default: 'MapView', Circle: 'MapCircle' }));
 jest.mock('expo-font', () => ({ ...jest.requireActual('expo-font'), isLoaded: () => true }));
+jest.mock('expo-splash-screen', () => ({ preventAutoHideAsync: jest.fn(), hide: jest.fn() }));
 jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
 jest.mock('expo-network', () => ({ addNetworkStateListener: () => ({ remove: () => {} }) }));
 jest.mock('expo-secure-store', () => {

@@ -1,19 +1,33 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { dehydrate, hydrate } from '@tanstack/react-query';
+import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import {
+  type DehydratedState,
+  type DehydrateOptions,
+  matchQuery,
+  type QueryClient,
+  type QueryKey,
+} from '@tanstack/react-query';
+import {
+  type PersistedClient,
+  type Persister,
+  persistQueryClientRestore,
+  persistQueryClientSave,
+  persistQueryClientSubscribe,
+} from '@tanstack/react-query-persist-client';
 import { AppState } from 'react-native';
 import { PAGE_SIZE } from '@/domain/limits';
 import type { MessagePage } from '@/domain/types/chat';
 import { hasCode } from '@/lib/api/api-error';
 import { accountKey } from '@/stores/account-storage';
 import type { Pages } from './pages';
-import { queryClient } from './query-client';
 
 // Android cannot read a stored value above 2 MB, and a character takes up to three bytes.
 const MAX_CHARACTERS = 600_000;
-const SAVE_DELAY_MS = 1000;
 
-// The server has it all, so a cache that cannot be read or written costs only a later start without it.
+// The server has it all, so a cache that cannot be read or erased costs only a start without it.
 const carryOn = (): void => {};
+
+const cacheKey = (userId: string): string => accountKey(userId, 'cache:1');
 
 /** One page of a list or a chat is enough to start with. */
 function firstPage(data: object): object {
@@ -29,57 +43,71 @@ function firstPage(data: object): object {
 }
 
 /** Lists, whose keys are the shortest, go first; then single jobs and chats, the latest first, while there is room. */
-function snapshot(): string {
-  // The default would drop a list whose last refresh failed, which offline is all of them.
-  const { queries } = dehydrate(queryClient, {
-    shouldDehydrateQuery: ({ state }) => typeof state.data === 'object' && !hasCode(state.error, 'forbidden'),
-  });
+function serialize({ clientState, ...envelope }: PersistedClient): string {
   let room = MAX_CHARACTERS;
-  return JSON.stringify({
-    queries: queries
-      .sort((a, b) => a.queryKey.length - b.queryKey.length || b.state.dataUpdatedAt - a.state.dataUpdatedAt)
-      .map(({ state, ...query }) => ({
-        ...query,
-        state: {
-          ...state,
-          data: firstPage(Object(state.data)),
-          status: 'success',
-          error: null,
-          fetchFailureReason: null,
-          isInvalidated: true,
-        },
-      }))
-      .filter((query) => room > 0 && (room -= JSON.stringify(query).length) > 0),
-  });
+  const queries = clientState.queries
+    .map(({ state, ...query }) => ({
+      ...query,
+      state: {
+        ...state,
+        data: firstPage(Object(state.data)),
+        status: 'success',
+        error: null,
+        fetchFailureReason: null,
+        isInvalidated: true,
+      },
+    }))
+    .sort((a, b) => a.queryKey.length - b.queryKey.length || b.state.dataUpdatedAt - a.state.dataUpdatedAt)
+    .filter((query) => room > 0 && (room -= JSON.stringify(query).length) > 0);
+  return JSON.stringify({ ...envelope, clientState: { queries, mutations: [] } });
 }
 
-/** Restores what this account last saw and keeps saving it. The returned function stops and erases it. */
-export async function openOfflineCache(userId: string): Promise<() => Promise<void>> {
-  const key = accountKey(userId, 'cache:1');
-  await AsyncStorage.getItem(key)
-    .then((stored) => stored && hydrate(queryClient, JSON.parse(stored)))
-    .catch(carryOn);
+/** Version 1.0 stored the queries without the persister's envelope. */
+function deserialize(json: string): PersistedClient {
+  const stored: PersistedClient | DehydratedState = JSON.parse(json);
+  return 'queries' in stored ? { timestamp: Date.now(), buster: '', clientState: stored } : stored;
+}
 
-  let saveTimer: ReturnType<typeof setTimeout> | undefined;
-  const save = (): void => {
-    clearTimeout(saveTimer);
-    saveTimer = undefined;
-    AsyncStorage.setItem(key, snapshot()).catch(carryOn);
+/** Restores what this account last saw, and keeps saving the queries under `storedKeys`. Returns a function that stops. */
+export async function openOfflineCache(
+  queryClient: QueryClient,
+  userId: string,
+  storedKeys: QueryKey[],
+): Promise<() => void> {
+  let open = true;
+  const createPersister = (throttleTime?: number): Persister =>
+    createAsyncStoragePersister({
+      key: cacheKey(userId),
+      // A throttled save cannot be cancelled, and would bring back what a sign-out has erased.
+      storage: { ...AsyncStorage, setItem: (key, json) => open && AsyncStorage.setItem(key, json) },
+      throttleTime,
+      serialize,
+      deserialize,
+    });
+  const dehydrateOptions: DehydrateOptions = {
+    // The default would drop a list whose last refresh failed, which offline is all of them.
+    shouldDehydrateQuery: (query) =>
+      query.state.data !== undefined &&
+      !hasCode(query.state.error, 'forbidden') &&
+      storedKeys.some((queryKey) => matchQuery({ queryKey }, query)),
   };
-  const stopSaving = queryClient.getQueryCache().subscribe((event) => {
-    const changesData =
-      event.type === 'removed' ||
-      (event.type === 'updated' && ['success', 'error'].includes(event.action.type));
-    if (changesData) saveTimer ??= setTimeout(save, SAVE_DELAY_MS);
-  });
-  // An app that is closed, or a page that is reloaded, would come back with what it showed a second before.
-  const leaving = AppState.addEventListener('change', () => saveTimer && save());
 
-  return async () => {
+  const persister = createPersister();
+  await persistQueryClientRestore({ queryClient, persister, maxAge: Infinity }).catch(carryOn);
+  const stopSaving = persistQueryClientSubscribe({ queryClient, persister, dehydrateOptions });
+  // An app that is closed, or a page that is reloaded, would come back with what it showed a second before.
+  const leaving = AppState.addEventListener(
+    'change',
+    () => void persistQueryClientSave({ queryClient, persister: createPersister(0), dehydrateOptions }),
+  );
+
+  return () => {
+    open = false;
     stopSaving();
     leaving.remove();
-    clearTimeout(saveTimer);
-    queryClient.clear();
-    await AsyncStorage.removeItem(key).catch(carryOn);
   };
+}
+
+export function eraseOfflineCache(userId: string): Promise<void> {
+  return AsyncStorage.removeItem(cacheKey(userId)).catch(carryOn);
 }

@@ -1,24 +1,23 @@
-import type { InfiniteData, QueryKey, UseInfiniteQueryResult } from '@tanstack/react-query';
+import type { InfiniteData, QueryClient, QueryKey, UseInfiniteQueryResult } from '@tanstack/react-query';
 import type { Page } from '@/domain/types/list';
-import { queryClient } from './query-client';
 
 export type Pages<Item> = InfiniteData<Page<Item>>;
 export type PagedQuery<Item> = UseInfiniteQueryResult<Pages<Item>>;
 
 interface PagedOptions<Item> {
   queryKey: QueryKey;
-  queryFn: (context: { pageParam: string | null }) => Promise<Page<Item>>;
+  queryFn: (context: { pageParam: string | null; client: QueryClient }) => Promise<Page<Item>>;
   initialPageParam: string | null;
   getNextPageParam: (last: Page<Item>) => string | null;
 }
 
 export function pagedOptions<Item>(
   queryKey: QueryKey,
-  load: (cursor: string | undefined) => Promise<Page<Item>>,
+  load: (cursor: string | undefined, client: QueryClient) => Promise<Page<Item>>,
 ): PagedOptions<Item> {
   return {
     queryKey,
-    queryFn: ({ pageParam }) => load(pageParam ?? undefined),
+    queryFn: ({ pageParam, client }) => load(pageParam ?? undefined, client),
     initialPageParam: null,
     getNextPageParam: ({ nextCursor }) => nextCursor,
   };
@@ -30,10 +29,11 @@ export function itemsOf<Item>(data: Pages<Item> | undefined): Item[] {
 
 /** Rewrites each loaded page of each list under the key. */
 export function patchPages<Item>(
+  client: QueryClient,
   queryKey: QueryKey,
   patch: (items: Item[], pageIndex: number) => Item[],
 ): void {
-  queryClient.setQueriesData<Pages<Item>>(
+  client.setQueriesData<Pages<Item>>(
     { queryKey },
     (data) =>
       data && {
@@ -43,28 +43,33 @@ export function patchPages<Item>(
   );
 }
 
-export function patchItem<Item extends { id: string }>(queryKey: QueryKey, change: Item): void {
-  patchPages<Item>(queryKey, (items) =>
+export function patchItem<Item extends { id: string }>(
+  client: QueryClient,
+  queryKey: QueryKey,
+  change: Item,
+): void {
+  patchPages<Item>(client, queryKey, (items) =>
     items.map((item) => (item.id === change.id ? { ...item, ...change } : item)),
   );
 }
 
-export function removeItem(queryKey: QueryKey, id: string): void {
-  patchPages<{ id: string }>(queryKey, (items) => items.filter((item) => item.id !== id));
+export function removeItem(client: QueryClient, queryKey: QueryKey, id: string): void {
+  patchPages<{ id: string }>(client, queryKey, (items) => items.filter((item) => item.id !== id));
 }
 
-export function prependItem(queryKey: QueryKey, item: { id: string }): void {
-  removeItem(queryKey, item.id);
-  patchPages(queryKey, (items, page) => (page === 0 ? [item, ...items] : items));
+export function prependItem(client: QueryClient, queryKey: QueryKey, item: { id: string }): void {
+  removeItem(client, queryKey, item.id);
+  patchPages(client, queryKey, (items, page) => (page === 0 ? [item, ...items] : items));
 }
 
 /** Query options that show a list's copy of an item while the item itself loads, and offline. */
 export function fromList<Item extends { id: string }>(
+  client: QueryClient,
   listKey: QueryKey,
   id: string,
 ): { initialData: () => Item | undefined; initialDataUpdatedAt: number } {
   return {
-    initialData: () => itemsOf(queryClient.getQueryData<Pages<Item>>(listKey)).find((item) => item.id === id),
+    initialData: () => itemsOf(client.getQueryData<Pages<Item>>(listKey)).find((item) => item.id === id),
     initialDataUpdatedAt: 0,
   };
 }

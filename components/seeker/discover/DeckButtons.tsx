@@ -6,7 +6,7 @@ import { Text } from '@/components/shared/content/Text';
 import { Touchable, type TouchableProps } from '@/components/shared/controls/Touchable';
 import { shadows } from '@/components/shared/theme/shadows';
 import type { SwipeDirection } from '@/domain/vocabulary';
-import { undoSkip, useCanUndoSkip } from '@/lib/features/discover/swipes';
+import { useUndoSkip } from '@/lib/features/discover/swipes';
 import { CHOICES } from './choices';
 
 interface RoundButtonProps extends Pick<TouchableProps, 'onPress' | 'disabled'> {
@@ -38,15 +38,8 @@ function RoundButton({ label, icon, size = 44, primary, ...props }: RoundButtonP
 
 function UndoButton(): ReactElement {
   const { t } = useTranslation('discover');
-  const canUndo = useCanUndoSkip();
-  return (
-    <RoundButton
-      label={t('undo')}
-      icon="arrow-undo-outline"
-      disabled={!canUndo}
-      onPress={() => void undoSkip()}
-    />
-  );
+  const undoSkip = useUndoSkip();
+  return <RoundButton label={t('undo')} icon="arrow-undo-outline" disabled={!undoSkip} onPress={undoSkip} />;
 }
 
 interface Props {

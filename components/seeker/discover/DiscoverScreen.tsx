@@ -1,5 +1,6 @@
+import { useQueryClient } from '@tanstack/react-query';
 import { useFocusEffect } from 'expo-router';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/shared/controls/Button';
 import { IconButton } from '@/components/shared/controls/IconButton';
@@ -8,7 +9,7 @@ import { ErrorState } from '@/components/shared/states/ErrorState';
 import { ApiError } from '@/lib/api/api-error';
 import { reloadDeckIfDue, useDeck } from '@/lib/features/discover/deck';
 import { useSteadyCards } from '@/lib/features/discover/steady-cards';
-import { undoSkip, useCanUndoSkip } from '@/lib/features/discover/swipes';
+import { useUndoSkip } from '@/lib/features/discover/swipes';
 import { useProfile } from '@/lib/features/profile/profile';
 import { useFormat } from '@/lib/translations/format';
 import { useIsOffline } from '@/stores/connection';
@@ -37,7 +38,8 @@ function WithoutCards({
 
 function UndoLastCard(): ReactElement | null {
   const { t } = useTranslation('discover');
-  if (!useCanUndoSkip()) return null;
+  const undoSkip = useUndoSkip();
+  if (!undoSkip) return null;
   return (
     <Button
       compact
@@ -45,7 +47,7 @@ function UndoLastCard(): ReactElement | null {
       icon="arrow-undo-outline"
       className="my-1 self-center"
       label={t('undo')}
-      onPress={() => void undoSkip()}
+      onPress={undoSkip}
     />
   );
 }
@@ -55,7 +57,8 @@ function Suggestions(): ReactElement {
   const [openedAt] = useState(Date.now);
   const fromCache = deck.dataUpdatedAt < openedAt;
   const { cards, hold } = useSteadyCards(deck.data?.cards, fromCache);
-  useFocusEffect(reloadDeckIfDue);
+  const client = useQueryClient();
+  useFocusEffect(useCallback(() => reloadDeckIfDue(client), [client]));
 
   const [top, second, third] = cards;
   if (top) return <Deck top={top} second={second} third={third} hold={hold} />;

@@ -1,3 +1,4 @@
+import { useQueryClient } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { memo, type ReactElement, type Ref, useEffect, useImperativeHandle, useRef, useState } from 'react';
 import { Animated, Platform } from 'react-native';
@@ -42,7 +43,8 @@ export const SwipeCard = memo(function SwipeCard({ card, roomy, hold, ref }: Pro
   const [pull] = useState(() => new Animated.Value(0));
   const [attempt, setAttempt] = useState(0);
   const duration = still ? 0 : FLING_MS;
-  useEffect(() => preloadJobDetail(card.id), [card.id]);
+  const client = useQueryClient();
+  useEffect(() => preloadJobDetail(client, card.id), [client, card.id]);
 
   const open = (): void => router.navigate(jobPath(card.id));
 

@@ -1,3 +1,4 @@
+import { useQueryClient } from '@tanstack/react-query';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -49,6 +50,7 @@ export function JobDetailScreen(): ReactElement {
   const { t } = useTranslation('jobDetail');
   const { id } = useLocalSearchParams<{ id: string }>();
   const wide = useIsWide();
+  const client = useQueryClient();
   const detail = useJobDetail(id);
 
   return (
@@ -62,7 +64,7 @@ export function JobDetailScreen(): ReactElement {
           />
         </ScrollBody>
       ) : (
-        <QueryState query={{ ...detail, data: detail.data ?? cachedCard(id) }}>
+        <QueryState query={{ ...detail, data: detail.data ?? cachedCard(client, id) }}>
           {(job) => (
             <ScrollBody
               key={id}

@@ -2,6 +2,7 @@ import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { JobCard } from '@/domain/types/job';
 import type { SwipeDirection } from '@/domain/vocabulary';
+import { useSession } from '@/lib/core/session';
 import { announce } from '@/lib/device/announce';
 import { pulse } from '@/lib/device/haptics';
 import { showToast } from '@/lib/device/toast';
@@ -14,10 +15,11 @@ export const DOUBLE_TAP_MS = 300;
 /** Applies to a job or skips it, and says whether the device has stored that. */
 export function useDecide(): (card: JobCard, direction: SwipeDirection) => Promise<boolean> {
   const { t } = useTranslation('discover');
+  const session = useSession();
   return useCallback(
     async (card, direction) => {
       try {
-        await swipeJob(card, direction);
+        await swipeJob(session, card, direction);
       } catch {
         showToast('error', t('notStored'));
         return false;
@@ -28,6 +30,6 @@ export function useDecide(): (card: JobCard, direction: SwipeDirection) => Promi
       if (applied) askForNotificationsOnce();
       return true;
     },
-    [t],
+    [session, t],
   );
 }

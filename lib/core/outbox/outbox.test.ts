@@ -3,7 +3,7 @@ import { createMemoryStorage } from '@/dev/outbox-device';
 import { ApiError, errorFromBody } from '@/lib/api/api-error';
 import { inTurns } from '@/lib/core/in-turns';
 import { createOutbox } from './outbox';
-import { createShelf } from './shelf';
+import { createOutboxStorage } from './storage';
 
 beforeEach(() => void vi.useFakeTimers());
 afterEach(() => void vi.useRealTimers());
@@ -17,7 +17,12 @@ const failWith = (code) => () => Promise.reject(new ApiError(code));
 function open(answer, { storage = createMemoryStorage(), account = 'mira:', exclusively = inTurns() } = {}) {
   const deliver = vi.fn(answer);
   const onOutcome = vi.fn();
-  const outbox = createOutbox({ shelf: createShelf(storage, account), deliver, exclusively, onOutcome });
+  const outbox = createOutbox({
+    storage: createOutboxStorage(storage, account),
+    deliver,
+    exclusively,
+    onOutcome,
+  });
   return {
     ...outbox,
     storage,

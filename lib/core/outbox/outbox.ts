@@ -3,7 +3,7 @@ import { ApiError } from '@/lib/api/api-error';
 import { inTurns } from '@/lib/core/in-turns';
 import type { Receipt } from './deliver';
 import type { OutboxEntry, OutboxItem } from './items';
-import type { Shelf } from './shelf';
+import type { OutboxStorage } from './storage';
 
 /** How an entry left the queue. With neither a receipt nor a refusal, another browser tab dealt with it. */
 export interface Outcome extends Receipt {
@@ -30,7 +30,7 @@ export interface Outbox {
 }
 
 interface OutboxParts {
-  shelf: Shelf;
+  storage: OutboxStorage;
   deliver: (item: OutboxItem) => Promise<Receipt>;
   exclusively: <T>(task: () => Promise<T>) => Promise<T>;
   /** Called before the entry leaves `state`, so that the screen can take over without a gap. */
@@ -48,7 +48,7 @@ function asRefusal(error: unknown): { refusal: ApiError } {
 }
 
 export function createOutbox({
-  shelf,
+  storage,
   deliver,
   exclusively,
   onOutcome,
@@ -67,7 +67,7 @@ export function createOutbox({
 
   function load(): Promise<void> {
     return inTurn(async () => {
-      const stored = await shelf.list();
+      const stored = await storage.list();
       if (stopped) return;
       const stillWaiting = new Set(waiting(stored).map(({ clientId }) => clientId));
       for (const entry of waiting(entries())) {
@@ -84,7 +84,7 @@ export function createOutbox({
     return inTurn(async () => {
       // It may have been discarded while it was in flight.
       if (!entries().some((entry) => entry.clientId === clientId)) return;
-      await (replacement ? shelf.put(replacement) : shelf.remove(clientId));
+      await (replacement ? storage.put(replacement) : storage.remove(clientId));
       failures = 0;
       state.setState({
         entries: entries().flatMap((entry) => (entry.clientId === clientId ? (replacement ?? []) : entry)),
@@ -138,9 +138,9 @@ export function createOutbox({
     flush,
     add: async (item) => {
       await inTurn(async () => {
-        const last = (await shelf.list()).at(-1);
+        const last = (await storage.list()).at(-1);
         const entry = { ...item, queuedAt: Math.max(Date.now(), (last?.queuedAt ?? 0) + 1) };
-        await shelf.put(entry);
+        await storage.put(entry);
         state.setState({ entries: [...entries(), entry] });
       });
       // Behind an entry that is backing off, a new one waits its turn.

@@ -1,4 +1,4 @@
-import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { useMutation, type UseMutationResult, useQueryClient } from '@tanstack/react-query';
 import type { CompanyInput } from '@/domain/schemas/company';
 import type { Company } from '@/domain/types/account';
 import { api } from '@/lib/api/client';
@@ -23,6 +23,7 @@ function saveLogo(logo: ArrayBuffer | null): Promise<Company> {
 
 /** A logo needs a company, so it goes second. `onLogoFailed` is called even if the form has gone by then. */
 export function useSaveCompany(onLogoFailed?: () => void): UseMutationResult<Company, Error, CompanyChange> {
+  const client = useQueryClient();
   return useMutation({
     mutationFn: async ({ details, logo }) => {
       const company = await api('PUT /me/company', { body: details });
@@ -32,6 +33,6 @@ export function useSaveCompany(onLogoFailed?: () => void): UseMutationResult<Com
         throw error;
       });
     },
-    onSuccess: (company) => patchAccount({ company }),
+    onSuccess: (company) => patchAccount(client, { company }),
   });
 }

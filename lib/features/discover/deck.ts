@@ -1,11 +1,11 @@
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { type QueryClient, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useCallback } from 'react';
 import { DECK_SIZE } from '@/domain/limits';
 import type { JobCard } from '@/domain/types/job';
 import { api } from '@/lib/api/client';
-import { useOutbox } from '@/lib/core/link';
 import type { OutboxItem } from '@/lib/core/outbox/items';
-import { queryClient, refresh } from '@/lib/core/query-client';
+import { refresh } from '@/lib/core/query-client';
+import { useOutbox } from '@/lib/core/session';
 import { DECK_KEY, OPPORTUNITIES_KEY } from './keys';
 
 export interface Deck {
@@ -45,21 +45,21 @@ export function useDeck(): UseQueryResult<Deck> {
 }
 
 /** For when the deck comes into view again. */
-export function reloadDeckIfDue(): void {
-  const empty = queryClient.getQueryData<Deck>(DECK_KEY)?.cards.length === 0;
-  void queryClient.refetchQueries(
+export function reloadDeckIfDue(client: QueryClient): void {
+  const empty = client.getQueryData<Deck>(DECK_KEY)?.cards.length === 0;
+  void client.refetchQueries(
     { queryKey: DECK_KEY, stale: empty ? undefined : true },
     { cancelRefetch: false },
   );
 }
 
-export function settleInDeck(item: OutboxItem): void {
+export function applyToDeck(client: QueryClient, item: OutboxItem): void {
   overtaking.forEach((delivered) => delivered.push(item));
-  const deck = queryClient.setQueryData<Deck>(
+  const deck = client.setQueryData<Deck>(
     DECK_KEY,
     (old) => old && { ...old, cards: afterItem(old.cards, item) },
   );
   if (!deck) return;
   const runsLow = deck.complete ? deck.cards.length === 0 : deck.cards.length < REFILL_BELOW;
-  if (runsLow || item.kind === 'undo') refresh(DECK_KEY, OPPORTUNITIES_KEY);
+  if (runsLow || item.kind === 'undo') refresh(client, DECK_KEY, OPPORTUNITIES_KEY);
 }

@@ -1,7 +1,6 @@
-import { queryOptions, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { type QueryClient, queryOptions, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import type { JobCard, JobDetail, Opportunities } from '@/domain/types/job';
 import { api } from '@/lib/api/client';
-import { queryClient } from '@/lib/core/query-client';
 import type { Deck } from './deck';
 import { DECK_KEY, JOB_DETAILS_KEY, jobDetailKey, OPPORTUNITIES_KEY } from './keys';
 
@@ -13,15 +12,15 @@ export function useJobDetail(jobId: string): UseQueryResult<JobDetail> {
 }
 
 /** What the device knows of a job whose details have not come: its card in the deck, or among a company's other jobs. */
-export function cachedCard(jobId: string): JobCard | undefined {
-  const inDeck = queryClient.getQueryData<Deck>(DECK_KEY)?.cards ?? [];
-  const details = queryClient.getQueriesData<JobDetail>({ queryKey: JOB_DETAILS_KEY });
+export function cachedCard(client: QueryClient, jobId: string): JobCard | undefined {
+  const inDeck = client.getQueryData<Deck>(DECK_KEY)?.cards ?? [];
+  const details = client.getQueriesData<JobDetail>({ queryKey: JOB_DETAILS_KEY });
   return [...inDeck, ...details.flatMap(([, job]) => job?.otherJobs ?? [])].find(({ id }) => id === jobId);
 }
 
 /** So that a card opens at once, and in a tunnel too. */
-export function preloadJobDetail(jobId: string): void {
-  void queryClient.prefetchQuery(jobDetailOptions(jobId));
+export function preloadJobDetail(client: QueryClient, jobId: string): void {
+  void client.prefetchQuery(jobDetailOptions(jobId));
 }
 
 export function useOpportunities(): UseQueryResult<Opportunities> {

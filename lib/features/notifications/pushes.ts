@@ -1,10 +1,10 @@
-import { randomUUID } from 'expo-crypto';
 import { AppState, Platform } from 'react-native';
 import type { PushPayload } from '@/domain/events';
 import { noticePath } from '@/domain/screen-paths';
 import type { DevicePlatform } from '@/domain/vocabulary';
 import { api } from '@/lib/api/client';
-import { currentLink } from '@/lib/core/link';
+import { randomId } from '@/lib/core/random-id';
+import type { Session } from '@/lib/core/session';
 import { announce } from '@/lib/device/announce';
 import { isInView } from '@/lib/device/in-view';
 import { notifier } from '@/lib/device/notifications';
@@ -17,7 +17,7 @@ import { usePreferences } from '@/stores/preferences';
 const REGISTER_AGAIN_MS = 5000;
 
 function installationId(): string {
-  const id = usePreferences.getState().installationId ?? randomUUID();
+  const id = usePreferences.getState().installationId ?? randomId();
   usePreferences.setState({ installationId: id });
   return id;
 }
@@ -46,8 +46,7 @@ async function showPush(userId: string, payload: PushPayload): Promise<void> {
 }
 
 /** Registers this installation for the session and shows what arrives. Returns a function that stops. */
-export function followPushes(userId: string): () => void {
-  const { socket } = currentLink();
+export function followPushes({ userId, socket }: Session): () => void {
   const show = (payload: PushPayload): void => void showPush(userId, payload);
   const register = (): void => {
     if (!socket.connected) return;

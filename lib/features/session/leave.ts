@@ -1,26 +1,27 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { createClient } from '@/lib/api/create-client';
 import { serverUrl } from '@/lib/core/config';
+import { type Session, useSession } from '@/lib/core/session';
 import { showToast } from '@/lib/device/toast';
 import { i18n } from '@/lib/translations/i18n';
 import { wipeAccount } from '@/stores/account-storage';
-import { type Session, useSignedIn } from '@/stores/session';
-import { closeSession } from './session';
+import { useSessionManager } from './session-manager';
 
-type Farewell = 'POST /auth/sign-out' | 'POST /auth/sign-out-everywhere' | 'DELETE /me';
+type SessionEndpoint = 'POST /auth/sign-out' | 'POST /auth/sign-out-everywhere' | 'DELETE /me';
 export type Leaving = UseMutationResult<void, Error, void>;
 
 // Not through `api`: these calls end the session, and the socket may learn of that before their answer is here.
-function tellServer(session: Session, farewell: Farewell): Promise<void> {
-  return createClient(serverUrl(), session.token)(farewell);
+function tellServer(session: Session, endpoint: SessionEndpoint): Promise<void> {
+  return createClient(serverUrl(), session.token)(endpoint);
 }
 
-function useLeave(sayFarewell: (session: Session) => Promise<void> | void): Leaving {
-  const session = useSignedIn();
+function useLeave(endOnServer: (session: Session) => Promise<void> | void): Leaving {
+  const session = useSession();
+  const { endSession } = useSessionManager();
   return useMutation({
     mutationFn: async () => {
-      await sayFarewell(session);
-      await closeSession(session.id);
+      await endOnServer(session);
+      await endSession(session.id);
       await wipeAccount(session.userId);
     },
   });

@@ -1,7 +1,7 @@
-import type { QueryKey } from '@tanstack/react-query';
+import type { QueryClient, QueryKey } from '@tanstack/react-query';
 import type { StaleTopic } from '@/domain/events';
 import { refresh } from '@/lib/core/query-client';
-import type { AppSocket } from '@/lib/core/socket';
+import type { Session } from '@/lib/core/session';
 import { ACCOUNT_KEY, BADGES_KEY } from '@/lib/features/account/account';
 import {
   APPLICANTS_KEY,
@@ -23,39 +23,39 @@ const STALE_KEYS: Record<StaleTopic, QueryKey[]> = {
 const EVERYTHING: QueryKey = [];
 
 /** For when the server can be reached again: any event may have been missed. */
-export function catchUpWithServer(): void {
-  forgetUnwatchedApplicants();
-  refresh(EVERYTHING);
+export function catchUpWithServer(client: QueryClient): void {
+  forgetUnwatchedApplicants(client);
+  refresh(client, EVERYTHING);
 }
 
 /** Keeps the cache in step with the server's events: patched at once where they tell enough, then loaded again. */
-export function followServer(socket: AppSocket, userId: string): void {
+export function followServer({ socket, userId, queryClient: client }: Session): void {
   socket.on('data:stale', ({ topic }) => {
-    if (topic === 'applications') forgetUnwatchedApplicants();
-    refresh(...STALE_KEYS[topic]);
+    if (topic === 'applications') forgetUnwatchedApplicants(client);
+    refresh(client, ...STALE_KEYS[topic]);
   });
 
   socket.on('application:update', (application) => {
-    updateOwnApplication(application);
-    updateApplicant(application);
-    refresh(...STALE_KEYS.applications, jobDetailKey(application.jobId));
-    if (application.conversationId) refresh(CONVERSATIONS_KEY);
+    updateOwnApplication(client, application);
+    updateApplicant(client, application);
+    refresh(client, ...STALE_KEYS.applications, jobDetailKey(application.jobId));
+    if (application.conversationId) refresh(client, CONVERSATIONS_KEY);
   });
 
   socket.on('message:new', (message) => {
-    receiveMessage(message);
-    refresh(CONVERSATIONS_KEY);
-    if (message.senderId !== userId) refresh(BADGES_KEY);
+    receiveMessage(client, message);
+    refresh(client, CONVERSATIONS_KEY);
+    if (message.senderId !== userId) refresh(client, BADGES_KEY);
   });
 
   socket.on('message:read', ({ conversationId, readerId, upTo }) => {
-    if (readerId === userId) refresh(BADGES_KEY);
-    else patchConversation(conversationId, { counterpartReadUpTo: upTo });
-    refresh(CONVERSATIONS_KEY);
+    if (readerId === userId) refresh(client, BADGES_KEY);
+    else patchConversation(client, conversationId, { counterpartReadUpTo: upTo });
+    refresh(client, CONVERSATIONS_KEY);
   });
 
   socket.on('conversation:ended', ({ conversationId }) => {
-    patchConversation(conversationId, { active: false });
-    refresh(CONVERSATIONS_KEY, ...STALE_KEYS.applications);
+    patchConversation(client, conversationId, { active: false });
+    refresh(client, CONVERSATIONS_KEY, ...STALE_KEYS.applications);
   });
 }

@@ -1,9 +1,9 @@
 import type { AsyncStorageStatic } from '@react-native-async-storage/async-storage';
 import type { OutboxEntry } from './items';
 
-export type OutboxStorage = Pick<AsyncStorageStatic, 'getAllKeys' | 'multiGet' | 'setItem' | 'removeItem'>;
+export type KeyValueStorage = Pick<AsyncStorageStatic, 'getAllKeys' | 'multiGet' | 'setItem' | 'removeItem'>;
 
-export interface Shelf {
+export interface OutboxStorage {
   list: () => Promise<OutboxEntry[]>;
   put: (entry: OutboxEntry) => Promise<void>;
   remove: (clientId: string) => Promise<void>;
@@ -19,7 +19,7 @@ function readable(json: string | null): OutboxEntry[] {
 }
 
 /** One key for each entry, so that two browser tabs never write over each other. */
-export function createShelf(storage: OutboxStorage, keyPrefix: string): Shelf {
+export function createOutboxStorage(storage: KeyValueStorage, keyPrefix: string): OutboxStorage {
   return {
     list: async () => {
       const keys = (await storage.getAllKeys()).filter((key) => key.startsWith(keyPrefix)).sort();

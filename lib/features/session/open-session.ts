@@ -1,0 +1,57 @@
+import type { Account } from '@/domain/types/account';
+import { api } from '@/lib/api/client';
+import { serverUrl } from '@/lib/core/config';
+import { reportCrash } from '@/lib/core/crash-reports';
+import { openOfflineCache } from '@/lib/core/offline-cache';
+import { openOutbox } from '@/lib/core/outbox/open-outbox';
+import { createQueryClient } from '@/lib/core/query-client';
+import type { Session } from '@/lib/core/session';
+import { openSocket } from '@/lib/core/socket';
+import { watchConnection } from '@/lib/core/watch-connection';
+import { ACCOUNT_KEY } from '@/lib/features/account/account';
+import { shareLanguageWithServer } from '@/lib/features/account/language';
+import { followOutbox } from '@/lib/features/sync/follow-outbox';
+import { catchUpWithServer, followServer } from '@/lib/features/sync/follow-server';
+import { STORED_QUERIES } from '@/lib/features/sync/stored-queries';
+import { loadLateModules } from '@/lib/late/modules';
+import { type Credentials, reportDeadSession } from '@/stores/auth';
+
+/** Waits for the device's storage, and never for the server. */
+export async function openSession(credentials: Credentials, account?: Account): Promise<Session> {
+  const { id, userId, token } = credentials;
+  await loadLateModules();
+  const queryClient = createQueryClient();
+  const closeCache = await openOfflineCache(queryClient, userId, STORED_QUERIES);
+  if (account) queryClient.setQueryData(ACCOUNT_KEY, account);
+
+  const { socket, close: closeSocket } = openSocket(serverUrl(), token, () => reportDeadSession(id));
+  const outbox = openOutbox({
+    userId,
+    client: api,
+    socket,
+    onOutcome: (outcome) => followOutbox(queryClient, outcome),
+  });
+  const stopWatchingConnection = watchConnection(socket, () => {
+    outbox.flush();
+    catchUpWithServer(queryClient);
+    shareLanguageWithServer(queryClient);
+  });
+  const session: Session = {
+    ...credentials,
+    queryClient,
+    socket,
+    outbox,
+    close: () => {
+      stopWatchingConnection();
+      outbox.stop();
+      closeSocket();
+      closeCache();
+    },
+  };
+  followServer(session);
+
+  // If the queue cannot be read just now, flushing tries again.
+  await outbox.load().catch(reportCrash);
+  outbox.flush();
+  return session;
+}
