@@ -1,8 +1,8 @@
-import { randomUUID } from 'expo-crypto';
 import { type ReactElement, useEffect, useState } from 'react';
 import type { JobInput } from '@/domain/schemas/job';
 import type { JobPosting } from '@/domain/types/job';
 import { hasCode } from '@/lib/api/api-error';
+import { randomId } from '@/lib/core/random-id';
 import { useCreateJob } from '@/lib/features/jobs/postings';
 import { useJobDraft } from '@/stores/job-draft';
 import { useJobForm } from './job-form';
@@ -28,7 +28,7 @@ interface UnsavedJobProps {
 
 export function UnsavedJob({ mode, start }: UnsavedJobProps): ReactElement {
   const creating = useCreateJob();
-  const [defaultValues] = useState(() => ({ clientId: randomUUID(), ...start }));
+  const [defaultValues] = useState(() => ({ clientId: randomId(), ...start }));
   const form = useJobForm({ defaultValues });
   const { subscribe } = form;
 
@@ -40,7 +40,7 @@ export function UnsavedJob({ mode, start }: UnsavedJobProps): ReactElement {
   const create = async (input: JobInput): Promise<JobPosting> => {
     const job = await creating.mutateAsync(input, {
       // The job of an earlier try has been deleted since, so the next try makes another.
-      onError: (error) => hasCode(error, 'forbidden') && form.setValue('clientId', randomUUID()),
+      onError: (error) => hasCode(error, 'forbidden') && form.setValue('clientId', randomId()),
     });
     if (mode === 'new') useJobDraft.setState({ job: null });
     return job;

@@ -3,6 +3,7 @@ import {
   useMutation,
   type UseMutationResult,
   useQuery,
+  useQueryClient,
   type UseQueryResult,
 } from '@tanstack/react-query';
 import type { JobChange, JobInput } from '@/domain/schemas/job';
@@ -16,7 +17,7 @@ import {
   prependItem,
   removeItem,
 } from '@/lib/core/pages';
-import { queryClient, refresh } from '@/lib/core/query-client';
+import { refresh } from '@/lib/core/query-client';
 import { wouldChange } from './job-input';
 
 export const POSTINGS_KEY = ['postings'];
@@ -24,17 +25,17 @@ const LIST_KEY = [...POSTINGS_KEY, 'list'];
 const postingKey = (id: string): string[] => [...POSTINGS_KEY, 'one', id];
 
 const listOptions = pagedOptions(LIST_KEY, (cursor) => api('GET /jobs', { query: { cursor } }));
-const refreshPostings = (): void => refresh(POSTINGS_KEY);
 
 export function usePostings(): PagedQuery<JobPosting> {
   return useInfiniteQuery(listOptions);
 }
 
 export function usePosting(id: string): UseQueryResult<JobPosting> {
+  const client = useQueryClient();
   return useQuery({
     queryKey: postingKey(id),
     queryFn: () => api('GET /jobs/:id', { id }),
-    ...fromList<JobPosting>(LIST_KEY, id),
+    ...fromList<JobPosting>(client, LIST_KEY, id),
   });
 }
 
@@ -46,32 +47,35 @@ async function createJob({ clientId, ...body }: JobInput): Promise<JobPosting> {
 
 /** Keep the input's `clientId` across retries. */
 export function useCreateJob(): UseMutationResult<JobPosting, Error, JobInput> {
+  const client = useQueryClient();
   return useMutation({
     mutationFn: createJob,
-    onSuccess: (job) => prependItem(LIST_KEY, job),
-    onSettled: refreshPostings,
+    onSuccess: (job) => prependItem(client, LIST_KEY, job),
+    onSettled: () => refresh(client, POSTINGS_KEY),
   });
 }
 
 export function useChangeJob(): UseMutationResult<JobPosting, Error, { id: string; body: JobChange }> {
+  const client = useQueryClient();
   return useMutation({
     mutationFn: (input) => api('PATCH /jobs/:id', input),
     onSuccess: (job) => {
-      patchItem(LIST_KEY, job);
-      queryClient.setQueryData(postingKey(job.id), job);
+      patchItem(client, LIST_KEY, job);
+      client.setQueryData(postingKey(job.id), job);
     },
-    onSettled: refreshPostings,
+    onSettled: () => refresh(client, POSTINGS_KEY),
   });
 }
 
 export function useDeleteJob(onDeleted: () => void): UseMutationResult<JobPosting, Error, string> {
+  const client = useQueryClient();
   return useMutation({
     mutationFn: (id) => api('DELETE /jobs/:id', { id }),
     onSuccess: (job) => {
-      removeItem(LIST_KEY, job.id);
-      queryClient.removeQueries({ queryKey: postingKey(job.id) });
+      removeItem(client, LIST_KEY, job.id);
+      client.removeQueries({ queryKey: postingKey(job.id) });
       onDeleted();
     },
-    onSettled: refreshPostings,
+    onSettled: () => refresh(client, POSTINGS_KEY),
   });
 }

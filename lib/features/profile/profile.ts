@@ -1,9 +1,9 @@
-import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { type QueryClient, useMutation, type UseMutationResult, useQueryClient } from '@tanstack/react-query';
 import type { ProfileInput } from '@/domain/schemas/profile';
 import type { SeekerProfile } from '@/domain/types/account';
 import { ApiError } from '@/lib/api/api-error';
 import { api } from '@/lib/api/client';
-import { queryClient, refresh } from '@/lib/core/query-client';
+import { refresh } from '@/lib/core/query-client';
 import { cachedAccount, patchAccount, useAccount } from '@/lib/features/account/account';
 import { DECK_KEY, DISCOVER_KEY } from '@/lib/features/discover/keys';
 
@@ -18,17 +18,22 @@ export function profileInput({ userId, updatedAt, ...input }: SeekerProfile): Pr
   return input;
 }
 
-async function saveProfile(body: ProfileInput, keepsDeck = false): Promise<SeekerProfile> {
+async function saveProfile(
+  client: QueryClient,
+  body: ProfileInput,
+  keepsDeck = false,
+): Promise<SeekerProfile> {
   const profile = await api('PUT /me/profile', { body });
-  patchAccount({ profile });
+  patchAccount(client, { profile });
   // The old cards, and above all an old empty deck, would be wrong for the new profile.
-  if (!keepsDeck) void queryClient.resetQueries({ queryKey: DECK_KEY });
-  refresh(DISCOVER_KEY);
+  if (!keepsDeck) void client.resetQueries({ queryKey: DECK_KEY });
+  refresh(client, DISCOVER_KEY);
   return profile;
 }
 
 export function useSaveProfile(): UseMutationResult<SeekerProfile, Error, ProfileInput> {
-  return useMutation({ mutationFn: (body) => saveProfile(body) });
+  const client = useQueryClient();
+  return useMutation({ mutationFn: (body) => saveProfile(client, body) });
 }
 
 type ProfileChange = (current: SeekerProfile) => Partial<ProfileInput>;
@@ -44,12 +49,13 @@ export function useChangeProfile({ keepsDeck }: ChangeOptions = {}): UseMutation
   Error,
   ProfileChange
 > {
+  const client = useQueryClient();
   return useMutation({
     scope: { id: 'profile' },
     mutationFn: (change) => {
-      const profile = cachedAccount()?.profile;
+      const profile = cachedAccount(client)?.profile;
       if (!profile) throw new ApiError('profile_required');
-      return saveProfile({ ...profileInput(profile), ...change(profile) }, keepsDeck);
+      return saveProfile(client, { ...profileInput(profile), ...change(profile) }, keepsDeck);
     },
   });
 }
