@@ -4,12 +4,12 @@ import { View } from 'react-native';
 import { Fact } from '@/components/shared/content/Fact';
 import { Dialog } from '@/components/shared/overlays/Dialog';
 import { RETENTION_DAYS } from '@/domain/limits';
+import { useSession } from '@/lib/core/session';
 import { useDeleteAccount } from '@/lib/features/session/leave';
-import { useSignedIn } from '@/stores/session';
 
 export function DeleteAccountDialog(props: { visible: boolean; onClose: () => void }): ReactElement {
   const { t } = useTranslation(['settings', 'common']);
-  const { role } = useSignedIn();
+  const { role } = useSession();
   const { mutate, isPending, error } = useDeleteAccount();
   return (
     <Dialog

@@ -1,3 +1,4 @@
+import { useQueryClient } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ChoiceChips } from '@/components/shared/forms/ChoiceChips';
@@ -7,6 +8,7 @@ import { useLocale } from '@/lib/translations/i18n';
 
 export function LanguageChoice(): ReactElement {
   const { t } = useTranslation(['settings', 'common']);
+  const client = useQueryClient();
   return (
     <ChoiceChips
       hideLabel
@@ -14,7 +16,7 @@ export function LanguageChoice(): ReactElement {
       options={LOCALES}
       labelOf={(locale) => t(`common:language.${locale}`)}
       value={useLocale()}
-      onChange={chooseLanguage}
+      onChange={(locale) => chooseLanguage(client, locale)}
     />
   );
 }

@@ -7,7 +7,7 @@ import { IconButton } from '@/components/shared/controls/IconButton';
 import { Column } from '@/components/shared/layout/Column';
 import { passkeysSupported } from '@/lib/device/passkeys';
 import { useAddPasskey, usePasskeys } from '@/lib/features/account/passkeys';
-import { useSession } from '@/stores/session';
+import { useAuth } from '@/stores/auth';
 
 /** One slim line that asks for no answer, so that it holds nobody up. */
 export function PasskeyOffer(): ReactElement | null {
@@ -27,7 +27,7 @@ export function PasskeyOffer(): ReactElement | null {
         <IconButton
           icon="close"
           label={t('notNow')}
-          onPress={() => useSession.setState({ offersPasskey: false })}
+          onPress={() => useAuth.setState({ offersPasskey: false })}
         />
       </Column>
     </View>

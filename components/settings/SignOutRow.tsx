@@ -4,7 +4,7 @@ import type { IconName } from '@/components/shared/content/Icon';
 import { Dialog } from '@/components/shared/overlays/Dialog';
 import { SettingsRow } from '@/components/shared/settings/SettingsRow';
 import { Notice } from '@/components/shared/states/Notice';
-import { useOutbox } from '@/lib/core/link';
+import { useOutbox } from '@/lib/core/session';
 import type { Leaving } from '@/lib/features/session/leave';
 
 interface SignOutRowProps {

@@ -1,8 +1,14 @@
-import { useMutation, type UseMutationResult, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import {
+  type QueryClient,
+  useMutation,
+  type UseMutationResult,
+  useQuery,
+  useQueryClient,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 import type { SettingsChange } from '@/domain/schemas/account';
 import type { Account, Badges } from '@/domain/types/account';
 import { api } from '@/lib/api/client';
-import { queryClient } from '@/lib/core/query-client';
 
 export const ACCOUNT_KEY = ['account'];
 export const BADGES_KEY = ['badges'];
@@ -18,27 +24,31 @@ export function useAccount(): Account {
   return data;
 }
 
-export function cachedAccount(): Account | undefined {
-  return queryClient.getQueryData(ACCOUNT_KEY);
+export function cachedAccount(client: QueryClient): Account | undefined {
+  return client.getQueryData(ACCOUNT_KEY);
 }
 
-export function patchAccount(patch: Partial<Account>): void {
-  queryClient.setQueryData<Account>(ACCOUNT_KEY, (account) => account && { ...account, ...patch });
+export function patchAccount(client: QueryClient, patch: Partial<Account>): void {
+  client.setQueryData<Account>(ACCOUNT_KEY, (account) => account && { ...account, ...patch });
 }
 
 /** Shows the change at once, and takes it back if it cannot be saved. */
 export function useChangeSettings(): UseMutationResult<Account, Error, SettingsChange, Account | undefined> {
+  const client = useQueryClient();
   return useMutation({
     mutationFn: (body) => api('PATCH /me', { body }),
     onMutate: (change) => {
-      const before = cachedAccount();
-      patchAccount(change);
+      const before = cachedAccount(client);
+      patchAccount(client, change);
       return before;
     },
     onError: (_error, change, before) => {
-      // Another switch may have been saved meanwhile, or someone else may have signed in.
-      if (!before || before.id !== cachedAccount()?.id) return;
-      patchAccount(Object.fromEntries(Object.entries(before).filter(([setting]) => setting in change)));
+      // Another switch may have been saved meanwhile.
+      if (!before) return;
+      patchAccount(
+        client,
+        Object.fromEntries(Object.entries(before).filter(([setting]) => setting in change)),
+      );
     },
   });
 }

@@ -1,3 +1,4 @@
+import type { QueryClient } from '@tanstack/react-query';
 import type { Locale } from '@/domain/vocabulary';
 import { api } from '@/lib/api/client';
 import { deviceLocale, i18n } from '@/lib/translations/i18n';
@@ -14,14 +15,14 @@ export async function restoreLanguage(): Promise<void> {
 }
 
 /** Mails follow the app's language. If this fails, the next connection tries again. */
-export function shareLanguageWithServer(): void {
-  const account = cachedAccount();
+export function shareLanguageWithServer(client: QueryClient): void {
+  const account = cachedAccount(client);
   const locale = chosenLocale();
   if (account && account.locale !== locale) api('PATCH /me', { body: { locale } }).catch(() => {});
 }
 
-export function chooseLanguage(locale: Locale): void {
+export function chooseLanguage(client: QueryClient, locale: Locale): void {
   usePreferences.setState({ locale });
   void i18n.changeLanguage(locale);
-  shareLanguageWithServer();
+  shareLanguageWithServer(client);
 }

@@ -1,21 +1,29 @@
-import { useMutation, type UseMutationResult, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import {
+  type QueryClient,
+  useMutation,
+  type UseMutationResult,
+  useQuery,
+  useQueryClient,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 import type { Passkey } from '@/domain/types/account';
 import type { List } from '@/domain/types/list';
 import { api } from '@/lib/api/client';
-import { queryClient } from '@/lib/core/query-client';
 import { createPasskey } from '@/lib/device/passkeys';
 import { showFailure, showToast } from '@/lib/device/toast';
 import { i18n } from '@/lib/translations/i18n';
 
 const PASSKEYS_KEY = ['passkeys'];
 
-const reloadPasskeys = (): Promise<void> => queryClient.invalidateQueries({ queryKey: PASSKEYS_KEY });
+const reloadPasskeys = (client: QueryClient): Promise<void> =>
+  client.invalidateQueries({ queryKey: PASSKEYS_KEY });
 
 export function usePasskeys(): UseQueryResult<List<Passkey>> {
   return useQuery({ queryKey: PASSKEYS_KEY, queryFn: () => api('GET /me/passkeys') });
 }
 
 export function useAddPasskey(): UseMutationResult<void, Error, void> {
+  const client = useQueryClient();
   return useMutation({
     mutationFn: async () => {
       const { challengeId, options } = await api('POST /me/passkeys/options');
@@ -26,15 +34,16 @@ export function useAddPasskey(): UseMutationResult<void, Error, void> {
         body: { challengeId, credential, name: modelName ?? osName ?? 'Passkey' },
       });
       showToast('success', i18n.t('passkeys:added'));
-      await reloadPasskeys();
+      await reloadPasskeys(client);
     },
     onError: showFailure,
   });
 }
 
 export function useRemovePasskey(): UseMutationResult<void, Error, string> {
+  const client = useQueryClient();
   return useMutation({
     mutationFn: (id) => api('DELETE /me/passkeys/:id', { id }),
-    onSuccess: reloadPasskeys,
+    onSuccess: () => reloadPasskeys(client),
   });
 }

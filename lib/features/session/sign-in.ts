@@ -7,8 +7,8 @@ import { presentPasskey } from '@/lib/device/passkeys';
 import { showToast } from '@/lib/device/toast';
 import { loadLateModules } from '@/lib/late/modules';
 import { i18n, useLocale } from '@/lib/translations/i18n';
-import { useSession } from '@/stores/session';
-import { beginSession } from './session';
+import { useAuth } from '@/stores/auth';
+import { useSessionManager } from './session-manager';
 
 export interface SentCode {
   email: string;
@@ -35,11 +35,12 @@ export function useRequestCode(): UseMutationResult<SentCode, Error, string> {
 }
 
 export function useSignInWithCode(): UseMutationResult<void, Error, CodeAnswer> {
+  const { beginSession } = useSessionManager();
   return useMutation({
     mutationFn: async (body) => {
       const signedIn = await api('POST /auth/verify', { body });
       await beginSession(signedIn);
-      useSession.setState({ offersPasskey: true });
+      useAuth.setState({ offersPasskey: true });
       const { role } = signedIn.user;
       if (body.role && body.role !== role) showToast('info', i18n.t(`signIn:hasOtherRole.${role}`));
     },
@@ -47,6 +48,7 @@ export function useSignInWithCode(): UseMutationResult<void, Error, CodeAnswer> 
 }
 
 export function useSignInWithPasskey(): UseMutationResult<void, Error, void> {
+  const { beginSession } = useSessionManager();
   return useMutation({
     mutationFn: async () => {
       const { challengeId, options } = await api('POST /auth/passkey/options');
