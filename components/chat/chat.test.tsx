@@ -5,7 +5,6 @@ import { layOutChat } from '@/components/testing/lay-out-chat';
 import { EMPLOYER, NOW, pageOf, renderApp, SEEKER } from '@/components/testing/render-app';
 import { CHAT, conversation, greeting } from '@/components/testing/samples';
 import { askForNotificationsOnce } from '@/lib/features/notifications/permission';
-import { reportDeadSession, useSession } from '@/stores/session';
 
 const CHAT_PATH = `/chat/${CHAT}`;
 
@@ -100,7 +99,7 @@ test('a push is a toast without permission and a notification with it, until sig
     ],
   ]);
 
-  await act(async () => reportDeadSession(useSession.getState().session.id));
+  await act(async () => server.endSession());
   expect(Notifications.dismissAllNotificationsAsync).toHaveBeenCalled();
 });
 

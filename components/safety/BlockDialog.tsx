@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Dialog } from '@/components/shared/overlays/Dialog';
 import type { Subject } from '@/domain/schemas/safety';
+import { useSession } from '@/lib/core/session';
 import { showToast } from '@/lib/device/toast';
 import { useBlock } from '@/lib/features/safety/blocks';
-import { useSignedIn } from '@/stores/session';
 
 interface BlockDialogProps {
   visible: boolean;
@@ -16,7 +16,7 @@ interface BlockDialogProps {
 
 export function BlockDialog({ visible, subject, name, onClose, onBlocked }: BlockDialogProps): ReactElement {
   const { t } = useTranslation('safety');
-  const { role } = useSignedIn();
+  const { role } = useSession();
   const block = useBlock(() => {
     onClose();
     showToast('success', t('block.done', { name }));

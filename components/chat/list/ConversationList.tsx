@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '@/components/shared/states/EmptyState';
 import { PagedList } from '@/components/shared/states/PagedList';
+import { useSession } from '@/lib/core/session';
 import { useConversations } from '@/lib/features/chat/conversations';
 import { CHAT_LIST, useInView } from '@/lib/features/chat/in-view';
-import { useSignedIn } from '@/stores/session';
 import { ConversationRow } from './ConversationRow';
 
 const WHERE_MATCHES_BEGIN = { seeker: '/seeker/discover', employer: '/employer/applicants' };
@@ -14,7 +14,7 @@ export const LIST_PANE = 'w-[340px] border-r border-hairline bg-surface';
 
 export function ConversationList({ openId }: { openId?: string }): ReactElement {
   const { t } = useTranslation('chat');
-  const { role } = useSignedIn();
+  const { role } = useSession();
   useInView(CHAT_LIST);
   return (
     <PagedList

@@ -10,8 +10,8 @@ import { Sheet } from '@/components/shared/overlays/Sheet';
 import { SettingsCard } from '@/components/shared/settings/SettingsCard';
 import { SettingsRow } from '@/components/shared/settings/SettingsRow';
 import type { Conversation } from '@/domain/types/chat';
+import { useSession } from '@/lib/core/session';
 import { useEndMatch } from '@/lib/features/chat/conversations';
-import { useSignedIn } from '@/stores/session';
 
 interface MenuSheetProps {
   conversation: Conversation;
@@ -20,7 +20,7 @@ interface MenuSheetProps {
 
 function MenuSheet({ conversation, onClose }: MenuSheetProps): ReactElement {
   const { t } = useTranslation('chat');
-  const { role } = useSignedIn();
+  const { role } = useSession();
   const { id, active, counterpart, jobId } = conversation;
   const name = useChatWords().nameOf(conversation);
   const endMatch = useEndMatch(id);

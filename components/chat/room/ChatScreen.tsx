@@ -11,8 +11,8 @@ import { Header } from '@/components/shared/layout/Header';
 import { Screen, ScreenTop } from '@/components/shared/layout/Screen';
 import { useIsWide } from '@/components/shared/layout/use-is-wide';
 import { QueryState } from '@/components/shared/states/QueryState';
+import { useSession } from '@/lib/core/session';
 import { useConversation } from '@/lib/features/chat/conversations';
-import { useSignedIn } from '@/stores/session';
 import { ChatMenu } from './ChatMenu';
 import { SkeletonBubbles } from './SkeletonBubbles';
 import { Thread } from './Thread';
@@ -20,7 +20,7 @@ import { Thread } from './Thread';
 export function ChatScreen(): ReactElement {
   const { t } = useTranslation();
   const { id } = useLocalSearchParams<{ id: string }>();
-  const { role } = useSignedIn();
+  const { role } = useSession();
   const { nameOf } = useChatWords();
   const { top } = useSafeAreaInsets();
   const wide = useIsWide();

@@ -10,9 +10,9 @@ import { useBottomInset } from '@/components/shared/layout/use-bottom-inset';
 import { Announced } from '@/components/shared/states/Announced';
 import { LIMITS } from '@/domain/limits';
 import { containsPhoneNumber } from '@/domain/phone';
+import { useSession } from '@/lib/core/session';
 import { sendDraft } from '@/lib/features/chat/sending';
 import { chatDraft } from '@/stores/chat-drafts';
-import { useSignedIn } from '@/stores/session';
 import { MessageInput } from './MessageInput';
 import { THREAD_COLUMN } from './thread-column';
 
@@ -33,7 +33,7 @@ export const Composer = memo(function Composer({
   onSend,
 }: ComposerProps): ReactElement {
   const { t } = useTranslation('chat');
-  const { role } = useSignedIn();
+  const { role, outbox } = useSession();
   const paddingBottom = useBottomInset();
   const noteId = useId();
   const draft = chatDraft(conversationId);
@@ -46,7 +46,7 @@ export const Composer = memo(function Composer({
     : t('composer.ended');
 
   const send = (): void => {
-    void sendDraft(conversationId);
+    void sendDraft(outbox, conversationId);
     onSend();
   };
   const submit = (): void => {

@@ -4,15 +4,15 @@ import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { Text } from '@/components/shared/content/Text';
 import { ActionChip } from '@/components/shared/controls/Chip';
+import { useSession } from '@/lib/core/session';
 import { addToChatDraft, chatDraft } from '@/stores/chat-drafts';
-import { useSignedIn } from '@/stores/session';
 
 const OPENERS = ['hello', 'ask', 'meet'] as const;
 
 /** A line goes into the composer, where it can still be changed. */
 export function OpeningLines({ conversationId }: { conversationId: string }): ReactElement | null {
   const { t } = useTranslation('chat');
-  const { role } = useSignedIn();
+  const { role } = useSession();
   const blank = useStore(chatDraft(conversationId), ({ loaded, text }) => loaded && !text);
   if (!blank) return null;
 

@@ -7,8 +7,8 @@ import { Button } from '@/components/shared/controls/Button';
 import { Notice } from '@/components/shared/states/Notice';
 import { type Loadable, QueryState } from '@/components/shared/states/QueryState';
 import type { Conversation, MessagePage } from '@/domain/types/chat';
+import { useSession } from '@/lib/core/session';
 import type { useLoadOlderMessages } from '@/lib/features/chat/messages';
-import { useSignedIn } from '@/stores/session';
 import { SkeletonBubbles } from './SkeletonBubbles';
 
 interface ThreadStartProps {
@@ -35,7 +35,7 @@ function Earlier({ older }: ThreadStartProps): ReactElement {
 
 function Beginning({ conversation }: ThreadStartProps): ReactElement {
   const { t } = useTranslation('chat');
-  const { role } = useSignedIn();
+  const { role } = useSession();
   return (
     <View className="w-full max-w-md gap-4 self-center px-4 pt-6">
       <View className="items-center gap-3">

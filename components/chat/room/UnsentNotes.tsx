@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Text } from '@/components/shared/content/Text';
 import { Button } from '@/components/shared/controls/Button';
-import { discardMessage } from '@/lib/features/chat/sending';
+import { useSession } from '@/lib/core/session';
 import type { ChatEntry } from '@/lib/features/chat/timeline';
 import { addToChatDraft } from '@/stores/chat-drafts';
 import { useIsOffline } from '@/stores/connection';
@@ -27,7 +27,8 @@ interface RefusedNoteProps {
 
 export function RefusedNote({ conversationId, active, entry }: RefusedNoteProps): ReactElement {
   const { t } = useTranslation(['chat', 'common']);
-  const discard = (): void => void discardMessage(entry.clientId);
+  const { outbox } = useSession();
+  const discard = (): void => void outbox.discard(entry.clientId);
   const edit = (): void => {
     addToChatDraft(conversationId, entry.body);
     discard();

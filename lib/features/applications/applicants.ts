@@ -1,8 +1,10 @@
 import {
   keepPreviousData,
+  type QueryClient,
   useInfiniteQuery,
   useMutation,
   type UseMutationResult,
+  useQueryClient,
 } from '@tanstack/react-query';
 import { LIMITS } from '@/domain/limits';
 import type { ApplicantsQuery, DeclineManyInput } from '@/domain/schemas/application';
@@ -10,7 +12,7 @@ import type { Applicant, Application } from '@/domain/types/application';
 import type { List } from '@/domain/types/list';
 import { api } from '@/lib/api/client';
 import { pagedOptions, type PagedQuery, patchItem, removeItem } from '@/lib/core/pages';
-import { queryClient, refresh } from '@/lib/core/query-client';
+import { refresh } from '@/lib/core/query-client';
 
 export const APPLICANTS_KEY = ['applicants'];
 
@@ -55,36 +57,38 @@ export function useFindApplicants(jobId: string): UseMutationResult<string[], Er
 }
 
 /** Lists that are not on screen are not loaded again, and must not keep a profile that is no longer shared. */
-export function concealApplicant(id: string): void {
-  patchItem(APPLICANTS_KEY, { id, skills: undefined, jobType: undefined, distanceKm: undefined });
+export function concealApplicant(client: QueryClient, id: string): void {
+  patchItem(client, APPLICANTS_KEY, { id, skills: undefined, jobType: undefined, distanceKm: undefined });
 }
 
 /** For when someone may have left without an event that names them, as by deleting their account. */
-export function forgetUnwatchedApplicants(): void {
-  queryClient.removeQueries({ queryKey: APPLICANTS_KEY, type: 'inactive' });
+export function forgetUnwatchedApplicants(client: QueryClient): void {
+  client.removeQueries({ queryKey: APPLICANTS_KEY, type: 'inactive' });
 }
 
-export function updateApplicant(application: Application): void {
+export function updateApplicant(client: QueryClient, application: Application): void {
   const { id, status } = application;
-  if (status === 'withdrawn') return removeItem(APPLICANTS_KEY, id);
-  patchItem(APPLICANTS_KEY, application);
-  if (status !== 'pending' && status !== 'matched') concealApplicant(id);
+  if (status === 'withdrawn') return removeItem(client, APPLICANTS_KEY, id);
+  patchItem(client, APPLICANTS_KEY, application);
+  if (status !== 'pending' && status !== 'matched') concealApplicant(client, id);
 }
 
 export function useAccept(): UseMutationResult<Application, Error, string> {
+  const client = useQueryClient();
   return useMutation({
     mutationFn: (id) => api('POST /applications/:id/accept', { id }),
-    onSuccess: updateApplicant,
-    onSettled: () => refresh(APPLICANTS_KEY),
+    onSuccess: (application) => updateApplicant(client, application),
+    onSettled: () => refresh(client, APPLICANTS_KEY),
   });
 }
 
 /** Gives those that are declined now. One that was withdrawn or accepted meanwhile is not among them. */
 export function useDecline(jobId: string): UseMutationResult<List<Application>, Error, DeclineManyInput> {
+  const client = useQueryClient();
   return useMutation({
     mutationFn: (body) => api('POST /jobs/:id/applicants/decline', { id: jobId, body }),
-    onSuccess: ({ items }) => items.forEach(updateApplicant),
-    onSettled: () => refresh(APPLICANTS_KEY),
+    onSuccess: ({ items }) => items.forEach((application) => updateApplicant(client, application)),
+    onSettled: () => refresh(client, APPLICANTS_KEY),
   });
 }
 

@@ -1,9 +1,14 @@
-import { useInfiniteQuery, useMutation, type UseMutationResult } from '@tanstack/react-query';
+import {
+  type QueryClient,
+  useInfiniteQuery,
+  useMutation,
+  type UseMutationResult,
+  useQueryClient,
+} from '@tanstack/react-query';
 import { useShallow } from 'zustand/react/shallow';
 import type { Application, OwnApplication, Swipe } from '@/domain/types/application';
 import type { JobCard } from '@/domain/types/job';
 import { api } from '@/lib/api/client';
-import { useOutbox } from '@/lib/core/link';
 import type { QueuedSwipe } from '@/lib/core/outbox/items';
 import {
   itemsOf,
@@ -13,7 +18,8 @@ import {
   patchPages,
   prependItem,
 } from '@/lib/core/pages';
-import { queryClient, refresh } from '@/lib/core/query-client';
+import { refresh } from '@/lib/core/query-client';
+import { useOutbox } from '@/lib/core/session';
 
 export const OWN_APPLICATIONS_KEY = ['applications'];
 
@@ -37,8 +43,12 @@ export function useQueuedApplications(): QueuedSwipe[] {
 }
 
 /** Lists a delivered swipe right away, so that its row does not vanish between the outbox and the next load. */
-export function listNewApplication(card: JobCard, { applicationId, seekerId, createdAt }: Swipe): void {
-  const listed = itemsOf(queryClient.getQueryData<Pages<OwnApplication>>(OWN_APPLICATIONS_KEY));
+export function listNewApplication(
+  client: QueryClient,
+  card: JobCard,
+  { applicationId, seekerId, createdAt }: Swipe,
+): void {
+  const listed = itemsOf(client.getQueryData<Pages<OwnApplication>>(OWN_APPLICATIONS_KEY));
   if (!applicationId || listed.some(({ id }) => id === applicationId)) return;
   const { id: jobId, title: jobTitle, companyId, companyName, logoUrl, score } = card;
   const application: OwnApplication = {
@@ -59,13 +69,13 @@ export function listNewApplication(card: JobCard, { applicationId, seekerId, cre
     jobViewable: true,
     hasNews: false,
   };
-  prependItem(OWN_APPLICATIONS_KEY, application);
+  prependItem(client, OWN_APPLICATIONS_KEY, application);
 }
 
 /** An answer is news as soon as it arrives: by the next load, it may have been marked as seen along with another. */
-export function updateOwnApplication(changed: Application): void {
+export function updateOwnApplication(client: QueryClient, changed: Application): void {
   const answered = changed.status !== 'pending' && changed.status !== 'withdrawn';
-  patchPages<OwnApplication>(OWN_APPLICATIONS_KEY, (items) =>
+  patchPages<OwnApplication>(client, OWN_APPLICATIONS_KEY, (items) =>
     items.map((item) =>
       item.id === changed.id
         ? { ...item, ...changed, hasNews: item.hasNews || (answered && item.status === 'pending') }
@@ -75,9 +85,10 @@ export function updateOwnApplication(changed: Application): void {
 }
 
 export function useWithdraw(): UseMutationResult<Application, Error, string> {
+  const client = useQueryClient();
   return useMutation({
     mutationFn: (id) => api('POST /applications/:id/withdraw', { id }),
-    onSuccess: updateOwnApplication,
-    onSettled: () => refresh(OWN_APPLICATIONS_KEY),
+    onSuccess: (application) => updateOwnApplication(client, application),
+    onSettled: () => refresh(client, OWN_APPLICATIONS_KEY),
   });
 }

@@ -1,22 +1,25 @@
 import {
+  type QueryClient,
   queryOptions,
   useMutation,
   type UseMutationResult,
   useQueries,
   useQuery,
+  useQueryClient,
   type UseQueryResult,
 } from '@tanstack/react-query';
 import type { Conversation, Message, MessagePage } from '@/domain/types/chat';
 import { DELETED_USER } from '@/domain/vocabulary';
 import { api } from '@/lib/api/client';
-import { queryClient, refresh } from '@/lib/core/query-client';
+import { refresh } from '@/lib/core/query-client';
 
 // A chat's cached history is one run of messages without a gap in `seq`, oldest first.
 
-const historyKey = (conversationId: string): string[] => ['messages', 'of', conversationId];
+export const MESSAGES_KEY = ['messages'];
+const historyKey = (conversationId: string): string[] => [...MESSAGES_KEY, 'of', conversationId];
 
-function cachedHistory(conversationId: string): MessagePage | undefined {
-  return queryClient.getQueryData(historyKey(conversationId));
+function cachedHistory(client: QueryClient, conversationId: string): MessagePage | undefined {
+  return client.getQueryData(historyKey(conversationId));
 }
 
 const lastSeq = (history: MessagePage): number => history.items.at(-1)?.seq ?? 0;
@@ -30,17 +33,18 @@ function joined(history: MessagePage | undefined, loaded: Message[]): MessagePag
   return { items, hasMore: (items[0]?.seq ?? 1) > 1 };
 }
 
-async function catchUp(id: string): Promise<MessagePage> {
-  const known = cachedHistory(id);
+async function catchUp(client: QueryClient, id: string): Promise<MessagePage> {
+  const known = cachedHistory(client, id);
   const missed =
     known && (await api('GET /conversations/:id/messages', { id, query: { after: lastSeq(known) } }));
   // After a very long absence, start from the end and page backwards as in a chat that was never opened.
   const { items } =
     missed && !missed.hasMore ? missed : await api('GET /conversations/:id/messages', { id, query: {} });
-  return joined(cachedHistory(id), items);
+  return joined(cachedHistory(client, id), items);
 }
 
-const historyOptions = (id: string) => queryOptions({ queryKey: historyKey(id), queryFn: () => catchUp(id) });
+const historyOptions = (id: string) =>
+  queryOptions({ queryKey: historyKey(id), queryFn: ({ client }) => catchUp(client, id) });
 
 /** `hasMore` says that there are older messages. */
 export function useHistory(conversationId: string): UseQueryResult<MessagePage> {
@@ -52,29 +56,33 @@ export function useKeepHistoriesLoaded(conversationIds: string[]): void {
 }
 
 export function useLoadOlderMessages(id: string): UseMutationResult<MessagePage, Error, void> {
+  const client = useQueryClient();
   return useMutation({
     mutationFn: () =>
-      api('GET /conversations/:id/messages', { id, query: { before: cachedHistory(id)?.items[0]?.seq } }),
-    onSuccess: ({ items }) => queryClient.setQueryData(historyKey(id), joined(cachedHistory(id), items)),
+      api('GET /conversations/:id/messages', {
+        id,
+        query: { before: cachedHistory(client, id)?.items[0]?.seq },
+      }),
+    onSuccess: ({ items }) => client.setQueryData(historyKey(id), joined(cachedHistory(client, id), items)),
   });
 }
 
-export function receiveMessage(message: Message): void {
+export function receiveMessage(client: QueryClient, message: Message): void {
   const key = historyKey(message.conversationId);
-  const history = cachedHistory(message.conversationId);
-  if (!history || message.seq > lastSeq(history) + 1) refresh(key);
-  else queryClient.setQueryData(key, joined(history, [message]));
+  const history = cachedHistory(client, message.conversationId);
+  if (!history || message.seq > lastSeq(history) + 1) refresh(client, key);
+  else client.setQueryData(key, joined(history, [message]));
 }
 
 /** Catching up only fetches newer messages, so the device overwrites a deleted user's older ones itself. */
-export function eraseDeletedCounterpart({ id, counterpart }: Conversation): void {
+export function eraseDeletedCounterpart(client: QueryClient, { id, counterpart }: Conversation): void {
   if (!counterpart.deleted) return;
   const erase = (message: Message): Message => ({
     ...message,
     interview: null,
     ...(message.senderId === counterpart.userId && { body: DELETED_USER, erased: true }),
   });
-  queryClient.setQueryData<MessagePage>(
+  client.setQueryData<MessagePage>(
     historyKey(id),
     (history) => history && { ...history, items: history.items.map(erase) },
   );

@@ -1,11 +1,12 @@
 import { useEffect } from 'react';
 import type { Conversation, Message } from '@/domain/types/chat';
-import { currentLink } from '@/lib/core/link';
+import { useSession } from '@/lib/core/session';
 import { request } from '@/lib/core/socket';
 import { notifier } from '@/lib/device/notifications';
 
 /** While the chat is in view, its messages count as read and its notification goes. */
 export function useReading({ id, counterpart }: Conversation, messages: Message[], inView: boolean): void {
+  const { socket } = useSession();
   const latest = messages.findLast(({ senderId }) => senderId === counterpart.userId);
   const upTo = latest && !latest.readAt ? latest.seq : undefined;
 
@@ -15,12 +16,11 @@ export function useReading({ id, counterpart }: Conversation, messages: Message[
 
   useEffect(() => {
     if (!inView || upTo === undefined) return;
-    const { socket } = currentLink();
     // The mark only rises, so the next connection, message or visit makes up for one that fails.
     const markRead = (): void =>
       void request(socket, 'message:read', { conversationId: id, upTo }).catch(() => {});
     markRead();
     socket.on('connect', markRead);
     return () => void socket.off('connect', markRead);
-  }, [id, inView, upTo]);
+  }, [socket, id, inView, upTo]);
 }
