@@ -10,20 +10,18 @@ import { ToastHost } from '@/components/shared/overlays/ToastHost';
 import { NotificationsProvider } from '@/contexts/NotificationsProvider';
 import { SessionProvider } from '@/contexts/SessionProvider';
 import { startCrashReports } from '@/lib/core/crash-reports';
-import { useSession } from '@/stores/session';
 
 export { CrashScreen as ErrorBoundary } from '@/components/navigation/CrashScreen';
 
 startCrashReports();
 
 export default function RootLayout(): ReactElement {
-  const signedIn = useSession(({ session }) => session !== null);
   return (
     <KeyboardProvider>
       <StatusBar style="dark" />
       <SessionProvider>
         <NotificationsProvider>
-          <ScreenBannerContext value={signedIn && <SyncBanner />}>
+          <ScreenBannerContext value={<SyncBanner />}>
             <Stack screenOptions={stackOptions} />
           </ScreenBannerContext>
         </NotificationsProvider>

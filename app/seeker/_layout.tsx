@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { RoleStack } from '@/components/navigation/RoleStack';
 import { MatchCelebration } from '@/components/seeker/applications/MatchCelebration';
-import { useSession } from '@/stores/session';
+import { useOptionalSession } from '@/lib/core/session';
 
 export default function SeekerLayout(): ReactElement {
-  const session = useSession((state) => state.session);
+  const session = useOptionalSession();
   return (
     <>
       <RoleStack role="seeker" pages={['job/[id]', 'profile']} />
