@@ -1,3 +1,4 @@
+import { useQueryClient } from '@tanstack/react-query';
 import { useCallback, useEffect } from 'react';
 import { hasCode } from '@/lib/api/api-error';
 import { locationIsAllowed } from '@/lib/device/location';
@@ -29,6 +30,7 @@ const latest = (): Dialogue => useOnboardingDraft.getState().dialogue ?? NEW_DIA
 export function useOnboarding(): Onboarding {
   const dialogue = useOnboardingDraft((draft) => draft.dialogue) ?? NEW_DIALOGUE;
   const step = openStep(dialogue);
+  const client = useQueryClient();
   const finding = useFindPlaces();
   const locating = useLocateDevice();
   const saving = useSaveProfile();
@@ -79,9 +81,9 @@ export function useOnboarding(): Onboarding {
   useEffect(() => {
     void catalogue().warmUpRecogniser();
     return () => {
-      if (cachedAccount()?.profile) useOnboardingDraft.setState({ dialogue: null, unsent: '' });
+      if (cachedAccount(client)?.profile) useOnboardingDraft.setState({ dialogue: null, unsent: '' });
     };
-  }, []);
+  }, [client]);
 
   const calls = [
     { name: 'place', call: finding, retry: send },
