@@ -5,6 +5,7 @@ import * as SecureStore from 'expo-secure-store';
 import { ExpoSpeechRecognitionModule as speech } from 'expo-speech-recognition';
 import { AppState } from 'react-native';
 import * as passkeys from 'react-native-passkeys';
+import { fakeServer } from '@/components/testing/fake-server';
 import { layOutChat } from '@/components/testing/lay-out-chat';
 import {
   arriveAt,
@@ -13,16 +14,13 @@ import {
   press,
   renderApp,
   SEEKER,
-  tokenOf,
+  signInAs,
 } from '@/components/testing/render-app';
 import { APPLICANT, CHAT, conversation, everyReply, greeting } from '@/components/testing/samples';
 import { ApiError } from '@/lib/api/api-error';
 import { dictate } from '@/lib/device/dictation';
 import { presentPasskey } from '@/lib/device/passkeys';
-import { cachedAccount } from '@/lib/features/account/account';
-import { beginSession, closeSession } from '@/lib/features/session/session';
 import { accountKey } from '@/stores/account-storage';
-import { reportDeadSession, useSession } from '@/stores/session';
 
 const mockDeleteFiles = jest.fn();
 jest.mock('expo-sharing', () => ({ shareAsync: () => new Promise(() => {}) }));
@@ -35,7 +33,6 @@ jest.mock('expo-file-system', () => ({
 const failWith = (code) => () => Promise.reject(new ApiError(code));
 const twoSeconds = () => act(() => jest.advanceTimersByTimeAsync(2000));
 const stored = async () => AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
-const sessionId = () => useSession.getState().session.id;
 
 async function storedText() {
   await twoSeconds();
@@ -44,11 +41,7 @@ async function storedText() {
 
 async function restartOffline(server, as) {
   await twoSeconds();
-  const disk = await stored();
   screen.unmount();
-  await closeSession(sessionId());
-  useSession.setState(useSession.getInitialState());
-  await AsyncStorage.multiSet(disk);
 
   const endpoints = [...Object.keys(server.replies), 'GET /health'];
   await renderApp('/', {
@@ -118,10 +111,10 @@ describe('the device forgets', () => {
   });
 
   test('the exported data after a 401, even if the keychain fails', async () => {
-    await renderApp('/seeker/settings', { as: SEEKER });
+    const server = await renderApp('/seeker/settings', { as: SEEKER });
     mockDeleteFiles.mockClear();
     jest.spyOn(SecureStore, 'deleteItemAsync').mockRejectedValueOnce(new Error('Keychain locked'));
-    await act(async () => reportDeadSession(sessionId()));
+    await act(async () => server.endSession());
     await arriveAt('/welcome');
     expect(mockDeleteFiles).toHaveBeenCalled();
   });
@@ -141,14 +134,19 @@ describe('a switch that fails late', () => {
     const fail = await switchOffMessages();
     await press(/e-mail/i, 'switch');
     await fail();
-    expect(cachedAccount()).toMatchObject({ notifyMessages: true, notifyByEmail: false });
+    await twoSeconds();
+    expect(screen.getByRole('switch', { name: /New messages/ })).toBeChecked();
+    expect(screen.getByRole('switch', { name: /e-mail/i })).not.toBeChecked();
   });
 
   test('leaves the next account alone', async () => {
     const fail = await switchOffMessages();
-    await act(() => beginSession({ token: tokenOf(EMPLOYER), user: EMPLOYER }));
+    await act(async () => fakeServer.endSession());
+    await signInAs({ ...EMPLOYER, notifyMessages: false });
+    await arriveAt('/employer/jobs');
     await fail();
-    expect(cachedAccount()).toEqual(EMPLOYER);
+    await act(async () => router.navigate('/employer/settings'));
+    expect(await screen.findByRole('switch', { name: /New messages/ })).not.toBeChecked();
   });
 });
 
