@@ -1,23 +1,20 @@
 import { randomUUID } from 'node:crypto';
-import { addHours } from 'date-fns/addHours';
 import { eq, like, or, sql } from 'drizzle-orm';
-import { RETENTION_DAYS } from '@/domain/limits';
 import { endAllSessions } from '@/server/access/sessions';
 import { dequeue } from '@/server/background/queue';
-import {
-  deletedAddresses,
-  passkeyChallenges,
-  passkeys,
-  signInCodes,
-  users,
-} from '@/server/db/schema/accounts';
+import { signInCodes, users } from '@/server/db/schema/accounts';
 import { rateLimits, socketIoAttachments } from '@/server/db/schema/cluster';
 import { notices } from '@/server/db/schema/notifications';
 import { blocks, moderationActions, reports } from '@/server/db/schema/safety';
+import { readAccount } from '@/server/features/account/account';
 import type { LiveUser } from '@/server/features/account/lock-users';
+import { barAddress } from '@/server/features/auth/address-bar';
+import { hashAddress } from '@/server/features/auth/addresses';
+import { removeAllPasskeys } from '@/server/features/passkeys/own-passkeys';
 import type { Transaction } from '@/server/transaction';
 import { eraseChats } from './erase-chats';
 import { eraseEmployer, eraseSeeker } from './erase-role';
+import { logErasure } from './erasure-log';
 
 async function eraseIdentity(tx: Transaction, { id, email }: LiveUser): Promise<void> {
   const { ctx, db, now } = tx;
@@ -27,6 +24,7 @@ async function eraseIdentity(tx: Transaction, { id, email }: LiveUser): Promise<
       email: null,
       authId: randomUUID(),
       locale: 'de',
+      localeChosen: false,
       notifyApplications: false,
       notifyMessages: false,
       notifyByEmail: false,
@@ -37,16 +35,8 @@ async function eraseIdentity(tx: Transaction, { id, email }: LiveUser): Promise<
     })
     .where(eq(users.id, id));
   await endAllSessions(tx, id);
-  await db.delete(passkeys).where(eq(passkeys.userId, id));
-  await db.delete(passkeyChallenges).where(eq(passkeyChallenges.userId, id));
-
-  const addressHash = ctx.keys.hash('address', email);
-  const expiresAt = addHours(now, RETENTION_DAYS.deletedAddress * 24).toISOString();
-  await db.delete(signInCodes).where(eq(signInCodes.addressHash, addressHash));
-  await db
-    .insert(deletedAddresses)
-    .values({ addressHash, expiresAt })
-    .onConflictDoUpdate({ target: deletedAddresses.addressHash, set: { expiresAt } });
+  await removeAllPasskeys(db, id);
+  await db.delete(signInCodes).where(eq(signInCodes.addressHash, hashAddress(ctx, email)));
 }
 
 /** The text under a report is left to the purge, so that deleting an account hides no abuse. */
@@ -69,10 +59,14 @@ async function eraseTransients(tx: Transaction, userId: string): Promise<void> {
 
 /** The caller holds the user's row lock. The row stays, empty, for the other side's chats to refer to. */
 export async function eraseAccount(tx: Transaction, user: LiveUser): Promise<void> {
+  const { profile, company } = await readAccount(tx.db, user.id);
+  // An account without either has met nobody, so a fresh start escapes nothing. It mends a wrong role.
+  if (profile || company || user.suspendedAt) await barAddress(tx, user.email);
   await eraseIdentity(tx, user);
   // In this order each step has waited for whatever could still add to the next: a match opens a chat, a message a notice.
   await (user.role === 'seeker' ? eraseSeeker : eraseEmployer)(tx, user.id);
   await eraseChats(tx, user);
   await eraseSafetyRecords(tx, user.id);
   await eraseTransients(tx, user.id);
+  tx.afterCommit(() => logErasure(tx.ctx, { erasedUserId: user.id, erasedAt: tx.now }));
 }

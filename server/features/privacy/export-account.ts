@@ -1,5 +1,5 @@
-import { and, eq, ne } from 'drizzle-orm';
-import type { Page } from '@/domain/types/list';
+import { Readable } from 'node:stream';
+import { and, eq, inArray, ne } from 'drizzle-orm';
 import { isListedApplicantOf, isPartyToApplication } from '@/server/access/policy';
 import type { Actor } from '@/server/access/sessions';
 import type { Db } from '@/server/db/client';
@@ -18,121 +18,129 @@ import { listConversations } from '@/server/features/chat/conversations';
 import { postingFields } from '@/server/features/jobs/postings';
 import { listPasskeys } from '@/server/features/passkeys/own-passkeys';
 import { listBlocks } from '@/server/features/safety/blocks';
+import { allItems, allRows } from './batches';
+import { jsonText } from './json-text';
 
-async function allPages<Item>(
-  read: (cursor?: string) => Promise<Page<Item>>,
-  cursor?: string,
-): Promise<Item[]> {
-  const { items, nextCursor } = await read(cursor);
-  return nextCursor ? items.concat(await allPages(read, nextCursor)) : items;
-}
-
-async function seekerData(db: Db, { id }: Actor): Promise<object> {
-  const { skillFit, hasAllRequired, distanceKm } = applications;
+function seekerData(db: Db, { id }: Actor): object {
+  const { skillFit, hasAllRequired, distanceKm, distanceMarginKm, measured, keptFirstName } = applications;
   return {
-    swipes: await db
-      .select(columnsExcept(swipes, 'seekerId'))
-      .from(swipes)
-      .where(eq(swipes.seekerId, id))
-      .orderBy(swipes.createdAt),
-    applications: await allPages((cursor) => listOwnApplications(db, id, cursor)),
-    rankingForEmployers: await db
-      .select({ applicationId: applications.id, skillFit, hasAllRequired, distanceKm })
-      .from(applications)
-      .where(eq(applications.seekerId, id)),
+    swipes: allRows(db, {
+      select: columnsExcept(swipes, 'seekerId'),
+      from: swipes,
+      where: eq(swipes.seekerId, id),
+      orderBy: [swipes.createdAt, swipes.id],
+    }),
+    applications: allItems((cursor) => listOwnApplications(db, id, cursor)),
+    rankingForEmployers: allRows(db, {
+      select: {
+        applicationId: applications.id,
+        skillFit,
+        hasAllRequired,
+        distanceKm,
+        distanceMarginKm,
+        measured,
+        keptFirstName,
+      },
+      from: applications,
+      where: eq(applications.seekerId, id),
+      orderBy: [applications.jobId],
+    }),
   };
 }
 
 async function employerData(db: Db, employer: Actor): Promise<object> {
   const isOwnCompany = eq(companies.ownerUserId, employer.id);
-  const [company] = await db
-    .select({ replySpeed: companies.replySpeed, logo: logos.image })
+  const [own] = await db
+    .select({ company: companies, logo: logos.image })
     .from(companies)
     .leftJoin(logos, eq(logos.companyId, companies.id))
     .where(isOwnCompany);
   return {
-    replySpeed: company?.replySpeed ?? null,
-    jobs: await db
-      .select({ ...postingFields, deletedAt: jobs.deletedAt })
-      .from(jobs)
-      .innerJoin(companies, eq(companies.id, jobs.companyId))
-      .where(isOwnCompany)
-      .orderBy(jobs.createdAt),
+    company: own?.company ?? null,
+    jobs: allRows(db, {
+      select: { ...postingFields, deletedAt: jobs.deletedAt },
+      from: jobs,
+      where: inArray(jobs.companyId, db.select({ id: companies.id }).from(companies).where(isOwnCompany)),
+      orderBy: [jobs.createdAt, jobs.id],
+    }),
     // Without the seekers' profiles, as a file would outlast the right to read them.
-    applications: await db
-      .select(applicationFields)
-      .from(applications)
-      .where(and(isPartyToApplication(employer), isListedApplicantOf(employer.id)))
-      .orderBy(applications.createdAt),
-    logo: company?.logo ? `data:image/webp;base64,${company.logo.toString('base64')}` : null,
+    applications: allRows(db, {
+      select: applicationFields,
+      from: applications,
+      where: and(isPartyToApplication(employer), isListedApplicantOf(employer.id)),
+      orderBy: [applications.createdAt, applications.id],
+    }),
+    logo: own?.logo ? `data:image/webp;base64,${own.logo.toString('base64')}` : null,
   };
 }
 
-async function chats(db: Db, user: Actor): Promise<object[]> {
-  const withMessages = [];
-  for (const { lastMessage, ...chat } of await allPages((cursor) => listConversations(db, user, cursor))) {
-    withMessages.push({
+async function* chats(db: Db, user: Actor): AsyncGenerator<object> {
+  for await (const { lastMessage, ...chat } of allItems((cursor) => listConversations(db, user, cursor))) {
+    yield {
       ...chat,
-      messages: await db
-        .select(columnsExcept(messages, 'conversationId'))
-        .from(messages)
-        .where(eq(messages.conversationId, chat.id))
-        .orderBy(messages.seq),
-    });
+      messages: allRows(db, {
+        select: columnsExcept(messages, 'conversationId'),
+        from: messages,
+        where: eq(messages.conversationId, chat.id),
+        orderBy: [messages.seq],
+      }),
+    };
   }
-  return withMessages;
 }
 
 /** Reports and blocks by others are left out: even their time would tell who made them. */
-async function safetyData(db: Db, user: Actor): Promise<object> {
+function safetyData(db: Db, user: Actor): object {
+  const { id, jobId, reason, note, outcome, createdAt, resolvedAt } = reports;
   return {
-    blocks: await allPages((cursor) => listBlocks(db, user, cursor)),
-    reports: await db
-      .select({
-        id: reports.id,
-        jobId: reports.jobId,
-        reason: reports.reason,
-        note: reports.note,
-        outcome: reports.outcome,
-        createdAt: reports.createdAt,
-        resolvedAt: reports.resolvedAt,
-      })
-      .from(reports)
-      .where(eq(reports.reporterId, user.id))
-      .orderBy(reports.createdAt),
-    operatorActions: await db
-      .select({
+    blocks: allItems((cursor) => listBlocks(db, user, cursor)),
+    reports: allRows(db, {
+      select: { id, jobId, reason, note, outcome, createdAt, resolvedAt },
+      from: reports,
+      where: eq(reports.reporterId, user.id),
+      orderBy: [createdAt, id],
+    }),
+    operatorActions: allRows(db, {
+      select: {
         kind: actions.kind,
         jobId: actions.jobId,
         reason: actions.reason,
         createdAt: actions.createdAt,
-      })
-      .from(actions)
-      .where(and(eq(actions.targetUserId, user.id), ne(actions.kind, 'resolve_report')))
-      .orderBy(actions.createdAt),
+      },
+      from: actions,
+      where: and(eq(actions.targetUserId, user.id), ne(actions.kind, 'resolve_report')),
+      orderBy: [actions.createdAt, actions.id],
+    }),
   };
 }
 
 async function deviceData(db: Db, { id }: Actor): Promise<object> {
+  const { createdAt, confirmedAt, expiresAt } = sessions;
+  const { token, platform, updatedAt } = pushTokens;
   return {
-    sessions: await db
-      .select({ createdAt: sessions.createdAt, expiresAt: sessions.expiresAt })
-      .from(sessions)
-      .where(eq(sessions.userId, id)),
+    sessions: allRows(db, {
+      select: { createdAt, confirmedAt, expiresAt },
+      from: sessions,
+      where: eq(sessions.userId, id),
+      orderBy: [createdAt, sessions.id],
+    }),
     passkeys: await listPasskeys(db, id),
-    pushTokens: await db
-      .select({ token: pushTokens.token, platform: pushTokens.platform, updatedAt: pushTokens.updatedAt })
-      .from(pushTokens)
-      .where(eq(pushTokens.userId, id)),
-    noticesAwaitingMail: await db
-      .select(columnsExcept(notices, 'userId'))
-      .from(notices)
-      .where(eq(notices.userId, id)),
+    pushTokens: allRows(db, {
+      select: { token, platform, updatedAt },
+      from: pushTokens,
+      where: eq(pushTokens.userId, id),
+      orderBy: [pushTokens.sessionId],
+    }),
+    noticesAwaitingMail: allRows(db, {
+      select: columnsExcept(notices, 'userId'),
+      from: notices,
+      where: eq(notices.userId, id),
+      orderBy: [notices.kind, notices.subjectId],
+    }),
   };
 }
 
-/** Everything held about a user that they may know, as indented JSON. */
-export async function exportAccount(db: Db, user: Actor): Promise<string> {
+/** Everything held about a user that they may know, as indented JSON. Its lists are read as the stream reaches them. */
+export async function exportAccount(db: Db, user: Actor): Promise<Readable> {
   const { profile, company, ...account } = await readAccount(db, user.id);
   const state = only(
     await db
@@ -142,12 +150,10 @@ export async function exportAccount(db: Db, user: Actor): Promise<string> {
   );
   const data = {
     user: { ...account, ...state },
-    ...(user.role === 'seeker'
-      ? { profile, ...(await seekerData(db, user)) }
-      : { company, ...(await employerData(db, user)) }),
-    conversations: await chats(db, user),
-    ...(await safetyData(db, user)),
+    ...(user.role === 'seeker' ? { profile, ...seekerData(db, user) } : await employerData(db, user)),
+    conversations: chats(db, user),
+    ...safetyData(db, user),
     ...(await deviceData(db, user)),
   };
-  return JSON.stringify(data, null, 2);
+  return Readable.from(jsonText(data), { objectMode: false });
 }

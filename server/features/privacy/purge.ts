@@ -41,7 +41,10 @@ export async function purgeExpired(ctx: Context): Promise<void> {
     .delete(signInCodes)
     .where(
       and(
-        lte(signInCodes.sentAt, minutesAgo(SIGN_IN_CODE.validMinutes)),
+        lte(
+          sql`greatest(${signInCodes.sentAt}, ${signInCodes.sendingUntil})`,
+          minutesAgo(SIGN_IN_CODE.validMinutes),
+        ),
         or(isNull(signInCodes.lastWrongAt), lte(signInCodes.lastWrongAt, minutesAgo(DAY_LOCK.minutes))),
       ),
     );

@@ -5,15 +5,13 @@ import { eraseAccount } from './erase-account';
 import { exportAccount } from './export-account';
 
 export const privacyRoutes: Route[] = [
-  route(
-    'GET /me/export',
-    { for: 'signed-in' },
-    async ({ ctx, user }) =>
-      new FileReply(await exportAccount(ctx.db, user), {
-        type: 'application/json',
-        downloadAs: 'kannwas-data.json',
-      }),
-  ),
+  route('GET /me/export', { for: 'signed-in' }, async ({ ctx, user }) => {
+    await ctx.rateLimits.exportsOfUser(user.id);
+    return new FileReply(await exportAccount(ctx.db, user), {
+      type: 'application/json',
+      downloadAs: 'kannwas-data.json',
+    });
+  }),
 
   route('DELETE /me', { for: 'signed-in' }, ({ ctx, user }) =>
     transact(ctx, async (tx) => eraseAccount(tx, await lockCaller(tx, user.id))),

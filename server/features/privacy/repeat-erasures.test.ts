@@ -1,0 +1,70 @@
+import { mkdtemp, rm, writeFile } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { expect, onTestFinished, test } from 'vitest';
+import { lockCaller } from '@/server/features/account/lock-users';
+import { admin } from '@/server/features/moderation/testing/admin';
+import { createLogger } from '@/server/log';
+import { letTimePass } from '@/server/testing/background';
+import { tablesHolding } from '@/server/testing/database-dump';
+import { newSeeker, signIn } from '@/server/testing/people';
+import { testServer } from '@/server/testing/test-server';
+import { transact } from '@/server/transaction';
+import { eraseAccount } from './erase-account';
+import { newBusyMatch } from './testing/busy-match';
+
+const server = testServer();
+
+/** Leaves what a restored backup does: the erasure's line in a log of errors only, and the account as it was. */
+async function eraseAndRestore(user) {
+  const lines = [];
+  const log = createLogger('error', { write: (line) => lines.push(line) });
+  const erasing = transact({ ...server.ctx, log }, async (tx) => {
+    await eraseAccount({ ...tx, afterCommit: (effect) => effect() }, await lockCaller(tx, user.id));
+    throw new Error('Restored');
+  });
+  await expect(erasing).rejects.toThrow('Restored');
+  return lines.join('');
+}
+
+async function logFile(text) {
+  const folder = await mkdtemp(join(tmpdir(), 'kannwas-'));
+  onTestFinished(() => rm(folder, { recursive: true }));
+  await writeFile(join(folder, 'server.log'), text);
+  return join(folder, 'server.log');
+}
+
+test('one command repeats the erasures of a log, and their bars end when they would have', async () => {
+  const { seeker, employer, traces } = await newBusyMatch(server);
+  const bystander = await newSeeker(server);
+  const fromJournal = `Jan 07 09:00:00 host kannwas[1]: ${await eraseAndRestore(seeker)}`;
+  const fromDocker = JSON.stringify({ log: await eraseAndRestore(employer) });
+  expect(fromJournal).not.toContain(seeker.email);
+  const files = [await logFile(`{"userId":"${bystander.id}"}\n${fromJournal}`), await logFile(fromDocker)];
+  server.advance({ days: 29 });
+
+  expect(await admin(server, 'repeat-erasures', ...files)).toMatch(/in the log: 2.*erased again: 2/);
+  for (const trace of Object.values(traces).flat()) expect(await tablesHolding(server, trace)).toEqual([]);
+  expect(await bystander.call('GET /me')).toMatchObject({ status: 200 });
+  await expect(signIn(server, 'seeker', seeker.email)).rejects.toThrow('account_deleted');
+
+  server.advance({ days: 1 });
+  const afresh = await signIn(server, 'seeker', seeker.email);
+  expect(await admin(server, 'repeat-erasures', ...files)).toContain('erased again: 0');
+  expect(await afresh.call('GET /me')).toMatchObject({ status: 200 });
+});
+
+test("an erasure reaches the server's log, whether the user or the operator made it", async () => {
+  const [own, onRequest] = [await newSeeker(server), await newSeeker(server)];
+  await own.ok('DELETE /me');
+  const terminal = { ctx: { ...server.ctx, log: createLogger('info', { write: () => {} }) } };
+  await admin(terminal, 'erase', onRequest.email, '--for-good');
+  await letTimePass(server, { seconds: 1 });
+  expect(server.logLines.map((line) => JSON.parse(line).erasedUserId)).toEqual(
+    expect.arrayContaining([own.id, onRequest.id]),
+  );
+});
+
+test('a log that is not there is named', async () => {
+  await expect(admin(server, 'repeat-erasures', 'missing.log')).rejects.toThrow('missing.log');
+});
