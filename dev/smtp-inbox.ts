@@ -1,7 +1,7 @@
 import { EventEmitter, once } from 'node:events';
 import { buffer } from 'node:stream/consumers';
 import PostalMime from 'postal-mime';
-import { SMTPServer } from 'smtp-server';
+import { SMTPServer, type SMTPServerOptions } from 'smtp-server';
 import { listenOnLoopback, LOOPBACK } from './loopback';
 import { signInCodeIn } from './mail-fake';
 
@@ -29,7 +29,8 @@ async function parse(raw: Buffer): Promise<Omit<ReceivedMail, 'to'>> {
   return { subject, text, html, headers: Object.fromEntries(headers.map(({ key, value }) => [key, value])) };
 }
 
-export async function startSmtpInbox(): Promise<SmtpInbox> {
+/** `options` make it behave like a particular mail server. */
+export async function startSmtpInbox(options: SMTPServerOptions = {}): Promise<SmtpInbox> {
   const mails: ReceivedMail[] = [];
   const codes = new Map<string, string>();
   const arrivals = new EventEmitter();
@@ -52,6 +53,7 @@ export async function startSmtpInbox(): Promise<SmtpInbox> {
           done();
         }, done);
     },
+    ...options,
   });
   // A sender that is killed or cut off resets its connection.
   smtp.on('error', () => {});

@@ -1,11 +1,13 @@
 import type { InferType } from 'yup';
 import { LIMITS, SIGN_IN_CODE } from '@/domain/limits';
 import { LOCALES, ROLES } from '@/domain/vocabulary';
-import { choice, line, record, string } from './fields';
+import { choice, flag, line, record, string } from './fields';
 import { problem } from './problems';
 
-// Unlike yup's own pattern, this takes umlaut domains and wants a dot in the domain.
-const EMAIL = /^[\w!#$%&'*+/=?^`{|}~-]+(\.[\w!#$%&'*+/=?^`{|}~-]+)*@([\p{L}\d-]+\.)+[\p{L}\d-]{2,}$/u;
+// Unlike yup's own pattern, this takes umlaut domains and wants a dot in the domain. It refuses "=?", which
+// begins an encoded word that some mail servers would decode into another address.
+const EMAIL =
+  /^(?!.*=\?)[\w!#$%&'*+/=?^`{|}~-]+(\.[\w!#$%&'*+/=?^`{|}~-]+)*@([\p{L}\d-]+\.)+[\p{L}\d-]{2,}$/u;
 
 const email = line(LIMITS.email)
   .transform((value: unknown) => (typeof value === 'string' ? value.toLowerCase() : value))
@@ -21,3 +23,9 @@ export type CodeRequest = InferType<typeof codeRequestSchema>;
 
 export const codeAnswerSchema = record({ email, code, role: choice(ROLES).optional() });
 export type CodeAnswer = InferType<typeof codeAnswerSchema>;
+
+export const confirmationSchema = record({ code });
+export type Confirmation = InferType<typeof confirmationSchema>;
+
+export const signOutEverywhereSchema = record({ removePasskeys: flag().optional() });
+export type SignOutEverywhere = InferType<typeof signOutEverywhereSchema>;

@@ -8,6 +8,8 @@ export interface User extends Required<SettingsChange> {
   authId: string;
   role: Role;
   email: string;
+  /** The user has chosen `locale`, so every device shows it. */
+  localeChosen: boolean;
   createdAt: string;
 }
 

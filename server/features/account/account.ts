@@ -19,6 +19,7 @@ export async function readAccount(db: Db, userId: string): Promise<Account> {
         role: users.role,
         email: users.email,
         locale: users.locale,
+        localeChosen: users.localeChosen,
         notifyApplications: users.notifyApplications,
         notifyMessages: users.notifyMessages,
         notifyByEmail: users.notifyByEmail,
@@ -41,7 +42,10 @@ export async function changeSettings(
   change: SettingsChange,
 ): Promise<Account> {
   if (Object.keys(change).length > 0) {
-    await db.update(users).set(change).where(eq(users.id, userId));
+    await db
+      .update(users)
+      .set({ ...change, ...(change.locale && { localeChosen: true }) })
+      .where(eq(users.id, userId));
     emit([userId], 'data:stale', { topic: 'account' });
   }
   return readAccount(db, userId);

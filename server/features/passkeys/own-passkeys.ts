@@ -10,12 +10,15 @@ import { and, eq } from 'drizzle-orm';
 import type { NewPasskey } from '@/domain/schemas/passkey';
 import type { Passkey, PasskeyChallenge } from '@/domain/types/account';
 import { orForbidden } from '@/server/access/policy';
+import type { SessionUser } from '@/server/access/sessions';
+import { enqueue } from '@/server/background/queue';
 import type { Config } from '@/server/config';
 import type { Context } from '@/server/context';
 import type { Db } from '@/server/db/client';
-import { passkeys } from '@/server/db/schema/accounts';
+import { passkeyChallenges, passkeys } from '@/server/db/schema/accounts';
 import { readAccount } from '@/server/features/account/account';
 import { lockCaller } from '@/server/features/account/lock-users';
+import { requireRecentSignIn } from '@/server/features/auth/recent-sign-in';
 import { invalidInput } from '@/server/validate';
 import { transact, type Transaction } from '@/server/transaction';
 import { CHALLENGE_LIFE_MS, issueChallenge, refusePasskey, takeChallenge } from './challenges';
@@ -42,9 +45,10 @@ async function requireRoomForPasskey(db: Db, userId: string): Promise<{ id: stri
 
 export async function offerNewPasskey(
   tx: Transaction,
-  userId: string,
+  user: SessionUser,
 ): Promise<PasskeyChallenge<PublicKeyCredentialCreationOptionsJSON>> {
-  const { email, authId } = await readAccount(tx.db, userId);
+  await requireRecentSignIn(tx, user);
+  const { email, authId } = await readAccount(tx.db, user.id);
   const options = await generateRegistrationOptions({
     rpName: 'Kannwas',
     rpID: relyingPartyId(tx.ctx.config),
@@ -52,10 +56,10 @@ export async function offerNewPasskey(
     userName: email,
     userDisplayName: email,
     timeout: CHALLENGE_LIFE_MS,
-    excludeCredentials: await requireRoomForPasskey(tx.db, userId),
+    excludeCredentials: await requireRoomForPasskey(tx.db, user.id),
     authenticatorSelection: { residentKey: 'required', userVerification: 'required' },
   });
-  return issueChallenge(tx, userId, options);
+  return issueChallenge(tx, user.id, options);
 }
 
 /** We ask for no certificates, and the library would fetch a revocation list from any address that one names. */
@@ -81,13 +85,15 @@ async function verifyNewCredential(
   return registrationInfo?.credential.id === response.id ? registrationInfo.credential : refusePasskey();
 }
 
-export async function addPasskey(ctx: Context, userId: string, input: NewPasskey): Promise<Passkey> {
+export async function addPasskey(ctx: Context, user: SessionUser, input: NewPasskey): Promise<Passkey> {
+  const userId = user.id;
   const challenge = await takeChallenge(ctx, userId, input.challengeId);
   const { id, publicKey, counter } = await verifyNewCredential(ctx.config, input.credential, challenge).catch(
     refusePasskey,
   );
   return transact(ctx, async (tx) => {
     await lockCaller(tx, userId);
+    await requireRecentSignIn(tx, user);
     await requireRoomForPasskey(tx.db, userId);
     const [added] = await tx.db
       .insert(passkeys)
@@ -101,7 +107,9 @@ export async function addPasskey(ctx: Context, userId: string, input: NewPasskey
       })
       .onConflictDoNothing()
       .returning(passkeyFields);
-    return added ?? refusePasskey();
+    if (!added) refusePasskey();
+    await enqueue(tx, 'mail_new_passkey', [{ payload: { userId }, key: `${userId}:${added.id}` }]);
+    return added;
   });
 }
 
@@ -120,4 +128,9 @@ export async function removePasskey(db: Db, userId: string, id: string): Promise
       .where(and(eq(passkeys.id, id), eq(passkeys.userId, userId)))
       .returning({ id: passkeys.id }),
   );
+}
+
+export async function removeAllPasskeys(db: Db, userId: string): Promise<void> {
+  await db.delete(passkeys).where(eq(passkeys.userId, userId));
+  await db.delete(passkeyChallenges).where(eq(passkeyChallenges.userId, userId));
 }

@@ -8,6 +8,7 @@ import type { PasskeyAnswer } from '@/domain/schemas/passkey';
 import type { PasskeyChallenge, SignedIn } from '@/domain/types/account';
 import type { Context } from '@/server/context';
 import { passkeys, users } from '@/server/db/schema/accounts';
+import { Refusal } from '@/server/errors';
 import { signIn } from '@/server/features/auth/sign-in';
 import { transact, type Transaction } from '@/server/transaction';
 import { CHALLENGE_LIFE_MS, issueChallenge, refusePasskey, takeChallenge } from './challenges';
@@ -37,7 +38,7 @@ export async function signInWithPasskey(
       .innerJoin(users, eq(users.id, passkeys.userId))
       .where(eq(passkeys.credentialId, credential.id))
       .for('share', { of: users });
-    if (!found || found.user.deletedAt) refusePasskey();
+    if (!found || found.user.deletedAt) throw new Refusal('passkey_unknown');
 
     const { id, credentialId, publicKey, counter } = found.passkey;
     const { verified, authenticationInfo } = await verifyAuthenticationResponse({
@@ -48,10 +49,12 @@ export async function signInWithPasskey(
     }).catch(refusePasskey);
     if (!verified) refusePasskey();
 
-    await tx.db
+    const { rowCount } = await tx.db
       .update(passkeys)
       .set({ counter: authenticationInfo.newCounter, lastUsedAt: tx.now })
       .where(eq(passkeys.id, id));
+    // It may have been removed while the user's row was waited for.
+    if (!rowCount) throw new Refusal('passkey_unknown');
     return signIn(tx, found.user);
   });
 }

@@ -1,5 +1,6 @@
 import { verifyRegistrationResponse } from '@simplewebauthn/server';
 import { expect, test, vi } from 'vitest';
+import { letTimePass } from '@/server/testing/background';
 import { createClient } from '@/server/testing/client';
 import { fromOwnNetwork, signIn } from '@/server/testing/people';
 import { testServer } from '@/server/testing/test-server';
@@ -10,6 +11,8 @@ vi.mock('@simplewebauthn/server', { spy: true });
 const FINGERPRINT = Array(32).fill('FB').join(':');
 const ANDROID = { origin: `android:apk-key-hash:${Buffer.alloc(32, 0xfb).toString('base64url')}` };
 const REFUSED = { status: 400, code: 'passkey_refused' };
+const UNKNOWN = { status: 400, code: 'passkey_unknown' };
+const TOO_OLD = { status: 403, code: 'sign_in_too_old' };
 
 const server = testServer({
   APPLE_APP_ID: 'TEAM123456.example.kannwas',
@@ -27,7 +30,49 @@ test('a passkey is added, signs in without an address, and stops working once re
   expect(await user.items('/me/passkeys')).toMatchObject([{ lastUsedAt: expect.any(String) }]);
 
   await user.ok(`DELETE /me/passkeys/${passkey.id}`);
-  expect(await signInWithPasskey(server, device)).toMatchObject(REFUSED);
+  expect(await signInWithPasskey(server, device)).toMatchObject(UNKNOWN);
+});
+
+test('an older session adds a passkey only after a new code, whatever other sessions do', async () => {
+  const user = await signIn(server, 'seeker');
+  server.advance({ minutes: 14 });
+  const early = createAuthenticator().create(await user.ok('POST /me/passkeys/options'));
+  server.advance({ minutes: 1 });
+  await user.ok('POST /auth/refresh');
+  await signIn(server, 'seeker', user.email);
+  expect(await user.call('POST /me/passkeys/options')).toMatchObject(TOO_OLD);
+  expect(await user.call('POST /me/passkeys', { ...early, name: 'Key' })).toMatchObject(TOO_OLD);
+
+  const stranger = await signIn(server, 'seeker');
+  for (const { email } of [user, stranger]) await server.nobody.ok('POST /auth/code', { email });
+  const confirm = ({ email }) => user.call('POST /auth/confirm', { code: server.codeFor(email) });
+  expect(await confirm(stranger)).toMatchObject({ code: 'wrong_code' });
+  expect(await user.call('POST /me/passkeys/options')).toMatchObject(TOO_OLD);
+  expect(await confirm(user)).toMatchObject({ status: 204 });
+  expect(await addPasskey(user)).toMatchObject({ status: 200 });
+});
+
+test('the owner is mailed of each new passkey, even with notification mails off', async () => {
+  const user = await signIn(server, 'seeker');
+  await user.ok('PATCH /me', { notifyByEmail: false });
+  await Promise.all([addPasskey(user), addPasskey(user)]);
+  await letTimePass(server, { seconds: 1 });
+  const mail = {
+    subject: 'A new passkey for your account',
+    text: expect.stringContaining('/account/passkeys'),
+  };
+  expect(server.mail.sent.filter(({ to }) => to === user.email).slice(1)).toMatchObject([mail, mail]);
+});
+
+test("signing out everywhere removes the user's passkeys if asked to", async () => {
+  const [user, other] = [await signIn(server, 'seeker'), await signIn(server, 'seeker')];
+  const [own, foreign] = [await addPasskey(user), await addPasskey(other)];
+  await user.ok('POST /auth/sign-out-everywhere');
+  const { token } = (await signInWithPasskey(server, own.device)).body;
+
+  await createClient(server.url, token).ok('POST /auth/sign-out-everywhere', { removePasskeys: true });
+  expect(await signInWithPasskey(server, own.device)).toMatchObject(UNKNOWN);
+  expect(await signInWithPasskey(server, foreign.device)).toMatchObject({ status: 200 });
 });
 
 test('the options ask for a discoverable, verified credential that the device does not hold yet', async () => {

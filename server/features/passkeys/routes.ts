@@ -25,11 +25,11 @@ export const passkeyRoutes: Route[] = [
   })),
 
   route('POST /me/passkeys/options', { for: 'signed-in' }, ({ ctx, user }) =>
-    transactAs(ctx, user, (tx) => offerNewPasskey(tx, user.id)),
+    transactAs(ctx, user, (tx) => offerNewPasskey(tx, user)),
   ),
 
   route('POST /me/passkeys', { for: 'signed-in', body: newPasskeySchema }, ({ ctx, user, body }) =>
-    addPasskey(ctx, user.id, body),
+    addPasskey(ctx, user, body),
   ),
 
   route('DELETE /me/passkeys/:id', { for: 'signed-in' }, ({ ctx, user, id }) =>
