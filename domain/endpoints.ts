@@ -6,7 +6,7 @@ import type { Skill } from './catalogue/skills';
 import type { Place, Point } from './geo';
 import type { PushTokenInput, SettingsChange, UnsubscribeLink } from './schemas/account';
 import type { ApplicantsQuery, DeclineInput, DeclineManyInput, SeenApplicants } from './schemas/application';
-import type { CodeAnswer, CodeRequest } from './schemas/auth';
+import type { CodeAnswer, CodeRequest, Confirmation, SignOutEverywhere } from './schemas/auth';
 import type { MessagesQuery } from './schemas/chat';
 import type { CompanyInput } from './schemas/company';
 import type { JobChange, JobInput } from './schemas/job';
@@ -48,9 +48,10 @@ export interface Endpoints {
   'POST /auth/verify': { body: CodeAnswer; reply: SignedIn };
   'POST /auth/passkey/options': { reply: PasskeyChallenge<PublicKeyCredentialRequestOptionsJSON> };
   'POST /auth/passkey/verify': { body: PasskeyAnswer; reply: SignedIn };
+  'POST /auth/confirm': { body: Confirmation; reply: void };
   'POST /auth/refresh': { reply: { token: string } };
   'POST /auth/sign-out': { reply: void };
-  'POST /auth/sign-out-everywhere': { reply: void };
+  'POST /auth/sign-out-everywhere': { body: SignOutEverywhere; reply: void };
 
   'GET /me': { reply: Account };
   'PATCH /me': { body: SettingsChange; reply: Account };

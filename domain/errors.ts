@@ -4,13 +4,16 @@ export const ERROR_STATUS = {
   invalid_input: 400,
   role_required: 400,
   wrong_code: 400,
+  address_refused: 400,
   passkey_refused: 400,
+  passkey_unknown: 400,
   place_ambiguous: 400,
   bad_image: 400,
   unauthorized: 401,
   forbidden: 403,
   account_deleted: 403,
   account_suspended: 403,
+  sign_in_too_old: 403,
   profile_required: 403,
   company_required: 403,
   job_not_open: 403,
@@ -29,6 +32,7 @@ export const ERROR_STATUS = {
   internal: 500,
   unavailable: 503,
   mail_unavailable: 503,
+  mail_delayed: 503,
 } as const;
 
 export type ErrorCode = keyof typeof ERROR_STATUS;

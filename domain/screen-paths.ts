@@ -1,6 +1,7 @@
 import type { PushPayload } from './events';
 
 export const UNSUBSCRIBE_PATH = '/unsubscribe';
+export const PASSKEYS_PATH = '/account/passkeys';
 
 export function chatPath(conversationId: string): string {
   return `/chat/${conversationId}`;

@@ -24,6 +24,7 @@ const PUBLIC = [
 
 /** These name nobody's private data, so everyone in one of the roles gets an answer of their own. */
 const FOR_ROLES = {
+  'POST /auth/confirm': ROLES,
   'POST /auth/refresh': ROLES,
   'POST /auth/sign-out': ROLES,
   'POST /auth/sign-out-everywhere': ROLES,

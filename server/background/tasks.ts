@@ -1,6 +1,8 @@
 import type { Context } from '@/server/context';
 import { rateReplySpeed, rateWaitingCompanies } from '@/server/features/companies/reply-speed';
 import { mailMeasure } from '@/server/features/moderation/measure-mail';
+import { mailNewPasskey } from '@/server/features/passkeys/passkey-mail';
+import { logErasure } from '@/server/features/privacy/erasure-log';
 import { purgeExpired } from '@/server/features/privacy/purge';
 import { mailReportAlert, mailReportOutcome, mailReportReceipt } from '@/server/features/safety/report-mails';
 import { mailDigest, queueMissingDigests } from '@/server/features/notifications/digest';
@@ -18,6 +20,8 @@ export const QUEUED_TASKS: {
   mail_report_receipt: mailReportReceipt,
   mail_report_outcome: mailReportOutcome,
   mail_measure: mailMeasure,
+  mail_new_passkey: mailNewPasskey,
+  log_erasure: logErasure,
 };
 
 /** Times are UTC. Of several processes, one runs each turn. */

@@ -56,6 +56,10 @@ const INPUTS = {
   'POST /auth/passkey/verify': async ({ server, owner }) => ({
     body: (await addPasskey(owner)).device.get(await server.nobody.ok('POST /auth/passkey/options')),
   }),
+  'POST /auth/confirm': async ({ server, owner: { email } }) => {
+    await server.nobody.ok('POST /auth/code', { email }, fromOwnNetwork());
+    return { body: { code: server.codeFor(email) } };
+  },
   'PATCH /me': () => ({ body: { locale: 'de', notifyMessages: false } }),
   'PUT /me/profile': () => ({ body: aProfile({ paused: false }) }),
   'PATCH /me/profile': () => ({ body: { skills: ['packing'], radiusKm: 15 } }),
