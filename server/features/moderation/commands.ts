@@ -4,6 +4,7 @@ import { Argument, Command, InvalidArgumentError, Option } from 'commander';
 import { ID_PATTERN } from '@/domain/schemas/fields';
 import type { Context } from '@/server/context';
 import { reportOutcome } from '@/server/db/schema/safety';
+import { repeatErasures } from '@/server/features/privacy/repeat-erasures';
 import { transact } from '@/server/transaction';
 import {
   eraseOnRequest,
@@ -125,6 +126,12 @@ export function adminCommands(run: RunCommand): Command {
     .addArgument(account)
     .requiredOption('--for-good', 'confirms that this cannot be undone')
     .action((id: string) => change('The account is deleted.', (tx) => eraseOnRequest(tx, id)));
+
+  program
+    .command('repeat-erasures')
+    .description('delete again the accounts that a restored backup has brought back')
+    .argument('<log...>', "files with the server's log since that backup")
+    .action((logFiles: string[]) => run((ctx) => repeatErasures(ctx, logFiles)));
 
   program
     .command('log')

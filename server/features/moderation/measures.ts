@@ -1,3 +1,4 @@
+import type { Readable } from 'node:stream';
 import { and, eq, isNull, sql } from 'drizzle-orm';
 import { ID_PATTERN } from '@/domain/schemas/fields';
 import { isPartyToApplication, isPartyToConversation, ownsJob } from '@/server/access/policy';
@@ -12,6 +13,7 @@ import { moderationActions, type reportOutcome, reports } from '@/server/db/sche
 import { only } from '@/server/db/sql';
 import { type LiveUser, lockUsers } from '@/server/features/account/lock-users';
 import { settle } from '@/server/features/applications/settle';
+import { findUserByAddress } from '@/server/features/auth/addresses';
 import { endConversations } from '@/server/features/chat/conversations';
 import { updateLockedJob } from '@/server/features/jobs/edit-job';
 import { eraseAccount } from '@/server/features/privacy/erase-account';
@@ -40,14 +42,8 @@ async function recordAndMail(tx: OperatorWork, action: Action): Promise<void> {
 }
 
 async function lockAccount(tx: Transaction, idOrAddress: string): Promise<LiveUser> {
-  const found = await tx.db
-    .select({ id: users.id })
-    .from(users)
-    .where(eq(ID_PATTERN.test(idOrAddress) ? users.id : users.email, idOrAddress));
-  const [user] = await lockUsers(
-    tx,
-    found.map(({ id }) => id),
-  );
+  const id = ID_PATTERN.test(idOrAddress) ? idOrAddress : (await findUserByAddress(tx.db, idOrAddress))?.id;
+  const [user] = id ? await lockUsers(tx, [id]) : [];
   if (!user) throw new Error(`There is no account ${idOrAddress}.`);
   return user;
 }
@@ -113,7 +109,7 @@ export async function restoreAccount(tx: OperatorWork, idOrAddress: string, reas
 
 // A suspended user cannot sign in, and still has the rights to their data and to its erasure.
 
-export async function exportOnRequest(tx: OperatorWork, idOrAddress: string): Promise<string> {
+export async function exportOnRequest(tx: OperatorWork, idOrAddress: string): Promise<Readable> {
   const user = await lockAccount(tx, idOrAddress);
   await record(tx, { kind: 'export', targetUserId: user.id });
   return exportAccount(tx.db, user);
@@ -123,4 +119,6 @@ export async function eraseOnRequest(tx: OperatorWork, idOrAddress: string): Pro
   const user = await lockAccount(tx, idOrAddress);
   await record(tx, { kind: 'erase', targetUserId: user.id });
   await eraseAccount(tx, user);
+  // This command's own log is a terminal, so a server writes the line into the log that is kept.
+  await enqueue(tx, 'log_erasure', [{ payload: { erasedUserId: user.id, erasedAt: tx.now } }]);
 }
