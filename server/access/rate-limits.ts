@@ -12,6 +12,7 @@ export interface RateLimits {
   requestsOfUser: Spend;
   reportsOfUser: Spend;
   logosOfUser: Spend;
+  exportsOfUser: Spend;
   codesOfIp: Spend;
   signInsOfIp: Spend;
 }
@@ -20,6 +21,7 @@ const CODES_PER_HOUR = 100;
 const SIGN_IN_TRIES_PER_MINUTE = 600;
 const REPORTS_PER_HOUR = 30;
 const LOGOS_PER_HOUR = 60;
+const EXPORTS_PER_HOUR = 5;
 
 /** One IPv6 subscriber holds a whole /64. */
 function network(ip: string): string {
@@ -54,6 +56,7 @@ export function createRateLimits(pool: pg.Pool, keys: Keys, requestsPerMinute: n
     requestsOfUser: limit('requests', requestsPerMinute, 60),
     reportsOfUser: limit('reports', REPORTS_PER_HOUR, 3600),
     logosOfUser: limit('logos', LOGOS_PER_HOUR, 3600),
+    exportsOfUser: limit('exports', EXPORTS_PER_HOUR, 3600),
     codesOfIp: byIp(limit('codes', CODES_PER_HOUR, 3600)),
     signInsOfIp: byIp(limit('sign-ins', SIGN_IN_TRIES_PER_MINUTE, 60)),
   };

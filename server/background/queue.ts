@@ -12,6 +12,8 @@ export interface QueuedTasks {
   mail_report_receipt: { reportId: string };
   mail_report_outcome: { reportId: string };
   mail_measure: { actionId: string };
+  mail_new_passkey: { userId: string };
+  log_erasure: { erasedUserId: string; erasedAt: string };
 }
 
 interface QueuedJob<Payload> {

@@ -16,6 +16,8 @@ function asRefusal(error: unknown): unknown {
 export function answerErrors(log: Logger): ErrorRequestHandler {
   return (thrown, _request, response, _next) => {
     const error = explain(asRefusal(thrown), log);
+    // A download that broke off, at either end.
+    if (response.destroyed) return;
     if (error.retryAfterSeconds) response.set('Retry-After', String(error.retryAfterSeconds));
     response.status(ERROR_STATUS[error.code]).json({ error } satisfies ErrorBody);
   };

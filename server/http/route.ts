@@ -1,3 +1,4 @@
+import type { Readable } from 'node:stream';
 import type { BodyOf, Endpoint, QueryOf, ReplyOf } from '@/domain/endpoints';
 import type { Role } from '@/domain/vocabulary';
 import type { SessionUser } from '@/server/access/sessions';
@@ -8,7 +9,7 @@ export type Audience = 'public' | 'signed-in' | Role;
 
 export class FileReply {
   constructor(
-    readonly content: Buffer | string,
+    readonly content: Buffer | string | Readable,
     readonly options: { type: string; downloadAs?: string; cacheControl?: string },
   ) {}
 }

@@ -1,3 +1,5 @@
+import { Readable } from 'node:stream';
+import { pipeline } from 'node:stream/promises';
 import { gzipSync } from 'node:zlib';
 import type { Response } from 'express';
 import { FileReply, JsonReply } from './route';
@@ -16,7 +18,7 @@ function sendContent(response: Response, content: Buffer | string): void {
   }
 }
 
-export function sendReply(response: Response, reply: unknown): void {
+export async function sendReply(response: Response, reply: unknown): Promise<void> {
   if (reply === undefined) {
     response.status(204).end();
     return;
@@ -24,5 +26,7 @@ export function sendReply(response: Response, reply: unknown): void {
   const { content, options } = reply instanceof FileReply ? reply : new JsonReply(JSON.stringify(reply));
   if (options.downloadAs) response.attachment(options.downloadAs);
   if (options.cacheControl) response.set('Cache-Control', options.cacheControl);
-  sendContent(response.type(options.type), content);
+  response.type(options.type);
+  if (content instanceof Readable) await pipeline(content, response);
+  else sendContent(response, content);
 }

@@ -39,6 +39,6 @@ export function serveRoute(ctx: Context, route: Route): RequestHandler<{ id?: st
     if (id !== undefined && !ID_PATTERN.test(id)) throw new Refusal('forbidden');
     const query = route.query && validate(route.query, request.query);
     const body = await readBody(route, request, response);
-    sendReply(response, await route.handle({ ctx, user, id, body, query, ip: request.ip ?? '' }));
+    await sendReply(response, await route.handle({ ctx, user, id, body, query, ip: request.ip ?? '' }));
   };
 }

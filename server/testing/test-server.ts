@@ -28,7 +28,7 @@ export function testServer(environment = {}) {
     databaseUrl: undefined,
     now: () => new Date(Date.now() + clockOffset),
     advance: (duration) => void (clockOffset += milliseconds(duration)),
-    codeFor: (email) => signInCodeIn(mail.sent.findLast(({ to }) => to === email)?.text ?? ''),
+    codeFor: (email) => mail.sent.map(({ to, text }) => to === email && signInCodeIn(text)).findLast(Boolean),
     restart: () => running.stop().then(() => start(running.port)),
     rows: async (text, values?) => (await running.ctx.pool.query(text, values)).rows,
   };
