@@ -7,6 +7,13 @@ export interface Place extends Point {
   label: string;
 }
 
+/** Best first. Several are a choice for the user. */
+export interface FoundPlaces {
+  items: Place[];
+  /** The postcode and the town disagree, and the items offer both. */
+  mismatch?: true;
+}
+
 export const EARTH_RADIUS_KM = 6371;
 export const KM_PER_DEGREE_LAT = (EARTH_RADIUS_KM * Math.PI) / 180;
 

@@ -22,6 +22,7 @@ const PROBLEMS: Record<ProblemKind, string> = {
   skills_overlap: 'A skill cannot be both required and nice to have',
   place_not_found: 'No place fits this',
   place_ambiguous: 'Several places fit this',
+  place_mismatch: 'The postcode and the town disagree',
   time_passed: 'This time has passed',
   too_short: 'Use at least # characters',
   too_long: 'Use at most # characters',

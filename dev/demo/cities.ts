@@ -6,7 +6,7 @@ import { geocode } from '@/server/features/places/geocoder';
 import { postcodeLabel } from '@/server/features/places/labels';
 import { postcodes } from '@/server/features/places/table';
 
-const CITY_NAMES: Record<Country, string[]> = {
+const CITY_NAMES: Partial<Record<Country, string[]>> = {
   DE: [
     'Berlin',
     'Hamburg',

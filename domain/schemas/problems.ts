@@ -13,6 +13,7 @@ type PlainProblem =
   | 'skills_overlap'
   | 'place_not_found'
   | 'place_ambiguous'
+  | 'place_mismatch'
   | 'time_passed';
 
 type LimitProblem = 'too_short' | 'too_long' | 'too_many' | 'too_small' | 'too_big';

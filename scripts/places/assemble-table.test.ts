@@ -23,8 +23,8 @@ const area = (code, name, stationLats = []) => ({
   landmarks: stationLats.map((lat) => ({ lat, lng: 11 })),
 });
 
-function build(areas, settlements) {
-  const table = assembleTable(locateAreas(matchNames(areas, settlements)), settlements);
+function build(areas, settlements, stops = []) {
+  const table = assembleTable(locateAreas(matchNames(areas, settlements, stops)), settlements);
   return { ...table, latOf: (code) => table.postcodes.find((postcode) => postcode.code === code).lat };
 }
 
@@ -43,6 +43,35 @@ describe('building the place table', () => {
     const table = build([...villageAreas, area('85003', 'Ceham')], villages);
     expect(table.latOf('85003')).toBeCloseTo(48.025, 1);
     expect(table.towns.map(({ name }) => name)).toContain('Ceham');
+  });
+
+  it('places a town by its bus stops, rather than at a namesake farther from the neighbours', () => {
+    const stops = [48.11, 48.12, 48.13].map((lat) => ({
+      name: 'Kirche, Ceham (Niederbayern)',
+      lat,
+      lng: 11,
+    }));
+    const table = build(
+      [...villageAreas, area('85003', 'Ceham')],
+      [...villages, settlement('Ceham', 47.8)],
+      stops,
+    );
+    expect(table.latOf('85003')).toBeCloseTo(48.12);
+  });
+
+  it('places an Austrian village between the next postcodes of its valley', () => {
+    const areas = [
+      area('9640', 'Fern'),
+      area('9641', 'Ferner'),
+      area('9651', 'Aham'),
+      area('9652', 'Ceham'),
+      area('9653', 'Beham'),
+    ];
+    const table = build(
+      areas.map((one) => ({ ...one, country: 'AT' })),
+      [...villages, settlement('Fern', 48.2), settlement('Ferner', 48.21)],
+    );
+    expect(table.latOf('9652')).toBeCloseTo(48.025);
   });
 
   it("separates a city's postcodes by their stations, but for one far outside", () => {

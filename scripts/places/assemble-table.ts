@@ -59,7 +59,7 @@ export function assembleTable(areas: LocatedArea[], settlements: Settlement[]): 
     const [biggest, ...others] = [...new Set(area.localities.map((locality) => townOf(locality, area)))].sort(
       biggestFirst,
     );
-    return biggest ? [{ code: area.code, ...area.centre, towns: [biggest, ...others] }] : [];
+    return biggest ? [{ ...area.centre, code: area.code, towns: [biggest, ...others] }] : [];
   });
   return { towns: [...townsByName.values()].flat(), postcodes };
 }

@@ -1,8 +1,7 @@
 import { distanceKm, type Point } from '@/domain/geo';
 
-import { type MatchedArea, neighboursOf } from './match-names';
+import { type MatchedArea, neighboursOf, PENALTY_KM } from './match-names';
 import { centreOf, medoidOf } from './points';
-import type { Settlement } from './sources';
 
 export interface LocatedArea extends MatchedArea {
   centre: Point;
@@ -13,13 +12,15 @@ const MAX_STATION_KM = 25;
 /** A city's centre pulls like a neighbouring postcode whose number is this far off. */
 const CITY_CENTRE_CODE_GAP = 6;
 
-const settlementsOf = ({ localities }: MatchedArea): Settlement[] =>
-  localities.flatMap(({ match }) => match?.settlement ?? []);
-
 const townNames = ({ localities }: MatchedArea): string => localities.map(({ name }) => name).join();
 
-function townCentre(area: MatchedArea): Point | undefined {
-  return centreOf(settlementsOf(area), ({ population }) => Math.sqrt(population + 100));
+function townCentre({ localities }: MatchedArea): Point | undefined {
+  const towns = localities.flatMap(({ match, position }) =>
+    position && (!match || match.penaltyKm === PENALTY_KM.partOfName)
+      ? { ...position, population: match?.settlement.population ?? 0 }
+      : (match?.settlement ?? []),
+  );
+  return centreOf(towns, ({ population }) => Math.sqrt(population + 100));
 }
 
 function trustedLandmarks(area: MatchedArea): Point[] {
@@ -36,22 +37,38 @@ function positionInCity(area: MatchedArea, cityCentre: Point, neighbours: Matche
   return centreOf([...pulls, { ...cityCentre, gap: CITY_CENTRE_CODE_GAP }], ({ gap }) => 1 / Math.abs(gap));
 }
 
+/** Austrian postcodes follow a road or a valley, which shares three digits. German ones follow the alphabet. */
+function positionAmong(
+  { code, country }: MatchedArea,
+  neighbours: (Point & { code: string })[],
+): Point | undefined {
+  const onSameRoad = neighbours.filter(
+    (other) => country === 'AT' && other.code.startsWith(code.slice(0, 3)),
+  );
+  return centreOf(onSameRoad, (other) => (Number(other.code) - Number(code)) ** -2) ?? medoidOf(neighbours);
+}
+
 /** Gives each of one country's postcodes a centre: from its towns, its landmarks or else its neighbours. */
 export function locateAreas(areas: MatchedArea[]): LocatedArea[] {
   const centres = new Map(
     areas.map((area, at) => {
       const town = townCentre(area);
       const landmarks = trustedLandmarks(area);
-      if (!town || area.country === 'CH') return [area, centreOf(landmarks)];
+      if (area.country !== 'DE' && area.landmarks.length > 0) return [area, centreOf(area.landmarks)];
+      if (!town) return [area, centreOf(landmarks)];
       const neighbours = neighboursOf(areas, at);
-      const isPartOfCity = neighbours.some((other) => townNames(other) === townNames(area));
+      const isPartOfCity =
+        area.country === 'DE' && neighbours.some((other) => townNames(other) === townNames(area));
       return [area, isPartOfCity ? (centreOf(landmarks) ?? positionInCity(area, town, neighbours)) : town];
     }),
   );
 
   return areas.flatMap((area, at) => {
-    const centre =
-      centres.get(area) ?? medoidOf(neighboursOf(areas, at).flatMap((other) => centres.get(other) ?? []));
+    const placed = neighboursOf(areas, at).flatMap((other) => {
+      const point = centres.get(other);
+      return point ? { ...point, code: other.code } : [];
+    });
+    const centre = centres.get(area) ?? positionAmong(area, placed);
     // The Austrian army's field post has codes but no place.
     return centre ? { ...area, centre } : [];
   });

@@ -6,6 +6,7 @@ import { assembleTable, dropMisleadingAliases } from './assemble-table';
 import { locateAreas } from './locate-areas';
 import { matchNames } from './match-names';
 import { readPostalAreas, readSettlements } from './sources';
+import { readStops } from './stops';
 
 const TARGET = 'server/features/places/places.json';
 const CREDITS =
@@ -13,9 +14,10 @@ const CREDITS =
   'Österreichische Post, Swiss Post. See docs/data-credits.md.';
 
 const allSettlements = readSettlements();
+const stops = readStops();
 const countries = readPostalAreas().map((areas) => {
   const settlements = allSettlements.filter(({ country }) => country === areas[0]?.country);
-  return assembleTable(locateAreas(matchNames(areas, settlements)), settlements);
+  return assembleTable(locateAreas(matchNames(areas, settlements, stops)), settlements);
 });
 const towns = countries.flatMap((country) => country.towns).sort(biggestFirst);
 dropMisleadingAliases(towns);

@@ -1,9 +1,10 @@
 import { distanceKm, type Point } from '@/domain/geo';
 import { indexBy } from '@/server/features/places/index-by';
-import { nameKey, shortName } from '@/server/features/places/place-names';
+import { nameKey, nameWords, shortName } from '@/server/features/places/place-names';
 
 import { minBy } from './points';
 import type { PostalArea, Settlement } from './sources';
+import { type ServedTown, servedTownFinder, type Stop } from './stops';
 
 export interface Match {
   settlement: Settlement;
@@ -27,6 +28,12 @@ export function neighboursOf<Area extends PostalArea>(areas: Area[], at: number)
     .filter((other) => other !== areas[at] && other.code.slice(0, 2) === zone);
 }
 
+/** "Haibach ob der Donau" is not "Haibach im Mühlkreis". Initials suffice, as either may be shortened. */
+function additionsAgree(...names: string[]): boolean {
+  const [one, other] = names.map((name) => nameWords(name.slice(shortName(name).length)).at(-1));
+  return !one || !other || one[0] === other[0] || one.endsWith(other) || other.endsWith(one);
+}
+
 function candidateFinder(settlements: Settlement[]): (name: string) => Match[] {
   const byName = indexBy(settlements, ({ name }) => [nameKey(name)]);
   const byOtherName = indexBy(settlements, ({ otherNames }) => otherNames.map(nameKey));
@@ -37,10 +44,12 @@ function candidateFinder(settlements: Settlement[]): (name: string) => Match[] {
   return (name) => [
     ...find(byName, name, PENALTY_KM.sameName),
     ...find(byOtherName, name, PENALTY_KM.otherName),
-    ...find(byShortName, shortName(name), PENALTY_KM.shortName),
-    ...shortName(name)
-      .split(/[- ]/)
-      .flatMap((part) => find(byShortName, part, PENALTY_KM.partOfName)),
+    ...[
+      ...find(byShortName, shortName(name), PENALTY_KM.shortName),
+      ...shortName(name)
+        .split(/[- ]/)
+        .flatMap((part) => find(byShortName, part, PENALTY_KM.partOfName)),
+    ].filter(({ settlement }) => additionsAgree(name, settlement.name)),
   ];
 }
 
@@ -94,10 +103,43 @@ function matchByNeighbours(
   );
 }
 
+/** Where the stops put a town that GeoNames lacks, or of which it has only a namesake farther from the neighbours. */
+function positionByStops(
+  served: ServedTown[],
+  match: Match | undefined,
+  neighbours: Point[][],
+  isUnmistakable: boolean,
+): Point | undefined {
+  const kmOff = (point: Point): number => kmToNeighbours(point, neighbours);
+  const maxKm = isUnmistakable ? MAX_KM.ifUnmistakable : MAX_KM.fromNeighbours;
+  const best = minBy(
+    served.filter((town) => kmOff(town) <= maxKm),
+    (town) => kmOff(town) - 2 * Math.log(town.stopCount),
+  );
+  if (!best || !match) return best;
+  const isSameTown = distanceKm(best, match.settlement) <= MAX_KM.fromOwnPosition;
+  const isServed = served.some((town) => distanceKm(town, match.settlement) <= MAX_KM.fromOwnPosition);
+  const leadKm =
+    kmOff(match.settlement) - kmOff(best) + (isServed ? -MAX_KM.fromOwnPosition : match.penaltyKm);
+  return !isSameTown && (isUnmistakable || leadKm > 0) ? best : undefined;
+}
+
+/** "Graz-Andritz" lies at Andritz, and not at the centre of Graz. */
+function positionOfDistrict(candidates: Match[], city: Match | undefined): Point | undefined {
+  if (city?.penaltyKm !== PENALTY_KM.partOfName) return undefined;
+  const { municipality, country } = city.settlement;
+  return candidates.find(
+    ({ settlement }) =>
+      country === 'AT' && settlement !== city.settlement && settlement.municipality === municipality,
+  )?.settlement;
+}
+
 /** Joins one country's postal names to settlements, choosing among namesakes by where the neighbours lie. */
-export function matchNames(areas: PostalArea[], settlements: Settlement[]): MatchedArea[] {
+export function matchNames(areas: PostalArea[], settlements: Settlement[], stops: Stop[]): MatchedArea[] {
+  const servedTowns = servedTownFinder(stops, areas[0]?.country ?? 'DE');
   const candidatesFor = candidateFinder(settlements);
   const areasByName = indexBy(areas, ({ localities }) => localities.map(({ name }) => name));
+  const areasByShortName = indexBy(areas, ({ localities }) => localities.map(({ name }) => shortName(name)));
   const certainPoints = new Map(
     areas.map((area) => [
       area,
@@ -120,15 +162,23 @@ export function matchNames(areas: PostalArea[], settlements: Settlement[]): Matc
   }
 
   return areas.map((area, at) => {
-    const neighbours = [area.landmarks, ...neighboursOf(areas, at).map(pointsOf)];
-    const localities = area.localities.map(({ name, position }) => ({
-      name,
-      position,
-      match: position
-        ? matchByPosition(candidatesFor(name), position)
-        : (matchByNeighbours(candidatesFor(name), pointsOf(area), neighbours) ??
-          matchOutlier(name, neighbours)),
-    }));
+    // Villages that share a postcode say more about each other than the next postcodes do.
+    const neighbours =
+      area.localities.length > 1 && pointsOf(area).length > 2
+        ? pointsOf(area).map((point) => [point])
+        : [area.landmarks, ...neighboursOf(areas, at).map(pointsOf)];
+    const localities = area.localities.map(({ name, position: given }) => {
+      const guess =
+        matchByNeighbours(candidatesFor(name), pointsOf(area), neighbours) ?? matchOutlier(name, neighbours);
+      const served = servedTowns(name);
+      const isUnmistakable =
+        area.country === 'DE' && served.length === 1 && areasByShortName.get(shortName(name))?.length === 1;
+      const position =
+        given ??
+        positionOfDistrict(candidatesFor(name), guess) ??
+        positionByStops(served, guess, neighbours, isUnmistakable);
+      return { name, position, match: position ? matchByPosition(candidatesFor(name), position) : guess };
+    });
     return { ...area, localities };
   });
 }

@@ -32,6 +32,8 @@ test('an address that fits several places is saved once one is chosen', async ()
 
 test.each([
   ['address', 'place_not_found', 'Xyzzyqq'],
+  ['address', 'place_mismatch', 'Zeil 10, 06313 Frankfurt'],
+  ['name', 'required', '\u3164\u3164\u3164'],
   ['name', 'too_short:2', 'A'],
   ['description', 'phone_number', 'Ruf an: 0341 1234567'],
   ['description', 'too_long:1000', 'x'.repeat(1001)],

@@ -14,11 +14,21 @@ export interface Address {
 }
 
 const MAX_LENGTH = 300;
+const VIENNA_DISTRICTS = 23;
 const COUNTRY_NAMES: [Country, RegExp][] = [
   ['DE', /\b(?:deutschland|germany)\b|(?<!\d ?)\bd(?= ?\d{4})|\bd(?= ?[-–] ?\d{4})|\bde(?=\W*(?:\d{4}|$))/g],
   ['AT', /\b(?:osterreich|austria)\b|(?<!\d ?)\ba(?= ?\d{4})|\ba(?= ?[-–] ?\d{4}\b)|\bat(?=\W*(?:\d{4}|$))/g],
   ['CH', /\b(?:(?<!sche[nr]? )schweiz|switzerland|suisse)\b|\bch(?=\W*(?:\d{4}|$))/g],
+  ['LI', /\b(?:furstentum )?liechtenstein\b(?![ -]?(?:str|gasse|platz))|\b(?:fl|li)(?=\W*(?:\d{4}|$))/g],
 ];
+/** "Wien, 10. Bezirk", "10. Bezirk Wien" or "Wien 10". */
+const NUMBERED_DISTRICT =
+  /\b\d\d?(?:\.|ten?|ter)? ?(?:wiener )?(?:gemeinde)?bez(?:irk)?\b|\b\d\d?\w\w district\b|(?<=(?:wien|bezirk)\W+)\d\d?\.?(?=,|$)/;
+/** It must go before the folding, which makes the village of Nahe of it. */
+const VICINITY = /\bn(?:ä|ae)he\b/gi;
+/** Answers that mean a kind of place or a whole region, although a village or a district is called so. */
+const NO_NAME =
+  /^(?:(?:in|im|am|auf|beim?|der|dem|the|ganz|zu|mir) )*(?:(?<= )(?:nahe|berg|see|wald|osten|norden|westen|suden|haus|hause)|stadt|land|dorf|zentrum|innenstadt|altstadt|stadtmitte|city|bahnhof|hafen|bodensee|holstein|mecklenburg|tessin)\W*$/;
 const STREET_ENDING = /(?:strasse|str|street|weg|platz|pl|gasse|allee|damm|ring|ufer|chaussee|markt|kai)$/;
 /** A house number takes its letter with it: "12 b". */
 const PIECE = /\d{4,}|\d+(?: ?[a-h]\b)?|\p{L}+|[,;(\n]/gu;
@@ -38,9 +48,23 @@ function kindOf(piece: string): Token['kind'] | undefined {
   return /^\p{L}/u.test(piece) && !isLinkingWord(piece) ? 'word' : undefined;
 }
 
+/** In Vienna a district's number gives its postcode. Elsewhere it says nothing that the table knows. */
+function withoutDistrictNumber(folded: string): string {
+  const needsPostcode = /\b(?:wien(?:er)?|vienna)\b/.test(folded) && !/\d{4}/.test(folded);
+  return folded.replace(NUMBERED_DISTRICT, (district) => {
+    const number = parseInt(district, 10);
+    return needsPostcode && number <= VIENNA_DISTRICTS ? `, ${1000 + 10 * number} wien,` : ',';
+  });
+}
+
 export function parseAddress(query: string): Address {
-  const folded = fold(query.replace(/[^\S\n]+/g, ' ').slice(0, MAX_LENGTH))
-    .trim()
+  const typed = query
+    .replace(/[^\S\n]+/g, ' ')
+    .slice(0, MAX_LENGTH)
+    .normalize()
+    .replace(VICINITY, ',');
+  const folded = withoutDistrictNumber(fold(typed).trim())
+    .replace(NO_NAME, '')
     .replace(/\bnrw\b/, 'westfalen')
     .replace(/^(\d\d) (\d{3})\b/, '$1$2');
   const [country, countryName] = COUNTRY_NAMES.find(([, name]) => folded.match(name)) ?? [];

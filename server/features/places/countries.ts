@@ -1,4 +1,5 @@
-export type Country = 'DE' | 'AT' | 'CH';
+const COUNTRIES = ['DE', 'AT', 'CH', 'LI'] as const;
+export type Country = (typeof COUNTRIES)[number];
 
 /** States and cantons by country and GeoNames' admin1 code. A canton goes by that code itself: "Buchs SG". */
 const STATES: Record<string, string> = {
@@ -29,10 +30,17 @@ const STATES: Record<string, string> = {
   AT09: 'Wien',
 };
 
+export const STATE_NAMES = Object.values(STATES);
+
 export function isCountry(code: string | undefined): code is Country {
-  return code === 'DE' || code === 'AT' || code === 'CH';
+  return COUNTRIES.some((country) => country === code);
 }
 
 export function regionName({ country, region }: { country: Country; region: string }): string {
   return STATES[country + region] ?? region;
+}
+
+/** Liechtenstein shares the Swiss postcodes, so "CH-9494" is common. */
+export function isInCountry(country: Country, stated: Country | undefined): boolean {
+  return !stated || country === stated || (country === 'LI' && stated === 'CH');
 }

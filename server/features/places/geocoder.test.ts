@@ -3,7 +3,7 @@ import { describe, expect, it } from 'vitest';
 
 import { distanceKm } from '@/domain/geo';
 
-import { geocode, nearestPlace, townsAround } from './geocoder';
+import { geocode, nearestPlace, searchPlaces, townsAround } from './geocoder';
 
 const marienplatz = { lat: 48.1374, lng: 11.5755 };
 const labelsOf = (places) => places.map(({ label }) => label);
@@ -19,7 +19,6 @@ const WAYS_TO_WRITE = {
     'Hauptstr. 5, 80331 München',
     'Hauptstr. 5 a\n80331 München\nDeutschland',
     'Postfach 1010, 80331 München',
-    '80331 Hamburg',
   ],
   München: [
     'München',
@@ -33,6 +32,7 @@ const WAYS_TO_WRITE = {
     'Petuelring 130, 80788 München',
     'München Schwabing',
     'München, Altstadt',
+    'Nähe München',
   ],
   Hamburg: ['Berliner Straße 12 Hamburg', 'Hamburg Berliner Straße 12', 'Hamburg, Am Berg 3'],
   Berlin: ['Unter den Linden, Berlin', 'Berlin, Germany', 'Raum Berlin'],
@@ -52,6 +52,28 @@ const WAYS_TO_WRITE = {
   '1010 Wien (AT)': ['A-1010', 'AT 1010', 'Stephansplatz 3/12, 1010 Wien'],
   '8001 Zürich (CH)': ['CH-8001', 'Bahnhofstrasse 1, 8001 Zürich', 'bahnhofstrasse 1 a 8001 zuerich'],
   '8010 Graz (AT)': ['Herrengasse 16, 8010 Graz'],
+  '1100 Wien (AT)': [
+    'Wien, 10. Bezirk',
+    '10. Bezirk Wien',
+    'Wien 10',
+    'wien 10. bez.',
+    'Vienna, 10th district',
+  ],
+  'Wien-Leopoldstadt (AT)': ['Leopoldstadt', 'Wien Leopoldstadt'],
+  'Graz (AT)': ['Graz 3. Bezirk'],
+  '7222 Mittellunden (CH)': ['7222 Lunden', 'Dorfstrasse 3, 7222 Lunden', 'Lunden 7222'],
+  '04109 Leipzig': [
+    '4109 Leipzig',
+    'Hotel Stadt Hamburg, 04109 Leipzig',
+    'Hotel Stadt Hamburg, Markt 1, 04109',
+  ],
+  '9494 Schaan (LI)': [
+    '9494 Schaan',
+    'FL-9494',
+    'CH-9494 Schaan',
+    'Landstrasse 1, 9494 Schaan, Liechtenstein',
+  ],
+  'Vaduz (LI)': ['Vaduz', 'Vaduz, Liechtenstein'],
   'St. Gallen (CH)': ['St. Gallen', 'Sankt Gallen', 'st.gallen'],
   'Genf (CH)': ['Genf', 'Genève', 'Geneva'],
 };
@@ -70,10 +92,38 @@ describe('geocode', () => {
     ['13597', { lat: 52.535, lng: 13.205 }],
     ['27472', { lat: 53.865, lng: 8.7 }],
     ['27498', { lat: 54.182, lng: 7.886 }],
+    ['84174', { lat: 48.48, lng: 12.05 }],
+    ['6456 Obergurgl', { lat: 46.87, lng: 11.03 }],
+    ['9655 Maria Luggau', { lat: 46.7, lng: 12.73 }],
+    ['6992 Hirschegg', { lat: 47.35, lng: 10.17 }],
     ['A-6020', { lat: 47.268, lng: 11.393 }],
     ['CH-3011', { lat: 46.948, lng: 7.447 }],
   ])('puts %s where it is', (query, centre) => {
     expect(distanceKm(geocode(query)[0], centre)).toBeLessThan(3);
+  });
+
+  it.each([
+    ['1220 Wien', '1230 Wien', 17],
+    ['8045 Graz', '8055 Graz', 9],
+    ['4030 Linz', '4040 Linz', 8],
+  ])('puts %s and %s about %i km apart', (one, other, km) => {
+    expect(Math.abs(distanceKm(geocode(one)[0], geocode(other)[0]) - km)).toBeLessThan(1.5);
+  });
+
+  it.each([
+    ['Zeil 10, 06313 Frankfurt', ['60313 Frankfurt am Main', '06313 Ahlsdorf']],
+    ['80331 Hamburg', ['Hamburg', '80331 München']],
+    ['Hamburg 80331', ['Hamburg', '80331 München']],
+    ['8001 Bern', ['3001 Bern (CH)', '8001 Zürich (CH)']],
+  ])('says that postcode and town disagree in %j, and offers both', (query, labels) => {
+    expect(searchPlaces(query)).toMatchObject({ mismatch: true, items: labels.map((label) => ({ label })) });
+  });
+
+  it('offers the towns of a state, unless the state is a city', () => {
+    expect(labelsFor('Sachsen')).toEqual(
+      expect.arrayContaining(['Leipzig', 'Dresden', 'Sachsen bei Ansbach']),
+    );
+    expect(labelsFor('Bremen')).toEqual(['Bremen']);
   });
 
   it('offers namesakes, biggest first, under labels that tell them apart', () => {
@@ -97,6 +147,11 @@ describe('geocode', () => {
     '?!',
     'asdf qwer',
     'keine Ahnung',
+    'in der Nähe',
+    'in der nahe',
+    'im Norden',
+    'am Bodensee',
+    '3. Bezirk',
     'New York',
     '00000',
     '99999',

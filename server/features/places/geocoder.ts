@@ -1,51 +1,31 @@
 import { around } from 'geokdbush';
 import KDBush from 'kdbush';
 
-import { distanceKm, KM_PER_DEGREE_LAT, type Place, type Point } from '@/domain/geo';
+import { distanceKm, type FoundPlaces, KM_PER_DEGREE_LAT, type Place, type Point } from '@/domain/geo';
 
-import { type Address, endsStreetName, parseAddress } from './address';
-import type { Country } from './countries';
+import { type Address, parseAddress } from './address';
+import { regionName, STATE_NAMES } from './countries';
 import { postcodeLabel, townLabel, withoutTinyNamesakes } from './labels';
-import { shortName } from './place-names';
-import { codesOf, postcodes, postcodesWithCode, towns } from './table';
+import { nameKey, shortName } from './place-names';
+import { findPostcodes, mistypedAs, townsAgainst } from './postcode-search';
+import { prefer } from './prefer';
+import { postcodes, postcodesOf, towns } from './table';
 import { biggestFirst, type Postcode, type Town } from './table-format';
-import { findMentions, isNearby, likeliestTowns } from './town-search';
+import { besidePostcode, findMentions, likeliestTowns } from './town-search';
 
 const MAX_KM_TO_NEAREST = 30;
+const MAX_KM_INSIDE_POSTCODE = 18;
+const TOWNS_FOR_A_STATE = 5;
 
 const place = (label: string, { lat, lng }: Point): Place => ({ label, lat, lng });
-
-/** The items that pass, or all of them if none does. */
-function prefer<Item>(items: Item[], passes: (item: Item) => boolean): Item[] {
-  return items.some(passes) ? items.filter(passes) : items;
-}
-
-const countryOf = (postcode: Postcode): Country => postcode.towns[0].country;
-
-function findPostcodes({ tokens, country }: Address, mentioned: Town[], namesTown: boolean): Postcode[] {
-  const liesByMentioned = (postcode: Postcode): boolean =>
-    mentioned.some((town) => town.country === countryOf(postcode) && isNearby(town, postcode));
-
-  const found = tokens.flatMap(({ text, startsPhrase }, at) => {
-    // Four digits may be a house number, so a town in the address has the last word on them.
-    const inDoubt = namesTown || (!startsPhrase && endsStreetName(tokens[at - 1]));
-    return postcodesWithCode(text).filter(
-      (postcode) =>
-        countryOf(postcode) === 'DE' ||
-        ((!country || countryOf(postcode) === country) && (!inDoubt || liesByMentioned(postcode))),
-    );
-  });
-  const surest = prefer([...new Set(found)], (postcode) => countryOf(postcode) === 'DE');
-  return prefer(surest, (postcode) => postcode.towns.some((town) => mentioned.includes(town))).sort((a, b) =>
-    biggestFirst(a.towns[0], b.towns[0]),
-  );
-}
+const townPlace = (town: Town): Place => place(townLabel(town), town);
 
 function postcodePlace(postcode: Postcode, mentioned: Town[]): Place {
   const named = mentioned.find((town) => postcode.towns.includes(town));
   // A village lies where it lies, and not in the middle of the postcode that it shares with a bigger one.
-  const position = named && named !== postcode.towns[0] ? named : postcode;
-  return place(postcodeLabel(postcode.code, named ?? postcode.towns[0]), position);
+  const isVillage =
+    named && named !== postcode.towns[0] && distanceKm(named, postcode) <= MAX_KM_INSIDE_POSTCODE;
+  return place(postcodeLabel(postcode.code, named ?? postcode.towns[0]), isVillage ? named : postcode);
 }
 
 /** A company's own postcode is in no table, but its first digits still tell namesakes apart. */
@@ -53,24 +33,56 @@ function sharesPostalZone(town: Town, { tokens }: Address): boolean {
   return tokens.some(
     ({ kind, text }) =>
       kind === 'postcode' &&
-      codesOf(town).some((code) => code.length === text.length && code.startsWith(text.slice(0, 2))),
+      postcodesOf(town).some(({ code }) => code.length === text.length && code.startsWith(text.slice(0, 2))),
   );
+}
+
+/** The town, under the postcode that was meant if that is clear. */
+function correctedPlace(typed: Postcode, town: Town): Place {
+  const [meant, another] = mistypedAs(typed.code, town);
+  return meant && !another ? postcodePlace(meant, [town]) : townPlace(town);
+}
+
+/** A state is too big to be a place, so its biggest towns are offered, unless the biggest bears its name. */
+const townsOfState = new Map(
+  STATE_NAMES.map((state) => {
+    const biggest = towns
+      .filter((town) => !town.isDistrict && regionName(town) === state)
+      .slice(0, TOWNS_FOR_A_STATE);
+    return [nameKey(state), biggest[0]?.name === state ? [] : biggest];
+  }),
+);
+
+export function searchPlaces(query: string): FoundPlaces {
+  const address = parseAddress(query);
+  const { tokens } = address;
+  const mentions = findMentions(address);
+  const likeliest = likeliestTowns(mentions, tokens);
+  const mentioned = [...likeliest, ...mentions.map(({ town }) => town)];
+
+  const byPostcode = findPostcodes(address, mentioned, likeliest.length > 0);
+  const [typed] = byPostcode;
+  if (typed) {
+    const named = likeliestTowns(besidePostcode(mentions, tokens), tokens);
+    const others = withoutTinyNamesakes(townsAgainst(typed, named, mentioned, tokens));
+    const items = [
+      ...others.map((town) => correctedPlace(typed, town)),
+      ...byPostcode.map((postcode) => postcodePlace(postcode, mentioned)),
+    ];
+    return others.length > 0 ? { items, mismatch: true } : { items };
+  }
+
+  const namesakes = withoutTinyNamesakes(prefer(likeliest, (town) => sharesPostalZone(town, address)));
+  const inState = townsOfState.get(tokens.map(({ text }) => text).join('')) ?? [];
+  const items = [...new Set([...inState, ...namesakes])].map(townPlace);
+  if (inState.length > 0) return { items };
+  // A label that was chosen once means that place, even where its words fit others too.
+  return { items: prefer(items, ({ label }) => label.toLowerCase() === query.trim().toLowerCase()) };
 }
 
 /** The places that a postcode, a town or a whole address can mean, best first. A single one is unambiguous. */
 export function geocode(query: string): Place[] {
-  const address = parseAddress(query);
-  const mentions = findMentions(address);
-  const likeliest = likeliestTowns(mentions, address.tokens);
-  const mentioned = [...likeliest, ...mentions.map(({ town }) => town)];
-
-  const byPostcode = findPostcodes(address, mentioned, likeliest.length > 0);
-  if (byPostcode.length > 0) return byPostcode.map((postcode) => postcodePlace(postcode, mentioned));
-
-  const namesakes = prefer(likeliest, (town) => sharesPostalZone(town, address));
-  const places = withoutTinyNamesakes(namesakes).map((town) => place(townLabel(town), town));
-  // A label that was chosen once means that place, even where its words fit others too.
-  return prefer(places, ({ label }) => label.toLowerCase() === query.trim().toLowerCase());
+  return searchPlaces(query).items;
 }
 
 const populatedTowns = towns.filter(({ population }) => population > 0);

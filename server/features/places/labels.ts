@@ -1,6 +1,6 @@
 import { regionName } from './countries';
 import { nameKey } from './place-names';
-import { codesOf, townsWithKey } from './table';
+import { postcodesOf, townsWithKey } from './table';
 import type { Town } from './table-format';
 
 const CLEAR_LEAD = { population: 50_000, factor: 50 };
@@ -25,7 +25,7 @@ export function townLabel(town: Town): string {
   if (withoutTinyNamesakes(namesakes).every((other) => other === town)) return nameWithNotes(town);
   const region = regionName(town);
   const biggestInRegion = namesakes.find((other) => other.name === town.name && regionName(other) === region);
-  return nameWithNotes(town, region, town === biggestInRegion ? undefined : codesOf(town)[0]);
+  return nameWithNotes(town, region, town === biggestInRegion ? undefined : postcodesOf(town)[0]?.code);
 }
 
 export function postcodeLabel(code: string, town: Town): string {

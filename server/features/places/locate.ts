@@ -1,7 +1,7 @@
 import type { Place, Point } from '@/domain/geo';
 import { Refusal } from '@/server/errors';
 import { invalidInput } from '@/server/validate';
-import { geocode, nearestPlace } from './geocoder';
+import { nearestPlace, searchPlaces } from './geocoder';
 
 interface Whereabouts extends Partial<Point> {
   address?: string | null;
@@ -9,7 +9,7 @@ interface Whereabouts extends Partial<Point> {
 
 /** The given point, else the one place that the address names. */
 export function locate({ address, lat, lng }: Whereabouts): Place {
-  const candidates = address ? geocode(address) : [];
+  const { items: candidates, mismatch } = searchPlaces(address ?? '');
 
   if (lat !== undefined && lng !== undefined) {
     const named =
@@ -21,6 +21,10 @@ export function locate({ address, lat, lng }: Whereabouts): Place {
 
   const [place, namesake] = candidates;
   if (!place) throw new Refusal('place_not_found', { fields: { address: 'place_not_found' } });
+  if (mismatch) {
+    const message = 'The postcode and the town disagree. Correct one of them.';
+    throw new Refusal('place_ambiguous', { message, fields: { address: 'place_mismatch' } });
+  }
   if (namesake) throw new Refusal('place_ambiguous', { fields: { address: 'place_ambiguous' } });
   return place;
 }

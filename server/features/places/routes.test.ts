@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { distanceKm } from '@/domain/geo';
-import { LEIPZIG } from '@/server/testing/people';
+import { LEIPZIG, newEmployer, newSeeker, postJob } from '@/server/testing/people';
 import { testServer } from '@/server/testing/test-server';
 
 const server = testServer();
@@ -22,4 +22,13 @@ test('an unknown place is a 404 that says what to try', async () => {
 test('a position is labelled with the nearest place, unless none is near', async () => {
   expect((await server.nobody.ok('POST /places/nearest', LEIPZIG)).label).toContain('Leipzig');
   expect(await server.nobody.call('POST /places/nearest', { lat: 0, lng: 0 })).toMatchObject(NOT_FOUND);
+});
+
+test('a job across Vienna is outside a radius of 5 km', async () => {
+  const [{ label, ...home }] = (await server.nobody.ok('POST /places/geocode', { query: '1220 Wien' })).items;
+  const seeker = await newSeeker(server, { ...home, placeLabel: label, radiusKm: 5 });
+  const employer = await newEmployer(server, { address: 'Perfektastraße 1, 1230 Wien' });
+  await postJob(employer);
+  const near = await postJob(employer, { address: 'Wagramer Straße 94, 1220 Wien' });
+  expect((await seeker.ok('GET /jobs/suggested')).items).toMatchObject([{ id: near.id }]);
 });

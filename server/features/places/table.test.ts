@@ -14,13 +14,14 @@ describe('the place table', () => {
     ['DE', 8100],
     ['AT', 2500],
     ['CH', 3400],
+    ['LI', 12],
   ])('holds the postcodes of %s', (country, atLeast) => {
     expect(postcodes.filter((postcode) => postcode.towns[0].country === country).length).toBeGreaterThan(
       atLeast,
     );
   });
 
-  it('puts nothing outside the three countries', () => {
+  it('puts nothing outside the four countries', () => {
     const isInside = ({ lat, lng }) => lat > 45.8 && lat < 55.1 && lng > 5.8 && lng < 17.2;
     expect([...towns, ...postcodes].filter((point) => !isInside(point))).toEqual([]);
   });

@@ -21,6 +21,6 @@ export function postcodesWithCode(code: string): Postcode[] {
   return postcodesByCode.get(code) ?? [];
 }
 
-export function codesOf(town: Town): string[] {
-  return (postcodesByTown.get(town) ?? []).map(({ code }) => code);
+export function postcodesOf(town: Town): Postcode[] {
+  return postcodesByTown.get(town) ?? [];
 }

@@ -1,7 +1,7 @@
 import { distanceKm, type Point } from '@/domain/geo';
 
 import { type Address, endsStreetName, isStreetType, type Token } from './address';
-import { regionName } from './countries';
+import { isInCountry, regionName } from './countries';
 import { nameWords, shortName } from './place-names';
 import { townsWithKey } from './table';
 import { biggestFirst, type Town } from './table-format';
@@ -51,7 +51,7 @@ export function findMentions({ tokens, country }: Address): Mention[] {
   }
   return [...spans].flatMap(([key, { start, end }]) =>
     townsWithKey(key)
-      .filter((town) => !country || town.country === country)
+      .filter((town) => isInCountry(town.country, country))
       .map((town) => ({ town, start, end: endOfAdditions(town, tokens, end) })),
   );
 }
@@ -114,4 +114,12 @@ export function likeliestTowns(mentions: Mention[], tokens: Token[]): Town[] {
   ];
   const best = criteria.reduce(keepHighest, whole);
   return [...new Set(best.map(({ town }) => town))].sort(biggestFirst);
+}
+
+/** The mentions where an address has its town: right after the postcode, or before one that ends it. */
+export function besidePostcode(mentions: Mention[], tokens: Token[]): Mention[] {
+  return mentions.filter(
+    ({ start, end }) =>
+      tokens[start - 1]?.kind === 'postcode' || (tokens[end]?.kind === 'postcode' && !tokens[end + 1]),
+  );
 }
