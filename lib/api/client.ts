@@ -10,7 +10,7 @@ export const api: Client = async (endpoint, ...input) => {
   const answer = await createClient(serverUrl(), credentials?.token)(endpoint, ...input).catch(
     (error: ApiError) => {
       if (error.status === undefined) useConnection.setState({ apiInDoubt: true });
-      if (credentials && error.code === 'unauthorized') reportDeadSession(credentials.id);
+      if (credentials && error.status === 401) reportDeadSession(credentials.id);
       throw error;
     },
   );

@@ -26,7 +26,7 @@ function readAnswer({ status, headers, data }: AxiosResponse<string>): unknown {
   } catch {
     throw new ApiError('offline');
   }
-  if (status !== 200) throw errorFromBody(body);
+  if (status >= 300) throw errorFromBody(body, status);
   return body;
 }
 

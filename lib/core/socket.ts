@@ -29,7 +29,7 @@ export function openSocket(url: string, token: string, onDeadSession: () => void
   });
   socket.on('connect_error', (error: Error & { data?: unknown }) => {
     if (socket.active) return;
-    if (errorFromBody(error.data).code === 'unauthorized') return onDeadSession();
+    if (errorFromBody(error.data).status === 401) return onDeadSession();
     clearTimeout(retryTimer);
     retryTimer = setTimeout(() => socket.connect(), RETRY_AFTER_REFUSAL_MS * (0.5 + Math.random()));
   });
