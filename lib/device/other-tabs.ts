@@ -3,7 +3,3 @@
 export function onChangeByOtherTab(_keyPrefix: string, _listener: () => void): () => void {
   return () => {};
 }
-
-export function inOneTabAtATime<T>(_name: string, task: () => Promise<T>): Promise<T> {
-  return task();
-}

@@ -5,7 +5,3 @@ export function onChangeByOtherTab(keyPrefix: string, listener: () => void): () 
   window.addEventListener('storage', onStorage);
   return () => window.removeEventListener('storage', onStorage);
 }
-
-export async function inOneTabAtATime<T>(name: string, task: () => Promise<T>): Promise<T> {
-  return await navigator.locks.request(name, task);
-}

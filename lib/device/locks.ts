@@ -1,0 +1,3 @@
+import { createLocalLocks } from './local-locks';
+
+export const locks = createLocalLocks();
