@@ -16,6 +16,7 @@ interface NoticeProps {
   text: string;
   kind?: keyof typeof KINDS;
   icon?: IconName;
+  trailingIcon?: IconName;
   /** Whether screen readers say it at once. Errors do by default. */
   announced?: boolean;
   children?: ReactNode;
@@ -25,6 +26,7 @@ export function Notice({
   text,
   kind = 'info',
   icon = KINDS[kind].icon,
+  trailingIcon,
   announced = kind === 'error',
   children,
 }: NoticeProps): ReactElement {
@@ -37,6 +39,11 @@ export function Notice({
       <Text variant="small" weight="medium" color={ink}>
         {text}
       </Text>
+      {trailingIcon && (
+        <View className="ml-auto justify-center">
+          <Icon name={trailingIcon} color={ink} />
+        </View>
+      )}
     </View>
   );
 

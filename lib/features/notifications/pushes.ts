@@ -7,6 +7,7 @@ import { randomId } from '@/lib/core/random-id';
 import type { Session } from '@/lib/core/session';
 import { announce } from '@/lib/device/announce';
 import { isInView } from '@/lib/device/in-view';
+import type { LocalNotification } from '@/lib/device/notification-types';
 import { notifier } from '@/lib/device/notifications';
 import { showToast } from '@/lib/device/toast';
 import { MATCH_CELEBRATION } from '@/lib/features/applications/news';
@@ -22,26 +23,32 @@ function installationId(): string {
   return id;
 }
 
-async function showPush(userId: string, payload: PushPayload): Promise<void> {
+export function notificationOf(userId: string, payload: PushPayload): LocalNotification {
   const { kind, jobId, jobTitle, conversationId } = payload;
+  return {
+    // Each browser tab gets the event. The tag makes one notification of them, and one for a whole chat.
+    tag: conversationId ?? `${kind}:${jobId}`,
+    channel: kind === 'message' ? 'messages' : 'applications',
+    // A newer server may send a kind that this version has no title for.
+    title: i18n.t(`title.${kind}`, { ns: 'notifications', defaultValue: i18n.t('appName') }),
+    body: jobTitle,
+    target: { userId, path: noticePath(payload) },
+  };
+}
+
+async function showPush(userId: string, payload: PushPayload): Promise<void> {
+  const { kind, conversationId } = payload;
   if (conversationId && (await isInView(conversationId))) return;
 
-  const title = i18n.t(`title.${kind}`, { ns: 'notifications' });
+  const notification = notificationOf(userId, payload);
   if ((await notifier.permission()) === 'granted') {
-    await notifier.show({
-      // Each browser tab gets the event. The tag makes one notification of them, and one for a whole chat.
-      tag: conversationId ?? `${kind}:${jobId}`,
-      channel: kind === 'message' ? 'messages' : 'applications',
-      title,
-      body: jobTitle,
-      target: { userId, path: noticePath(payload) },
-    });
+    await notifier.show(notification);
   } else if (AppState.currentState === 'active') {
     if (kind === 'match' && (await isInView(MATCH_CELEBRATION))) return;
-    const text = `${title}: ${jobTitle}`;
+    const text = `${notification.title}: ${notification.body}`;
     // A toast would cover the very row that it tells of.
     if (conversationId && (await isInView(CHAT_LIST))) announce(text);
-    else showToast('info', text);
+    else showToast('info', text, notification.target.path);
   }
 }
 
