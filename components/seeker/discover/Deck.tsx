@@ -4,8 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { DOUBLE_TAP_MS } from '@/components/seeker/job/use-decide';
 import type { JobCard } from '@/domain/types/job';
 import type { SwipeDirection } from '@/domain/vocabulary';
+import { useSession } from '@/lib/core/session';
 import { announce } from '@/lib/device/announce';
 import type { SteadyCards } from '@/lib/features/discover/steady-cards';
+import { isTooSoonToApply } from '@/lib/features/discover/swipes';
 import { useFormat } from '@/lib/translations/format';
 import { DeckButtons } from './DeckButtons';
 import { DeckLayout, useIsRoomy } from './DeckLayout';
@@ -34,23 +36,28 @@ interface Props extends Pick<SteadyCards, 'hold'> {
 
 /** It takes only the cards in sight, so that changes in the outbox or further down do not render it. */
 export const Deck = memo(function Deck({ top, second, third, hold }: Props): ReactElement {
+  const session = useSession();
   const roomy = useIsRoomy();
   const topCard = useRef<SwipeCardHandle>(null);
   const lastPress = useRef(-Infinity);
   // The next card does not wait for its details to be drawn or its announcement to be worded.
-  const settled = useDeferredValue(top);
+  const deferredTop = useDeferredValue(top);
 
-  const choose = useCallback((direction: SwipeDirection) => {
-    if (performance.now() - lastPress.current < DOUBLE_TAP_MS) return;
-    lastPress.current = performance.now();
-    topCard.current?.fling(direction);
-  }, []);
+  const choose = useCallback(
+    (direction: SwipeDirection) => {
+      if (performance.now() - lastPress.current < DOUBLE_TAP_MS) return;
+      if (direction === 'right' && isTooSoonToApply(session)) return;
+      lastPress.current = performance.now();
+      topCard.current?.fling(direction);
+    },
+    [session],
+  );
   const open = useCallback(() => topCard.current?.open(), []);
   useArrowKeys(choose);
 
   return (
     <>
-      <Announcement card={settled} />
+      <Announcement card={deferredTop} />
       <DeckLayout
         stack={[top, second, third].map(
           (card, depth) =>
@@ -61,7 +68,7 @@ export const Deck = memo(function Deck({ top, second, third, hold }: Props): Rea
             ),
         )}
         buttons={<DeckButtons roomy={roomy} onChoose={choose} onOpen={open} />}
-        details={<DetailsPane jobId={settled.id} />}
+        details={<DetailsPane jobId={deferredTop.id} />}
       />
     </>
   );

@@ -10,6 +10,7 @@ import { ChipRow } from '@/components/shared/controls/ChipRow';
 import { Touchable } from '@/components/shared/controls/Touchable';
 import { jobPath } from '@/domain/screen-paths';
 import type { JobCard, JobDetail } from '@/domain/types/job';
+import { useOtherJobs } from '@/lib/features/discover/job-detail';
 import { useFormat } from '@/lib/translations/format';
 
 function OtherJob({ card }: { card: JobCard }): ReactElement {
@@ -37,14 +38,15 @@ function OtherJob({ card }: { card: JobCard }): ReactElement {
 
 export function EmployerSection({ job }: { job: JobDetail }): ReactElement {
   const { t } = useTranslation('jobDetail');
+  const otherJobs = useOtherJobs(job);
   return (
     <Section title={t('employer.title')}>
       <CompanyLine card={job} roomy />
       {job.companyDescription ? <Text selectable>{job.companyDescription}</Text> : null}
-      {job.otherJobs.length > 0 && (
+      {otherJobs.length > 0 && (
         <View className="gap-2 border-t border-hairline pt-3">
           <Text variant="label">{t('employer.otherJobs')}</Text>
-          {job.otherJobs.map((card) => (
+          {otherJobs.map((card) => (
             <OtherJob key={card.id} card={card} />
           ))}
         </View>

@@ -9,9 +9,11 @@ import { Notice } from '@/components/shared/states/Notice';
 import { chatPath } from '@/domain/screen-paths';
 import type { JobCard, JobDetail } from '@/domain/types/job';
 import type { SwipeDirection } from '@/domain/vocabulary';
+import { isWaiting } from '@/lib/core/outbox/items';
 import { itemsOf } from '@/lib/core/pages';
 import { showToast } from '@/lib/device/toast';
 import { useOwnApplications, useQueuedApplications } from '@/lib/features/applications/own-applications';
+import { noteNextJobUncovered } from '@/lib/features/discover/swipes';
 import { DOUBLE_TAP_MS, useDecide } from './use-decide';
 
 interface Props {
@@ -24,7 +26,7 @@ export function JobActions({ job, onDecided }: Props): ReactElement {
   const { t } = useTranslation(['jobDetail', 'discover', 'applications', 'errors']);
   const decide = useDecide();
   const [choice, setChoice] = useState<{ direction: SwipeDirection; stored: boolean }>();
-  const queued = useQueuedApplications().some(({ card }) => card.id === job.id);
+  const queued = useQueuedApplications().some((swipe) => swipe.card.id === job.id && isWaiting(swipe));
   // The list learns of a new application, and of each answer, before the job's details do.
   const application =
     itemsOf(useOwnApplications().data).find(({ jobId }) => jobId === job.id) ?? job.application;
@@ -40,7 +42,10 @@ export function JobActions({ job, onDecided }: Props): ReactElement {
   // Leaving at once would hand the second half of a double tap to the job underneath.
   useEffect(() => {
     if (!choice?.stored) return;
-    const timer = setTimeout(onDecided, DOUBLE_TAP_MS);
+    const timer = setTimeout(() => {
+      noteNextJobUncovered();
+      onDecided();
+    }, DOUBLE_TAP_MS);
     return () => clearTimeout(timer);
   }, [choice, onDecided]);
 

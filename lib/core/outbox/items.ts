@@ -13,9 +13,17 @@ export type OutboxItem =
 export type OutboxEntry = OutboxItem & {
   /** Milliseconds, raised where needed so that it also gives the order. */
   queuedAt: number;
-  /** A refused message is not sent again, and stays so that its text is not lost. */
+  /** A refused message or application is not sent again, and stays until the user dismisses it. */
   refusedWith?: FailureCode;
 };
 
 export type QueuedMessage = Extract<OutboxEntry, { kind: 'message' }>;
 export type QueuedSwipe = Extract<OutboxEntry, { kind: 'swipe' }>;
+
+export function isWaiting(entry: OutboxEntry): boolean {
+  return !entry.refusedWith;
+}
+
+export function isApplication(entry: OutboxEntry): entry is QueuedSwipe & { direction: 'right' } {
+  return entry.kind === 'swipe' && entry.direction === 'right';
+}

@@ -52,19 +52,33 @@ describe('by the answer', () => {
   });
 
   test.each(['invalid_input', 'forbidden', 'not_found', 'interview_outdated', 'too_large'])(
-    "%s is reported and never sent again, and a message's text stays as not sent",
+    '%s is reported and never sent again, and a message or an application stays as not sent',
     async (code) => {
       const outbox = open(failWith(code));
-      await outbox.queue(aMessage('a'), aSwipe('b'));
+      await outbox.queue(aMessage('a'), aSwipe('b'), { ...aSwipe('c'), direction: 'left' });
       await seconds(60);
-      expect(outbox.tried()).toEqual(['a', 'b']);
-      expect(outbox.onOutcome.mock.calls.map(([{ refusal }]) => refusal.code)).toEqual([code, code]);
+      expect(outbox.tried()).toEqual(['a', 'b', 'c']);
+      expect(outbox.onOutcome.mock.calls.map(([{ refusal }]) => refusal.code)).toEqual([code, code, code]);
 
       const restarted = await restart(outbox);
-      expect(restarted.state.getState().entries).toMatchObject([{ body: 'Hello', refusedWith: code }]);
+      expect(restarted.state.getState().entries).toMatchObject([
+        { body: 'Hello', refusedWith: code },
+        { ...aSwipe('b'), refusedWith: code },
+      ]);
       expect(restarted.tried()).toEqual([]);
     },
   );
+
+  test.each([
+    ['403', errorFromBody({ error: { code: 'daily_limit' } }, 403)],
+    ['410', errorFromBody({ error: { code: 'job_expired' } }, 410)],
+    ['ack', errorFromBody({ error: { code: 'link_refused', status: 400 } })],
+  ])("a newer server's %s with an unknown code does not hold up the next item", async (_name, refusal) => {
+    const outbox = open(async () => ({}));
+    outbox.deliver.mockRejectedValueOnce(refusal);
+    await outbox.queue(aSwipe('a'), aMessage('b'));
+    expect([outbox.tried(), outbox.shown()]).toEqual([['a', 'b'], ['a']]);
+  });
 
   test('a 401 leaves the items for the same user, and another account neither sees nor sends them', async () => {
     const outbox = open(failWith('unauthorized'));
@@ -78,7 +92,10 @@ describe('by the answer', () => {
   test.each([
     ...['rate_limited', 'internal', 'unavailable', 'timeout'].map((code) => [code, new ApiError(code)]),
     ["a portal's page", errorFromBody('<h1>Forbidden</h1>')],
-    ["a proxy's own JSON", errorFromBody({ error: { code: 403 } })],
+    ["a proxy's own JSON", errorFromBody({ error: { code: 403 } }, 403)],
+    ["a gateway's own code", errorFromBody({ error: { code: 'AccessDenied' } }, 403)],
+    ["a newer server's 503", errorFromBody({ error: { code: 'maintenance' } }, 503)],
+    ["a newer server's 429 in an ack", errorFromBody({ error: { code: 'slow_down', status: 429 } })],
   ])('%s keeps the item, backs off, and lets nothing overtake it', async (_name, failure) => {
     const outbox = open(() => Promise.reject(failure));
     await outbox.queue(aSwipe('a'));

@@ -2,7 +2,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { ApiError } from '@/lib/api/api-error';
 import { inTurns } from '@/lib/core/in-turns';
 import type { Receipt } from './deliver';
-import type { OutboxEntry, OutboxItem } from './items';
+import { isApplication, isWaiting, type OutboxEntry, type OutboxItem } from './items';
 import type { OutboxStorage } from './storage';
 
 /** How an entry left the queue. With neither a receipt nor a refusal, another browser tab dealt with it. */
@@ -38,12 +38,16 @@ interface OutboxParts {
   firstRetryMs?: number;
 }
 
-const FINAL_STATUSES = [400, 403, 404, 409, 413];
+const RETRIED_STATUSES = [401, 408, 429];
 const FAILURES_UNTIL_STUCK = 4;
 const MAX_DOUBLINGS = 5;
 
+function isFinal({ status }: ApiError): boolean {
+  return status !== undefined && status < 500 && !RETRIED_STATUSES.includes(status);
+}
+
 function asRefusal(error: unknown): { refusal: ApiError } {
-  if (error instanceof ApiError && FINAL_STATUSES.includes(error.status ?? 0)) return { refusal: error };
+  if (error instanceof ApiError && isFinal(error)) return { refusal: error };
   throw error;
 }
 
@@ -63,7 +67,7 @@ export function createOutbox({
   let stopped = false;
 
   const entries = (): OutboxEntry[] => state.getState().entries;
-  const waiting = (all: OutboxEntry[]): OutboxEntry[] => all.filter((entry) => !entry.refusedWith);
+  const waiting = (all: OutboxEntry[]): OutboxEntry[] => all.filter(isWaiting);
 
   function load(): Promise<void> {
     return inTurn(async () => {
@@ -100,7 +104,7 @@ export function createOutbox({
     if (!entry || stopped) return false;
     const outcome: Outcome = { entry, ...(await deliver(entry).catch(asRefusal)) };
     if (stopped) return false;
-    const refusedWith = entry.kind === 'message' ? outcome.refusal?.code : undefined;
+    const refusedWith = entry.kind === 'message' || isApplication(entry) ? outcome.refusal?.code : undefined;
     try {
       onOutcome(outcome);
     } finally {

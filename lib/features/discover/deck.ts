@@ -1,12 +1,13 @@
-import { type QueryClient, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { type QueryClient, queryOptions, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useCallback } from 'react';
 import { DECK_SIZE } from '@/domain/limits';
 import type { JobCard } from '@/domain/types/job';
 import { api } from '@/lib/api/client';
-import type { OutboxItem } from '@/lib/core/outbox/items';
+import { isWaiting, type OutboxItem } from '@/lib/core/outbox/items';
 import { refresh } from '@/lib/core/query-client';
 import { useOutbox } from '@/lib/core/session';
 import { DECK_KEY, OPPORTUNITIES_KEY } from './keys';
+import { withOvertakingSwipes } from './overtaking';
 
 export interface Deck {
   cards: JobCard[];
@@ -16,9 +17,6 @@ export interface Deck {
 
 const REFILL_BELOW = 15;
 
-/** For each load under way, the swipes that were delivered meanwhile and that its answer may not know. */
-const overtaking = new Set<OutboxItem[]>();
-
 function afterItem(cards: JobCard[], item: OutboxItem): JobCard[] {
   if (item.kind === 'message') return cards;
   const others = cards.filter(({ id }) => id !== item.card.id);
@@ -26,21 +24,26 @@ function afterItem(cards: JobCard[], item: OutboxItem): JobCard[] {
 }
 
 async function loadDeck(): Promise<Deck> {
-  const deliveredMeanwhile: OutboxItem[] = [];
-  overtaking.add(deliveredMeanwhile);
-  const { items } = await api('GET /jobs/suggested').finally(() => overtaking.delete(deliveredMeanwhile));
-  return { cards: deliveredMeanwhile.reduce(afterItem, items), complete: items.length < DECK_SIZE };
+  const [{ items }, swipes] = await withOvertakingSwipes(api('GET /jobs/suggested'));
+  return { cards: swipes.reduce(afterItem, items), complete: items.length < DECK_SIZE };
 }
+
+const deckOptions = queryOptions({
+  queryKey: DECK_KEY,
+  queryFn: loadDeck,
+  // It compares by position, so each swipe would give every card a new identity.
+  structuralSharing: false,
+});
 
 /** The cards as they stand once everything in the outbox has arrived. */
 export function useDeck(): UseQueryResult<Deck> {
-  const queued = useOutbox(({ entries }) => entries);
+  const entries = useOutbox((outbox) => outbox.entries);
   return useQuery({
-    queryKey: DECK_KEY,
-    queryFn: loadDeck,
-    // It compares by position, so each swipe would give every card a new identity.
-    structuralSharing: false,
-    select: useCallback((deck: Deck) => ({ ...deck, cards: queued.reduce(afterItem, deck.cards) }), [queued]),
+    ...deckOptions,
+    select: useCallback(
+      (deck: Deck) => ({ ...deck, cards: entries.filter(isWaiting).reduce(afterItem, deck.cards) }),
+      [entries],
+    ),
   });
 }
 
@@ -53,13 +56,23 @@ export function reloadDeckIfDue(client: QueryClient): void {
   );
 }
 
+/** A deck that nobody looks at, as while the profile is paused, would keep jobs that are long gone. */
+export function reloadUnwatchedDeck(client: QueryClient): void {
+  if (client.getQueryCache().find({ queryKey: DECK_KEY, type: 'inactive' }))
+    void client.prefetchQuery({ ...deckOptions, staleTime: 0 });
+}
+
+function changeCards(client: QueryClient, change: (cards: JobCard[]) => JobCard[]): void {
+  const deck = client.setQueryData<Deck>(DECK_KEY, (old) => old && { ...old, cards: change(old.cards) });
+  const runsLow = deck && deck.cards.length < (deck.complete ? 1 : REFILL_BELOW);
+  if (runsLow) refresh(client, DECK_KEY, OPPORTUNITIES_KEY);
+}
+
 export function applyToDeck(client: QueryClient, item: OutboxItem): void {
-  overtaking.forEach((delivered) => delivered.push(item));
-  const deck = client.setQueryData<Deck>(
-    DECK_KEY,
-    (old) => old && { ...old, cards: afterItem(old.cards, item) },
-  );
-  if (!deck) return;
-  const runsLow = deck.complete ? deck.cards.length === 0 : deck.cards.length < REFILL_BELOW;
-  if (runsLow || item.kind === 'undo') refresh(client, DECK_KEY, OPPORTUNITIES_KEY);
+  changeCards(client, (cards) => afterItem(cards, item));
+  if (item.kind === 'undo') refresh(client, DECK_KEY, OPPORTUNITIES_KEY);
+}
+
+export function removeFromDeck(client: QueryClient, jobId: string): void {
+  changeCards(client, (cards) => cards.filter(({ id }) => id !== jobId));
 }

@@ -1,24 +1,35 @@
 import type { QueryClient } from '@tanstack/react-query';
+import { chatPath } from '@/domain/screen-paths';
+import { isApplication } from '@/lib/core/outbox/items';
 import type { Outcome } from '@/lib/core/outbox/outbox';
 import { refresh } from '@/lib/core/query-client';
-import { showFailure, showToast } from '@/lib/device/toast';
+import { showToast } from '@/lib/device/toast';
 import { listNewApplication, OWN_APPLICATIONS_KEY } from '@/lib/features/applications/own-applications';
 import { patchConversation } from '@/lib/features/chat/conversations';
 import { receiveMessage } from '@/lib/features/chat/messages';
 import { applyToDeck } from '@/lib/features/discover/deck';
+import { applyToOtherJobs } from '@/lib/features/discover/job-detail';
 import { jobDetailKey } from '@/lib/features/discover/keys';
+import { noteDelivered } from '@/lib/features/discover/overtaking';
 import { errorText } from '@/lib/translations/error-text';
 
 /** Moves what an outbox entry stood for into the cache, as the entry leaves the queue. */
 export function followOutbox(client: QueryClient, { entry, refusal, swipe, message }: Outcome): void {
   if (entry.kind === 'message') {
     if (message) receiveMessage(client, message);
-    if (refusal) showFailure(refusal);
+    if (refusal) showToast('error', errorText(refusal), chatPath(entry.conversationId));
     if (refusal?.status === 403) patchConversation(client, entry.conversationId, { active: false });
     return;
   }
-  if (refusal) showToast('error', `${entry.card.title}: ${errorText(refusal)}`);
+  if (refusal)
+    showToast(
+      'error',
+      `${entry.card.title}: ${errorText(refusal)}`,
+      isApplication(entry) ? '/seeker/applications' : undefined,
+    );
+  noteDelivered(entry);
   applyToDeck(client, entry);
+  applyToOtherJobs(client, entry);
   if (swipe) listNewApplication(client, entry.card, swipe);
   if (entry.kind === 'undo') return;
   const queryKey = jobDetailKey(entry.card.id);

@@ -11,12 +11,13 @@ import {
 import { OWN_APPLICATIONS_KEY, updateOwnApplication } from '@/lib/features/applications/own-applications';
 import { CONVERSATIONS_KEY, patchConversation } from '@/lib/features/chat/conversations';
 import { receiveMessage } from '@/lib/features/chat/messages';
-import { DISCOVER_KEY, jobDetailKey } from '@/lib/features/discover/keys';
+import { reloadUnwatchedDeck } from '@/lib/features/discover/deck';
+import { DISCOVER_KEY, JOB_DETAILS_KEY } from '@/lib/features/discover/keys';
 import { POSTINGS_KEY } from '@/lib/features/jobs/postings';
 
 const STALE_KEYS: Record<StaleTopic, QueryKey[]> = {
   account: [ACCOUNT_KEY, DISCOVER_KEY, POSTINGS_KEY],
-  applications: [OWN_APPLICATIONS_KEY, APPLICANTS_KEY, POSTINGS_KEY, BADGES_KEY],
+  applications: [OWN_APPLICATIONS_KEY, APPLICANTS_KEY, POSTINGS_KEY, BADGES_KEY, JOB_DETAILS_KEY],
   jobs: [POSTINGS_KEY, APPLICANTS_KEY, DISCOVER_KEY],
 };
 
@@ -26,19 +27,21 @@ const EVERYTHING: QueryKey = [];
 export function catchUpWithServer(client: QueryClient): void {
   forgetUnwatchedApplicants(client);
   refresh(client, EVERYTHING);
+  reloadUnwatchedDeck(client);
 }
 
 /** Keeps the cache in step with the server's events: patched at once where they tell enough, then loaded again. */
 export function followServer({ socket, userId, queryClient: client }: Session): void {
   socket.on('data:stale', ({ topic }) => {
     if (topic === 'applications') forgetUnwatchedApplicants(client);
-    refresh(client, ...STALE_KEYS[topic]);
+    // A newer server may name a topic that this version does not know.
+    refresh(client, ...(STALE_KEYS[topic] ?? [EVERYTHING]));
   });
 
   socket.on('application:update', (application) => {
     updateOwnApplication(client, application);
     updateApplicant(client, application);
-    refresh(client, ...STALE_KEYS.applications, jobDetailKey(application.jobId));
+    refresh(client, ...STALE_KEYS.applications);
     if (application.conversationId) refresh(client, CONVERSATIONS_KEY);
   });
 
