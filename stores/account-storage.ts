@@ -9,6 +9,11 @@ export function accountKey(userId: string, name: string): string {
   return `account:${userId}:${name}`;
 }
 
+export async function storedAccountIds(): Promise<Set<string>> {
+  const keys = await AsyncStorage.getAllKeys();
+  return new Set(keys.flatMap((key) => key.match(/^account:([^:]+):/)?.[1] ?? []));
+}
+
 export async function wipeAccount(userId: string): Promise<void> {
   const keys = await AsyncStorage.getAllKeys();
   await AsyncStorage.multiRemove(keys.filter((key) => key.startsWith(accountKey(userId, ''))));

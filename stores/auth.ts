@@ -10,19 +10,21 @@ export interface Credentials {
   token: string;
 }
 
+/** Elsewhere is on the server, on another device or in another tab. */
+export type SessionEnd = 'here' | 'elsewhere';
+
 interface AuthState {
   credentials: Credentials | null;
   /** The last session that the server answered with a 401. */
   deadSessionId: string | null;
-  /** The screen that a link asked for while nobody was signed in. */
-  wantedPath: string | null;
+  lastSessionEnded: SessionEnd | null;
   offersPasskey: boolean;
 }
 
 export const useAuth = create<AuthState>(() => ({
   credentials: null,
   deadSessionId: null,
-  wantedPath: null,
+  lastSessionEnded: null,
   offersPasskey: false,
 }));
 

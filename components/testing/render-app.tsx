@@ -3,9 +3,11 @@ import { act, cleanup, fireEvent, renderRouter, screen, waitFor } from 'expo-rou
 import * as SplashScreen from 'expo-splash-screen';
 import { randomUUID } from 'node:crypto';
 import * as passkeys from 'react-native-passkeys';
+import { useToasts } from '@/lib/device/toast';
 import { clearToken, storeToken } from '@/lib/device/token-storage';
 import { useAuth } from '@/stores/auth';
 import { usePreferences } from '@/stores/preferences';
+import { useWantedScreen } from '@/stores/wanted-screen';
 import { fakeServer } from './fake-server';
 
 export const NOW = '2027-01-07T09:00:00.000Z';
@@ -68,6 +70,8 @@ afterEach(async () => {
   await act(() => jest.runOnlyPendingTimersAsync());
   await clearToken();
   useAuth.setState(useAuth.getInitialState());
+  useWantedScreen.setState({ wanted: null });
+  useToasts.setState({ toasts: [] });
   usePreferences.setState(usePreferences.getInitialState());
   await AsyncStorage.clear();
 });
@@ -83,6 +87,8 @@ export async function renderApp(path, { as, replies } = {}) {
       'GET /conversations': pageOf(),
       'GET /applications': pageOf(),
       'PUT /push-tokens': undefined,
+      'POST /auth/revoke': undefined,
+      'POST /auth/account-status': { deleted: false },
       ...replies,
     },
   });
@@ -110,4 +116,18 @@ export async function signInAs(user) {
   });
   passkeys.get.mockResolvedValueOnce({ response: {} });
   await press('Use a passkey');
+}
+
+/** Closes the app and starts it again with what the device has stored. */
+export function restartApp(path, replies) {
+  cleanup();
+  return renderApp(path, { replies });
+}
+
+export const wait = (ms) => act(() => jest.advanceTimersByTimeAsync(ms));
+
+/** All keys and values on the device, once the cache has been saved. */
+export async function storedText() {
+  await wait(2000);
+  return JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
 }

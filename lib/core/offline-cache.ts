@@ -68,19 +68,24 @@ function deserialize(json: string): PersistedClient {
   return 'queries' in stored ? { timestamp: Date.now(), buster: '', clientState: stored } : stored;
 }
 
-/** Restores what this account last saw, and keeps saving the queries under `storedKeys`. Returns a function that stops. */
+interface OfflineCache {
+  /** Saves now, where the next throttled save would come too late. */
+  save: () => Promise<void>;
+  close: () => void;
+}
+
+/** Restores what this account last saw, and keeps saving the queries under `storedKeys`. */
 export async function openOfflineCache(
   queryClient: QueryClient,
   userId: string,
   storedKeys: QueryKey[],
-): Promise<() => void> {
+): Promise<OfflineCache> {
   let open = true;
-  const createPersister = (throttleTime?: number): Persister =>
+  const createPersister = (): Persister =>
     createAsyncStoragePersister({
       key: cacheKey(userId),
       // A throttled save cannot be cancelled, and would bring back what a sign-out has erased.
       storage: { ...AsyncStorage, setItem: (key, json) => open && AsyncStorage.setItem(key, json) },
-      throttleTime,
       serialize,
       deserialize,
     });
@@ -95,16 +100,18 @@ export async function openOfflineCache(
   const persister = createPersister();
   await persistQueryClientRestore({ queryClient, persister, maxAge: Infinity }).catch(carryOn);
   const stopSaving = persistQueryClientSubscribe({ queryClient, persister, dehydrateOptions });
+  const save = (): Promise<void> =>
+    persistQueryClientSave({ queryClient, persister: createPersister(), dehydrateOptions });
   // An app that is closed, or a page that is reloaded, would come back with what it showed a second before.
-  const leaving = AppState.addEventListener(
-    'change',
-    () => void persistQueryClientSave({ queryClient, persister: createPersister(0), dehydrateOptions }),
-  );
+  const leaving = AppState.addEventListener('change', () => void save());
 
-  return () => {
-    open = false;
-    stopSaving();
-    leaving.remove();
+  return {
+    save,
+    close: () => {
+      open = false;
+      stopSaving();
+      leaving.remove();
+    },
   };
 }
 

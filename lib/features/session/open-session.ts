@@ -12,6 +12,7 @@ import { ACCOUNT_KEY } from '@/lib/features/account/account';
 import { shareLanguageWithServer } from '@/lib/features/account/language';
 import { followOutbox } from '@/lib/features/sync/follow-outbox';
 import { catchUpWithServer, followServer } from '@/lib/features/sync/follow-server';
+import { pruneJobDetails } from '@/lib/features/sync/prune-job-details';
 import { STORED_QUERIES } from '@/lib/features/sync/stored-queries';
 import { loadLateModules } from '@/lib/late/modules';
 import { type Credentials, reportDeadSession } from '@/stores/auth';
@@ -21,7 +22,7 @@ export async function openSession(credentials: Credentials, account?: Account): 
   const { id, userId, token } = credentials;
   await loadLateModules();
   const queryClient = createQueryClient();
-  const closeCache = await openOfflineCache(queryClient, userId, STORED_QUERIES);
+  const cache = await openOfflineCache(queryClient, userId, STORED_QUERIES);
   if (account) queryClient.setQueryData(ACCOUNT_KEY, account);
 
   const { socket, close: closeSocket } = openSocket(serverUrl(), token, () => reportDeadSession(id));
@@ -45,10 +46,11 @@ export async function openSession(credentials: Credentials, account?: Account): 
       stopWatchingConnection();
       outbox.stop();
       closeSocket();
-      closeCache();
+      cache.close();
     },
   };
   followServer(session);
+  pruneJobDetails(queryClient);
 
   // If the queue cannot be read just now, flushing tries again.
   await outbox.load().catch(reportCrash);

@@ -1,4 +1,3 @@
-import { getLinkingURL } from 'expo-linking';
 import { jwtDecode } from 'jwt-decode';
 import { createContext, useContext } from 'react';
 import { createStore, type StoreApi } from 'zustand';
@@ -10,11 +9,15 @@ import { eraseOfflineCache } from '@/lib/core/offline-cache';
 import type { Session } from '@/lib/core/session';
 import { onChangeByOtherTab } from '@/lib/device/other-tabs';
 import { eraseSavedFiles } from '@/lib/device/save-file';
+import { useToasts } from '@/lib/device/toast';
 import { clearToken, storeToken } from '@/lib/device/token-storage';
 import { restoreLanguage } from '@/lib/features/account/language';
-import { type Credentials, useAuth } from '@/stores/auth';
+import { wipeAccount } from '@/stores/account-storage';
+import { type Credentials, type SessionEnd, useAuth } from '@/stores/auth';
+import { useWantedScreen } from '@/stores/wanted-screen';
 import { credentialsOf, loadCredentials } from './credentials';
 import { openSession } from './open-session';
+import { createPastSessions, queueSignOut } from './past-sessions';
 
 interface SessionState {
   /** False until the stored token has been looked at. */
@@ -27,18 +30,18 @@ export interface SessionManager {
   /** Resumes the stored session, then follows the server's 401s and what other tabs do. Returns a function that stops. */
   start: () => () => void;
   beginSession: (signedIn: SignedIn) => Promise<void>;
-  /** Leaves the account's outbox and drafts on the device, for when the same user signs in again. */
-  endSession: (sessionId: string) => Promise<void>;
+  /** Wipes the account from this device. Without a call that ends the session on the server, a sign-out is queued. */
+  signOut: (endOnServer?: () => Promise<void>) => Promise<void>;
 }
 
 const RENEW_TOKEN_AFTER_S = 7 * 24 * 3600;
-const SIGNED_IN_PATH = /\/(seeker|employer|chat|account)\/.+/;
 
 export function createSessionManager(): SessionManager {
   const state = createStore<SessionState>(() => ({ restored: false, session: null }));
   const currentId = (): string | undefined => state.getState().session?.id;
   // One session has ended completely before the next begins.
   const inTurn = inTurns();
+  const pastSessions = createPastSessions();
 
   async function renewOldToken({ id, token }: Credentials): Promise<void> {
     if (Date.now() / 1000 - jwtDecode<TokenClaims>(token).iat < RENEW_TOKEN_AFTER_S) return;
@@ -54,16 +57,23 @@ export function createSessionManager(): SessionManager {
     useAuth.setState({ credentials: null, offersPasskey: false });
   }
 
-  async function switchTo(credentials: Credentials | null, account?: Account): Promise<void> {
+  /** A user who did not sign out here finds their outbox and drafts again at the next sign-in. */
+  async function closeForGood(how: SessionEnd): Promise<void> {
     const { session } = state.getState();
-    if (credentials?.id === session?.id) return;
-    if (session) {
-      close();
-      await eraseOfflineCache(session.userId);
-      await eraseSavedFiles().catch(reportCrash);
-    }
+    if (!session) return;
+    useAuth.setState({ lastSessionEnded: how });
+    close();
+    useToasts.setState({ toasts: [] });
+    await (how === 'here' ? wipeAccount : eraseOfflineCache)(session.userId).catch(reportCrash);
+    await eraseSavedFiles().catch(reportCrash);
+    pastSessions.clearUp();
+  }
+
+  async function switchTo(credentials: Credentials | null, account?: Account): Promise<void> {
+    if (credentials?.id === currentId()) return;
+    await closeForGood('elsewhere');
     if (!credentials) return;
-    useAuth.setState({ credentials });
+    useAuth.setState({ credentials, lastSessionEnded: null });
     state.setState({ session: await openSession(credentials, account) });
     // The next start tries again, and a token lasts for months.
     renewOldToken(credentials).catch(() => {});
@@ -77,33 +87,46 @@ export function createSessionManager(): SessionManager {
       await switchTo(credentialsOf(token), user);
     });
 
-  const endSession: SessionManager['endSession'] = (sessionId) =>
+  async function endSession(how: SessionEnd): Promise<void> {
+    await clearToken().catch(reportCrash);
+    await closeForGood(how);
+  }
+
+  // In one turn, since the socket may learn of the session's end before the call's answer is here.
+  const signOut: SessionManager['signOut'] = (endOnServer) =>
     inTurn(async () => {
-      if (currentId() !== sessionId) return;
-      await clearToken().catch(reportCrash);
-      await switchTo(null);
+      const { session } = state.getState();
+      if (!session) return;
+      await (endOnServer ? endOnServer() : queueSignOut(session.id).catch(reportCrash));
+      await endSession('here');
+    });
+
+  const endDeadSession = (sessionId: string): Promise<void> =>
+    inTurn(async () => {
+      if (currentId() === sessionId) await endSession('elsewhere');
     });
 
   function start(): () => void {
-    const wantedPath = getLinkingURL()?.match(SIGNED_IN_PATH)?.[0] ?? null;
-    void restoreLanguage()
+    void Promise.all([restoreLanguage(), useWantedScreen.persist.rehydrate()])
       .then(resumeStoredSession)
       .finally(() => {
-        if (!currentId()) useAuth.setState({ wantedPath });
         state.setState({ restored: true });
+        pastSessions.clearUp();
       });
+    const stopWatchingPast = pastSessions.watch();
     const stopWatchingTabs = onChangeByOtherTab('token', () => void resumeStoredSession());
     const stopWatchingServer = useAuth.subscribe(({ deadSessionId }, previous) => {
-      if (deadSessionId && deadSessionId !== previous.deadSessionId) void endSession(deadSessionId);
+      if (deadSessionId && deadSessionId !== previous.deadSessionId) void endDeadSession(deadSessionId);
     });
     return () => {
+      stopWatchingPast();
       stopWatchingTabs();
       stopWatchingServer();
       close();
     };
   }
 
-  return { state, start, beginSession, endSession };
+  return { state, start, beginSession, signOut };
 }
 
 export const SessionManagerContext = createContext<SessionManager | null>(null);
