@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { LegalLinks } from '@/components/legal/LegalLinks';
+import { SessionEndedNotice } from '@/components/navigation/SessionEndedNotice';
 import { LanguageChoice } from '@/components/settings/LanguageChoice';
 import { Wordmark } from '@/components/shared/brand/Wordmark';
 import { IconDisc } from '@/components/shared/content/IconDisc';
@@ -93,6 +94,7 @@ export function WelcomeScreen(): ReactElement {
         >
           <Pitch wide={wide} />
           <View className={`gap-8 ${wide ? 'flex-1' : ''}`}>
+            <SessionEndedNotice />
             <RoleCards onChoose={(role) => router.navigate({ pathname: '/sign-in', params: { role } })} />
             <ReturningUser />
           </View>
