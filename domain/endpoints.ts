@@ -9,6 +9,7 @@ import type { ApplicantsQuery, DeclineInput, DeclineManyInput, SeenApplicants } 
 import type { CodeAnswer, CodeRequest, Confirmation, SignOutEverywhere } from './schemas/auth';
 import type { MessagesQuery } from './schemas/chat';
 import type { CompanyInput } from './schemas/company';
+import type { AccountStatusInput, RevokeInput } from './schemas/device';
 import type { JobChange, JobInput } from './schemas/job';
 import type { PageQuery } from './schemas/paging';
 import type { NewPasskey, PasskeyAnswer } from './schemas/passkey';
@@ -44,6 +45,8 @@ export interface Endpoints {
   'POST /places/nearest': { body: Point; reply: Place };
   'POST /mail/unsubscribe': { query: UnsubscribeLink; reply: void };
 
+  'POST /auth/revoke': { body: RevokeInput; reply: void };
+  'POST /auth/account-status': { body: AccountStatusInput; reply: { deleted: boolean } };
   'POST /auth/code': { body: CodeRequest; reply: void };
   'POST /auth/verify': { body: CodeAnswer; reply: SignedIn };
   'POST /auth/passkey/options': { reply: PasskeyChallenge<PublicKeyCredentialRequestOptionsJSON> };

@@ -39,6 +39,8 @@ export type ErrorCode = keyof typeof ERROR_STATUS;
 
 export interface ErrorDetails {
   code: ErrorCode;
+  /** On a socket: the status that HTTP would give. */
+  status?: number;
   message: string;
   fields?: Record<string, FieldProblem>;
   retryAfterSeconds?: number;

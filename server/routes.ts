@@ -3,6 +3,7 @@ import { applicationRoutes } from './features/applications/routes';
 import { authRoutes } from './features/auth/routes';
 import { chatEvents, chatRoutes } from './features/chat/routes';
 import { companyRoutes } from './features/companies/routes';
+import { deviceRoutes } from './features/devices/routes';
 import { discoverRoutes } from './features/discover/routes';
 import { jobRoutes } from './features/jobs/routes';
 import { notificationRoutes } from './features/notifications/routes';
@@ -29,6 +30,7 @@ export const ROUTES: Route[] = [
   ...companyRoutes,
   ...notificationRoutes,
   ...authRoutes,
+  ...deviceRoutes,
   ...passkeyRoutes,
   ...privacyRoutes,
   ...safetyRoutes,

@@ -16,6 +16,8 @@ const PUBLIC = [
   'POST /places/geocode',
   'POST /places/nearest',
   'POST /mail/unsubscribe',
+  'POST /auth/revoke',
+  'POST /auth/account-status',
   'POST /auth/code',
   'POST /auth/verify',
   'POST /auth/passkey/options',

@@ -47,6 +47,8 @@ const INPUTS = {
   'POST /mail/unsubscribe': ({ server, owner }) => ({
     query: new URL(unsubscribeUrls(server.ctx, owner.id).oneClick).search,
   }),
+  'POST /auth/revoke': () => ({ body: { sessionId: randomUUID() } }),
+  'POST /auth/account-status': ({ owner }) => ({ body: { userId: owner.id } }),
   'POST /auth/code': () => ({ body: { email: newAddress(), locale: 'de' } }),
   'POST /auth/verify': async ({ server }) => {
     const email = newAddress();
