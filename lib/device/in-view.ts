@@ -1,11 +1,13 @@
-const inView = new Set<string>();
+import { locks } from './locks';
+
+// A lock, since in a browser every tab can see it.
+const lockName = (view: string): string => `in-view:${view}`;
 
 /** Holds until the returned function is called. */
 export function markInView(view: string): () => void {
-  inView.add(view);
-  return () => void inView.delete(view);
+  return locks.hold(lockName(view));
 }
 
-export async function isInView(view: string): Promise<boolean> {
-  return inView.has(view);
+export function isInView(view: string): Promise<boolean> {
+  return locks.isHeld(lockName(view));
 }

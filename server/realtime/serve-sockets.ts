@@ -1,4 +1,5 @@
 import type { Server as HttpServer } from 'node:http';
+import { ERROR_STATUS, type ErrorBody } from '@/domain/errors';
 import { admit, readToken, requireLiveSession, type SessionUser } from '@/server/access/sessions';
 import type { Context } from '@/server/context';
 import { explain } from '@/server/errors';
@@ -7,6 +8,12 @@ import type { SocketEvent } from './socket-event';
 
 // An app has one item in flight, so only a flood gets here.
 const MAX_WAITING_EVENTS = 1000;
+
+/** With the status, by which an older app treats a code that it does not know. */
+function errorBody(ctx: Context, thrown: unknown): ErrorBody {
+  const error = explain(thrown, ctx.log);
+  return { error: { ...error, status: ERROR_STATUS[error.code] } };
+}
 
 async function answer(
   ctx: Context,
@@ -18,7 +25,7 @@ async function answer(
     await admit(ctx, user);
     return await event.handle(ctx, user, payload);
   } catch (error) {
-    return { error: explain(error, ctx.log) };
+    return errorBody(ctx, error);
   }
 }
 
@@ -36,8 +43,8 @@ export function serveSockets(ctx: Context, httpServer: HttpServer): () => Promis
         next();
       })
       .catch((thrown: unknown) => {
-        const error = explain(thrown, ctx.log);
-        next(Object.assign(new Error(error.code), { data: { error } }));
+        const data = errorBody(ctx, thrown);
+        next(Object.assign(new Error(data.error.code), { data }));
       });
   });
 
