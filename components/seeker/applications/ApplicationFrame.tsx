@@ -15,7 +15,7 @@ interface Props {
   companyName: string;
   logoUrl: string | null;
   status: Standing;
-  appliedAt: string | number;
+  appliedAt?: string | number;
   isNews?: boolean;
   children: ReactNode;
 }
@@ -42,9 +42,11 @@ export function ApplicationFrame({
           <StatusPill status={status} />
           {isNews && <Pill tone="action" label={t('news')} />}
         </ChipRow>
-        <Text variant="caption" color="muted">
-          {t('applied', { ago: ago(appliedAt) })}
-        </Text>
+        {appliedAt !== undefined && (
+          <Text variant="caption" color="muted">
+            {t('applied', { ago: ago(appliedAt) })}
+          </Text>
+        )}
       </ChipRow>
       <View className="flex-row items-center gap-3">
         <Avatar name={companyName} uri={logoUri(logoUrl)} />

@@ -12,6 +12,7 @@ import { useReadNews } from '@/lib/features/applications/news';
 import { useOwnApplications, useQueuedApplications } from '@/lib/features/applications/own-applications';
 import { ApplicationCard } from './ApplicationCard';
 import { ApplicationFrame } from './ApplicationFrame';
+import { RefusedCard } from './RefusedCard';
 import { WithdrawDialog } from './WithdrawDialog';
 
 function QueuedCard({ swipe: { card, queuedAt } }: { swipe: QueuedSwipe }): ReactElement {
@@ -47,10 +48,14 @@ export function ApplicationsScreen(): ReactElement {
       <PagedList
         query={{ ...sent, data: sent.data || queued.length > 0 ? { pages } : undefined }}
         layout="grid"
-        keyOf={(item) => ('card' in item ? item.card.id : item.jobId)}
+        keyOf={(item) => ('card' in item ? (item.refusedWith ? item.clientId : item.card.id) : item.jobId)}
         renderItem={(item) =>
           'card' in item ? (
-            <QueuedCard swipe={item} />
+            item.refusedWith ? (
+              <RefusedCard swipe={item} />
+            ) : (
+              <QueuedCard swipe={item} />
+            )
           ) : (
             <ApplicationCard
               application={item}

@@ -9,7 +9,7 @@ import { useShallow } from 'zustand/react/shallow';
 import type { Application, OwnApplication, Swipe } from '@/domain/types/application';
 import type { JobCard } from '@/domain/types/job';
 import { api } from '@/lib/api/client';
-import type { QueuedSwipe } from '@/lib/core/outbox/items';
+import { isApplication, type QueuedSwipe } from '@/lib/core/outbox/items';
 import {
   itemsOf,
   pagedOptions,
@@ -31,15 +31,9 @@ export function useOwnApplications(): PagedQuery<OwnApplication> {
   return useInfiniteQuery(listOptions);
 }
 
-/** Right swipes that still wait in the outbox, the latest first. */
+/** Right swipes that wait in the outbox or were refused, the latest first. */
 export function useQueuedApplications(): QueuedSwipe[] {
-  return useOutbox(
-    useShallow(({ entries }) =>
-      entries
-        .filter((entry): entry is QueuedSwipe => entry.kind === 'swipe' && entry.direction === 'right')
-        .reverse(),
-    ),
-  );
+  return useOutbox(useShallow(({ entries }) => entries.filter(isApplication).reverse()));
 }
 
 /** Lists a delivered swipe right away, so that its row does not vanish between the outbox and the next load. */
