@@ -1,7 +1,8 @@
 import { getRandomValues } from 'expo-crypto';
-import { v4 } from 'uuid';
 
-/** Not `randomUUID`, which a browser lacks without a secure context. */
+/** 128 random bits in hex. Not `randomUUID`, which a browser lacks without a secure context. */
 export function randomId(): string {
-  return v4({ random: getRandomValues(new Uint8Array(16)) });
+  return Array.from(getRandomValues(new Uint8Array(16)), (byte) => byte.toString(16).padStart(2, '0')).join(
+    '',
+  );
 }
