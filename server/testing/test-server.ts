@@ -9,12 +9,14 @@ import { createLogger } from '@/server/log';
 import { startServer } from '@/server/server';
 import { createClient } from './client';
 
+const cloneTemplate = () => createScratchDatabase(inject('templateDatabase'));
+
 /** The real server on a database of its own, for the tests of one file. Only mail, push and time are faked. */
-export function testServer(environment = {}) {
+export function testServer(environment = {}, { createDatabase = cloneTemplate, startsAt = undefined } = {}) {
   const mail = createMailFake();
   const push = createPushFake();
   const logLines = [];
-  let clockOffset = 0;
+  let clockOffset = startsAt ? Date.parse(startsAt) - Date.now() : 0;
   let database;
   let running;
 
@@ -51,7 +53,7 @@ export function testServer(environment = {}) {
   }
 
   beforeAll(async () => {
-    database = await createScratchDatabase(inject('templateDatabase'));
+    database = await createDatabase();
     await start(0);
   });
 
