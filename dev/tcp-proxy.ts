@@ -1,6 +1,6 @@
 import { once } from 'node:events';
 import { connect, createServer, type Socket } from 'node:net';
-import { pipeline } from 'node:stream';
+import { pipeline, Transform } from 'node:stream';
 import { listenOnLoopback, LOOPBACK } from './loopback';
 
 const POSTGRES_PORT = 5432;
@@ -10,6 +10,8 @@ export interface TcpProxy {
   url: string;
   /** Breaks every connection, and each new one until `restore`. */
   cut: () => void;
+  /** Keeps every connection open but carries nothing, until `cut`. */
+  silence: () => void;
   restore: () => void;
   close: () => Promise<void>;
 }
@@ -19,24 +21,32 @@ export async function startTcpProxy(targetUrl: string): Promise<TcpProxy> {
   const url = new URL(targetUrl);
   const target = { host: url.hostname, port: Number(url.port || POSTGRES_PORT), noDelay: true };
   const open = new Set<Socket>();
-  let isCut = false;
+  let state: 'whole' | 'cut' | 'silent' = 'whole';
+
+  const wire = (): Transform =>
+    new Transform({
+      transform: (chunk, _encoding, done) => done(null, state === 'silent' ? undefined : chunk),
+    });
 
   const server = createServer({ noDelay: true }, (caller) => {
-    if (isCut) return void caller.destroy();
+    if (state === 'cut') return void caller.destroy();
     open.add(caller);
-    pipeline(caller, connect(target), caller, () => open.delete(caller));
+    pipeline(caller, wire(), connect(target), wire(), caller, () => open.delete(caller));
   });
   url.host = `${LOOPBACK}:${await listenOnLoopback(server)}`;
 
   const cut = (): void => {
-    isCut = true;
+    state = 'cut';
     for (const caller of open) caller.destroy();
   };
   return {
     url: url.href.replace(/\/$/, ''),
     cut,
+    silence: () => {
+      state = 'silent';
+    },
     restore: () => {
-      isCut = false;
+      state = 'whole';
     },
     close: async () => {
       cut();

@@ -2,8 +2,9 @@ import { LRUCache } from 'lru-cache';
 import type pg from 'pg';
 import type { TokenClaims } from '@/domain/types/account';
 import { createRateLimits, type RateLimits } from './access/rate-limits';
+import { createWriteQueues, type QueueWrite } from './access/write-queues';
 import type { Config } from './config';
-import { createPool, type Db, dbOf } from './db/client';
+import { createPool, type Db, dbOf, type Timeouts } from './db/client';
 import type { PushGateway } from './features/notifications/push-gateway';
 import { loadSkillCodes, type SkillCodes } from './features/skills/skill-codes';
 import { deriveKeys, type Keys } from './keys';
@@ -28,6 +29,7 @@ export interface Context extends Omit<Parts, 'createPush'> {
   verifiedTokens: LRUCache<string, TokenClaims>;
   skillCodes: SkillCodes;
   rateLimits: RateLimits;
+  queueWrite: QueueWrite;
   realtime: Realtime;
   push: PushGateway;
 }
@@ -35,17 +37,18 @@ export interface Context extends Omit<Parts, 'createPush'> {
 const TOKENS_REMEMBERED = 10_000;
 
 /** Needs a migrated database. */
-export async function openContext({ createPush, ...parts }: Parts): Promise<Context> {
+export async function openContext({ createPush, ...parts }: Parts, timeouts?: Timeouts): Promise<Context> {
   const { config, log } = parts;
-  const pool = createPool(config.databaseUrl, config.poolSize, log);
+  const pool = createPool(config.databaseUrl, config.poolSize, log, timeouts);
   const db = dbOf(pool);
   const keys = await deriveKeys(config.secret);
   const verifiedTokens = new LRUCache<string, TokenClaims>({ max: TOKENS_REMEMBERED });
   const skillCodes = await loadSkillCodes(db);
   const realtime = createRealtime(config.databaseUrl, log);
   const rateLimits = createRateLimits(pool, keys, config.requestsPerMinute);
+  const queueWrite = createWriteQueues(config.poolSize);
   const push = createPush(db, realtime);
-  return { ...parts, pool, db, keys, verifiedTokens, skillCodes, rateLimits, realtime, push };
+  return { ...parts, pool, db, keys, verifiedTokens, skillCodes, rateLimits, queueWrite, realtime, push };
 }
 
 export async function closeContext(ctx: Context): Promise<void> {

@@ -1,7 +1,7 @@
 import { and, eq, isNull } from 'drizzle-orm';
 import type { Context } from './context';
 import { type Db, dbOf, prepared } from './db/client';
-import { isDeadlock } from './db/failures';
+import { isDeadlock, isLockTimeout } from './db/failures';
 import { users } from './db/schema/accounts';
 import { given } from './db/sql';
 import { Refusal } from './errors';
@@ -40,7 +40,7 @@ async function attempt<T>(ctx: Context, task: Task<T>): Promise<{ result: T; eff
     reusable = true;
     return { result, effects };
   } catch (error) {
-    if (error instanceof Refusal) {
+    if (error instanceof Refusal || isLockTimeout(error)) {
       await client.query('rollback');
       reusable = true;
     }

@@ -13,6 +13,8 @@ export interface RateLimits {
   reportsOfUser: Spend;
   logosOfUser: Spend;
   exportsOfUser: Spend;
+  /** Each route counts by itself, so that a classroom's logos do not use up its search for places. */
+  requestsOfIp: (ip: string, endpoint?: string) => Promise<void>;
   codesOfIp: Spend;
   signInsOfIp: Spend;
 }
@@ -49,14 +51,15 @@ export function createRateLimits(pool: pg.Pool, keys: Keys, requestsPerMinute: n
     };
   };
   const byIp =
-    (spend: Spend): Spend =>
-    (ip) =>
-      spend(keys.hash('network address', network(ip)));
+    (spend: Spend) =>
+    (ip: string, endpoint = '') =>
+      spend(endpoint + keys.hash('network address', network(ip)));
   return {
     requestsOfUser: limit('requests', requestsPerMinute, 60),
     reportsOfUser: limit('reports', REPORTS_PER_HOUR, 3600),
     logosOfUser: limit('logos', LOGOS_PER_HOUR, 3600),
     exportsOfUser: limit('exports', EXPORTS_PER_HOUR, 3600),
+    requestsOfIp: byIp(limit('public', requestsPerMinute, 60)),
     codesOfIp: byIp(limit('codes', CODES_PER_HOUR, 3600)),
     signInsOfIp: byIp(limit('sign-ins', SIGN_IN_TRIES_PER_MINUTE, 60)),
   };

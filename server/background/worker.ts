@@ -1,6 +1,6 @@
 import { run, type TaskList } from 'graphile-worker';
 import type { Context } from '@/server/context';
-import { createPool } from '@/server/db/client';
+import { BATCH_TIMEOUTS, createPool, dbOf } from '@/server/db/client';
 import { isOutage } from '@/server/db/failures';
 import { workerLogger } from '@/server/log';
 import { QUEUED_TASKS, SCHEDULED_TASKS } from './tasks';
@@ -16,8 +16,11 @@ async function runDiscreetly({ log }: Context, task: string, running: Promise<vo
 }
 
 /** Returns a function that stops the worker once its running jobs are done. */
-export async function startWorker(ctx: Context): Promise<() => Promise<void>> {
-  const pgPool = createPool(ctx.config.databaseUrl, CONCURRENCY + 1, ctx.log);
+export async function startWorker(serverContext: Context): Promise<() => Promise<void>> {
+  const { config, log } = serverContext;
+  // One connection listens and each job has one, so jobs take none from requests.
+  const pgPool = createPool(config.databaseUrl, CONCURRENCY + 1, log, BATCH_TIMEOUTS);
+  const ctx = { ...serverContext, pool: pgPool, db: dbOf(pgPool) };
   const scheduled = Object.entries(SCHEDULED_TASKS);
   const taskList: TaskList = Object.fromEntries([
     ...Object.entries(QUEUED_TASKS).map(([name, task]) => [

@@ -1,8 +1,9 @@
 import { DrizzleQueryError } from 'drizzle-orm';
 import pg from 'pg';
 
-// Connection trouble, rollbacks, exhausted resources, shutdowns, a closed database and a standby that only reads.
-const PASSING_STATE = /^(08|40|53|57|55000|25006)/;
+// Connection trouble, rollbacks, exhausted resources, shutdowns and timeouts, a closed database, a lock
+// that stays held and a standby that only reads.
+const PASSING_STATE = /^(08|40|53|57|55000|55P03|25006)/;
 const LOST_CONNECTION = /connection|timeout/i;
 
 /** Drizzle's wrapper quotes the query's parameters, so only what it wraps may be looked at. */
@@ -17,6 +18,10 @@ function hasState(error: unknown, sqlState: string): boolean {
 
 export function isDeadlock(error: unknown): boolean {
   return hasState(error, '40P01');
+}
+
+export function isLockTimeout(error: unknown): boolean {
+  return hasState(error, '55P03');
 }
 
 export function refersToMissingRow(error: unknown): boolean {

@@ -2,17 +2,16 @@ import { fileURLToPath, URL } from 'node:url';
 import { sql } from 'drizzle-orm';
 import { migrate as applyMigrations } from 'drizzle-orm/node-postgres/migrator';
 import { runMigrations } from 'graphile-worker';
-import pg from 'pg';
 import { numberNewSkills } from '@/server/features/skills/skill-codes';
 import { type Logger, workerLogger } from '@/server/log';
 import { dbOf } from './client';
+import { connectToDatabase } from './connect';
 
 const migrationsFolder = fileURLToPath(new URL('migrations', import.meta.url));
 
 /** Processes that start together take turns; the lock ends with the connection. */
 export async function migrate(databaseUrl: string, log: Logger): Promise<void> {
-  const client = new pg.Client({ connectionString: databaseUrl, connectionTimeoutMillis: 10_000 });
-  await client.connect();
+  const client = await connectToDatabase(databaseUrl);
   try {
     const db = dbOf(client);
     await db.execute(sql`select pg_advisory_lock(hashtext('kannwas migrations'))`);

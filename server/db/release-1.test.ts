@@ -9,6 +9,12 @@ import { createClient } from '@/server/testing/client';
 import { say, signIn } from '@/server/testing/people';
 import { testServer } from '@/server/testing/test-server';
 
+/** What a migration changes on purpose. */
+const REWRITTEN = [
+  // A match that has ended is no longer news.
+  ['applications', 'has_news'],
+];
+
 async function query({ url }, text, values?) {
   const client = await new pg.Client(url).connect();
   return (await client.query(text, values).finally(() => client.end())).rows;
@@ -28,6 +34,7 @@ test('every value of every row outlives each later migration', async () => {
     .map((table) => `select jsonb_build_object('${table}', row) as row from ${table} row`)
     .join(' union all ');
   const written = (await query(database, everyRow)).map(({ row }) => row);
+  for (const [table, column] of REWRITTEN) written.forEach((row) => delete row[table]?.[column]);
   expect(written.flatMap(Object.keys)).toEqual(
     expect.arrayContaining(['users', 'jobs', 'applications', 'messages', 'graphile_worker._private_jobs']),
   );

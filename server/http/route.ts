@@ -1,6 +1,7 @@
 import type { Readable } from 'node:stream';
 import type { BodyOf, Endpoint, QueryOf, ReplyOf } from '@/domain/endpoints';
 import type { Role } from '@/domain/vocabulary';
+import type { RateLimits } from '@/server/access/rate-limits';
 import type { SessionUser } from '@/server/access/sessions';
 import type { Context } from '@/server/context';
 import type { Validator } from '@/server/validate';
@@ -40,6 +41,11 @@ type Reply<E extends Endpoint> = ReplyOf<E> extends ArrayBuffer ? FileReply : Re
 export interface Route {
   endpoint: Endpoint;
   for: Audience;
+  /**
+   * Spent before the body is read. A user spends it beside their requests of the minute. A network spends it in
+   * place of those that it has on any other public route.
+   */
+  limit?: keyof RateLimits;
   body?: Validator<unknown> | 'image';
   query?: Validator<unknown>;
   handle(call: Record<keyof Call<Endpoint, Audience>, unknown>): unknown;
@@ -48,7 +54,7 @@ export interface Route {
 /** The types make a route name its audience and bring a schema for each input of its endpoint. */
 export function route<E extends Endpoint, A extends Audience>(
   endpoint: E,
-  rules: { for: A } & Schemas<E>,
+  rules: { for: A; limit?: Route['limit'] } & Schemas<E>,
   handle: (call: Call<E, A>) => Reply<E> | Promise<Reply<E>>,
 ): Route {
   return { endpoint, ...rules, handle };

@@ -13,11 +13,16 @@ const parseJson = promisify(express.json({ limit: '64kb', inflate: false }));
 const parseBytes = promisify(express.raw({ limit: LOGO_LIMITS.bytes, inflate: false, type: () => true }));
 const noFields = record({});
 
-async function identify(ctx: Context, route: Route, request: Request): Promise<SessionUser | undefined> {
-  if (route.for === 'public') return undefined;
+async function admitCaller(ctx: Context, route: Route, request: Request): Promise<SessionUser | undefined> {
+  if (route.for === 'public') {
+    const ip = request.ip ?? '';
+    await (route.limit ? ctx.rateLimits[route.limit](ip) : ctx.rateLimits.requestsOfIp(ip, route.endpoint));
+    return undefined;
+  }
   const user = await readToken(ctx, request.headers.authorization?.match(/^Bearer (.+)$/i)?.[1]);
   await admit(ctx, user);
   if (route.for !== 'signed-in' && route.for !== user.role) throw new Refusal('forbidden');
+  if (route.limit) await ctx.rateLimits[route.limit](user.id);
   return user;
 }
 
@@ -34,11 +39,13 @@ async function readBody(route: Route, request: Request, response: Response): Pro
 export function serveRoute(ctx: Context, route: Route): RequestHandler<{ id?: string }> {
   return async (request, response) => {
     response.set('Cache-Control', 'no-store');
-    const user = await identify(ctx, route, request);
+    const user = await admitCaller(ctx, route, request);
     const { id } = request.params;
     if (id !== undefined && !ID_PATTERN.test(id)) throw new Refusal('forbidden');
     const query = route.query && validate(route.query, request.query);
     const body = await readBody(route, request, response);
-    await sendReply(response, await route.handle({ ctx, user, id, body, query, ip: request.ip ?? '' }));
+    const handle = (): unknown => route.handle({ ctx, user, id, body, query, ip: request.ip ?? '' });
+    const writes = !route.endpoint.startsWith('GET ');
+    await sendReply(response, await (user && writes ? ctx.queueWrite(user.id, handle) : handle()));
   };
 }

@@ -23,7 +23,7 @@ async function answer(
 ): Promise<unknown> {
   try {
     await admit(ctx, user);
-    return await event.handle(ctx, user, payload);
+    return await ctx.queueWrite(user.id, () => event.handle(ctx, user, payload));
   } catch (error) {
     return errorBody(ctx, error);
   }
