@@ -30,6 +30,7 @@ test.each(['jpeg', 'png', 'webp'])(
 );
 
 test.each([
+  ['an empty file', 'bad_image', () => Buffer.alloc(0)],
   ['a page', 'bad_image', () => Buffer.from('<html><script>1</script></html>')],
   [
     'an SVG',
@@ -63,4 +64,19 @@ test('one user can make the server decode 60 files an hour', async () => {
   const employer = await newEmployer(server);
   await Promise.all(Array.from({ length: 60 }, () => uploadLogo(employer, Buffer.from('no image'))));
   expect(await uploadLogo(employer)).toMatchObject({ status: 429, code: 'rate_limited' });
+});
+
+test('large pictures are decoded one at a time, and a small one does not wait for them', async () => {
+  const large = await aPicture(3000).png({ progressive: true, compressionLevel: 1 }).toBuffer();
+  const [other, ...uploaders] = await Promise.all(Array.from({ length: 9 }, () => newEmployer(server)));
+  let mostAtOnce = 0;
+  const watch = setInterval(() => (mostAtOnce = Math.max(mostAtOnce, sharp.counters().process)), 1);
+  const uploads = uploaders.map((employer) => uploadLogo(employer, large));
+  await Promise.race(uploads);
+  clearInterval(watch);
+  expect(mostAtOnce).toBe(1);
+
+  const all = Promise.all(uploads);
+  expect(await Promise.race([uploadLogo(other), all])).toMatchObject({ status: 200 });
+  expect(await all).toMatchObject(uploaders.map(() => ({ status: 200 })));
 });

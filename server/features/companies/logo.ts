@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { eq } from 'drizzle-orm';
+import pLimit from 'p-limit';
 import sharp from 'sharp';
 import { LOGO_LIMITS, LOGO_SIDE } from '@/domain/limits';
 import type { Company } from '@/domain/types/account';
@@ -17,17 +18,35 @@ sharp.unblock({
   operation: ['VipsForeignLoadJpegBuffer', 'VipsForeignLoadPngBuffer', 'VipsForeignLoadWebpBuffer'],
 });
 sharp.cache(false);
+sharp.concurrency(1);
+
+const LARGE_FROM_PIXELS = 1_000_000;
+const MAX_WAITING = 30;
+const MAX_SECONDS = 20;
+
+// Decoding takes one of the four threads that also read files and compress replies, and a large picture up to
+// 300 MB. The small ones, which are all that the app sends, do not wait for the large ones.
+const queues = { small: pLimit(1), large: pLimit(1) };
+
+function refuseImage(): never {
+  throw new Refusal('bad_image');
+}
 
 /** Encoding afresh drops the metadata, a photo's position among it. */
 export async function reencodeLogo(upload: Buffer): Promise<Buffer> {
-  try {
-    return await sharp(upload, { limitInputPixels: LOGO_LIMITS.pixels, autoOrient: true })
+  if (upload.length === 0) refuseImage();
+  const picture = sharp(upload, { limitInputPixels: LOGO_LIMITS.pixels, autoOrient: true });
+  const { width, height } = await picture.metadata().catch(refuseImage);
+  const queue = width * height < LARGE_FROM_PIXELS ? queues.small : queues.large;
+  if (queue.pendingCount >= MAX_WAITING) throw new Refusal('unavailable', { retryAfterSeconds: MAX_SECONDS });
+  return queue(() =>
+    picture
       .resize(LOGO_SIDE, LOGO_SIDE, { fit: 'inside', withoutEnlargement: true })
       .webp({ quality: 85 })
-      .toBuffer();
-  } catch {
-    throw new Refusal('bad_image');
-  }
+      .timeout({ seconds: MAX_SECONDS })
+      .toBuffer()
+      .catch(refuseImage),
+  );
 }
 
 export async function setLogo(tx: Transaction, ownerUserId: string, image: Buffer | null): Promise<Company> {

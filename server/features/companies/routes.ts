@@ -9,11 +9,14 @@ export const companyRoutes: Route[] = [
     transactAs(ctx, user, (tx) => saveCompany(tx, user.id, body)),
   ),
 
-  route('PUT /me/company/logo', { for: 'employer', body: 'image' }, async ({ ctx, user, body }) => {
-    await ctx.rateLimits.logosOfUser(user.id);
-    const image = await reencodeLogo(body);
-    return transactAs(ctx, user, (tx) => setLogo(tx, user.id, image));
-  }),
+  route(
+    'PUT /me/company/logo',
+    { for: 'employer', body: 'image', limit: 'logosOfUser' },
+    async ({ ctx, user, body }) => {
+      const image = await reencodeLogo(body);
+      return transactAs(ctx, user, (tx) => setLogo(tx, user.id, image));
+    },
+  ),
 
   route('DELETE /me/company/logo', { for: 'employer' }, ({ ctx, user }) =>
     transactAs(ctx, user, (tx) => setLogo(tx, user.id, null)),
