@@ -1,3 +1,4 @@
+import pg from 'pg';
 import { expect, test } from 'vitest';
 import { localEnvironment } from '@/dev/environment';
 import { readConfig } from './config';
@@ -21,6 +22,12 @@ test.each([
   ['SENTRY_DSN', 'http://key@sentry.example/1'],
   ['APP_SECRET', 'tiny'],
   ['OPERATOR_EMAIL', 'nobody'],
+  ['MAIL_FROM', 'Kannwas'],
+  ['MAIL_FROM', 'Kannwas <post@>'],
+  ['MAIL_FROM', 'a@kannwas.example, b@kannwas.example'],
+  ['TRUSTED_PROXIES', 'true'],
+  ['TRUSTED_PROXIES', '10.0.0.0/33'],
+  ['APPLE_APP_ID', 'de.kannwas.app'],
   ['PORT', 'eighty'],
   ['RATE_LIMIT_PER_MINUTE', '-5'],
   ['ANDROID_CERT_SHA256', '12:34'],
@@ -30,9 +37,46 @@ test.each([
 });
 
 test.each([
-  ['https://Kannwas.example/', { publicUrl: 'https://kannwas.example', host: undefined, port: 3000 }],
+  ['https://Kannwas.example/', { publicUrl: 'https://kannwas.example', host: '127.0.0.1', port: 3000 }],
   ['http://localhost:8080', { host: '127.0.0.1', port: 8080 }],
   ['http://[::1]:8080', { host: '::1', port: 8080 }],
 ])('at %s the server listens as %o', (PUBLIC_URL, expected) => {
   expect(configWith({ PUBLIC_URL })).toMatchObject(expected);
 });
+
+test('HOST opens other interfaces', () => {
+  expect(configWith({ HOST: '0.0.0.0' }).host).toBe('0.0.0.0');
+});
+
+test.each(['post@kannwas.example', 'Kannwas, Jobs <post@kannwas.example>', '"Jörg" <post@büro.example>'])(
+  'mail may come from %s',
+  (MAIL_FROM) => expect(configWith({ MAIL_FROM }).mailFrom).toBe(MAIL_FROM),
+);
+
+test.each([
+  ['100%sicher', '100%sicher'],
+  ['a#b', 'a#b'],
+  ['123#%41', '123#%41'],
+  ['a/b?c@d:e ü', 'a/b?c@d:e ü'],
+  ['a%23b%25', 'a#b%'],
+])('the password %s reaches PostgreSQL and SMTP as %s', (typed, password) => {
+  const { databaseUrl, smtpUrl } = configWith({
+    DATABASE_URL: `postgres://app:${typed}@db.example:5433/kannwas?application_name=a@b`,
+    SMTP_URL: `smtps://post@kannwas.example:${typed}@mail.example`,
+  });
+  const client = new pg.Client(databaseUrl);
+  expect([client.password, client.host, client.port]).toEqual([password, 'db.example', 5433]);
+  const smtp = new URL(smtpUrl);
+  expect([smtp.username, smtp.password, smtp.host].map(decodeURIComponent)).toEqual([
+    'post@kannwas.example',
+    password,
+    'mail.example',
+  ]);
+});
+
+test.each([
+  'postgres://db.example:5432/kannwas?user=me@home',
+  'postgres://app@/kannwas?host=/run/postgresql',
+])('%s has no password, and stays as it is', (DATABASE_URL) =>
+  expect(configWith({ DATABASE_URL }).databaseUrl).toBe(DATABASE_URL),
+);

@@ -43,9 +43,11 @@ export async function startServer(parts: Parts, webHosting: WebHosting = {}): Pr
     await closeContext(ctx);
   };
 
-  await once(httpServer.listen(parts.config.port, parts.config.host), 'listening').catch(async (error) => {
-    await stop();
-    throw error;
-  });
+  await once(httpServer.listen(parts.config.port, parts.config.host), 'listening').catch(
+    async (error: Error) => {
+      await stop();
+      throw new Error(`HOST and PORT name an address that cannot be used: ${error.message}`);
+    },
+  );
   return { ctx, port: (httpServer.address() as AddressInfo).port, stop };
 }
