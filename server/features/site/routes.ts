@@ -1,5 +1,6 @@
 import { sql } from 'drizzle-orm';
 import { type Route, route } from '@/server/http/route';
+import { androidAssociation, appleAssociation } from './associations';
 
 export const siteRoutes: Route[] = [
   route('GET /health', { for: 'public' }, async ({ ctx }) => {
@@ -8,4 +9,10 @@ export const siteRoutes: Route[] = [
   }),
 
   route('GET /operator', { for: 'public' }, ({ ctx }) => ctx.config.operator),
+
+  route('GET /.well-known/apple-app-site-association', { for: 'public' }, ({ ctx }) =>
+    appleAssociation(ctx.config),
+  ),
+
+  route('GET /.well-known/assetlinks.json', { for: 'public' }, ({ ctx }) => androidAssociation(ctx.config)),
 ];
