@@ -23,15 +23,20 @@ async function languageOfMail(db: Db, { email, locale }: CodeRequest): Promise<L
 }
 
 export const authRoutes: Route[] = [
-  route('POST /auth/code', { for: 'public', body: codeRequestSchema }, async ({ ctx, body, ip }) => {
-    await ctx.rateLimits.codesOfIp(ip);
-    await sendCode(ctx, body.email, await languageOfMail(ctx.db, body));
-  }),
+  route(
+    'POST /auth/code',
+    { for: 'public', body: codeRequestSchema, limit: 'signInsOfIp' },
+    async ({ ctx, body, ip }) => {
+      await ctx.rateLimits.codesOfIp(ip);
+      await sendCode(ctx, body.email, await languageOfMail(ctx.db, body));
+    },
+  ),
 
-  route('POST /auth/verify', { for: 'public', body: codeAnswerSchema }, async ({ ctx, body, ip }) => {
-    await ctx.rateLimits.signInsOfIp(ip);
-    return signInWithCode(ctx, body);
-  }),
+  route(
+    'POST /auth/verify',
+    { for: 'public', body: codeAnswerSchema, limit: 'signInsOfIp' },
+    ({ ctx, body }) => signInWithCode(ctx, body),
+  ),
 
   route('POST /auth/confirm', { for: 'signed-in', body: confirmationSchema }, ({ ctx, user, body }) =>
     confirmSession(ctx, user, body.code),

@@ -3,21 +3,16 @@ import { type Route, route } from '@/server/http/route';
 import { transact, transactAs } from '@/server/transaction';
 import { addPasskey, listPasskeys, offerNewPasskey, removePasskey } from './own-passkeys';
 import { offerPasskeySignIn, signInWithPasskey } from './passkey-sign-in';
-import { androidAssociation, appleAssociation } from './relying-party';
 
 export const passkeyRoutes: Route[] = [
-  route('POST /auth/passkey/options', { for: 'public' }, async ({ ctx, ip }) => {
-    await ctx.rateLimits.signInsOfIp(ip);
-    return transact(ctx, offerPasskeySignIn);
-  }),
+  route('POST /auth/passkey/options', { for: 'public', limit: 'signInsOfIp' }, ({ ctx }) =>
+    transact(ctx, offerPasskeySignIn),
+  ),
 
   route(
     'POST /auth/passkey/verify',
-    { for: 'public', body: passkeyAnswerSchema },
-    async ({ ctx, body, ip }) => {
-      await ctx.rateLimits.signInsOfIp(ip);
-      return signInWithPasskey(ctx, body);
-    },
+    { for: 'public', body: passkeyAnswerSchema, limit: 'signInsOfIp' },
+    ({ ctx, body }) => signInWithPasskey(ctx, body),
   ),
 
   route('GET /me/passkeys', { for: 'signed-in' }, async ({ ctx, user }) => ({
@@ -35,10 +30,4 @@ export const passkeyRoutes: Route[] = [
   route('DELETE /me/passkeys/:id', { for: 'signed-in' }, ({ ctx, user, id }) =>
     removePasskey(ctx.db, user.id, id),
   ),
-
-  route('GET /.well-known/apple-app-site-association', { for: 'public' }, ({ ctx }) =>
-    appleAssociation(ctx.config),
-  ),
-
-  route('GET /.well-known/assetlinks.json', { for: 'public' }, ({ ctx }) => androidAssociation(ctx.config)),
 ];
