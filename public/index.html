@@ -11,6 +11,8 @@
       name="description"
       content="Sag, was du kannst, und finde Jobs in deiner Nähe. Ohne Lebenslauf, ohne Anschreiben."
     />
+    <link rel="manifest" href="/manifest.json" />
+    <link rel="apple-touch-icon" href="/icons/apple-touch.png" />
     <style id="expo-reset">
       html,
       body,

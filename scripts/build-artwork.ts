@@ -12,12 +12,16 @@ interface Artwork {
 }
 
 const ARTWORK: Record<string, Artwork> = {
-  icon: { pixels: 1024, scale: 0.92, groundRadius: 0 },
-  'adaptive-icon': { pixels: 1024, scale: 0.6 },
-  'adaptive-icon-monochrome': { pixels: 1024, scale: 0.6, monochrome: true },
-  splash: { pixels: 1024, scale: 1, groundRadius: MARK.cornerRadius },
-  favicon: { pixels: 96, scale: 1.1, groundRadius: MARK.cornerRadius },
-  'notification-icon': { pixels: 96, scale: 1.3, monochrome: true },
+  'assets/icon': { pixels: 1024, scale: 0.92, groundRadius: 0 },
+  'assets/adaptive-icon': { pixels: 1024, scale: 0.6 },
+  'assets/adaptive-icon-monochrome': { pixels: 1024, scale: 0.6, monochrome: true },
+  'assets/splash': { pixels: 1024, scale: 1, groundRadius: MARK.cornerRadius },
+  'assets/favicon': { pixels: 96, scale: 1.1, groundRadius: MARK.cornerRadius },
+  'assets/notification-icon': { pixels: 96, scale: 1.3, monochrome: true },
+  'public/icons/192': { pixels: 192, scale: 1, groundRadius: MARK.cornerRadius },
+  'public/icons/512': { pixels: 512, scale: 1, groundRadius: MARK.cornerRadius },
+  'public/icons/maskable': { pixels: 512, scale: 0.72, groundRadius: 0 },
+  'public/icons/apple-touch': { pixels: 180, scale: 0.92, groundRadius: 0 },
 };
 
 function draw({ pixels, scale, groundRadius, monochrome }: Artwork): string {
@@ -39,7 +43,7 @@ async function main(): Promise<void> {
     const image = sharp(Buffer.from(draw(artwork)));
     // The App Store refuses an icon with an alpha channel.
     if (artwork.groundRadius === 0) image.removeAlpha();
-    await image.png({ compressionLevel: 9 }).toFile(`assets/${name}.png`);
+    await image.png({ compressionLevel: 9, palette: name.startsWith('public/') }).toFile(`${name}.png`);
   }
   await writeFile('public/splash.svg', draw({ pixels: 72, scale: 1, groundRadius: MARK.cornerRadius }));
 }

@@ -6,24 +6,19 @@ import subsetFont from 'subset-font';
 
 const IONICONS = 'node_modules/@expo/vector-icons/build/vendor/react-native-vector-icons';
 
-function quotedWords(folder: string): Set<string> {
-  const sources = readdirSync(folder, { recursive: true, encoding: 'utf8' }).filter((file) =>
-    /(?<!\.test)\.tsx?$/.test(file),
-  );
-  return new Set(
-    sources.flatMap(
-      (file) => readFileSync(join(folder, file), 'utf8').match(/(?<=['"])[a-z-]+(?=['"])/g) ?? [],
-    ),
-  );
+function quotedWords(file: string): string[] {
+  return readFileSync(join('components', file), 'utf8').match(/(?<=['"])[a-z-]+(?=['"])/g) ?? [];
 }
 
 async function main(): Promise<void> {
   const all: Record<string, number> = JSON.parse(readFileSync(`${IONICONS}/glyphmaps/Ionicons.json`, 'utf8'));
-  const named = quotedWords('components');
-  // A tab derives its outline from the filled icon's name.
-  const used = Object.entries(all).filter(
-    ([name]) => named.has(name) || named.has(name.replace(/-outline$/, '')),
+  const sources = readdirSync('components', { recursive: true, encoding: 'utf8' }).filter((file) =>
+    /(?<!\.test)\.tsx?$/.test(file),
   );
+  // A tab derives its outline from the filled icon's name.
+  const tabOutlines = quotedWords('navigation/use-role-tabs.ts').map((name) => `${name}-outline`);
+  const named = new Set([...sources.flatMap(quotedWords), ...tabOutlines]);
+  const used = Object.entries(all).filter(([name]) => named.has(name));
   const characters = String.fromCodePoint(...used.map(([, codePoint]) => codePoint));
 
   const font = readFileSync(`${IONICONS}/Fonts/Ionicons.ttf`);

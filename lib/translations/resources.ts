@@ -1,4 +1,5 @@
 import { chat } from './screens/chat';
+import { install } from './screens/install';
 import { interview } from './screens/interview';
 import { common } from './screens/common';
 import { company } from './screens/company';
@@ -46,6 +47,7 @@ export const namespaces = {
   safety,
   chat,
   interview,
+  install,
 };
 
 declare module 'i18next' {
