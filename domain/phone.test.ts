@@ -91,6 +91,7 @@ const OTHER_FIGURES = [
   '10115 Berlin',
   'Hauptstr. 12, 04109 Leipzig',
   'Am Markt 112 04109 Leipzig',
+  'Schmittenstraße 79 / 109 5700 Zell am See',
   'PLZ 04103-04357',
   'PLZ 04109 - 100 km',
   'Ref. 0815/2027',

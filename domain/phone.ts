@@ -55,7 +55,7 @@ const LOOKALIKE = new RegExp(String.raw`^(?:(?:(?=\d{4})${CLOCK}(?:[ /]+|$))+|\d
 
 const COUNTRY_CODE = /^(?:\+|00)[1-9]\d0?/;
 const MOBILE = /^(?:(?:0|49)1[5-7]\d{8,9}|(?:0|43)6[5-9]\d{8,9}|(?:0|41)7[5-9]\d{7})$/;
-const MOBILE_WITHOUT_ZERO = /^(?:1[5-7]\d|6[5-9]\d|7[5-9])[ /-]/;
+const MOBILE_WITHOUT_ZERO = /^(?:(?:1[5-7]\d|6[5-9]\d)[ /-]|7[5-9] \d{3} \d\d )/;
 
 // What stands before the digits.
 const CALL_WORD =
