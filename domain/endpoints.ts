@@ -32,6 +32,7 @@ import type { Applicant, Application, OwnApplication, Swipe, VisibleSeeker } fro
 import type { Conversation, MessagePage } from './types/chat';
 import type { JobCard, JobDetail, JobPosting, Opportunities } from './types/job';
 import type { List, Page } from './types/list';
+import type { WiderSearches } from './types/wider-searches';
 
 /** The HTTP contract. The server's routes and the app's client are both typed by it. */
 export interface Endpoints {
@@ -62,6 +63,7 @@ export interface Endpoints {
   'GET /me/export': { reply: ArrayBuffer };
   'GET /me/badges': { reply: Badges };
   'GET /me/opportunities': { reply: Opportunities };
+  'GET /me/wider-searches': { reply: WiderSearches };
   'PUT /me/profile': { body: ProfileInput; reply: SeekerProfile };
   'PATCH /me/profile': { body: ProfileChange; reply: SeekerProfile };
   'PUT /me/company': { body: CompanyInput; reply: Company };

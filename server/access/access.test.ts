@@ -45,6 +45,7 @@ const FOR_ROLES = {
   'PUT /me/profile': ['seeker'],
   'PATCH /me/profile': ['seeker'],
   'GET /me/opportunities': ['seeker'],
+  'GET /me/wider-searches': ['seeker'],
   'GET /jobs/suggested': ['seeker'],
   'GET /jobs/:id/detail': ['seeker'],
   'POST /swipes': ['seeker'],

@@ -33,7 +33,9 @@ function Offers({ question, offers }: { question: string; offers: Offer[] }): Re
             className="flex-row items-center justify-between gap-3 rounded-xl bg-fill px-3 py-2"
             onPress={onAdd}
           >
-            <Text variant="label">{offer}</Text>
+            <Text variant="label" className="flex-1">
+              {offer}
+            </Text>
             <Icon name="add-circle" size={26} color="action" />
           </Touchable>
         );
@@ -43,16 +45,18 @@ function Offers({ question, offers }: { question: string; offers: Offer[] }): Re
 }
 
 interface Props {
+  /** A wider radius or job type. They take the least effort, so they come first. */
+  searches?: Offer[];
   onAddSkill: (skillId: string) => void;
   onAddArea: (area: Area) => void;
 }
 
 /** The skills and areas that would open the most further jobs. It is an extra, and shows nothing without any. */
-export function Opportunities({ onAddSkill, onAddArea }: Props): ReactElement | null {
+export function Opportunities({ searches = [], onAddSkill, onAddArea }: Props): ReactElement | null {
   const { t } = useTranslation(['discover', 'common']);
   const skillLabel = useSkillLabel();
   const { skills = [], areas = [] } = useOpportunities().data ?? {};
-  if (skills.length + areas.length === 0) return null;
+  if (searches.length + skills.length + areas.length === 0) return null;
 
   return (
     <Card className="gap-4">
@@ -62,20 +66,21 @@ export function Opportunities({ onAddSkill, onAddArea }: Props): ReactElement | 
           {t('opportunities.title')}
         </Text>
       </View>
-      <Offers
-        question={t('opportunities.skills')}
-        offers={skills.map(({ skillId, jobs }) => ({
-          name: skillLabel(skillId),
-          jobs,
-          onAdd: () => onAddSkill(skillId),
-        }))}
-      />
+      <Offers question={t('opportunities.searches')} offers={searches} />
       <Offers
         question={t('opportunities.areas')}
         offers={areas.map(({ area, jobs }) => ({
           name: t(`common:area.${area}`),
           jobs,
           onAdd: () => onAddArea(area),
+        }))}
+      />
+      <Offers
+        question={t('opportunities.skills')}
+        offers={skills.map(({ skillId, jobs }) => ({
+          name: skillLabel(skillId),
+          jobs,
+          onAdd: () => onAddSkill(skillId),
         }))}
       />
     </Card>

@@ -1,3 +1,4 @@
+import { withBroaderSkills } from '@/domain/catalogue/broader-skills';
 import type { JobSummary } from '@/domain/types/job';
 
 export type WantedSkills = Pick<JobSummary, 'requiredSkills' | 'niceSkills'>;
@@ -14,9 +15,10 @@ export function compareSkills(
   { requiredSkills, niceSkills }: WantedSkills,
 ): SkillComparison {
   const wanted = [...requiredSkills, ...niceSkills];
+  const held = withBroaderSkills(skills);
   return {
-    matched: wanted.filter((id) => skills.includes(id)),
-    missingRequired: requiredSkills.filter((id) => !skills.includes(id)),
+    matched: wanted.filter((id) => held.includes(id)),
+    missingRequired: requiredSkills.filter((id) => !held.includes(id)),
     others: skills.filter((id) => !wanted.includes(id)),
   };
 }

@@ -17,9 +17,9 @@ export const discover = defineTexts({
     newCard: '{{title}} bei {{company}}, {{distance}} entfernt, passt zu {{score, number}} Prozent',
     empty: {
       title: 'Gerade keine neuen Jobs in deiner Nähe',
-      widenText: 'Du suchst im Umkreis von {{radius}}. Versuche es mit {{wider}}.',
+      text: 'Du suchst im Umkreis von {{radius}}.',
+      noneWider: 'Du suchst im Umkreis von {{radius}}. Bis 100 km passt gerade kein weiterer Job.',
       widen: 'Umkreis erweitern',
-      profileText: 'Du suchst schon im Umkreis von {{radius}}. Mehr Fähigkeiten oder Bereiche können helfen.',
       editProfile: 'Profil bearbeiten',
     },
     paused: {
@@ -29,6 +29,9 @@ export const discover = defineTexts({
     },
     opportunities: {
       title: 'So findest du mehr Jobs',
+      searches: 'Geht auch das?',
+      within: 'Umkreis {{radius}}',
+      besides: { flexible: 'Auch Festanstellung', permanent: 'Auch flexible Jobs' },
       skills: 'Kannst du das auch?',
       areas: 'Passt auch dieser Bereich?',
       more_one: '{{name}}: {{count}} Job mehr',
@@ -52,9 +55,9 @@ export const discover = defineTexts({
     newCard: '{{title}} at {{company}}, {{distance}} away, a {{score, number}} percent fit',
     empty: {
       title: 'No new jobs in your area right now',
-      widenText: 'You are searching within {{radius}}. Try {{wider}}.',
+      text: 'You are searching within {{radius}}.',
+      noneWider: 'You are searching within {{radius}}. No further job fits within 100 km right now.',
       widen: 'Widen radius',
-      profileText: 'You are already searching within {{radius}}. More skills or areas can help.',
       editProfile: 'Edit profile',
     },
     paused: {
@@ -64,6 +67,9 @@ export const discover = defineTexts({
     },
     opportunities: {
       title: 'Ways to find more jobs',
+      searches: 'Would this do too?',
+      within: 'Radius {{radius}}',
+      besides: { flexible: 'Permanent jobs too', permanent: 'Flexible jobs too' },
       skills: 'Can you do this too?',
       areas: 'Would this area suit you too?',
       more_one: '{{name}}: {{count}} more job',

@@ -9,7 +9,7 @@ import type { Transaction } from '@/server/transaction';
 export const CONCEALED = { skillFit: null, hasAllRequired: null, distanceKm: null };
 
 /** Keeps the order of applicants true after a seeker's or a job's skills changed. */
-export async function refreshSkillFit({ db }: Transaction, which: SQL): Promise<void> {
+export async function refreshSkillFit({ db }: Pick<Transaction, 'db'>, which: SQL): Promise<void> {
   await db
     .update(applications)
     .set(skillFitFields)

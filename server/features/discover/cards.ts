@@ -5,6 +5,7 @@ import { jobs } from '@/server/db/schema/jobs';
 import { companies, seekerProfiles as seeker } from '@/server/db/schema/profiles';
 import { given, only } from '@/server/db/sql';
 import { jobSummaryFields } from '@/server/features/jobs/postings';
+import { heldSkillsOf } from '@/server/features/skills/broader-skills';
 import { candidatesAmong, seekerId } from './candidates';
 import { bestNearby, bestOf } from './ranking';
 import { MATCH, score } from './score';
@@ -15,7 +16,7 @@ function askedSkills(which: SQL): SQL<string[]> {
   return sql`array(select skill from unnest(${jobs.requiredSkills} || ${jobs.niceSkills}) skill where ${which})`;
 }
 
-export const cardFields = {
+export const cardFields = (userId: SQL | string) => ({
   ...jobSummaryFields,
   createdAt: sql<string>`to_char(${jobs.createdAt} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`,
   companyName: companies.name,
@@ -23,12 +24,12 @@ export const cardFields = {
   replySpeed: companies.replySpeed,
   score: score(),
   distanceKm: sql<number>`round(${MATCH.km} * 10) / 10`,
-  matchedSkills: askedSkills(sql`skill = any(${seeker.skills})`),
-  missingSkills: askedSkills(sql`skill <> all(${seeker.skills})`),
-};
+  matchedSkills: askedSkills(sql`skill = any(${heldSkillsOf(userId)})`),
+  missingSkills: askedSkills(sql`skill <> all(${heldSkillsOf(userId)})`),
+});
 
 const cardColumns = sql.join(
-  Object.entries({ ...cardFields, score: sql`best.score` }).map(
+  Object.entries({ ...cardFields(seekerId), score: sql`best.score` }).map(
     ([key, field]) => sql`${field} as ${sql.identifier(key)}`,
   ),
   sql`, `,

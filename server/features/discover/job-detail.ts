@@ -18,7 +18,7 @@ export async function readJobDetail(ctx: Context, seekerId: string, jobId: strin
   const { earned, position, home, application, conversationId, ...job } = orForbidden(
     await ctx.db
       .select({
-        ...cardFields,
+        ...cardFields(seekerId),
         ...jobDetailFields,
         companyDescription: companies.description,
         open: jobIsOpenTo(seekerId),

@@ -1,10 +1,11 @@
-import { count, desc, eq, sql } from 'drizzle-orm';
+import { count, desc, sql } from 'drizzle-orm';
 import type { Opportunities } from '@/domain/types/job';
 import type { Area } from '@/domain/vocabulary';
 import type { Context } from '@/server/context';
 import { prepared } from '@/server/db/client';
 import { jobs } from '@/server/db/schema/jobs';
 import { seekerProfiles as seeker, skillCodes } from '@/server/db/schema/profiles';
+import { skillClosures } from '@/server/db/schema/skills';
 import { CANDIDATE, candidatesInAreas, isUnswiped, seekerId, sharesRequiredSkill } from './candidates';
 import { MIN_SCORE, score } from './score';
 
@@ -16,20 +17,34 @@ const withNiceSkill = score({ ...CANDIDATE, niceHeld: sql`${CANDIDATE.niceHeld} 
 const openingCodes = sql`case when ${withRequiredSkill} >= ${MIN_SCORE} then ${jobs.requiredCodes} end
   || case when ${withNiceSkill} >= ${MIN_SCORE} then ${jobs.niceCodes} end`;
 
+// A skill brings its broader ones with it, so those that the most jobs ask for are counted once more, in full.
+const withGainedSkills = score({
+  ...CANDIDATE,
+  requiredHeld: sql`${CANDIDATE.requiredHeld} + icount(${jobs.requiredCodes} & gained)`,
+  niceHeld: sql`${CANDIDATE.niceHeld} + icount(${jobs.niceCodes} & gained)`,
+  radiusKm: sql`radius_km`,
+});
+
 const jobsBySkill = prepared((db) =>
   db
-    .select({ skillId: skillCodes.skillId, jobs: sql<number>`opened.jobs` })
+    .select({ skillId: sql<string>`skill_id`, jobs: sql<number>`jobs` })
     .from(
-      sql`(select code, count(*)::int as jobs from (
-        select unnest(${openingCodes}) as code ${candidatesInAreas(sql`${seeker.areas}`, sql`true`)}
-          and ${score(CANDIDATE)} < ${MIN_SCORE} and ${isUnswiped.many}) opening
-      group by code) opened`,
+      sql`(with hidden as materialized (
+          select ${jobs}.*, ${seeker.radiusKm}, ${openingCodes} as opening
+          ${candidatesInAreas(sql`${seeker.areas}`, sql`true`)}
+            and ${score(CANDIDATE)} < ${MIN_SCORE} and ${isUnswiped.many}),
+        asked as (
+          select skill_id, opened.jobs, ${skillClosures.codes} - ${seeker.skillCodes} as gained
+          from (select code, count(*) as jobs from hidden, unnest(opening) code group by code) opened
+          join ${skillCodes} using (code) join ${skillClosures} using (skill_id)
+          join ${seeker} on ${seeker.userId} = ${seekerId} and code <> all(${seeker.skillCodes})
+          order by opened.jobs desc, skill_id collate "C" limit ${sql.raw(String(SKILLS_SHOWN))})
+        select skill_id, (case when icount(gained) = 1 then jobs else (
+          select count(*) from hidden ${jobs}
+          where (${jobs.requiredCodes} && gained or ${jobs.niceCodes} && gained) and ${withGainedSkills} >= ${MIN_SCORE}
+        ) end)::int as jobs from asked) counted`,
     )
-    .innerJoin(skillCodes, eq(skillCodes.code, sql`opened.code`))
-    .innerJoin(seeker, eq(seeker.userId, seekerId))
-    .where(sql`opened.code <> all(${seeker.skillCodes})`)
-    .orderBy(desc(sql`opened.jobs`), sql`${skillCodes.skillId} collate "C"`)
-    .limit(SKILLS_SHOWN)
+    .orderBy(desc(sql`jobs`), sql`skill_id collate "C"`)
     .prepare('jobs_by_skill'),
 );
 

@@ -2,6 +2,7 @@ import { JsonReply, type Route, route } from '@/server/http/route';
 import { suggestJobs } from './cards';
 import { readJobDetail } from './job-detail';
 import { findOpportunities } from './opportunities';
+import { findWiderSearches } from './wider-searches';
 
 export const discoverRoutes: Route[] = [
   route(
@@ -13,4 +14,6 @@ export const discoverRoutes: Route[] = [
   route('GET /jobs/:id/detail', { for: 'seeker' }, ({ ctx, user, id }) => readJobDetail(ctx, user.id, id)),
 
   route('GET /me/opportunities', { for: 'seeker' }, ({ ctx, user }) => findOpportunities(ctx, user.id)),
+
+  route('GET /me/wider-searches', { for: 'seeker' }, ({ ctx, user }) => findWiderSearches(ctx, user.id)),
 ];

@@ -1,3 +1,4 @@
+import { withBroaderSkills } from '@/domain/catalogue/broader-skills';
 import { distanceKm } from '@/domain/geo';
 
 const DAY_MS = 86_400_000;
@@ -8,10 +9,9 @@ const descending = (a, b) => (a < b ? 1 : a > b ? -1 : 0);
 
 /** The score as an exact fraction, rounded half up. */
 function scoreOf(profile, job) {
+  const own = withBroaderSkills(profile.skills);
   const share = (skills) =>
-    skills.length === 0
-      ? [1, 1]
-      : [skills.filter((skill) => profile.skills.includes(skill)).length, skills.length];
+    skills.length === 0 ? [1, 1] : [skills.filter((skill) => own.includes(skill)).length, skills.length];
   const [held, required] = share(job.requiredSkills).map(BigInt);
   const [niceHeld, nice] = share(job.niceSkills).map(BigInt);
   const [away, radius] = [micrometres(profile, job), profile.radiusKm * MICROMETRES_PER_KM].map(BigInt);
