@@ -54,3 +54,6 @@ export type DevicePlatform = (typeof PLATFORMS)[number];
 
 /** What the server stores and sends for a deleted account's name and messages. The app translates it. */
 export const DELETED_USER = 'Deleted user';
+
+/** The skill of beginners. A job can require only this, and every seeker is offered it. */
+export const WILLING_TO_LEARN = 'willing-to-learn';

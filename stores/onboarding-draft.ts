@@ -14,7 +14,9 @@ export type Step = keyof Answers;
 
 export type Reply =
   | `${'name' | 'skills' | 'areas' | 'jobType' | 'radius'}Unclear`
-  | `skills${'Stated' | 'Denied' | 'Typical' | 'Close'}`
+  | `skills${'Stated' | 'OfJob' | 'Denied' | 'Typical' | 'Close' | 'TooMany'}`
+  | 'nameChoice'
+  | 'radiusOutOfRange'
   | `ask${'AboutHome' | 'AboutBasics' | 'ToBrowse'}`
   | `place${'NotFound' | 'Namesakes' | 'Elsewhere'}`
   | `position${'Found' | 'Denied' | 'Unavailable'}`;
@@ -25,6 +27,8 @@ export interface Exchange {
   said?: string;
   reply: Reply;
   placeLabel?: string;
+  /** What the first name may be. */
+  names?: string[];
 }
 
 export interface Dialogue {

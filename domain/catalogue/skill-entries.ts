@@ -14,6 +14,7 @@ interface SkillEntry {
   labelEn: string;
   synonymsDe: string[];
   synonymsEn: string[];
+  kind?: string;
   implies?: string[];
 }
 

@@ -1,4 +1,4 @@
-import { AREAS, type Area, type Locale } from '@/domain/vocabulary';
+import { AREAS, type Area } from '@/domain/vocabulary';
 import { SKILL_ENTRIES } from './skill-entries';
 
 export interface Skill {
@@ -32,18 +32,6 @@ export function findSkills(ids: readonly string[]): Skill[] {
   return [...new Set(ids)].flatMap((id) => findSkill(id) ?? []);
 }
 
-export function skillLabel(id: string, locale: Locale): string {
-  return findSkill(id)?.[locale === 'de' ? 'labelDe' : 'labelEn'] ?? id;
-}
-
 export function skillsInArea(area: Area): Skill[] {
   return SKILLS.filter((skill) => skill.area === area);
-}
-
-/** What these skills imply, directly or through others, without the given ones. */
-export function broaderSkills(ids: readonly string[]): string[] {
-  const reached = new Set(ids);
-  const givenCount = reached.size;
-  reached.forEach((id) => findSkill(id)?.implies.forEach((implied) => reached.add(implied)));
-  return [...reached].slice(givenCount);
 }

@@ -1,40 +1,34 @@
-import { OCCUPATIONS, type Occupation } from '@/domain/catalogue/occupations';
-import { findSkills, type Skill } from '@/domain/catalogue/skills';
+import { withBroaderSkills } from '@/domain/catalogue/broader-skills';
+import { occupationsUsing, outlineOf } from '@/domain/catalogue/outline';
 import { Tally } from '@/domain/catalogue/tally';
 import type { Area } from '@/domain/vocabulary';
 
-const OWN_AREA_WEIGHT = 1;
-const SHARE_OF_BEST_AREA = 0.25;
+const SHARE_OF_BEST_AREA = 0.2;
 
-const usesBySkill = new Map<string, Tally<Area>>();
-
-function usesByArea(skill: Skill): Tally<Area> {
-  const known = usesBySkill.get(skill.id);
-  if (known) return known;
-  const uses = new Tally<Area>();
-  for (const { skills, areas } of OCCUPATIONS) {
-    if (areas[0] && skills.includes(skill.id)) uses.add(areas[0], 1);
-  }
-  usesBySkill.set(skill.id, uses);
-  return uses;
+/** Nearly everyone has these or could use them anywhere. A forklift licence, though, tells where someone works. */
+function fitsEverywhere(id: string): boolean {
+  const { kind, area } = outlineOf(id) ?? { area: 'other' };
+  return kind === 'licence' ? area === 'other' || /^driving-licence-(?:a|be?)$/.test(id) : Boolean(kind);
 }
 
-/** The areas where these skills are asked for, best first. Languages and the like fit everywhere and have no say. */
+/** The areas whose jobs ask for these skills, best first. */
 export function areasForSkills(ids: readonly string[]): Area[] {
   const votes = new Tally<Area>();
-  for (const skill of findSkills(ids)) {
-    if (skill.area === 'other') continue;
-    votes.add(skill.area, OWN_AREA_WEIGHT);
-    // Squared, so that a skill spread over many areas weighs less than one at home in a single area.
-    usesByArea(skill).forEachShare((area, share) => votes.add(area, share * share));
+  for (const id of ids.filter((other) => !fitsEverywhere(other))) {
+    const areas = new Tally<Area>();
+    for (const held of withBroaderSkills([id])) {
+      for (const {
+        required,
+        areas: [area],
+      } of occupationsUsing(held))
+        if (area && required.includes(held) && !fitsEverywhere(held)) areas.add(area, 1);
+    }
+    const own = outlineOf(id)?.area;
+    if (own) votes.add(own, 0.5);
+    areas.forEachShare((area, share) => votes.add(area, share));
   }
   const ranked = votes.ranked();
-  const best = Math.max(...ranked.map((area) => votes.of(area)));
-  return ranked.filter((area) => votes.of(area) >= best * SHARE_OF_BEST_AREA);
-}
-
-/** A named job tells more about the area than single skills do. */
-export function areasOfWork(occupations: Occupation[], skillIds: string[]): Area[] {
-  const main = occupations.flatMap(({ areas }) => areas.slice(0, 1));
-  return [...new Set([...main, ...areasForSkills(skillIds), ...occupations.flatMap(({ areas }) => areas)])];
+  // However many skills point elsewhere, one skill is enough for its own area.
+  const least = Math.min(0.5, Math.max(...ranked.map((area) => votes.of(area))) * SHARE_OF_BEST_AREA);
+  return ranked.filter((area) => votes.of(area) >= least);
 }

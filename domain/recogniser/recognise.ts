@@ -1,73 +1,100 @@
-import type { Occupation } from '@/domain/catalogue/occupations';
-import { broaderSkills, findSkills, type Skill } from '@/domain/catalogue/skills';
+import { withBroaderSkills } from '@/domain/catalogue/broader-skills';
+import { type Occupation, occupationsUsing, outlineOf } from '@/domain/catalogue/outline';
 import { Tally } from '@/domain/catalogue/tally';
-import type { Area } from '@/domain/vocabulary';
-import { areasOfWork } from './areas';
-import { buildIndexInSlices, completeIndex, type CatalogueIndex } from './engine/catalogue-index';
-import { findMentions, type Mention } from './engine/mentions';
-import type { Stance } from './language/scope';
+import { type Area, WILLING_TO_LEARN } from '@/domain/vocabulary';
+import { areasForSkills } from './areas';
+import type { Mentions } from './mentions';
+import type { Stance } from './stages/stances';
+import { mostTelling } from './stages/titles';
 
 export interface Recognition {
-  /** The skills that the text states. */
-  skills: Skill[];
-  /** The skills that the speaker says they lack or refuse. None of them is in `skills`. */
-  denied: Skill[];
-  /** The typical skills of the jobs that it names, as offers to tick. None of them is stated or denied. */
-  suggested: Skill[];
-  /** Best first. Unlike the rest, they include what the speaker only wishes to do. */
+  /** What the text says outright. */
+  stated: string[];
+  /** What the speaker says they lack or refuse. */
+  denied: string[];
+  /** What else goes with the jobs that it names or wishes for, licences included. */
+  typical: string[];
+  /** Those of them that the speaker all but surely has. */
+  core: string[];
+  /** The areas of the jobs that it names or wishes for. */
+  jobAreas: Area[];
+  /** Those and the areas of its skills, best first. */
   areas: Area[];
   occupations: Occupation[];
 }
 
-const FEWEST_OFFERS = 5;
-const MOST_OFFERS = 16;
+const FEWEST_SUGGESTIONS = 5;
+const MOST_SUGGESTIONS = 14;
 
-function meanings<Meaning>(mentions: Mention<Meaning>[], ...stances: Stance[]): Meaning[] {
-  return [
-    ...new Set(mentions.filter(({ stance }) => stances.includes(stance)).map(({ meaning }) => meaning)),
-  ];
+const unique = <Item>(items: Item[]): Item[] => [...new Set(items)];
+
+function withStance<Found extends { stance: Stance }>(found: Found[], wanted: Stance): Found[] {
+  return found.filter(({ stance }) => stance === wanted);
 }
 
-/** What other occupations with these skills also ask for, most frequent first. */
-function neighbouringSkills(ids: string[], { occupationsBySkill }: CatalogueIndex): string[] {
-  const neighbours = new Tally<string>();
-  for (const users of ids.map((id) => occupationsBySkill.get(id) ?? [])) {
-    users.forEach(({ skills }) => skills.forEach((id) => neighbours.add(id, 1 / users.length)));
-  }
-  return neighbours.ranked();
+/** The skills of these jobs, the most typical first, and then those of the jobs next to them. */
+function typicalSkills(occupations: Occupation[], without: string[]): string[] {
+  const rank = (some: Occupation[]): string[] => {
+    const weights = new Tally<string>();
+    some.forEach(({ skills }) => skills.forEach((id, at) => weights.add(id, 1 / (at + 1))));
+    return weights.ranked().filter((id) => !without.includes(id));
+  };
+  const own = rank(occupations);
+  if (own.length >= FEWEST_SUGGESTIONS) return own;
+  const neighbours = occupations.flatMap(({ core }) => core.flatMap(occupationsUsing));
+  return unique([...own, ...rank(neighbours)]).slice(0, FEWEST_SUGGESTIONS);
 }
 
-function offers(occupations: Occupation[], named: string[], index: CatalogueIndex): Skill[] {
-  const typical = new Tally<string>();
-  occupations.forEach(({ skills }) => skills.forEach((id, rank) => typical.add(id, 1 / (rank + 1))));
-  const ids = typical.ranked();
-  const unnamed = (candidates: string[]): Skill[] =>
-    findSkills(candidates.filter((id) => !named.includes(id)));
-  const own = unnamed(ids);
-  if (own.length >= FEWEST_OFFERS) return own.slice(0, MOST_OFFERS);
-  return unnamed([...ids, ...broaderSkills(ids), ...neighbouringSkills(ids, index)]).slice(0, FEWEST_OFFERS);
+/** Asked for their job, many name only its field: "Fernverkehr", "Metallverarbeitung". */
+function occupationOfField(skillId: string): Occupation[] {
+  return occupationsUsing(skillId)
+    .filter(({ core, areas }) => core.includes(skillId) && areas[0] === outlineOf(skillId)?.area)
+    .sort((a, b) => a.core.indexOf(skillId) - b.core.indexOf(skillId))
+    .slice(0, 1);
 }
 
-/** Reads skills and job titles from free text in German, English or both. */
-export function recognise(text: string): Recognition {
-  const index = completeIndex();
-  const mentions = findMentions(text, index);
-  const stated = meanings(mentions.skills, 'claimed');
-  const denied = meanings(mentions.skills, 'denied').filter((id) => !stated.includes(id));
-  const occupations = meanings(mentions.occupations, 'claimed');
+/** What a seeker's words say of their skills. */
+export function toRecognition({ skills, titles, isBareTerm }: Mentions): Recognition {
+  const idsOf = (stance: Stance): string[] => unique(withStance(skills, stance).map(({ id }) => id));
+  const stated = idsOf('claimed');
+  const denied = idsOf('denied').filter((id) => !stated.includes(id));
+  const ofTrade = withBroaderSkills(stated).filter((id) => !outlineOf(id)?.kind);
+
+  const claimed = withStance(titles, 'claimed');
+  // Whoever cleaned in a restaurant was no waiter.
+  const held = mostTelling(claimed)
+    .filter(
+      ({ namesPerson, occupation }) =>
+        namesPerson || ofTrade.length === 0 || ofTrade.some((id) => occupation.core.includes(id)),
+    )
+    .map(({ occupation }) => occupation);
+  const isField =
+    isBareTerm && titles.length === 0 && stated.length === 1 && !skills[0]?.words.some(({ is }) => is.verb);
+  const occupations = isField
+    ? stated.flatMap(occupationOfField)
+    : unique([...held, ...claimed.map(({ occupation }) => occupation)]);
+
+  const wished = withStance(titles, 'wished').map(({ occupation }) => occupation);
+  // Whoever asks for an apprenticeship, or only for work that they have not done, wants to learn.
+  const wishesOnly = held.length + ofTrade.length === 0 && wished.length + idsOf('wished').length > 0;
+  const toLearn = wishesOnly || idsOf('wished').includes(WILLING_TO_LEARN) ? [WILLING_TO_LEARN] : [];
+  const named = [...stated, ...denied];
+  const core = unique([...held.flatMap((occupation) => occupation.core), ...toLearn]).filter(
+    (id) => !named.includes(id),
+  );
+  const jobs = [...held, ...wished, ...occupations];
+  const jobAreas = unique([...jobs.flatMap(({ areas }) => areas), ...areasForSkills(idsOf('wished'))]);
   return {
-    skills: findSkills(stated),
-    denied: findSkills(denied),
-    suggested: offers(occupations, [...stated, ...denied], index),
-    areas: areasOfWork(
-      meanings(mentions.occupations, 'claimed', 'wished'),
-      meanings(mentions.skills, 'claimed', 'wished'),
-    ),
+    stated,
+    denied,
+    core,
+    typical: unique([...core, ...typicalSkills(occupations, named).slice(0, MOST_SUGGESTIONS)]),
+    jobAreas,
+    areas: unique([
+      ...jobs.flatMap(({ areas }) => areas.slice(0, 1)),
+      ...areasForSkills(stated),
+      ...jobAreas,
+    ]),
     occupations,
   };
-}
-
-/** Builds the index in short slices between other work. Without it, the first `recognise` builds it at once. */
-export function warmUpRecogniser(): Promise<void> {
-  return buildIndexInSlices();
 }

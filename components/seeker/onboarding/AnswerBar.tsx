@@ -21,7 +21,7 @@ function AnswerInput({ onboarding, step }: { onboarding: Onboarding; step: Step 
   const wide = useIsWide();
   const unsent = useOnboardingDraft((draft) => draft.unsent);
   const dictation = useDictation(unsent, setUnsent);
-  const sendable = unsent.trim() !== '' && onboarding.waitingFor !== 'place';
+  const sendable = unsent.trim() !== '' && !['place', 'recogniser'].includes(onboarding.waitingFor ?? '');
 
   // On a phone the cursor brings the keyboard, so it comes only where there is nothing to tap yet.
   const input = useRef<TextInput>(null);
@@ -69,7 +69,8 @@ function AnswerInput({ onboarding, step }: { onboarding: Onboarding; step: Step 
 
 export function AnswerBar({ onboarding }: { onboarding: Onboarding }): ReactElement {
   const { t } = useTranslation(['onboarding', 'common']);
-  const { dialogue, step, waitingFor, failure, confirm, save } = onboarding;
+  const { dialogue, step, waitingFor, failure, goOn, save } = onboarding;
+  const hasUnsent = useOnboardingDraft(({ unsent }) => unsent.trim() !== '');
   // It is there before the first tick, so that the chips do not jump when it would appear.
   const awaitsTicks =
     step === 'areas' ||
@@ -78,9 +79,14 @@ export function AnswerBar({ onboarding }: { onboarding: Onboarding }): ReactElem
   return (
     <View className="border-t border-hairline bg-surface">
       <Column className="gap-2 px-4 py-3">
+        {waitingFor === 'recogniser' && <Notice announced icon="time" text={t('loading')} />}
         <ErrorNotice error={failure?.error} onRetry={step && failure?.retry} />
         {awaitsTicks && (
-          <Button label={t('common:next')} disabled={!hasAnswer(dialogue, step)} onPress={() => confirm()} />
+          <Button
+            label={t('common:next')}
+            disabled={!hasAnswer(dialogue, step) && !hasUnsent}
+            onPress={goOn}
+          />
         )}
         {step ? (
           <AnswerInput onboarding={onboarding} step={step} />

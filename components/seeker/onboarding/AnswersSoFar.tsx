@@ -6,7 +6,7 @@ import type { IconName } from '@/components/shared/content/Icon';
 import { IconDisc } from '@/components/shared/content/IconDisc';
 import { Text } from '@/components/shared/content/Text';
 import { scrollDefaults } from '@/components/shared/layout/scroll-defaults';
-import { isSettled, openStep, STEPS } from '@/lib/features/onboarding/dialogue';
+import { isAnswered, openStep, STEPS } from '@/lib/features/onboarding/dialogue';
 import type { Dialogue, Step } from '@/stores/onboarding-draft';
 import { useAnswerTexts } from './use-wording';
 
@@ -30,18 +30,18 @@ export function AnswersSoFar({ dialogue }: { dialogue: Dialogue }): ReactElement
           {t('soFar')}
         </Text>
         {STEPS.map((step) => {
-          const settled = isSettled(dialogue, step);
+          const answered = isAnswered(dialogue, step);
           const tone = step === openStep(dialogue) ? 'action' : 'neutral';
           return (
             <View key={step} className="flex-row gap-3">
               <IconDisc
                 size={36}
-                icon={settled ? 'checkmark' : ICONS[step]}
-                tone={settled ? 'success' : tone}
+                icon={answered ? 'checkmark' : ICONS[step]}
+                tone={answered ? 'success' : tone}
               />
               <View className="flex-1 justify-center">
                 <Text weight="semibold">{t(`profile:field.${step}`)}</Text>
-                {settled && (
+                {answered && (
                   <Text variant="small" color="muted">
                     {answerTexts[step]}
                   </Text>

@@ -69,7 +69,13 @@ export function Choices({ onboarding, step }: ChoicesProps): ReactElement {
 
   switch (step) {
     case 'firstName':
-      return <QuickReplies onboarding={onboarding} step={step} />;
+      return (
+        <QuickReplies onboarding={onboarding} step={step}>
+          {dialogue.exchanges.at(-1)?.names?.map((firstName) => (
+            <Option key={firstName} label={firstName} onPress={() => confirm({ firstName })} />
+          ))}
+        </QuickReplies>
+      );
     case 'skills':
       return (
         <SkillBoard

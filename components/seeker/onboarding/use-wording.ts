@@ -31,6 +31,6 @@ export function useGuideText({ firstName: name = '', place }: Answers): (line: G
     if (line.kind === 'question') return t(`question.${line.step}`, { name, place: place?.label ?? '' });
     if (line.kind === 'correction') return t(`correction.${line.step}`);
     if (line.kind === 'reply') return t(`reply.${line.reply}`, { place: line.placeLabel ?? '' });
-    return t('farewell', { name });
+    return t('closing', { name });
   };
 }

@@ -1,61 +1,65 @@
 import type { Place } from '@/domain/geo';
-import { RADIUS_STEPS_KM } from '@/domain/radius';
+import { LIMITS } from '@/domain/limits';
+import type { Recogniser } from '@/domain/recogniser/recogniser';
 import { firstNameSchema } from '@/domain/schemas/profile';
 import type { NoPosition } from '@/lib/device/location';
-import type { Catalogue } from '@/lib/late/modules';
 import type { Answers, Dialogue, Reply } from '@/stores/onboarding-draft';
 import { choose, confirm, hasAnswer, openStep, replyWith } from './dialogue';
 import { hearSkills } from './hear-skills';
-import { isAddition, smallWordsIn } from './small-words';
-
-function nearestRadiusKm(km: number): number {
-  return RADIUS_STEPS_KM.reduce((best, step) => (Math.abs(step - km) <= Math.abs(best - km) ? step : best));
-}
 
 /** What has to be looked up before an answer can be heard, if anything. */
-export function placeQueryIn(dialogue: Dialogue, said: string, catalogue: Catalogue): string {
-  return openStep(dialogue) === 'place' && !smallWordsIn(said) ? catalogue.readPlaceQuery(said) : '';
+export function placeQueryIn(dialogue: Dialogue, said: string, recogniser: Recogniser): string {
+  return openStep(dialogue) === 'place' && !recogniser.readSmallWords(said)
+    ? recogniser.readPlaceQuery(said)
+    : '';
 }
 
 /** Takes a typed or spoken answer to the open question. `places` are those that its `placeQueryIn` found. */
-export function hear(dialogue: Dialogue, said: string, catalogue: Catalogue, places: Place[] = []): Dialogue {
+export function hear(
+  dialogue: Dialogue,
+  said: string,
+  recogniser: Recogniser,
+  places: Place[] = [],
+): Dialogue {
   const step = openStep(dialogue);
   if (!step) return dialogue;
-  const settle = (answer: Partial<Answers>): Dialogue => confirm(choose(dialogue, answer), catalogue, said);
+  const accept = (answer: Partial<Answers>): Dialogue => confirm(choose(dialogue, answer), recogniser, said);
   const askAgain = (reply: Reply): Dialogue => replyWith(dialogue, { said, reply });
 
-  const smallWords = smallWordsIn(said);
+  const smallWords = recogniser.readSmallWords(said);
   const { answers, offeredPlaces } = dialogue;
   if (smallWords === 'yes' && step === 'place' && offeredPlaces.length === 1)
-    return settle({ place: offeredPlaces[0] });
-  if (smallWords === 'yes' && step !== 'firstName' && hasAnswer(dialogue, step)) return settle({});
+    return accept({ place: offeredPlaces[0] });
+  if (smallWords === 'yes' && step !== 'firstName' && hasAnswer(dialogue, step)) return accept({});
 
   switch (step) {
     case 'firstName': {
-      const firstName = catalogue.readFirstName(said);
-      return firstName && firstNameSchema.isValidSync(firstName)
-        ? settle({ firstName })
-        : askAgain('nameUnclear');
+      const names = recogniser.readFirstNames(said).filter((name) => firstNameSchema.isValidSync(name));
+      // Whoever repeats several words after being asked means them all.
+      const wasAsked = dialogue.exchanges.at(-1)?.reply === 'nameChoice';
+      if (names.length > 1 && !wasAsked) return replyWith(dialogue, { said, reply: 'nameChoice', names });
+      return names.length > 0 ? accept({ firstName: names.at(-1) }) : askAgain('nameUnclear');
     }
     case 'skills':
-      return hearSkills(dialogue, said, catalogue);
+      return hearSkills(dialogue, said, recogniser);
     case 'areas': {
-      const named = catalogue.readAreas(said);
-      const areas = isAddition(said) ? [...new Set([...answers.areas, ...named])] : named;
-      return named.length > 0 ? settle({ areas }) : askAgain('areasUnclear');
+      const areas = recogniser.readAreas(said, answers.areas);
+      return areas.length > 0 ? accept({ areas }) : askAgain('areasUnclear');
     }
     case 'jobType': {
-      const jobType = smallWords === 'unsure' ? 'both' : catalogue.readJobType(said);
-      return jobType ? settle({ jobType }) : askAgain('jobTypeUnclear');
+      const jobType = smallWords === 'unsure' ? 'both' : recogniser.readJobType(said);
+      return jobType ? accept({ jobType }) : askAgain('jobTypeUnclear');
     }
     case 'place': {
-      if (places.length === 1) return settle({ place: places[0] });
+      if (places.length === 1) return accept({ place: places[0] });
       const withoutPlace = smallWords ? 'placeElsewhere' : 'placeNotFound';
       return { ...askAgain(places.length > 0 ? 'placeNamesakes' : withoutPlace), offeredPlaces: places };
     }
     case 'radiusKm': {
-      const km = catalogue.readRadiusKm(said);
-      return km ? settle({ radiusKm: nearestRadiusKm(km) }) : askAgain('radiusUnclear');
+      const km = recogniser.readRadiusKm(said);
+      if (!km) return askAgain('radiusUnclear');
+      const { min, max } = LIMITS.radiusKm;
+      return km < min || km > max ? askAgain('radiusOutOfRange') : accept({ radiusKm: km });
     }
   }
 }

@@ -4,7 +4,7 @@ import { openStep } from './dialogue';
 export type GuideLine = { key: string } & (
   | { kind: 'question' | 'correction'; step: Step }
   | { kind: 'reply'; reply: Reply; placeLabel?: string }
-  | { kind: 'farewell' }
+  | { kind: 'closing' }
 );
 
 export type Line =
@@ -30,5 +30,5 @@ export function transcript(dialogue: Dialogue): Line[] {
     ...linesOf(dialogue, step),
     { key: `${step}-answer`, kind: 'answer', step, said },
   ]);
-  return open ? [...past, ...linesOf(dialogue, open)] : [...past, { key: 'farewell', kind: 'farewell' }];
+  return open ? [...past, ...linesOf(dialogue, open)] : [...past, { key: 'closing', kind: 'closing' }];
 }

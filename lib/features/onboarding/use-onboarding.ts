@@ -1,28 +1,39 @@
-import { useQueryClient } from '@tanstack/react-query';
+import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useCallback, useEffect } from 'react';
+import type { Recogniser } from '@/domain/recogniser/recogniser';
 import { hasCode } from '@/lib/api/api-error';
 import { locationIsAllowed } from '@/lib/device/location';
 import { cachedAccount } from '@/lib/features/account/account';
 import { useFindPlaces, useLocateDevice } from '@/lib/features/places/places';
 import { useSaveProfile } from '@/lib/features/profile/profile';
-import { catalogue } from '@/lib/late/modules';
-import { type Answers, type Dialogue, type Step, useOnboardingDraft } from '@/stores/onboarding-draft';
+import { loadRecogniser, useRecogniser } from '@/lib/features/skills/recogniser';
+import {
+  type Answers,
+  type Dialogue,
+  type Reply,
+  type Step,
+  useOnboardingDraft,
+} from '@/stores/onboarding-draft';
 import { choose, confirm, correct, finishedProfile, NEW_DIALOGUE, openStep } from './dialogue';
 import { hear, offerPosition, placeQueryIn } from './hear';
 
 export interface Onboarding {
   dialogue: Dialogue;
   step: Step | undefined;
-  waitingFor: 'place' | 'position' | 'save' | undefined;
+  waitingFor: 'recogniser' | 'place' | 'position' | 'save' | undefined;
   failure: { error: Error; retry: () => void } | undefined;
   /** Answers with the draft's unsent text. */
   send: () => void;
+  /** Confirms what is ticked, along with what is typed but not yet sent. */
+  goOn: () => void;
   choose: (answers: Partial<Answers>) => void;
   confirm: (answers?: Partial<Answers>) => void;
   correct: (step: Step) => void;
   locate: () => void;
   save: () => void;
 }
+
+const UNDERSTOOD: Reply[] = ['skillsStated', 'skillsOfJob', 'skillsDenied'];
 
 const latest = (): Dialogue => useOnboardingDraft.getState().dialogue ?? NEW_DIALOGUE;
 
@@ -31,6 +42,8 @@ export function useOnboarding(): Onboarding {
   const dialogue = useOnboardingDraft((draft) => draft.dialogue) ?? NEW_DIALOGUE;
   const step = openStep(dialogue);
   const client = useQueryClient();
+  const recogniser = useRecogniser();
+  const loading = useMutation({ mutationFn: loadRecogniser });
   const finding = useFindPlaces();
   const locating = useLocateDevice();
   const saving = useSaveProfile();
@@ -42,25 +55,38 @@ export function useOnboarding(): Onboarding {
 
   const moveTo = (next: Dialogue): void => {
     // A failure, or a result that is still to come, belongs to the turn that is over.
-    [finding, locating, saving].forEach(({ reset }) => reset());
+    [loading, finding, locating, saving].forEach(({ reset }) => reset());
     useOnboardingDraft.setState({ dialogue: next });
     save();
   };
 
-  const send = (): void => {
+  /** Runs at once, or as soon as the recogniser has come. */
+  const withRecogniser = (turn: (loaded: Recogniser) => void): void =>
+    recogniser ? turn(recogniser) : loading.mutate(undefined, { onSuccess: turn });
+
+  const hearUnsent = (loaded: Recogniser): void => {
     const said = useOnboardingDraft.getState().unsent.trim();
     if (!said) return;
     const answer = (places?: Dialogue['offeredPlaces']): void => {
       useOnboardingDraft.setState(({ unsent }) => ({ unsent: unsent.trim() === said ? '' : unsent }));
-      moveTo(hear(latest(), said, catalogue(), places));
+      moveTo(hear(latest(), said, loaded, places));
     };
-    const query = placeQueryIn(latest(), said, catalogue());
+    const query = placeQueryIn(latest(), said, loaded);
     if (!query) return answer();
     locating.reset();
     finding.mutate(query, {
       onSuccess: answer,
       onError: (error) => hasCode(error, 'place_not_found') && answer(),
     });
+  };
+  const send = (): void => withRecogniser(hearUnsent);
+
+  const goOn = (loaded: Recogniser): void => {
+    const turns = latest().exchanges.length;
+    hearUnsent(loaded);
+    const reply = latest().exchanges[turns]?.reply;
+    if (openStep(latest()) === step && (!reply || UNDERSTOOD.includes(reply)))
+      moveTo(confirm(latest(), loaded));
   };
 
   const { mutate: findPosition } = locating;
@@ -79,13 +105,13 @@ export function useOnboarding(): Onboarding {
   }, [placeIsNew, locate]);
 
   useEffect(() => {
-    void catalogue().warmUpRecogniser();
     return () => {
       if (cachedAccount(client)?.profile) useOnboardingDraft.setState({ dialogue: null, unsent: '' });
     };
   }, [client]);
 
   const calls = [
+    { name: 'recogniser', call: loading, retry: send },
     { name: 'place', call: finding, retry: send },
     { name: 'position', call: locating, retry: locate },
     { name: 'save', call: saving, retry: save },
@@ -98,7 +124,8 @@ export function useOnboarding(): Onboarding {
     failure: calls.flatMap(({ call: { error }, retry }) => (error ? [{ error, retry }] : []))[0],
     send,
     choose: (answers) => moveTo(choose(dialogue, answers)),
-    confirm: (answers = {}) => moveTo(confirm(choose(dialogue, answers), catalogue())),
+    goOn: () => withRecogniser(goOn),
+    confirm: (answers = {}) => withRecogniser((loaded) => moveTo(confirm(choose(latest(), answers), loaded))),
     correct: (corrected) => moveTo(correct(dialogue, corrected)),
     locate,
     save,

@@ -1,17 +1,14 @@
-import { useDeferredValue, useEffect, useMemo, useState } from 'react';
-import { catalogue } from '@/lib/late/modules';
+import { useDeferredValue, useMemo } from 'react';
 import { readSkills, type SkillReading } from './read-skills';
+import { useRecogniser } from './recogniser';
 
-/** Reads a text while it is typed. There is no reading until the index has been built between the keystrokes. */
+/** Reads a text while it is typed. There is no reading until the recogniser has come. */
 export function useSkillReading(typed: string): SkillReading | undefined {
-  const [warm, setWarm] = useState(false);
-  useEffect(() => {
-    void catalogue()
-      .warmUpRecogniser()
-      .then(() => setWarm(true));
-  }, []);
-
+  const recogniser = useRecogniser();
   const text = useDeferredValue(typed.trim());
-  const reading = useMemo(() => (warm && text ? readSkills(text, catalogue()) : undefined), [warm, text]);
+  const reading = useMemo(
+    () => (recogniser && text ? readSkills(text, recogniser) : undefined),
+    [recogniser, text],
+  );
   return typed ? reading : undefined;
 }

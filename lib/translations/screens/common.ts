@@ -52,7 +52,7 @@ export const common = defineTexts({
       hospitality: 'Gastronomie & Hotel',
       retail: 'Verkauf',
       office: 'Büro & Verwaltung',
-      service: 'Service & Support',
+      service: 'Pflege, Kinder, Reinigung & Service',
       other: 'Sonstiges',
     },
     jobType: {
@@ -136,7 +136,7 @@ export const common = defineTexts({
       hospitality: 'Hospitality',
       retail: 'Retail',
       office: 'Office & administration',
-      service: 'Service & support',
+      service: 'Care, childcare, cleaning & service',
       other: 'Other',
     },
     jobType: {

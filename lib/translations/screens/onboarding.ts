@@ -1,3 +1,4 @@
+import { LIMITS } from '@/domain/limits';
 import { defineTexts } from '@/lib/translations/define-texts';
 import { errors } from './errors';
 import { pickers } from './pickers';
@@ -29,14 +30,17 @@ export const onboarding = defineTexts({
     reply: {
       nameUnclear: 'Das habe ich nicht verstanden. Schreib bitte nur deinen Vornamen.',
       skillsStated: 'Das habe ich verstanden. Entferne, was nicht stimmt, oder erzähl mir mehr.',
+      skillsOfJob: 'Das gehört zu dieser Arbeit. Entferne, was du nicht kannst, oder erzähl mir mehr.',
+      skillsTooMany: `Mehr als ${LIMITS.seekerSkills.max} Fähigkeiten gehen nicht. Entferne eine, wenn dir eine andere wichtiger ist.`,
+      nameChoice: 'Was davon ist dein Vorname? Firmen sehen nur ihn.',
+      radiusOutOfRange: `Es gehen ${LIMITS.radiusKm.min} bis ${LIMITS.radiusKm.max} km. Was passt dir am besten?`,
       skillsTypical: 'Das gehört oft zu dieser Arbeit. Was davon kannst du?',
       skillsDenied: 'Alles klar, das lasse ich weg. Was kannst du sonst?',
       skillsClose: 'Da bin ich nicht sicher. Kannst du etwas davon?',
       skillsUnclear:
         'Das kenne ich noch nicht. Was hast du dabei genau gemacht? Du kannst auch nach Bereich stöbern.',
       askAboutHome: 'Kein Problem, jeder kann was. Was machst du zu Hause oder für Familie und Freunde?',
-      askAboutBasics:
-        'Welche Sprachen sprichst du? Hast du einen Führerschein, oder kennst du dich am Computer aus?',
+      askAboutBasics: 'Hast du einen Führerschein, oder kennst du dich am Computer aus?',
       askToBrowse: 'Dann stöbere in einem Bereich, der dir gefällt. Eine Fähigkeit reicht für den Anfang.',
       areasUnclear: 'Das habe ich nicht verstanden. Tippe die Bereiche an, die du möchtest.',
       jobTypeUnclear: 'Das habe ich nicht verstanden. Flexibel, fest oder beides?',
@@ -49,7 +53,7 @@ export const onboarding = defineTexts({
       positionUnavailable: pickers.de.place.unavailable,
       radiusUnclear: 'Wie viele Kilometer sind das etwa?',
     },
-    farewell: 'Danke, {{name}}! Das war schon alles.',
+    closing: 'Danke, {{name}}! Das war schon alles.',
     placeholder: {
       firstName: 'Dein Vorname',
       skills: 'Ich war … Ich kann …',
@@ -58,6 +62,7 @@ export const onboarding = defineTexts({
       place: 'Ort oder PLZ',
       radiusKm: 'Oder schreib es',
     },
+    loading: 'Einen Moment, ich lade noch …',
     answer: 'Deine Antwort',
     send: 'Senden',
     correct: '{{label}} ändern',
@@ -97,14 +102,17 @@ export const onboarding = defineTexts({
     reply: {
       nameUnclear: 'I did not get that. Please write just your first name.',
       skillsStated: 'This is what I understood. Remove what is wrong, or tell me more.',
+      skillsOfJob: 'These go with that work. Remove what you cannot do, or tell me more.',
+      skillsTooMany: `You can have up to ${LIMITS.seekerSkills.max} skills. Remove one if another matters more.`,
+      nameChoice: 'Which is your first name? Companies see only that.',
+      radiusOutOfRange: `It can be ${LIMITS.radiusKm.min} to ${LIMITS.radiusKm.max} km. What suits you best?`,
       skillsTypical: 'These often go with that work. Which of them can you do?',
       skillsDenied: 'All right, I will leave that out. What else can you do?',
       skillsClose: 'I am not sure about that. Can you do any of these?',
       skillsUnclear: 'I do not know that yet. What exactly did you do there? You can also browse by area.',
       askAboutHome:
         'No problem, everyone is good at something. What do you do at home, or for family and friends?',
-      askAboutBasics:
-        'Which languages do you speak? Do you have a driving licence, or can you use a computer?',
+      askAboutBasics: 'Do you have a driving licence, or can you use a computer?',
       askToBrowse: 'Then browse an area that you like. One skill is enough to start.',
       areasUnclear: 'I did not get that. Tap the areas that you would like.',
       jobTypeUnclear: 'I did not get that. Flexible, permanent or both?',
@@ -116,7 +124,7 @@ export const onboarding = defineTexts({
       positionUnavailable: pickers.en.place.unavailable,
       radiusUnclear: 'About how many kilometres is that?',
     },
-    farewell: 'Thank you, {{name}}! That’s everything.',
+    closing: 'Thank you, {{name}}! That’s everything.',
     placeholder: {
       firstName: 'Your first name',
       skills: 'I was … I can …',
@@ -125,6 +133,7 @@ export const onboarding = defineTexts({
       place: 'Town or postcode',
       radiusKm: 'Or type it',
     },
+    loading: 'One moment, I am still loading …',
     answer: 'Your answer',
     send: 'Send',
     correct: 'Change: {{label}}',

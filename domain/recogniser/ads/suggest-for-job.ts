@@ -1,0 +1,116 @@
+import { withBroaderSkills } from '@/domain/catalogue/broader-skills';
+import { type Occupation, occupationsUsing, outlineOf } from '@/domain/catalogue/outline';
+import { Tally } from '@/domain/catalogue/tally';
+import { type Area, WILLING_TO_LEARN } from '@/domain/vocabulary';
+import { areasForSkills } from '../areas';
+import type { MentionFinder, Mentions } from '../mentions';
+import { mostTelling } from '../stages/titles';
+import { type AdPatterns, type Passage, passagesOf } from './passages';
+
+export interface JobSuggestions {
+  area?: Area;
+  /** The most important first. */
+  required: string[];
+  nice: string[];
+  /** Further skills that may fit, to tick by hand. */
+  offers: string[];
+}
+
+/** With more, someone who has just one of them would never see the job. */
+const MOST_REQUIRED = 4;
+const MOST_OF_THE_TRADE = 3;
+const MOST_NICE = 3;
+const MOST_OFFERS = 8;
+
+const isLicence = (id: string): boolean => outlineOf(id)?.kind === 'licence';
+const isOfTrade = (id: string): boolean => !outlineOf(id)?.kind;
+
+function affirmedSkills({ skills }: Mentions): string[] {
+  return skills.filter(({ stance }) => stance === 'claimed' || stance === 'wished').map(({ id }) => id);
+}
+
+function occupationsIn({ titles }: Mentions): Occupation[] {
+  return [
+    ...new Set(
+      mostTelling(titles.filter(({ stance }) => stance !== 'denied')).map(({ occupation }) => occupation),
+    ),
+  ];
+}
+
+/** Where a title names several jobs, anyone from one of them will do, so each gives its broadest skill first. */
+function requiredFor(occupations: Occupation[]): string[] {
+  const weights = new Tally<string>();
+  occupations.forEach(({ required }) => required.forEach((id, rank) => weights.add(id, 1 / 3 ** rank)));
+  const isCommon = (id: string): boolean => occupations.every(({ skills }) => skills.includes(id));
+  return weights.ranked().filter((id) => weights.of(id) >= 1 || isCommon(id));
+}
+
+/** The area and the skills of a job, from its title and description. The title decides the trade. */
+export function suggestForJob(
+  title: string,
+  description: string,
+  findMentions: MentionFinder,
+  has: AdPatterns,
+): JobSuggestions {
+  const heading = findMentions(title, 'title');
+  const passages = passagesOf(description, has).map((passage) => {
+    const mentions = findMentions(passage.text, 'description');
+    return {
+      ...passage,
+      ...mentions,
+      skills: mentions.skills.filter(({ isSure }) => isSure || passage.tells !== 'tasks'),
+    };
+  });
+  const named = (tells: Passage['tells']): string[] =>
+    passages.filter((passage) => passage.tells === tells).flatMap(affirmedSkills);
+  const [inTitle, tasks, plus] = [affirmedSkills(heading), named('tasks'), named('plus')];
+  const demanded = named('demands').filter((id) => !plus.includes(id));
+
+  const occupations = occupationsIn(heading);
+  const described = inTitle.some(isOfTrade) ? inTitle : [...demanded, ...tasks];
+  const area = occupations[0]?.areas[0] ?? areasForSkills(described)[0];
+  const typical = occupations.flatMap(({ skills }) => skills);
+  // An ad's own words count only where they suit the job: a hotel's "Pflege der Zimmer" is no nursing.
+  const suits = (id: string): boolean =>
+    !isOfTrade(id) || typical.includes(id) || occupationsUsing(id).some(({ areas }) => areas[0] === area);
+
+  const ofTrade =
+    occupations.length > 0
+      ? requiredFor(occupations)
+      : [...new Set(described.filter(isOfTrade).filter(suits))];
+  const essential = ofTrade
+    .filter((id, rank) => rank === 0 || !plus.includes(id))
+    .slice(0, MOST_OF_THE_TRADE);
+  const licences = [...inTitle, ...demanded].filter(isLicence);
+  const wanted = [...essential.slice(0, 1), ...licences, ...essential];
+  const required = new Set(
+    has.apprenticeship(title) && !has.demanded(title)
+      ? [WILLING_TO_LEARN]
+      : has.beginnersWelcome(`${title}\n${description}`)
+        ? [
+            ...wanted.slice(0, 1),
+            WILLING_TO_LEARN,
+            ...wanted.filter((id) => isLicence(id) && id !== 'completed-training'),
+          ]
+        : wanted,
+  );
+  const ticked = [...required].slice(0, MOST_REQUIRED);
+  const covered = withBroaderSkills(ticked);
+  const rest = (ids: string[]): string[] =>
+    [...new Set(ids)].filter((id) => !covered.includes(id) && suits(id));
+  const nice = rest(plus).slice(0, MOST_NICE);
+  const offers = rest([
+    ...required,
+    ...inTitle,
+    ...demanded,
+    ...tasks.filter((id) => typical.includes(id)),
+    ...typical,
+    ...tasks,
+  ]);
+  return {
+    area,
+    required: ticked,
+    nice,
+    offers: offers.filter((id) => !nice.includes(id)).slice(0, MOST_OFFERS),
+  };
+}

@@ -1,0 +1,54 @@
+import { stem as snowball } from 'porter2';
+import { wordGroups } from '../../spelling';
+import type { Language } from '../language';
+import { stemKeeping } from '../stem-keeping';
+import { AD_WORDS } from './ads';
+import { ANSWER_WORDS } from './answers';
+import { FAMILIES, IRREGULAR_VERBS, LISTED_MARKS, ROLES, STEM_KINDS } from './words';
+
+const infinitives = wordGroups(IRREGULAR_VERBS);
+
+function stem(word: string): string {
+  const american = word
+    .replace(/(..[^v])is(e|ed|ing|ation)$/, '$1iz$2')
+    .replace(/(wo)?m[ae]n$|person$/, 'man');
+  return stemKeeping(american, snowball(american), /^(?:(?:at|iz|l)?[eo]r|ant)/);
+}
+
+export const english: Language = {
+  code: 'en',
+  stem,
+  baseForms: (word) => [infinitives.get(word) ?? word],
+  activityOf: (person) => person.replace(/[eo]r$/, 'ing'),
+  rewrites: [
+    [/\be\. ?g\./g, ','],
+    [/\bno-/g, 'no'],
+    // In German, "am", "im" and "will" mean other things.
+    [/\bi (?:am|will)\b|\bim(?= (?:an?|good|not)\b)/g, 'i was'],
+    [/\bid(?= (?:like|love|rather))|\blooking for(?= (?:\w+ ){0,2}(?:job|work|apprenticeship))/g, 'want'],
+    [/[:?](?= ?no ?(?:[.,!]|$))/g, ' '],
+    [/\b(anything|everything|anywhere|all) but\b|\b(?:apart from|other than)\b/g, '$1 except'],
+    [/\b(?:not (?:only|just|bad)|(?:dont|not) mind|nothing (?:except|but)|i excel)\b/g, 'i'],
+    // What others do, and the speaker's name.
+    [
+      /\bmy (?:\w+ )?\w*(?:husband|wife|brother|sister|father|mother|parents|dad|m[ou]m|son|daughter|uncle|aunt|cousin|friend|partner|neighbou?r|boss) (?:are|can|worked|\w+s)\b.*?(?=[.;!?]|\b(?:i|but)\b|$)/g,
+      '.',
+    ],
+    [/\bname is \w+|\bby (?:bus|train|taxi)\b/g, 'the'],
+  ],
+  smallTalk:
+    /\b(?:(?:are|can|do) you|in \w+ please)\b|^(?:how|what) (?:is|are)\b|^(?:can|may|should) i\b|^(?:i (?:need|have to|must)|let me)\b|\b(?:an?|my) (?:photo|picture|flight|trip|order|letter|appointment|data|details|address|password|bills?|form|homework|email)\b/,
+  roles: ROLES,
+  marks: {
+    ...LISTED_MARKS,
+    verb: /(?:ing|ed)$/,
+    action: /(?:ing|ion|ed)$/,
+    past: /...ed$/,
+    person:
+      /^(?!.*(?:water|paper|counter|order|plant|restaurant|^press|process|business|motor|number|rubber|leather|power|ment|center|computer|container|scanner)s?$).*(?:...er|.[stdly]or|.ist|ista|..[ae]nt|ian|ess|ary|clerk|cook|chef|mason|guard|smith|wright|mechanic|host|maid|nurse|man|person)s?$/,
+  },
+  stemKinds: STEM_KINDS,
+  families: FAMILIES,
+  answers: ANSWER_WORDS,
+  ads: AD_WORDS,
+};

@@ -1,0 +1,104 @@
+import { on } from './ablate';
+import { findMatches } from './stages/matches';
+import { findSkills, type NamedSkill, skillInTitle } from './stages/skills';
+import { findStances, type Stance } from './stages/stances';
+import { isBareTerm, skillOfTerm } from './stages/terms';
+import { findTitles, isOwnJob, type Title } from './stages/titles';
+import { tokeniser } from './stages/tokens';
+import { type Word, wordReader } from './stages/words';
+import type { Vocabulary } from './vocabulary/vocabulary';
+
+/** What a seeker says, a job's title, or a sentence of its description. */
+export type TextKind = 'answer' | 'title' | 'description';
+
+export interface Mentions {
+  skills: (NamedSkill & { stance: Stance })[];
+  titles: (Title & { stance: Stance })[];
+  isBareTerm: boolean;
+}
+
+export type MentionFinder = (text: string, kind: TextKind) => Mentions;
+
+const LONGEST_SMALL_TALK = 14;
+
+/** "Ich gehe zum Friseur" and "Anna Müller" name no job of one's own. */
+function isSomeoneElse({ words, namesPerson }: Title, text: Word[]): boolean {
+  const head = words.find(({ is }) => is.person);
+  if (!namesPerson || !head) return false;
+  const before = text[head.position - 1];
+  const followsName =
+    before?.role === 'content' &&
+    !before.is.everyday &&
+    !before.is.beforeOwnJob &&
+    !before.readings.some(({ stems }) => stems.every(({ uses }) => uses > 0));
+  if (head.is.surname && followsName) return true;
+  return Boolean(text[(words[0]?.position ?? 0) - 1]?.is.beforeSomeone) && !isOwnJob(words, text);
+}
+
+/** Tells "Computer und Kasse" from "mein Computer ist kaputt". */
+function isAboutWork(
+  text: Word[],
+  skills: NamedSkill[],
+  titles: Title[],
+  vocabularies: Vocabulary[],
+): boolean {
+  const findings = [...skills, ...titles];
+  if (new Set(findings.map(({ words }) => words.at(-1))).size > 1 && on('two')) return true;
+  const isShort = text.length <= LONGEST_SMALL_TALK;
+  const line = text.map((word) => word.text).join(' ');
+  if (isShort && on('smalltalk') && vocabularies.some(({ language }) => language.smallTalk?.test(line)))
+    return false;
+  if (text.some(({ is }) => is.aboutWork)) return true;
+  const rest = text.filter(
+    (word) => word.role === 'content' && !findings.some(({ words }) => words.includes(word)),
+  );
+  if (isShort && on('day') && rest.some(({ is }) => is.aboutTheDay)) return false;
+  const isSureTitle = (title: Title): boolean => title.namesPerson || text.some(({ is }) => is.beforeOwnJob);
+  return rest.length === 0 || skills.some(({ isSure }) => isSure) || titles.some(isSureTitle);
+}
+
+/** Runs the stages in their order: tokens, words, matches, titles, skills, stances. */
+export function mentionFinder(vocabularies: Vocabulary[]): MentionFinder {
+  const tokenise = tokeniser(vocabularies.map(({ language }) => language));
+  const readWords = wordReader(vocabularies);
+
+  return (typed, kind) => {
+    const text = readWords(tokenise(typed), kind !== 'description');
+    const matches = findMatches(text, vocabularies);
+    const named = findTitles(matches, text, kind === 'title');
+    const skills = findSkills(matches, named, text);
+    // In "Büros putzen" the office is what gets cleaned, not the job.
+    const isPartOfSkill = ({ words, namesPerson }: Title): boolean =>
+      !(namesPerson && (kind === 'title' || isOwnJob(words, text))) &&
+      skills.some(
+        (skill) => skill.words.length > words.length && words.every((word) => skill.words.includes(word)),
+      );
+    const titles = named
+      .filter((title) => !isPartOfSkill(title))
+      .flatMap((title) =>
+        !isSomeoneElse(title, text)
+          ? [title]
+          : title.words.some(({ is }) => is.surname)
+            ? []
+            : [{ ...title, namesPerson: false }],
+      );
+
+    const isTerm =
+      kind !== 'description' && isBareTerm(text) && !titles.some(({ namesPerson }) => namesPerson);
+    const guessed = isTerm && skills.length === 0 && skillOfTerm(text);
+    if (guessed) skills.push({ id: guessed, words: text, isSure: false });
+    if (kind === 'answer' && !isTerm && !isAboutWork(text, skills, titles, vocabularies))
+      return { skills: [], titles: [], isBareTerm: false };
+
+    const stanceOf = findStances<NamedSkill | Title>([...skills, ...titles], text);
+    // "Ich bin kein Koch" does not deny cooking.
+    const ofOwnJobs = titles
+      .filter((title) => title.namesPerson && stanceOf(title) === 'claimed')
+      .flatMap(skillInTitle);
+    return {
+      skills: [...ofOwnJobs, ...skills].map((skill) => ({ ...skill, stance: stanceOf(skill) })),
+      titles: titles.map((title) => ({ ...title, stance: stanceOf(title) })),
+      isBareTerm: isTerm,
+    };
+  };
+}

@@ -1,0 +1,204 @@
+import { withBroaderSkills } from '@/domain/catalogue/broader-skills';
+import { occupationsUsing, SKILL_OUTLINES } from '@/domain/catalogue/outline';
+import { on } from '../ablate';
+import { isGeneral } from '../vocabulary/lexicon';
+import { findMatches, isPlace, type Match } from './matches';
+import type { Title } from './titles';
+import { joinsItems } from './tokens';
+import type { Word } from './words';
+
+export interface NamedSkill {
+  id: string;
+  words: Word[];
+  /** It would hardly stand in a text that is not about work. */
+  isSure: boolean;
+}
+
+const SHORTEST_HEAD = 4;
+const SHORTEST_SURE_CORRECTION = 9;
+const RIVAL_MARGIN = 0.3;
+
+const idOf = ({ phrase }: Match): string => SKILL_OUTLINES[phrase.meaning]?.id ?? '';
+const isGoods = ({ words }: Match): boolean => words.every(({ is }) => is.goods);
+
+function standsAsVerb({ position }: Word, text: Word[]): boolean {
+  const before = text[position - 1];
+  return (
+    !before || !['link', 'place', 'filler'].includes(before.role) || text[position + 1]?.role === 'subject'
+  );
+}
+
+/** A single word may only happen to share its stem with a phrase: "Mist" and "misten", "a ship" and "shipping". */
+function isChance(
+  { words, pieces, phrase, vocabulary, isVerbatim, isPartial }: Match,
+  text: Word[],
+): boolean {
+  const [[word], [piece]] = [words, pieces];
+  if (words.every(({ role }) => role !== 'content')) return true;
+  if (!word || !piece || words.length > 1 || isVerbatim) return false;
+  // An "italienisches Restaurant" says nothing of the language.
+  if (
+    word.is.everyday ||
+    (SKILL_OUTLINES[phrase.meaning]?.kind === 'language' && piece.reading.stems.length === 1)
+  )
+    return true;
+  if (pieces.length > 1) return false;
+  const { compoundJoint, marks } = vocabulary.language;
+  if (isPartial) return !compoundJoint || piece.text.length < SHORTEST_HEAD || isGeneral(piece);
+  const namesAction = marks.action instanceof RegExp && marks.action.test(phrase.words.join(''));
+  return on('nounverb') && namesAction && !word.is.action && !standsAsVerb(word, text);
+}
+
+/** A thing of a trade names its skill only if it is called by its own name and something is done with it. */
+function isIdleThing({ phrase, pieces, words, isPartial }: Match, text: Word[]): boolean {
+  if (phrase.kind !== 'thing') return false;
+  const isNamed =
+    !isPartial &&
+    pieces.every((piece, at) => piece.text === phrase.parts[at]?.text) &&
+    words.length <= phrase.words.length;
+  return !isNamed || !text.some((word) => !words.includes(word) && (word.is.verb || word.role === 'subject'));
+}
+
+/** "Karten abgerissen und Popcorn verkauft" sells no tickets, while "Karten und Popcorn verkauft" does. */
+function mixesStatements({ spansList, words, between, vocabulary }: Match, text: Word[]): boolean {
+  const hasOwnPartner = (word: Word): boolean => {
+    const neighbours = [text[word.position - 1], text[word.position + 1]].filter(
+      (other): other is Word => other?.role === 'content' && !words.includes(other),
+    );
+    return neighbours.length > 0 && [word, ...neighbours].some(({ is }) => is.verb);
+  };
+  if (
+    on('jumps') &&
+    vocabulary.language.putsVerbLast &&
+    !words.at(-1)?.is.verb &&
+    between.some(({ is }) => is.past)
+  )
+    return true;
+  if (!spansList) return false;
+  return (
+    (on('crosses') &&
+      between.some(({ role }) => role === 'subject' || role === 'auxiliary' || role === 'wish')) ||
+    (on('partner') && words.every(hasOwnPartner))
+  );
+}
+
+/** In "Sanitärobjekte montieren" the verb adds no second skill, and "Kontakte pflegen" is no care work. */
+function isRuledByObject({ pieces: [verb, ...more] }: Match, chosen: Match[], text: Word[]): boolean {
+  if (!verb || more.length > 0) return false;
+  const { position, is } = verb.word;
+  const before = text[position - 1];
+  const object = before?.role === 'subject' ? text[position + 1] : is.verb ? before : undefined;
+  if (object?.role !== 'content' || (is.past ? object.is.past : object.is.verb)) return false;
+  const naming = chosen.find((other) => other.words.includes(object) && !isGoods(other));
+  if (naming && before?.role === 'subject' && !naming.isVerbatim) return false;
+  return (
+    (on('figurative') && verb.kinds.includes('figurative')) ||
+    (on('broad') && verb.kinds.includes('broad') && Boolean(naming))
+  );
+}
+
+/** "Gemüse geschnitten und gewaschen" ends in no laundry. */
+function onlyEndsList({ pieces: [verb, ...more] }: Match, matches: Match[]): boolean {
+  if (!verb?.kinds.includes('figurative') || more.length > 0) return false;
+  return matches.some(({ words }) => words.length > 1 && words.at(-1) === verb.word);
+}
+
+/** Words inside a title name a skill only if that job has it, as in "data entry clerk". */
+function isOnlyPartOfTitle(match: Match, titles: Title[]): boolean {
+  const title = titles.find(({ words }) => match.words.every((word) => words.includes(word)));
+  if (!title || title.isGuessed || (match.isVerbatim && match.words.length === title.words.length))
+    return false;
+  return !withBroaderSkills(title.occupation.skills).includes(idOf(match));
+}
+
+/**
+ * Settles overlaps, best match first. In a second round a match may share words, as long as it explains one more:
+ * "putze" serves twice in "ich putze Büros und Fenster". A place is no further object: "in der Küche Gemüse geputzt".
+ */
+function withoutOverlaps(matches: Match[], text: Word[]): Match[] {
+  const taken = new Set<Word>();
+  const chosen: Match[] = [];
+  const isFree = (word: Word): boolean => !taken.has(word);
+  const take = (match: Match): void => {
+    chosen.push(match);
+    match.words.forEach((word) => taken.add(word));
+  };
+  for (const match of matches) if (!match.spansList && match.words.every(isFree)) take(match);
+  for (const match of matches) {
+    const { pieces, words, between, isVerbatim, spansList, vocabulary } = match;
+    if (!pieces.some((piece) => isFree(piece.word) && piece.word.role === 'content' && !isGeneral(piece)))
+      continue;
+    const isFurtherObject =
+      !(on('endsObjects') && between.some(({ is }) => is.endsObjects)) &&
+      (spansList ||
+        (vocabulary.language.putsVerbLast &&
+          !(on('placeobject') && words.some((word) => isFree(word) && isPlace(word, text)))));
+    if (words.every(isFree) || isVerbatim || isFurtherObject) take(match);
+  }
+  return chosen;
+}
+
+/** Where two trades use the same words, the jobs and skills in the rest of the text decide. */
+function likeliestId(match: Match, matches: Match[], chosen: Match[], titles: Title[]): string {
+  const rivals = matches.filter(
+    ({ words, score }) =>
+      score >= match.score - RIVAL_MARGIN &&
+      words.length === match.words.length &&
+      words.every((word) => match.words.includes(word)),
+  );
+  const others = chosen.filter((other) => other !== match).map(idOf);
+  const named = titles.filter(({ words }) => !words.some((word) => match.words.includes(word)));
+  const support = (id: string): number =>
+    named.filter(({ occupation }) => occupation.skills.includes(id)).length +
+    others.filter(
+      (other) => other !== id && occupationsUsing(other).some(({ skills }) => skills.includes(id)),
+    ).length;
+  return on('rivals')
+    ? ([idOf(match), ...rivals.map(idOf)].sort((a, b) => support(b) - support(a))[0] ?? idOf(match))
+    : idOf(match);
+}
+
+/** A Schweißer can weld: the skill that a title names when its person is read as an activity. */
+export function skillInTitle({ words, occupation }: Title): NamedSkill[] {
+  const asActivity = words.map((word, position) => {
+    const readings = word.readings.flatMap(({ vocabulary }) => {
+      const activity = word.is.person && vocabulary.language.activityOf?.(word.text);
+      return activity ? [{ vocabulary, stems: vocabulary.lexicon.stemsOf(activity) }] : [];
+    });
+    return { ...word, position, readings: [...readings, ...word.readings] };
+  });
+  const vocabularies = new Set(words.flatMap(({ readings }) => readings.map(({ vocabulary }) => vocabulary)));
+  const match = findMatches(asActivity, [...vocabularies]).find(
+    (found) => found.phrase.kind !== 'title' && occupation.core.includes(idOf(found)),
+  );
+  return match ? [{ id: idOf(match), words, isSure: false }] : [];
+}
+
+/** The skills that a text names, in its order. */
+export function findSkills(matches: Match[], titles: Title[], text: Word[]): NamedSkill[] {
+  const namesOnlyGoods = text.every(({ is, role }) => is.goods || joinsItems({ role }));
+  const plausible = matches.filter(
+    (match) =>
+      match.phrase.kind !== 'title' &&
+      !isChance(match, text) &&
+      !(on('idle') && isIdleThing(match, text)) &&
+      !mixesStatements(match, text) &&
+      !(on('intitle') && isOnlyPartOfTitle(match, titles)) &&
+      (!on('goods') || namesOnlyGoods || !isGoods(match)),
+  );
+  const possible = plausible.filter((match) => !(on('endslist') && onlyEndsList(match, plausible)));
+  const chosen = withoutOverlaps(possible, text);
+  return chosen
+    .filter((match) => !isRuledByObject(match, chosen, text))
+    .sort((a, b) => (a.words[0]?.position ?? 0) - (b.words[0]?.position ?? 0))
+    .map((match) => {
+      const { words, isPartial } = match;
+      const isDoubtful = ({ is, isCorrected, text: typed }: Word): boolean =>
+        Boolean(is.ambiguous) || (isCorrected && typed.length < SHORTEST_SURE_CORRECTION);
+      return {
+        id: likeliestId(match, possible, chosen, titles),
+        words,
+        isSure: words.length > 1 || !(isPartial || words.some(isDoubtful)),
+      };
+    });
+}

@@ -1,0 +1,159 @@
+import { on } from '../ablate';
+import type { Language, Mark } from '../languages/language';
+import { wordList } from '../spelling';
+import type { Stem } from '../vocabulary/lexicon';
+import type { Vocabulary } from '../vocabulary/vocabulary';
+import type { Token } from './tokens';
+
+/** One way to understand a word. */
+export interface Reading {
+  vocabulary: Vocabulary;
+  stems: Stem[];
+}
+
+export interface Word extends Token {
+  readings: Reading[];
+  is: Partial<Record<Mark, boolean>>;
+  isCorrected: boolean;
+}
+
+const LONGEST_WORD = 50;
+const REACH = 8;
+
+const isKnown = ({ stems }: Reading): boolean => stems.every(({ uses }) => uses > 0);
+
+function readingsOf(text: string, vocabulary: Vocabulary): Reading[] {
+  const read = (form: string): Reading => ({ vocabulary, stems: vocabulary.lexicon.stemsOf(form) });
+  const asTyped = read(text);
+  const forms = [...new Set(vocabulary.language.baseForms?.(text))].filter((form) => form !== text);
+  const guessed = forms.filter(
+    (form) => vocabulary.isListed(form) || (!isKnown(asTyped) && read(form).stems.length === 1),
+  );
+  const { past } = vocabulary.language.marks;
+  const mayBeForm =
+    !on('formguard') ||
+    !vocabulary.isListed(text) ||
+    !vocabulary.language.putsVerbLast ||
+    (past instanceof RegExp && past.test(text));
+  return [asTyped, ...(mayBeForm ? guessed : []).map(read)]
+    .filter(isKnown)
+    .sort((a, b) => (vocabulary.isListed(text) ? 0 : a.stems.length - b.stems.length));
+}
+
+/** A word that some languages list is read in those alone. */
+function knownReadings(text: string, vocabularies: Vocabulary[]): Reading[] {
+  const listing = vocabularies.filter((vocabulary) =>
+    [text, ...(vocabulary.language.baseForms?.(text) ?? [])].some((form) => vocabulary.isListed(form)),
+  );
+  return (listing.length > 0 ? listing : vocabularies).flatMap((vocabulary) => readingsOf(text, vocabulary));
+}
+
+/** Dictation and learners break words apart. Halves that are known words match without being joined. */
+function joinBrokenWords(tokens: Token[], vocabularies: Vocabulary[]): Token[] {
+  const isListed = (text: string): boolean => vocabularies.some((vocabulary) => vocabulary.isListed(text));
+  const joined: Token[] = [];
+  for (const token of tokens) {
+    const last = joined.at(-1);
+    const isBroken =
+      on('join') &&
+      last?.role === 'content' &&
+      token.role === 'content' &&
+      isListed(last.text + token.text) &&
+      !(isListed(last.text) && isListed(token.text));
+    if (isBroken) last.text += token.text;
+    else joined.push({ ...token, position: joined.length });
+  }
+  return joined;
+}
+
+/** In "ich räume Regale ein", "räume" is also read as "einräumen". */
+function reuniteVerb(particle: Word, words: Word[], vocabulary: Vocabulary): void {
+  for (const verb of words.slice(Math.max(0, particle.position - REACH), particle.position).reverse()) {
+    if (verb.role === 'stop') return;
+    const opensClause = !['content', 'link'].includes(words[verb.position - 1]?.role ?? 'stop');
+    const isFinite = opensClause || words[verb.position + 1]?.role === 'subject';
+    const readings = isFinite ? readingsOf(particle.text + verb.text, vocabulary) : [];
+    verb.readings.unshift(...readings);
+    if (readings.length > 0) return;
+  }
+}
+
+/** "Gas- und Wasserinstallation" names two installations. */
+function completeCompound(word: Word, words: Word[]): void {
+  const whole = word.lacksStart
+    ? words[word.position - 2]
+    : words
+        .slice(word.position, word.position + REACH)
+        .find(({ role, lacksEnd }) => role === 'content' && !lacksEnd);
+  const shared = whole?.readings[0]?.stems ?? [];
+  const completed = word.readings.map(({ vocabulary, stems }) => ({
+    vocabulary,
+    stems: word.lacksStart ? [...shared.slice(0, -1), ...stems] : [...stems, ...shared.slice(-1)],
+  }));
+  word.readings = word.lacksStart ? completed : [...word.readings, ...completed];
+}
+
+function marker(languages: Language[]): (text: string, readings: Reading[]) => Word['is'] {
+  const tests = languages.flatMap((language) =>
+    (Object.entries(language.marks) as [Mark, string | RegExp][]).map(([mark, words]) => ({
+      language,
+      mark,
+      words: typeof words === 'string' ? new Set(wordList(words)) : words,
+    })),
+  );
+  return (text, readings) => {
+    const is: Word['is'] = {
+      person: readings.some(({ stems }) => stems.at(-1)?.kinds.includes('anyWorker')),
+    };
+    for (const { language, mark, words } of tests) {
+      const isOfLanguage = readings.some(({ vocabulary }) => vocabulary.language === language);
+      is[mark] ||= words instanceof Set ? words.has(text) : isOfLanguage && words.test(text);
+    }
+    return is;
+  };
+}
+
+/** Finds each token's stems and marks. */
+export function wordReader(vocabularies: Vocabulary[]): (tokens: Token[], correctTypos: boolean) => Word[] {
+  const marksOf = marker(vocabularies.map(({ language }) => language));
+  const particles = vocabularies.map(({ language }) => new Set(wordList(language.particles)));
+
+  /** Tries the surest explanation first: a known word, a compound of known words, a typo, a known head. */
+  function read(token: Token, correctTypos: boolean): Word {
+    const as = (text: string, readings: Reading[]): Word => ({
+      ...token,
+      text,
+      readings,
+      is: marksOf(text, readings),
+      isCorrected: text !== token.text,
+    });
+    const { text, role } = token;
+    if (text.length > LONGEST_WORD) return as(text, []);
+    const known = as(text, knownReadings(text, vocabularies));
+    if (known.readings.length > 0 || known.is.everyday || role !== 'content') return known;
+    for (const vocabulary of correctTypos ? vocabularies : []) {
+      for (const form of new Set([
+        text,
+        ...(on('typoforms') ? (vocabulary.language.baseForms?.(text) ?? []) : []),
+      ])) {
+        const corrected = vocabulary.correct(form);
+        if (corrected) return as(corrected, knownReadings(corrected, vocabularies));
+      }
+    }
+    return as(
+      text,
+      vocabularies.map((vocabulary) => ({ vocabulary, stems: vocabulary.lexicon.stemsOf(text) })),
+    );
+  }
+
+  return (tokens, correctTypos) => {
+    const words = joinBrokenWords(tokens, vocabularies).map((token) => read(token, correctTypos));
+    for (const word of words) {
+      vocabularies.forEach(
+        (vocabulary, at) => particles[at]?.has(word.text) && reuniteVerb(word, words, vocabulary),
+      );
+      if (word.lacksStart || word.lacksEnd) completeCompound(word, words);
+    }
+    return words;
+  };
+}

@@ -1,0 +1,86 @@
+import type { Language, StemKind } from '../languages/language';
+import { wordGroups, wordList } from '../spelling';
+
+/** A word, or a part of a compound. */
+export interface Stem {
+  text: string;
+  /** The same for stems that stand in for each other. */
+  family: string;
+  /** How often the catalogue uses it. */
+  uses: number;
+  kinds: StemKind[];
+}
+
+const SHORTEST_PART = 4;
+const SHORTEST_HEAD_OF_UNKNOWN = 6;
+const USES_OF_UNKNOWN = 1e-6;
+
+export function isGeneral({ kinds }: Stem): boolean {
+  return kinds.includes('general') || kinds.includes('empty');
+}
+
+/** The stems that the catalogue uses in one language, and how words fall into them. */
+export class Lexicon {
+  private readonly families: Map<string, string>;
+  private readonly kinds = new Map<string, StemKind[]>();
+
+  constructor(
+    private readonly language: Language,
+    private readonly uses: Map<string, number>,
+    /** While the catalogue is compiled, `uses` still holds whole compounds. */
+    private readonly holdsCompounds = false,
+  ) {
+    this.families = wordGroups(language.families, language.stem);
+    for (const [kind, words] of Object.entries(language.stemKinds) as [StemKind, string][]) {
+      for (const stem of wordList(words).map(language.stem))
+        this.kinds.set(stem, [...(this.kinds.get(stem) ?? []), kind]);
+    }
+    for (const stem of [...this.kinds.keys(), ...this.families.keys()]) uses.set(stem, uses.get(stem) ?? 1);
+  }
+
+  /** Several for a compound, its head last. */
+  stemsOf(word: string): Stem[] {
+    return this.split(this.language.stem(word)).map((text) => ({
+      text,
+      family: this.families.get(text) ?? text,
+      uses: this.uses.get(text) ?? 0,
+      kinds: this.kinds.get(text) ?? [],
+    }));
+  }
+
+  private split(stem: string): string[] {
+    const isWhole = this.holdsCompounds
+      ? this.families.has(stem) || this.kinds.get(stem)?.includes('whole')
+      : this.uses.has(stem);
+    return (!isWhole && this.bestCut(stem)?.flatMap((part) => this.split(part))) || [stem];
+  }
+
+  /** The cut into the most used words: Reise-Plan, not Reis-EPLAN. The start may be unknown if the head is beyond doubt. */
+  private bestCut(stem: string): [start: string, head: string] | undefined {
+    let best: [string, string] | undefined;
+    let bestUses = 0;
+    for (let cut = 3; cut <= stem.length - 3; cut++) {
+      const head = stem.slice(cut);
+      if (!this.usesAsPart(head)) continue;
+      const start = this.stemOfStart(stem.slice(0, cut));
+      const mayBeUnknown =
+        start.length > SHORTEST_PART && (head.length >= SHORTEST_HEAD_OF_UNKNOWN || this.kinds.has(head));
+      const uses = this.usesAsPart(start) * this.usesAsPart(head) || Number(mayBeUnknown) * USES_OF_UNKNOWN;
+      if (uses > bestUses) [best, bestUses] = [[start, head], uses];
+    }
+    return best;
+  }
+
+  private usesAsPart(stem: string): number {
+    const mayBePart = stem.length >= SHORTEST_PART || this.kinds.get(stem)?.includes('whole');
+    return mayBePart ? (this.uses.get(stem) ?? 0) : 0;
+  }
+
+  private stemOfStart(start: string): string {
+    const { stem, compoundJoint } = this.language;
+    const unjoined = compoundJoint ? start.replace(compoundJoint, '') : start;
+    return (
+      [stem(start), start, unjoined, stem(unjoined)].find((form) => this.usesAsPart(form)) ?? stem(start)
+    );
+  }
+}
