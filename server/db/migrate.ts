@@ -2,6 +2,7 @@ import { fileURLToPath, URL } from 'node:url';
 import { sql } from 'drizzle-orm';
 import { migrate as applyMigrations } from 'drizzle-orm/node-postgres/migrator';
 import { runMigrations } from 'graphile-worker';
+import { followImplications } from '@/server/features/skills/broader-skills';
 import { numberNewSkills } from '@/server/features/skills/skill-codes';
 import { type Logger, workerLogger } from '@/server/log';
 import { dbOf } from './client';
@@ -18,6 +19,7 @@ export async function migrate(databaseUrl: string, log: Logger): Promise<void> {
     await applyMigrations(db, { migrationsFolder });
     await runMigrations({ connectionString: databaseUrl, logger: workerLogger(log) });
     await numberNewSkills(db);
+    await followImplications(db);
   } finally {
     await client.end();
   }
