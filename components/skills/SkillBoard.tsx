@@ -7,12 +7,11 @@ import { RemovableChip } from '@/components/shared/controls/Chip';
 import { ChipRow } from '@/components/shared/controls/ChipRow';
 import type { Area } from '@/domain/vocabulary';
 import { useSkillLabel } from '@/lib/features/skills/skill-label';
-import { catalogue } from '@/lib/late/modules';
 import { SkillBrowser } from './SkillBrowser';
 import { SkillLimitNotice, type SkillSelection, SkillTicks } from './SkillTicks';
 
 export interface SkillBoardProps extends SkillSelection {
-  /** Offered to tick, along with the broader skills that the chosen ones imply. */
+  /** Offered to tick. */
   suggestions?: string[];
   /** Never offered. */
   exclude?: string[];
@@ -35,8 +34,7 @@ export function SkillBoard({
   // A ticked offer keeps its place, so that the next one does not move away under the thumb.
   const [ticked, setTicked] = useState<string[]>([]);
 
-  const implied = value.flatMap((id) => catalogue().broaderSkills([id]));
-  const offers = [...new Set([...suggestions, ...implied])].filter(
+  const offers = [...new Set(suggestions)].filter(
     (id) => !exclude.includes(id) && (ticked.includes(id) || !value.includes(id)),
   );
   const canTickAny = offers.some((id) => value.length < max || value.includes(id));

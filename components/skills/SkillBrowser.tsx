@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { Icon, type IconName } from '@/components/shared/content/Icon';
@@ -8,7 +8,7 @@ import { Touchable } from '@/components/shared/controls/Touchable';
 import { scrollDefaults } from '@/components/shared/layout/scroll-defaults';
 import { Sheet } from '@/components/shared/overlays/Sheet';
 import { type Area, AREAS } from '@/domain/vocabulary';
-import { catalogue } from '@/lib/late/modules';
+import { useRecogniser } from '@/lib/features/skills/recogniser';
 import { SkillLimitNotice, type SkillSelection, SkillTicks } from './SkillTicks';
 
 const SKILLS_AT_FIRST = 12;
@@ -32,8 +32,9 @@ interface Browsing extends SkillSelection {
 function AreaSkills({ area, exclude, ...selection }: Browsing & { area: Area }): ReactElement {
   const { t } = useTranslation(['pickers', 'common']);
   const [shown, setShown] = useState(SKILLS_AT_FIRST);
-  const [skills] = useState(() => catalogue().commonSkillsInArea(area));
-  const skillIds = skills.map(({ id }) => id).filter((id) => !exclude.includes(id));
+  const recogniser = useRecogniser();
+  const skills = useMemo(() => recogniser?.commonSkillsInArea(area) ?? [], [recogniser, area]);
+  const skillIds = skills.filter((id) => !exclude.includes(id));
   return (
     <View className="gap-2 px-4 pb-3">
       <SkillTicks label={t(`common:area.${area}`)} skillIds={skillIds.slice(0, shown)} {...selection} />

@@ -7,7 +7,7 @@ import { announce } from '@/lib/device/announce';
 import { useSkillLabel } from '@/lib/features/skills/skill-label';
 import { readSkills } from '@/lib/features/skills/read-skills';
 import { useSkillReading } from '@/lib/features/skills/use-skill-reading';
-import { catalogue } from '@/lib/late/modules';
+import { loadRecogniser } from '@/lib/features/skills/recogniser';
 import { SkillBoard, type SkillBoardProps } from './SkillBoard';
 import { SkillMatches } from './SkillMatches';
 
@@ -34,8 +34,8 @@ export function SkillPicker({
 
   const isNew = (id: string): boolean => !value.includes(id) && !exclude.includes(id);
 
-  const add = (wanted?: string[]): void => {
-    const { stated, typical } = readSkills(text, catalogue());
+  const add = async (wanted?: string[]): Promise<void> => {
+    const { stated, typical } = readSkills(text, await loadRecogniser());
     const added = (wanted ?? stated).filter(isNew).slice(0, Math.max(0, max - value.length));
     if (added.length === 0 && typical.length === 0) return;
     const rest = [...stated, ...typical].filter((id) => !added.includes(id));

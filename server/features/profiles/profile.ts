@@ -7,7 +7,7 @@ import { seekerProfiles } from '@/server/db/schema/profiles';
 import { columnsExcept, only } from '@/server/db/sql';
 import { Refusal } from '@/server/errors';
 import { refreshSkillFit } from '@/server/features/applications/skill-fit';
-import { encodeSkills } from '@/server/features/skills/skill-codes';
+import { encodeHeldSkills } from '@/server/features/skills/broader-skills';
 import type { Transaction } from '@/server/transaction';
 
 export const profileFields = columnsExcept(seekerProfiles, 'skillCodes');
@@ -19,7 +19,7 @@ export async function saveProfile(
 ): Promise<SeekerProfile> {
   const values = {
     ...input,
-    skillCodes: encodeSkills(tx.ctx.skillCodes, input.skills, 'skills'),
+    skillCodes: encodeHeldSkills(tx.ctx.skillCodes, input.skills),
     updatedAt: tx.now,
   };
   const [before] = await tx.db
