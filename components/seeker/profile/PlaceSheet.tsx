@@ -13,7 +13,7 @@ import { Skeleton } from '@/components/shared/states/Skeleton';
 import type { Place } from '@/domain/geo';
 import { hasCode } from '@/lib/api/api-error';
 import { useLocateDevice, usePlacesWhileTyping } from '@/lib/features/places/places';
-import { catalogue } from '@/lib/late/modules';
+import { useRecogniser } from '@/lib/features/skills/recogniser';
 import { useErrorText } from '@/lib/translations/error-text';
 
 interface Choosing {
@@ -63,7 +63,7 @@ function PlaceSearch({ onChoose }: Choosing): ReactElement {
   const { t } = useTranslation('pickers');
   const errorText = useErrorText();
   const [text, setText] = useState('');
-  const query = catalogue().readPlaceQuery(text);
+  const query = useRecogniser()?.readPlaceQuery(text) ?? text;
   const { data: places, error, refetch } = usePlacesWhileTyping(query);
 
   const results = (): ReactElement => {
