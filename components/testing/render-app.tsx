@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, cleanup, fireEvent, renderRouter, screen, waitFor } from 'expo-router/testing-library';
+import { act, cleanupAsync, fireEvent, renderRouter, screen, waitFor } from 'expo-router/testing-library';
 import * as SplashScreen from 'expo-splash-screen';
 import { randomUUID } from 'node:crypto';
 import * as passkeys from 'react-native-passkeys';
@@ -66,7 +66,7 @@ export function tokenOf({ id, role }) {
 }
 
 afterEach(async () => {
-  cleanup();
+  await cleanupAsync();
   await act(() => jest.runOnlyPendingTimersAsync());
   await clearToken();
   useAuth.setState(useAuth.getInitialState());
@@ -119,9 +119,9 @@ export async function signInAs(user) {
 }
 
 /** Closes the app and starts it again with what the device has stored. */
-export function restartApp(path, replies) {
-  cleanup();
-  return renderApp(path, { replies });
+export async function restartApp(path, replies) {
+  await cleanupAsync();
+  return renderApp(path, { replies: { 'GET /me': fakeServer.replies['GET /me'], ...replies } });
 }
 
 export const wait = (ms) => act(() => jest.advanceTimersByTimeAsync(ms));
