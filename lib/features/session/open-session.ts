@@ -14,13 +14,11 @@ import { followOutbox } from '@/lib/features/sync/follow-outbox';
 import { catchUpWithServer, followServer } from '@/lib/features/sync/follow-server';
 import { pruneJobDetails } from '@/lib/features/sync/prune-job-details';
 import { STORED_QUERIES } from '@/lib/features/sync/stored-queries';
-import { loadLateModules } from '@/lib/late/modules';
 import { type Credentials, reportDeadSession } from '@/stores/auth';
 
 /** Waits for the device's storage, and never for the server. */
 export async function openSession(credentials: Credentials, account?: Account): Promise<Session> {
   const { id, userId, token } = credentials;
-  await loadLateModules();
   const queryClient = createQueryClient();
   const cache = await openOfflineCache(queryClient, userId, STORED_QUERIES);
   if (account) queryClient.setQueryData(ACCOUNT_KEY, account);
