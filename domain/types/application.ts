@@ -1,18 +1,15 @@
-import type {
-  ApplicationStatus,
-  DeclineReason,
-  JobTypePreference,
-  SwipeDirection,
-} from '@/domain/vocabulary';
+import type { StageFacts } from '@/domain/application-stage';
+import type { ApplicantStatus, DeclineReason, JobTypePreference, SwipeDirection } from '@/domain/vocabulary';
+import type { JobPosting } from './job';
+import type { List } from './list';
 
 /** What both sides may know of an application. */
-export interface Application {
+export interface Application extends StageFacts {
   id: string;
   seekerId: string;
   jobId: string;
   /** Null once the employer has deleted their account. */
   companyId: string | null;
-  status: ApplicationStatus;
   conversationId: string | null;
   /** When the employer first saw it. */
   seenAt: string | null;
@@ -26,7 +23,7 @@ export interface OwnApplication extends Application {
   jobTitle: string;
   companyName: string;
   logoUrl: string | null;
-  /** False once the job is deleted or taken down. */
+  /** False once the job is deleted or taken down, or the seeker has blocked its company. */
   jobViewable: boolean;
   /** The status has changed since the seeker last looked. */
   hasNews: boolean;
@@ -38,11 +35,21 @@ export interface VisibleSeeker {
   skills: string[];
   jobType: JobTypePreference;
   distanceKm: number;
+  /** Given once the job has moved: the distance may be this much shorter or longer. */
+  distanceMarginKm?: number;
 }
 
 /** Skills, job type and distance are there only while the application is pending or its chat is active. */
 export interface Applicant extends Application, Partial<VisibleSeeker> {
   firstName: string;
+}
+
+export type ApplicantTotals = Partial<Record<ApplicantStatus, number>>;
+
+/** The jobs with applicants who wait for an answer, the most urgent first. */
+export interface WaitingJobs extends List<JobPosting> {
+  /** Of all jobs, also of those beyond the end of the list. */
+  newApplicants: number;
 }
 
 export interface Swipe {

@@ -29,12 +29,19 @@ export interface Conversation {
   seekerId: string;
   employerUserId: string;
   active: boolean;
+  /** The match ended while an agreed interview lay ahead. */
+  interviewCancelled: boolean;
+  /** The user has taken the ended chat off their list. */
+  removed: boolean;
   lastMessageAt: string;
   jobId: string;
   jobTitle: string;
   counterpart: { userId: string; name: string; logoUrl: string | null; deleted: boolean };
   lastMessage: Message | null;
+  /** A cancelled interview counts as one more. */
   unreadCount: number;
+  /** The user has read the other side's messages up to this `seq`. */
+  readUpTo: number;
   /** The other side has read the user's messages up to this `seq`. */
   counterpartReadUpTo: number;
 }

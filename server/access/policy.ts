@@ -29,15 +29,22 @@ export function ownsJob(employerId: UserId): SQL {
   return sql`(${jobs.companyId} = ${companyOf(employerId)} and ${jobs.deletedAt} is null)`;
 }
 
-/** A block hides a company's jobs from a seeker, whichever of the two made it. */
-export function jobIsOpenTo(seekerId: UserId): SQL<boolean> {
-  return sql`(${jobs.status} = 'open' and not ${jobs.suspended} and ${jobs.companyId} <> all (array(
+function jobIsOutside(someBlocks: SQL): SQL {
+  return sql`${jobs.companyId} <> all (array(
     select ${companies.id} from ${blocks} join ${companies} on ${companies.ownerUserId} = ${blocks.employerUserId}
-    where ${blocks.seekerId} = ${seekerId})))`;
+    where ${someBlocks}))`;
 }
 
-export const jobIsReadableByApplicants = sql<boolean>`(${jobs.deletedAt} is null and ${jobs.status} <> 'draft'
-  and not ${jobs.takenDown} and not ${jobs.suspended})`;
+/** A block hides a company's jobs from a seeker, whichever of the two made it. */
+export function jobIsOpenTo(seekerId: UserId): SQL<boolean> {
+  return sql`(${jobs.status} = 'open' and not ${jobs.suspended} and ${jobIsOutside(eq(blocks.seekerId, seekerId))})`;
+}
+
+/** Also while it is paused or closed. Only the seeker's own block hides it, since the company's must not show. */
+export function jobIsReadableByApplicant(seekerId: UserId): SQL<boolean> {
+  return sql`(${jobs.deletedAt} is null and not ${jobs.takenDown} and not ${jobs.suspended}
+    and ${jobIsOutside(eq(blocks.blockerId, seekerId))})`;
+}
 
 function hasApplicationOf(seekerId: UserId): SQL {
   return sql`exists (select from ${applications}
@@ -45,7 +52,7 @@ function hasApplicationOf(seekerId: UserId): SQL {
 }
 
 export function jobIsReadableBy(seekerId: UserId): SQL {
-  return sql`(${jobIsOpenTo(seekerId)} or ${jobIsReadableByApplicants} and ${hasApplicationOf(seekerId)})`;
+  return sql`(${jobIsOpenTo(seekerId)} or ${jobIsReadableByApplicant(seekerId)} and ${hasApplicationOf(seekerId)})`;
 }
 
 /** What a seeker may report or block. It ignores blocks, so that the answer gives none away. */

@@ -22,7 +22,7 @@ export const notices = pgTable(
   {
     userId: userReference(),
     kind: noticeKind().notNull(),
-    /** The conversation for a message, the job for a reminder, else the application. */
+    /** The conversation for a message or an interview, the job for a reminder, else the application. */
     subjectId: uuid().notNull(),
     createdAt: instant().notNull(),
   },

@@ -1,28 +1,13 @@
 import { addMinutes } from 'date-fns/addMinutes';
-import type { ApplicationStatus, NoticeKind } from '@/domain/vocabulary';
+import { rulesOf } from '@/domain/application-stage';
 import { enqueue } from '@/server/background/queue';
 import { type Notice, notify } from '@/server/features/notifications/notify';
 import type { Transaction } from '@/server/transaction';
 import type { ChangedApplication } from './application';
 
-const NOTICE_OF_STATUS: Record<ApplicationStatus, NoticeKind | null> = {
-  pending: 'application',
-  matched: 'match',
-  declined: 'decline',
-  closed: 'job_closed',
-  withdrawn: null,
-};
-
-function noticeOf({
-  id,
-  status,
-  seekerId,
-  employerUserId,
-  jobId,
-  jobTitle,
-  conversationId,
-}: ChangedApplication): Notice[] {
-  const kind = NOTICE_OF_STATUS[status];
+function noticeOf(application: ChangedApplication): Notice[] {
+  const { id, status, seekerId, employerUserId, jobId, jobTitle, conversationId } = application;
+  const kind = rulesOf(application).notice;
   const userId = status === 'pending' ? employerUserId : seekerId;
   return kind ? [{ userId, subjectId: id, payload: { kind, jobId, jobTitle, conversationId } }] : [];
 }

@@ -1,4 +1,5 @@
 import { and, desc, eq, type SQL, sql } from 'drizzle-orm';
+import { rulesOf } from '@/domain/application-stage';
 import type { ApplicantsQuery, DeclineManyInput } from '@/domain/schemas/application';
 import type { Applicant, Application, VisibleSeeker } from '@/domain/types/application';
 import type { Page } from '@/domain/types/list';
@@ -19,7 +20,8 @@ import { requireOwnJob } from '@/server/features/jobs/postings';
 import type { Transaction } from '@/server/transaction';
 import { showChanges } from './announce';
 import { applicationFields, changedApplicationFields, isUnseenApplicant } from './application';
-import { settle } from './settle';
+import { resolvePending } from './decide';
+import { shownFirstName } from './stage';
 
 const ORDERS: Record<ApplicantSort, Keyset> = {
   fit: keyset(applications.fitRank, applications.id),
@@ -28,10 +30,13 @@ const ORDERS: Record<ApplicantSort, Keyset> = {
 };
 
 const visibleSeekerFields = {
-  firstName: seekerProfiles.firstName,
+  firstName: shownFirstName,
   skills: seekerProfiles.skills,
   jobType: seekerProfiles.jobType,
   distanceKm: sql<number>`${applications.distanceKm}`,
+  distanceMarginKm: sql`coalesce(${applications.distanceMarginKm}, 0)`.mapWith(
+    (km: number) => km || undefined,
+  ),
 };
 
 export async function listApplicants(
@@ -46,7 +51,6 @@ export async function listApplicants(
     .select({
       ...applicationFields,
       seeker: visibleSeekerFields,
-      visible: applicationShowsProfile,
       cursor: paging.cursor,
     })
     .from(applications)
@@ -63,9 +67,9 @@ export async function listApplicants(
     .orderBy(...paging.order)
     .limit(paging.limit);
   return toPage(
-    rows.map(({ seeker, visible, ...application }) => ({
+    rows.map(({ seeker, ...application }) => ({
       ...application,
-      ...(visible ? seeker : { firstName: seeker.firstName }),
+      ...(rulesOf(application).ongoing ? seeker : { firstName: seeker.firstName }),
     })),
   );
 }
@@ -124,7 +128,7 @@ export async function declineMany(
   { applicationIds, reason }: DeclineManyInput,
 ): Promise<Application[]> {
   const which = await ownApplicants(tx, employerId, jobId, applicationIds);
-  await settle(tx, which, { status: 'declined', declineReason: reason });
+  await resolvePending(tx, which, { status: 'declined', declineReason: reason });
   return tx.db
     .select(applicationFields)
     .from(applications)

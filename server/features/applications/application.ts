@@ -4,7 +4,7 @@ import { applications } from '@/server/db/schema/applications';
 import { conversations } from '@/server/db/schema/chat';
 import { jobs } from '@/server/db/schema/jobs';
 import { companies } from '@/server/db/schema/profiles';
-import { subquery } from '@/server/db/sql';
+import { ofItsChat, ofItsCompany, ofItsJob, stageFacts } from './stage';
 
 export const isPending = sql`${applications.status} = 'pending'`;
 export const isUnseenApplicant = sql`(${isPending} and ${applications.seenAt} is null)`;
@@ -14,10 +14,8 @@ export const applicationFields = {
   seekerId: applications.seekerId,
   jobId: applications.jobId,
   companyId: applications.companyId,
-  status: applications.status,
-  conversationId: subquery<string | null>(
-    sql`select ${conversations.id} from ${conversations} where ${conversations.applicationId} = ${applications.id}`,
-  ),
+  ...stageFacts,
+  conversationId: ofItsChat<string | null>(conversations.id),
   seenAt: applications.seenAt,
   declineReason: applications.declineReason,
   createdAt: applications.createdAt,
@@ -32,8 +30,6 @@ export interface ChangedApplication extends Application {
 
 export const changedApplicationFields = {
   ...applicationFields,
-  employerUserId: subquery<string>(
-    sql`select ${companies.ownerUserId} from ${companies} where ${companies.id} = ${applications.companyId}`,
-  ),
-  jobTitle: subquery<string>(sql`select ${jobs.title} from ${jobs} where ${jobs.id} = ${applications.jobId}`),
+  employerUserId: ofItsCompany<string>(companies.ownerUserId),
+  jobTitle: ofItsJob<string>(jobs.title),
 };

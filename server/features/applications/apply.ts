@@ -37,7 +37,16 @@ export async function apply(tx: Transaction, { seekerId, home, jobId }: Applying
   const coarseKm = Math.round(distanceKm(snapToGrid(home), position));
   const created = await db
     .insert(applications)
-    .values({ ...match, seekerId, jobId, distanceKm: coarseKm, createdAt: now, updatedAt: now })
+    .values({
+      ...match,
+      seekerId,
+      jobId,
+      distanceKm: coarseKm,
+      distanceMarginKm: 0,
+      measured: { ...position, km: coarseKm },
+      createdAt: now,
+      updatedAt: now,
+    })
     .onConflictDoNothing()
     .returning(changedApplicationFields);
   await announceStatus(tx, created);

@@ -1,8 +1,7 @@
 import { and, eq, sql } from 'drizzle-orm';
 import type { OwnApplication } from '@/domain/types/application';
 import type { Page } from '@/domain/types/list';
-import { DELETED_USER } from '@/domain/vocabulary';
-import { jobIsReadableByApplicants } from '@/server/access/policy';
+import { jobIsReadableByApplicant } from '@/server/access/policy';
 import type { Db } from '@/server/db/client';
 import { keyset, toPage } from '@/server/db/paging';
 import { applications } from '@/server/db/schema/applications';
@@ -10,6 +9,7 @@ import { jobs } from '@/server/db/schema/jobs';
 import { companies } from '@/server/db/schema/profiles';
 import type { Transaction } from '@/server/transaction';
 import { applicationFields } from './application';
+import { shownCompanyName, shownJobTitle, shownLogoUrl } from './stage';
 
 const latestChangeFirst = keyset(applications.updatedAt, applications.id);
 
@@ -24,10 +24,10 @@ export async function listOwnApplications(
         ...applicationFields,
         score: applications.score,
         hasNews: applications.hasNews,
-        jobTitle: jobs.title,
-        jobViewable: jobIsReadableByApplicants,
-        companyName: sql<string>`coalesce(${companies.name}, ${DELETED_USER})`,
-        logoUrl: companies.logoUrl,
+        jobTitle: shownJobTitle,
+        jobViewable: jobIsReadableByApplicant(seekerId),
+        companyName: shownCompanyName,
+        logoUrl: shownLogoUrl,
         cursor: latestChangeFirst.cursor,
       })
       .from(applications)

@@ -3,6 +3,7 @@ import { describe, expect, test } from 'vitest';
 import { snapToGrid } from '@/domain/geo';
 import { allDelivered } from '@/server/testing/events';
 import {
+  aCompany,
   aProfile,
   applyTo,
   LEIPZIG,
@@ -128,13 +129,38 @@ describe("the employer's distance", () => {
     expect(applicants.map(({ distanceKm }) => distanceKm)).toEqual([10, 10, 10]);
   });
 
-  test('stays as it was on applying, wherever the job or the seeker moves', async () => {
+  test('stays as it was on applying when the seeker moves', async () => {
     const { seeker, employer, job } = await newApplication(server, { profile: cell, job: northOf(cell, 7) });
-    await employer.ok(`PATCH /jobs/${job.id}`, northOf(cell, 20));
     await seeker.ok('PUT /me/profile', aProfile(northOf(cell, -30)));
     await applyTo(seeker, job);
 
     expect(await employer.ok(`GET /seekers/${seeker.id}`)).toMatchObject({ distanceKm: 7 });
     expect(await employer.items(`/jobs/${job.id}/applicants`)).toMatchObject([{ distanceKm: 7 }]);
+  });
+
+  test('becomes a range when the job moves, which is the same in whichever direction a home lies', async () => {
+    const employer = await newEmployer(server);
+    const job = await postJob(employer, cell);
+    for (const km of [4, -4]) await applyTo(await newSeeker(server, northOf(cell, km)), job);
+    const distances = async () =>
+      (await employer.items(`/jobs/${job.id}/applicants?sort=distance`)).map(
+        ({ distanceKm, distanceMarginKm = 0 }) => `${distanceKm} ± ${distanceMarginKm}`,
+      );
+
+    await employer.ok(`PATCH /jobs/${job.id}`, northOf(cell, 100));
+    await applyTo(await newSeeker(server, northOf(cell, 120)), job);
+    expect(await distances()).toEqual(['20 ± 0', '100 ± 4', '100 ± 4']);
+
+    await employer.ok(`PATCH /jobs/${job.id}`, cell);
+    expect(await distances()).toEqual(['4 ± 0', '4 ± 0', '100 ± 20']);
+  });
+
+  test('follows a job that moves with its company', async () => {
+    const { seeker, employer } = await newApplication(server, { profile: northOf(cell, 4), company: cell });
+    await employer.ok('PUT /me/company', aCompany(northOf(cell, 100)));
+    expect(await employer.ok(`GET /seekers/${seeker.id}`)).toMatchObject({
+      distanceKm: 100,
+      distanceMarginKm: 4,
+    });
   });
 });

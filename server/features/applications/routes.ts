@@ -8,8 +8,9 @@ import { pageQuerySchema } from '@/domain/schemas/paging';
 import { type Route, route } from '@/server/http/route';
 import { transactAs } from '@/server/transaction';
 import { declineMany, listApplicants, markApplicantsSeen, readSeeker } from './applicants';
+import { decide } from './decide';
+import { countApplicants, listWaitingJobs } from './overview';
 import { listOwnApplications, markNewsSeen } from './own-applications';
-import { decide } from './settle';
 
 export const applicationRoutes: Route[] = [
   route('GET /applications', { for: 'seeker', query: pageQuerySchema }, ({ ctx, user, query }) =>
@@ -40,6 +41,12 @@ export const applicationRoutes: Route[] = [
     { for: 'employer', query: applicantsQuerySchema },
     ({ ctx, user, id, query }) => listApplicants(ctx.db, user.id, id, query),
   ),
+
+  route('GET /jobs/:id/applicants/totals', { for: 'employer' }, ({ ctx, user, id }) =>
+    countApplicants(ctx.db, user.id, id),
+  ),
+
+  route('GET /me/waiting-jobs', { for: 'employer' }, ({ ctx, user }) => listWaitingJobs(ctx.db, user)),
 
   route(
     'POST /jobs/:id/applicants/seen',

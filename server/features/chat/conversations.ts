@@ -1,7 +1,7 @@
-import { and, eq, type SQL, sql } from 'drizzle-orm';
+import { and, eq, not, type SQL, sql } from 'drizzle-orm';
 import type { Conversation } from '@/domain/types/chat';
 import type { Page } from '@/domain/types/list';
-import { DELETED_USER, OTHER_ROLE, type Role } from '@/domain/vocabulary';
+import { OTHER_ROLE, type Role } from '@/domain/vocabulary';
 import { isPartyToConversation, orForbidden } from '@/server/access/policy';
 import type { Actor } from '@/server/access/sessions';
 import type { Db } from '@/server/db/client';
@@ -10,8 +10,12 @@ import { applications } from '@/server/db/schema/applications';
 import { conversations, messages } from '@/server/db/schema/chat';
 import { jobs } from '@/server/db/schema/jobs';
 import { companies, seekerProfiles } from '@/server/db/schema/profiles';
-import { isAnyOf } from '@/server/db/sql';
-import { CONCEALED } from '@/server/features/applications/skill-fit';
+import {
+  shownCompanyName,
+  shownFirstName,
+  shownJobTitle,
+  shownLogoUrl,
+} from '@/server/features/applications/stage';
 import type { Transaction } from '@/server/transaction';
 
 const latestFirst = keyset(conversations.lastMessageAt, conversations.id);
@@ -21,15 +25,15 @@ const PARTIES = {
     userId: conversations.seekerId,
     table: seekerProfiles,
     owner: seekerProfiles.userId,
-    name: seekerProfiles.firstName,
-    logoUrl: sql`null`,
+    name: shownFirstName,
+    logoUrl: sql<string | null>`null`,
   },
   employer: {
     userId: conversations.employerUserId,
     table: companies,
     owner: companies.ownerUserId,
-    name: companies.name,
-    logoUrl: companies.logoUrl,
+    name: shownCompanyName,
+    logoUrl: shownLogoUrl,
   },
 };
 
@@ -47,22 +51,26 @@ async function findConversations(db: Db, user: Actor, which: SQL | undefined): P
         seekerId: conversations.seekerId,
         employerUserId: conversations.employerUserId,
         active: conversations.active,
+        interviewCancelled: conversations.interviewCancelled,
+        removed: conversations[`${user.role}Removed`],
         lastMessageAt: conversations.lastMessageAt,
         jobId: conversations.jobId,
-        jobTitle: jobs.title,
+        jobTitle: shownJobTitle,
         counterpart: {
           userId: sql<string>`${other.userId}`,
-          name: sql<string>`coalesce(${other.name}, ${DELETED_USER})`,
-          logoUrl: sql<string | null>`${other.logoUrl}`,
+          name: other.name,
+          logoUrl: other.logoUrl,
           deleted: sql<boolean>`${other.owner} is null`,
         },
         lastMessage: messages,
         unreadCount: conversations[`${user.role}Unread`],
+        readUpTo: conversations[`${user.role}ReadUpTo`],
         counterpartReadUpTo: conversations[`${OTHER_ROLE[user.role]}ReadUpTo`],
         cursor: latestFirst.cursor,
       })
       .from(conversations)
       .innerJoin(jobs, eq(jobs.id, conversations.jobId))
+      .leftJoin(applications, eq(applications.id, conversations.applicationId))
       .leftJoin(
         messages,
         and(eq(messages.conversationId, conversations.id), eq(messages.seq, conversations.lastSeq)),
@@ -74,20 +82,31 @@ async function findConversations(db: Db, user: Actor, which: SQL | undefined): P
   );
 }
 
+/** With those that the user has removed. */
 export function listConversations(db: Db, user: Actor, cursor?: string): Promise<Page<Conversation>> {
   return findConversations(db, user, latestFirst.after(cursor));
+}
+
+export function listKeptConversations(db: Db, user: Actor, cursor?: string): Promise<Page<Conversation>> {
+  return findConversations(
+    db,
+    user,
+    and(not(conversations[`${user.role}Removed`]), latestFirst.after(cursor)),
+  );
 }
 
 export async function readConversation(db: Db, user: Actor, id: string): Promise<Conversation> {
   return orForbidden((await findConversations(db, user, eq(conversations.id, id))).items);
 }
 
-/** Tells both sides again where a chat had ended before, so that they also learn of a deletion. */
-export async function endConversations({ db, emit }: Transaction, which: SQL): Promise<void> {
-  const ended = await db.update(conversations).set({ active: false }).where(which).returning();
-  const applicationIds = ended.flatMap(({ applicationId }) => applicationId ?? []);
-  await db.update(applications).set(CONCEALED).where(isAnyOf(applications.id, applicationIds));
-  for (const { id, seekerId, employerUserId } of ended) {
-    emit([seekerId, employerUserId], 'conversation:ended', { conversationId: id });
-  }
+/** Takes an ended chat off the user's own list. Its messages stay, for the other side and for a report. */
+export async function removeConversation({ db, emit }: Transaction, user: Actor, id: string): Promise<void> {
+  orForbidden(
+    await db
+      .update(conversations)
+      .set({ [`${user.role}Removed`]: true, [`${user.role}Unread`]: 0 })
+      .where(and(isOwnConversation(user, id), not(conversations.active)))
+      .returning({ id: conversations.id }),
+  );
+  emit([user.id], 'conversation:ended', { conversationId: id });
 }

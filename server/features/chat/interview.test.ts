@@ -26,6 +26,7 @@ async function newChat(fields?) {
 async function calendarEvent(user, message) {
   const { headers, body } = await user.call(`GET /messages/${message.id}/calendar`);
   expect(headers.get('content-type')).toBe('text/calendar; charset=utf-8');
+  for (const line of body.toString().split('\r\n')) expect(Buffer.byteLength(line)).toBeLessThanOrEqual(75);
   const events = new ICAL.Component(ICAL.parse(body.toString())).getAllSubcomponents();
   expect(events).toHaveLength(1);
   return new ICAL.Event(events[0]);
@@ -140,6 +141,23 @@ describe('the calendar file', () => {
     expect(event.description).toBe(title);
     expect(event.location).toBe(place.replace(/\s+/g, ' '));
     expect((await calendarEvent(employer, message)).summary).toBe('Interview: Mira');
+  });
+
+  test('cancels the same event once another time is agreed or the match ends', async () => {
+    const { seeker, employer, propose, choose } = await newChat();
+    const stateOf = async ({ message }) => {
+      const { uid, sequence, component } = await calendarEvent(seeker, message);
+      return [uid.split('@')[0] === message.id, sequence, component.getFirstPropertyValue('status')];
+    };
+    await propose([MORNING]);
+    const first = await choose(1, MORNING);
+    await propose([NOON]);
+    const second = await choose(3, NOON);
+    expect(await stateOf(first)).toEqual([true, 1, 'CANCELLED']);
+    expect(await stateOf(second)).toEqual([true, 0, 'CONFIRMED']);
+
+    await employer.ok(`POST /conversations/${second.message.conversationId}/end`);
+    expect(await stateOf(second)).toEqual([true, 1, 'CANCELLED']);
   });
 
   test('exists for an agreed time only, and for the two sides only', async () => {

@@ -1,13 +1,19 @@
 import { isAfter } from 'date-fns/isAfter';
-import { and, desc, eq, isNotNull } from 'drizzle-orm';
+import { and, desc, eq, isNotNull, sql } from 'drizzle-orm';
 import type { InterviewProposal, MessageInput } from '@/domain/schemas/chat';
 import type { InterviewStep } from '@/domain/types/chat';
 import type { Actor } from '@/server/access/sessions';
 import type { Db } from '@/server/db/client';
-import { messages } from '@/server/db/schema/chat';
+import { conversations, messages } from '@/server/db/schema/chat';
+import { subquery } from '@/server/db/sql';
 import { Refusal } from '@/server/errors';
 import { invalidInput } from '@/server/validate';
 import type { Transaction } from '@/server/transaction';
+
+/** For a row of conversations: the time that was agreed last, if any. */
+export const agreedTime = subquery(sql`select (${messages.interview} ->> 'time')::timestamptz from ${messages}
+  where ${messages.conversationId} = ${conversations.id} and ${messages.interview} ->> 'step' = 'choice'
+  order by ${messages.seq} desc limit 1`);
 
 const inUtc = (time: string): string => new Date(time).toISOString();
 

@@ -16,8 +16,10 @@ export async function markRead(
   const conversation = orForbidden(await lockConversation(db, reader, conversationId));
   const readUpTo = `${reader.role}ReadUpTo` as const;
   const unread = `${reader.role}Unread` as const;
-  const upTo = Math.min(mark.upTo, conversation.lastSeq);
-  if (upTo <= conversation[readUpTo]) return conversation[readUpTo];
+  const upTo = Math.max(Math.min(mark.upTo, conversation.lastSeq), conversation[readUpTo]);
+  // A cancelled interview is unread without being a message.
+  const readsToTheEnd = upTo === conversation.lastSeq && conversation[unread] > 0;
+  if (upTo === conversation[readUpTo] && !readsToTheEnd) return upTo;
 
   const { rowCount } = await db
     .update(messages)
@@ -29,9 +31,10 @@ export async function markRead(
         ne(messages.senderId, reader.id),
       ),
     );
+  const left = readsToTheEnd ? 0 : Math.max(0, conversation[unread] - (rowCount ?? 0));
   await db
     .update(conversations)
-    .set({ [readUpTo]: upTo, [unread]: conversation[unread] - (rowCount ?? 0) })
+    .set({ [readUpTo]: upTo, [unread]: left })
     .where(eq(conversations.id, conversationId));
   emit([conversation.seekerId, conversation.employerUserId], 'message:read', {
     conversationId,

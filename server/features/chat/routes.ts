@@ -1,17 +1,23 @@
 import { messageSchema, messagesQuerySchema, readMarkSchema } from '@/domain/schemas/chat';
 import { pageQuerySchema } from '@/domain/schemas/paging';
+import { endMatches } from '@/server/features/applications/endings';
 import { FileReply, type Route, route } from '@/server/http/route';
 import { type SocketEvent, socketEvent } from '@/server/realtime/socket-event';
 import { transact, transactAs } from '@/server/transaction';
 import { interviewCalendar } from './calendar';
-import { endConversations, isOwnConversation, listConversations, readConversation } from './conversations';
+import {
+  isOwnConversation,
+  listKeptConversations,
+  readConversation,
+  removeConversation,
+} from './conversations';
 import { listMessages } from './history';
 import { markRead } from './mark-read';
 import { sendMessage } from './send-message';
 
 export const chatRoutes: Route[] = [
   route('GET /conversations', { for: 'signed-in', query: pageQuerySchema }, ({ ctx, user, query }) =>
-    listConversations(ctx.db, user, query.cursor),
+    listKeptConversations(ctx.db, user, query.cursor),
   ),
 
   route('GET /conversations/:id', { for: 'signed-in' }, ({ ctx, user, id }) =>
@@ -20,9 +26,13 @@ export const chatRoutes: Route[] = [
 
   route('POST /conversations/:id/end', { for: 'signed-in' }, ({ ctx, user, id }) =>
     transactAs(ctx, user, async (tx) => {
-      await endConversations(tx, isOwnConversation(user, id));
+      await endMatches(tx, user, 'end_match', isOwnConversation(user, id));
       return readConversation(tx.db, user, id);
     }),
+  ),
+
+  route('DELETE /conversations/:id', { for: 'signed-in' }, ({ ctx, user, id }) =>
+    transactAs(ctx, user, (tx) => removeConversation(tx, user, id)),
   ),
 
   route(

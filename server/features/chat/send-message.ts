@@ -12,7 +12,7 @@ import { Refusal } from '@/server/errors';
 import { notify } from '@/server/features/notifications/notify';
 import type { Transaction } from '@/server/transaction';
 import { checkInterviewStep } from './interview';
-import { lockConversation } from './lock-conversation';
+import { lockConversation, userOnSide } from './lock-conversation';
 
 const firstTry = prepared((db) =>
   db
@@ -72,7 +72,7 @@ export async function sendMessage(tx: Transaction, sender: Actor, input: Message
 
   const { seekerId, employerUserId, jobId, jobTitle } = conversation;
   tx.emit([seekerId, employerUserId], 'message:new', message);
-  const userId = sender.role === 'seeker' ? employerUserId : seekerId;
+  const userId = userOnSide(conversation, OTHER_ROLE[sender.role]);
   await notify(tx, [
     { userId, subjectId: conversationId, payload: { kind: 'message', jobId, jobTitle, conversationId } },
   ]);

@@ -8,11 +8,15 @@ const server = testServer();
 
 async function companyWith(count) {
   const [employer, seeker] = await Promise.all([newEmployer(server), newSeeker(server)]);
-  const jobs = await Promise.all(Array.from({ length: count }, () => postJob(employer)));
+  const jobs = await Promise.all(
+    Array.from({ length: count }, (_, index) => postJob(employer, { title: `Job ${index}` })),
+  );
   const waiting = await Promise.all(jobs.map((job) => applyTo(seeker, job)));
   return {
     receiveOneMore: async () => applyTo(seeker, await postJob(employer)),
     closeAll: () => Promise.all(jobs.map(({ id }) => employer.ok(`PATCH /jobs/${id}`, { status: 'closed' }))),
+    withdraw: (withdrawals) =>
+      Promise.all(waiting.splice(0, withdrawals).map((id) => seeker.ok(`POST /applications/${id}/withdraw`))),
     answer: (answers) =>
       Promise.all(
         waiting
@@ -54,6 +58,18 @@ test('a few quick answers do not hide the unanswered, who make a company slow as
   server.advance({ days: 8 });
   await rateWaitingCompanies(server.ctx);
   expect(await company.shownSpeed()).toBe('slow');
+});
+
+test('quick withdrawals count neither for nor against a company', async () => {
+  const [quick, slow] = [await companyWith(11), await companyWith(11)];
+  await quick.withdraw(6);
+  await slow.withdraw(6);
+  await quick.answer(5);
+  expect(await quick.shownSpeed()).toBe('day');
+
+  server.advance({ days: 8 });
+  await slow.withdraw(5);
+  expect(await slow.shownSpeed()).toBe('slow');
 });
 
 test('closing a job is no answer', async () => {

@@ -8,20 +8,27 @@ import { companies } from '@/server/db/schema/profiles';
 interface Wait {
   days: number;
   answered: boolean;
+  withdrawn: boolean;
 }
 
 const MIN_APPLICATIONS = 5;
 const RECENT_APPLICATIONS = 50;
 const DAYS_TO_ANSWER = { day: 1, three_days: 3, week: 7 } as const;
 
-/** "Usually" is more than half of all, the unanswered among them. Null while it is too early to tell. */
+/** More than half of those that gave the company this many days, the unanswered among them. */
+function usually(waits: Wait[], days: number, holds: (wait: Wait) => boolean): boolean {
+  const counted = waits.filter((wait) => !wait.withdrawn || wait.days > days);
+  return counted.length >= MIN_APPLICATIONS && counted.filter(holds).length > counted.length / 2;
+}
+
+/** Null while it is too early to tell. */
 function usualSpeed(waits: Wait[]): ReplySpeed | null {
-  if (waits.length < MIN_APPLICATIONS) return null;
-  const usually = (holds: (wait: Wait) => boolean): boolean => waits.filter(holds).length > waits.length / 2;
   for (const speed of ['day', 'three_days', 'week'] as const) {
-    if (usually(({ answered, days }) => answered && days <= DAYS_TO_ANSWER[speed])) return speed;
+    const limit = DAYS_TO_ANSWER[speed];
+    if (usually(waits, limit, ({ answered, days }) => answered && days <= limit)) return speed;
   }
-  return usually(({ days }) => days <= DAYS_TO_ANSWER.week) ? null : 'slow';
+  const { week } = DAYS_TO_ANSWER;
+  return usually(waits, week, ({ days }) => days > week) ? 'slow' : null;
 }
 
 export async function rateReplySpeed(
@@ -41,6 +48,7 @@ export async function rateReplySpeed(
   const replySpeed = usualSpeed(
     recent.map(({ status, createdAt, updatedAt }) => ({
       answered: status === 'matched' || status === 'declined',
+      withdrawn: status === 'withdrawn',
       days: differenceInMinutes(status === 'pending' ? clock() : updatedAt, createdAt) / (24 * 60),
     })),
   );

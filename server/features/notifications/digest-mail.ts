@@ -24,7 +24,8 @@ const TEXTS: Record<Locale, Texts> = {
       reminder: (count) => `${count} ${count === 1 ? 'Person wartet' : 'Personen warten'} auf deine Antwort`,
       match: () => 'Du hast ein Match',
       decline: () => 'Antwort auf deine Bewerbung',
-      job_closed: () => 'Job geschlossen',
+      job_closed: () => 'Deine Bewerbung ist beendet',
+      interview_cancelled: () => 'Gespräch abgesagt',
       message: (count) => (count === 1 ? 'Neue Nachricht' : `${count} neue Nachrichten`),
     },
   },
@@ -38,7 +39,8 @@ const TEXTS: Record<Locale, Texts> = {
       reminder: (count) => `${count} ${count === 1 ? 'person is' : 'people are'} waiting for your answer`,
       match: () => 'You have a match',
       decline: () => 'An answer to your application',
-      job_closed: () => 'Job closed',
+      job_closed: () => 'Your application has ended',
+      interview_cancelled: () => 'Interview cancelled',
       message: (count) => (count === 1 ? 'New message' : `${count} new messages`),
     },
   },
@@ -54,13 +56,17 @@ function merge(unseen: Unseen[]): Unseen[] {
   return [...lines.values()];
 }
 
+/** It leads the mail and is its subject, or somebody would travel in vain. */
+const isUrgent = ({ kind }: Unseen): boolean => kind === 'interview_cancelled';
+
 export function digestLetter(
   unseen: Unseen[],
   locale: Locale,
   urls: { app: string; unsubscribe: string },
 ): Letter {
   const texts = TEXTS[locale];
-  const links = merge(unseen).map((notice) => ({
+  const notices = merge(unseen).sort((a, b) => Number(isUrgent(b)) - Number(isUrgent(a)));
+  const links = notices.map((notice) => ({
     label: `${texts.line[notice.kind](notice.count)}: ${notice.jobTitle}`,
     url: urls.app + noticePath(notice),
   }));
@@ -68,7 +74,7 @@ export function digestLetter(
   const more = links.length > MAX_LINES ? [{ label: texts.more, url: urls.app }] : [];
   return {
     locale,
-    subject: first && !second ? first.label : texts.subject,
+    subject: first && (!second || notices.some(isUrgent)) ? first.label : texts.subject,
     blocks: [texts.intro, ...links.slice(0, MAX_LINES), ...more],
     footerLink: { label: texts.unsubscribe, url: urls.unsubscribe },
   };

@@ -47,7 +47,7 @@ describe('the mail of unseen things', () => {
 
     const [{ text, html }] = mailsTo(seeker);
     expect(text).toContain(`Du hast ein Match: Warehouse worker\nhttp://localhost/chat/${conversationId}`);
-    expect(text).toContain('Job geschlossen: Driver\nhttp://localhost/seeker/applications');
+    expect(text).toContain('Deine Bewerbung ist beendet: Driver\nhttp://localhost/seeker/applications');
     expect(html).toContain('Antwort auf deine Bewerbung: Packer &lt;b&gt;&amp; Co&lt;/b&gt;');
   });
 
@@ -119,6 +119,19 @@ describe('the mail of unseen things', () => {
     server.mail.failing = false;
     await after(1);
     expect(subjectsTo(employer)).toEqual(['New application: Warehouse worker']);
+  });
+
+  test('is tried once, and not queued afresh, when SMTP refuses the address for good', async () => {
+    const { employer } = await newApplication(server);
+    server.mail.unknownAddresses.add(employer.email);
+    await after(3);
+    await queueMissingDigests(server.ctx);
+    await after(60);
+
+    expect(server.mail.refused.filter(({ to }) => to === employer.email)).toHaveLength(1);
+    expect(
+      await server.rows('select from graphile_worker.jobs where key like $1', [`%${employer.id}`]),
+    ).toEqual([]);
   });
 
   test('goes out even if the queue lost its job', async () => {

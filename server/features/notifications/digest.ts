@@ -12,6 +12,7 @@ import { conversations } from '@/server/db/schema/chat';
 import { notices } from '@/server/db/schema/notifications';
 import { isAnyOf } from '@/server/db/sql';
 import { layOut } from '@/server/mail/layout';
+import { sendQueuedMail } from '@/server/mail/send-queued-mail';
 import { transact, type Transaction } from '@/server/transaction';
 import { digestLetter } from './digest-mail';
 import { MINUTES_UNTIL_MAIL, wantsNotice } from './notify';
@@ -19,7 +20,7 @@ import { findUnseen, type Unseen } from './unseen';
 import { unsubscribeUrls } from './unsubscribe';
 
 const MINUTES_BETWEEN_MAILS = 15;
-// Ends the retries for an address that takes no mail.
+// Ends the retries for an address that keeps putting mail off.
 const DAYS_WORTH_MAILING = 7;
 
 type NoticeKey = Pick<Unseen, 'kind' | 'subjectId'>;
@@ -102,11 +103,11 @@ export async function mailDigest(ctx: Context, { userId }: { userId: string }): 
   const digest = await transact(ctx, (tx) => claimDigest(tx, userId));
   if (!digest) return;
 
-  const { config, db, mailer } = ctx;
+  const { config, db } = ctx;
   const { page, oneClick } = unsubscribeUrls(ctx, userId);
   const letter = digestLetter(digest.unseen, digest.locale, { app: config.publicUrl, unsubscribe: page });
   try {
-    await mailer.send({
+    await sendQueuedMail(ctx, {
       to: digest.to,
       oneClickUnsubscribeUrl: oneClick,
       ...layOut(letter, config.operator),

@@ -13,7 +13,7 @@ export const MINUTES_UNTIL_MAIL = 3;
 
 export interface Notice {
   userId: string;
-  /** The conversation for a message, the job for a reminder, else the application. */
+  /** The conversation for a message or an interview, the job for a reminder, else the application. */
   subjectId: string;
   payload: PushPayload;
 }

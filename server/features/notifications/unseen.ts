@@ -7,6 +7,7 @@ import { conversations, messages } from '@/server/db/schema/chat';
 import { jobs } from '@/server/db/schema/jobs';
 import { notices } from '@/server/db/schema/notifications';
 import { isPending, isUnseenApplicant } from '@/server/features/applications/application';
+import { shownJobTitle } from '@/server/features/applications/stage';
 
 export interface Unseen extends PushPayload {
   subjectId: string;
@@ -20,9 +21,9 @@ const noticeFields = {
   subjectId: notices.subjectId,
   since: notices.createdAt,
   jobId: jobs.id,
-  jobTitle: jobs.title,
+  jobTitle: shownJobTitle,
 };
-const perNotice = [notices.userId, notices.kind, notices.subjectId, jobs.id];
+const perNotice = [notices.userId, notices.kind, notices.subjectId, jobs.id, applications.keptJobTitle];
 
 /** A seeker who has read or written in the chat knows of the match without a look at their applications. */
 const isUnseenAnswer = sql`${applications.hasNews} and coalesce(${conversations.seekerReadUpTo} = 0
@@ -60,10 +61,13 @@ function unreadMessages(db: Db, user: Actor): Promise<Unseen[]> {
     .from(notices)
     .innerJoin(conversations, eq(conversations.id, notices.subjectId))
     .innerJoin(jobs, eq(jobs.id, conversations.jobId))
+    .leftJoin(applications, eq(applications.id, conversations.applicationId))
     .innerJoin(messages, eq(messages.conversationId, conversations.id))
     .where(
       and(
         eq(notices.userId, user.id),
+        eq(notices.kind, 'message'),
+        gt(conversations[`${user.role}Unread`], sql`${conversations.interviewCancelled}::int`),
         gt(messages.seq, conversations[`${user.role}ReadUpTo`]),
         ne(messages.senderId, user.id),
         not(messages.erased),
@@ -72,12 +76,29 @@ function unreadMessages(db: Db, user: Actor): Promise<Unseen[]> {
     .groupBy(...perNotice, conversations.id);
 }
 
+function unseenCancellations(db: Db, user: Actor): Promise<Unseen[]> {
+  return db
+    .select({ ...noticeFields, conversationId: conversations.id, count: sql<number>`1` })
+    .from(notices)
+    .innerJoin(conversations, eq(conversations.id, notices.subjectId))
+    .innerJoin(jobs, eq(jobs.id, conversations.jobId))
+    .leftJoin(applications, eq(applications.id, conversations.applicationId))
+    .where(
+      and(
+        eq(notices.userId, user.id),
+        eq(notices.kind, 'interview_cancelled'),
+        gt(conversations[`${user.role}Unread`], 0),
+      ),
+    );
+}
+
 /** Those of a user's notices that the state of things shows to be unseen, oldest first. */
 export async function findUnseen(db: Db, user: Actor): Promise<Unseen[]> {
   const unseen = [
     ...(await unseenStatuses(db, user)),
     ...(await unansweredReminders(db, user)),
     ...(await unreadMessages(db, user)),
+    ...(await unseenCancellations(db, user)),
   ];
   return unseen.sort((a, b) => Date.parse(a.since) - Date.parse(b.since));
 }

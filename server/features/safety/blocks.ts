@@ -3,18 +3,15 @@ import type { Subject } from '@/domain/schemas/safety';
 import type { Block } from '@/domain/types/account';
 import type { Page } from '@/domain/types/list';
 import { DELETED_USER } from '@/domain/vocabulary';
-import { isPartyToApplication, orForbidden } from '@/server/access/policy';
+import { orForbidden } from '@/server/access/policy';
 import type { Actor } from '@/server/access/sessions';
 import type { Db } from '@/server/db/client';
 import { keyset, toPage } from '@/server/db/paging';
-import { applications } from '@/server/db/schema/applications';
-import { conversations } from '@/server/db/schema/chat';
 import { companies, seekerProfiles } from '@/server/db/schema/profiles';
 import { blocks } from '@/server/db/schema/safety';
 import { only } from '@/server/db/sql';
 import { lockCaller } from '@/server/features/account/lock-users';
-import { settle } from '@/server/features/applications/settle';
-import { endConversations } from '@/server/features/chat/conversations';
+import { breakOff } from '@/server/features/applications/endings';
 import type { Transaction } from '@/server/transaction';
 import { isBetween, pairOf } from './pair';
 import { targetOf } from './subject';
@@ -22,18 +19,15 @@ import { targetOf } from './subject';
 const newestFirst = keyset(blocks.createdAt, blocks.id);
 
 async function findBlocks(db: Db, user: Actor, which: SQL | undefined): Promise<Page<Block>> {
-  const name = user.role === 'seeker' ? companies.name : seekerProfiles.firstName;
   return toPage(
     await db
       .select({
         id: blocks.id,
-        name: sql<string>`coalesce(${name}, ${DELETED_USER})`,
+        name: blocks.name,
         createdAt: blocks.createdAt,
         cursor: newestFirst.cursor,
       })
       .from(blocks)
-      .leftJoin(companies, eq(companies.ownerUserId, blocks.employerUserId))
-      .leftJoin(seekerProfiles, eq(seekerProfiles.userId, blocks.seekerId))
       .where(and(eq(blocks.blockerId, user.id), which))
       .orderBy(...newestFirst.order)
       .limit(newestFirst.limit),
@@ -49,6 +43,13 @@ function refreshLists({ emit }: Transaction, blocker: Actor): void {
   emit([blocker.id], 'data:stale', { topic: 'applications' });
 }
 
+function nameOf(userId: string): SQL<string> {
+  return sql`coalesce(
+    (select ${companies.name} from ${companies} where ${companies.ownerUserId} = ${userId}),
+    (select ${seekerProfiles.firstName} from ${seekerProfiles} where ${seekerProfiles.userId} = ${userId}),
+    ${DELETED_USER})`;
+}
+
 /** The other side sees what it would see anyway: an ended chat, a withdrawal or a refusal. */
 export async function block(tx: Transaction, user: Actor, subject: Subject): Promise<Block> {
   const { db, now } = tx;
@@ -58,14 +59,9 @@ export async function block(tx: Transaction, user: Actor, subject: Subject): Pro
   const pair = pairOf(user, targetId);
   await db
     .insert(blocks)
-    .values({ ...pair, blockerId: user.id, createdAt: now })
+    .values({ ...pair, blockerId: user.id, name: nameOf(targetId), createdAt: now })
     .onConflictDoNothing();
-  await settle(
-    tx,
-    sql`${eq(applications.seekerId, pair.seekerId)} and ${isPartyToApplication({ id: pair.employerUserId, role: 'employer' })}`,
-    { status: user.role === 'seeker' ? 'withdrawn' : 'declined' },
-  );
-  await endConversations(tx, sql`${isBetween(conversations, pair)} and ${conversations.active}`);
+  await breakOff(tx, user, 'block', targetId);
   refreshLists(tx, user);
   return only((await findBlocks(db, user, isBetween(blocks, pair))).items);
 }

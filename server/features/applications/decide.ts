@@ -15,7 +15,7 @@ import {
   changedApplicationFields,
   isPending,
 } from './application';
-import { CONCEALED } from './skill-fit';
+import { onEntering } from './stage';
 
 interface Outcome {
   status: Exclude<ApplicationStatus, 'pending'>;
@@ -32,23 +32,22 @@ async function openChat({ db, now }: Transaction, match: ChangedApplication): Pr
 }
 
 /** The only way out of "pending". Of racing outcomes the first commit wins, since the others then find no row. */
-export async function settle(tx: Transaction, which: SQL, outcome: Outcome): Promise<void> {
+export async function resolvePending(tx: Transaction, which: SQL, outcome: Outcome): Promise<void> {
   const { status } = outcome;
   const isAnswer = status === 'matched' || status === 'declined';
-  const settled = await tx.db
+  const resolved = await tx.db
     .update(applications)
     .set({
       ...outcome,
-      ...(status !== 'matched' && CONCEALED),
+      ...onEntering(status),
       ...(isAnswer && { seenAt: sql`coalesce(${applications.seenAt}, ${tx.now})` }),
-      hasNews: status !== 'withdrawn',
       updatedAt: tx.now,
     })
     .where(and(which, isPending))
     .returning(changedApplicationFields);
   await announceStatus(
     tx,
-    status === 'matched' ? await Promise.all(settled.map((match) => openChat(tx, match))) : settled,
+    status === 'matched' ? await Promise.all(resolved.map((match) => openChat(tx, match))) : resolved,
   );
 }
 
@@ -60,7 +59,7 @@ export async function decide(
   outcome: Outcome,
 ): Promise<Application> {
   const which = sql`${eq(applications.id, applicationId)} and ${isPartyToApplication(user)}`;
-  await settle(tx, which, outcome);
+  await resolvePending(tx, which, outcome);
   const application = orForbidden(await tx.db.select(applicationFields).from(applications).where(which));
   if (application.status !== outcome.status) throw new Refusal('already_decided');
   return application;

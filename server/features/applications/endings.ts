@@ -1,0 +1,100 @@
+import { and, eq, type SQL, sql } from 'drizzle-orm';
+import { type Ending, ENDINGS, stageOfChat, STAGES } from '@/domain/application-stage';
+import { OTHER_ROLE, type Role } from '@/domain/vocabulary';
+import { isPartyToApplication, isPartyToConversation } from '@/server/access/policy';
+import type { Actor } from '@/server/access/sessions';
+import { applications } from '@/server/db/schema/applications';
+import { conversations } from '@/server/db/schema/chat';
+import { isAnyOf } from '@/server/db/sql';
+import { agreedTime } from '@/server/features/chat/interview';
+import {
+  type ConversationRow,
+  conversationRowFields,
+  userOnSide,
+} from '@/server/features/chat/lock-conversation';
+import { type Notice, notify } from '@/server/features/notifications/notify';
+import type { Transaction } from '@/server/transaction';
+import { resolvePending } from './decide';
+import { onEntering } from './stage';
+
+function noticeOfEnd(chat: ConversationRow, side: Role): Notice[] {
+  const { id, jobId, jobTitle } = chat;
+  const kind = STAGES[stageOfChat(chat)].notice;
+  if (!kind) return [];
+  return [
+    { userId: userOnSide(chat, side), subjectId: id, payload: { kind, jobId, jobTitle, conversationId: id } },
+  ];
+}
+
+async function endActive(tx: Transaction, chatIds: string[], toldSide: Role): Promise<void> {
+  const { db, now } = tx;
+  const cancels = sql`coalesce(${agreedTime} > ${now}, false)`;
+  const unread = `${toldSide}Unread` as const;
+  const ended = await db
+    .update(conversations)
+    .set({
+      active: false,
+      interviewCancelled: cancels,
+      lastMessageAt: sql`greatest(${conversations.lastMessageAt}, case when ${cancels} then ${now}::timestamptz end)`,
+      [unread]: sql`${conversations[unread]} + ${cancels}::int`,
+    })
+    .where(and(isAnyOf(conversations.id, chatIds), eq(conversations.active, true)))
+    .returning(conversationRowFields);
+
+  for (const stage of new Set(ended.map(stageOfChat))) {
+    const ids = ended
+      .filter((chat) => stageOfChat(chat) === stage)
+      .flatMap(({ applicationId }) => applicationId ?? []);
+    await db.update(applications).set(onEntering(stage)).where(isAnyOf(applications.id, ids));
+  }
+  await notify(
+    tx,
+    ended.flatMap((chat) => noticeOfEnd(chat, toldSide)),
+  );
+}
+
+/**
+ * The only way out of a match. Nothing in it is unread any more for the side that leaves, though it is not marked as
+ * read. It takes in chats that had ended before: a block or a deletion changes those too.
+ */
+export async function endMatches(tx: Transaction, leaver: Actor, ending: Ending, which?: SQL): Promise<void> {
+  const otherSide = OTHER_ROLE[leaver.role];
+  const unread = `${otherSide}Unread` as const;
+  const cancellationOnly = sql`least(${conversations[unread]}, ${conversations.interviewCancelled}::int)`;
+  // This also locks the chats, so the next step sees an interview that was agreed in this very moment.
+  const chats = await tx.db
+    .update(conversations)
+    .set({
+      [`${leaver.role}Unread`]: 0,
+      ...(!ENDINGS[ending].lastMessagesCount && { [unread]: cancellationOnly }),
+    })
+    .where(and(isPartyToConversation(leaver), which))
+    .returning();
+  await endActive(
+    tx,
+    chats.map(({ id }) => id),
+    otherSide,
+  );
+
+  for (const { id, active, seekerId, employerUserId } of chats) {
+    const changedForBoth = active || !ENDINGS[ending].lastMessagesCount;
+    tx.emit(changedForBoth ? [seekerId, employerUserId] : [leaver.id], 'conversation:ended', {
+      conversationId: id,
+    });
+  }
+}
+
+/** Ends all of a user's pending applications and matches, or those with one other user. */
+export async function breakOff(
+  tx: Transaction,
+  leaver: Actor,
+  ending: 'block' | 'suspension',
+  otherId?: string,
+): Promise<void> {
+  const other = otherId === undefined ? undefined : { id: otherId, role: OTHER_ROLE[leaver.role] };
+  const which = other
+    ? sql`${isPartyToApplication(leaver)} and ${isPartyToApplication(other)}`
+    : isPartyToApplication(leaver);
+  await resolvePending(tx, which, { status: ENDINGS[ending].pendingBecomes[leaver.role] });
+  await endMatches(tx, leaver, ending, other && isPartyToConversation(other));
+}

@@ -1,0 +1,44 @@
+import { and, count, desc, eq, sql } from 'drizzle-orm';
+import { PAGE_SIZE } from '@/domain/limits';
+import type { ApplicantTotals, WaitingJobs } from '@/domain/types/application';
+import { isListedApplicantOf, isPartyToApplication } from '@/server/access/policy';
+import type { Actor } from '@/server/access/sessions';
+import type { Db } from '@/server/db/client';
+import { applications } from '@/server/db/schema/applications';
+import { jobs } from '@/server/db/schema/jobs';
+import { postingFields, requireOwnJob } from '@/server/features/jobs/postings';
+import { isPending, isUnseenApplicant } from './application';
+
+export async function countApplicants(db: Db, employerId: string, jobId: string): Promise<ApplicantTotals> {
+  await requireOwnJob(db, employerId, jobId);
+  const totals = await db
+    .select({ status: applications.status, total: count() })
+    .from(applications)
+    .where(and(eq(applications.jobId, jobId), isListedApplicantOf(employerId)))
+    .groupBy(applications.status);
+  return Object.fromEntries(totals.map(({ status, total }) => [status, total]));
+}
+
+/** Most urgent is the job with the most unseen applicants, then the one with the most who wait. */
+export async function listWaitingJobs(db: Db, employer: Actor): Promise<WaitingJobs> {
+  const unseen = sql`count(*) filter (where ${isUnseenApplicant})`;
+  const urgency = [desc(unseen), desc(count()), applications.jobId];
+  const urgent = db
+    .select({
+      jobId: applications.jobId,
+      rank: sql`row_number() over (order by ${sql.join(urgency, sql`, `)})`.as('rank'),
+      allUnseen: sql<number>`(sum(${unseen}) over ())::int`.as('all_unseen'),
+    })
+    .from(applications)
+    .where(and(isPartyToApplication(employer), isPending))
+    .groupBy(applications.jobId)
+    .orderBy(...urgency)
+    .limit(PAGE_SIZE)
+    .as('urgent');
+  const rows = await db
+    .select({ job: postingFields, allUnseen: urgent.allUnseen })
+    .from(urgent)
+    .innerJoin(jobs, eq(jobs.id, urgent.jobId))
+    .orderBy(urgent.rank);
+  return { items: rows.map(({ job }) => job), newApplicants: rows[0]?.allUnseen ?? 0 };
+}
