@@ -78,15 +78,50 @@ test('an employer gets through 60 applicants: sorts, filters, declines many with
   await button(page, 'Accept Luca').click();
   await expect(page).toHaveURL(/\/chat\//);
   await page.goBack();
-  await page.getByRole('tab', { name: 'Accepted +1' }).click();
+  await page.getByRole('tab', { name: 'Accepted 1' }).click();
   await expect(page.getByRole('link', { name: 'Open chat with Luca' })).toBeVisible();
-  await page.getByRole('tab', { name: 'Declined' }).click();
-  await expect(row(page, 'Lars').first()).toHaveText(/^LarsDeclined\W*$/);
+  await page.getByRole('tab', { name: 'Declined 21' }).click();
+  await expect(row(page, 'Lars').first()).toHaveText(/^Lars\W*Declined\W*$/);
 
   await page.getByRole('button', { name: 'Switch job' }).click();
   await inspect(page, 'applicants-switch-job');
   await page.getByRole('radio', { name: 'Quiet job' }).click();
   await expect(page.getByText('Nobody is waiting for an answer')).toBeVisible();
+});
+
+test('job, order and selection outlast another tab and an accept on a laptop', async ({ server, open }) => {
+  const { employer, job } = await newApplication(server);
+  for (const firstName of ['Omar', 'Bea', 'Luca']) await applyTo(await newSeeker(server, { firstName }), job);
+  const other = await postJob(employer, { title: 'Packer' });
+  await applyTo(await newSeeker(server, { firstName: 'Nora' }), other);
+
+  for (const [path, name] of [
+    ['/employer/applicants', 'Luca'],
+    [`/employer/job/${job.id}/applicants`, 'Bea'],
+  ]) {
+    const page = await open(path, { as: employer, viewport: LAPTOP });
+    const expectPlaceKept = async () => {
+      await expect(button(page, 'Sort by: Date')).toBeVisible();
+      await expect(page.getByRole('checkbox', { name: 'Select Omar' })).toBeChecked();
+    };
+    await page.getByRole('button', { name: 'Sort by' }).click();
+    await page.getByRole('radio', { name: 'Date' }).click();
+    for (const each of ['Omar', name]) await page.getByRole('checkbox', { name: `Select ${each}` }).click();
+    for (const tab of [/^Declined/, /^Pending/]) await page.getByRole('tab', { name: tab }).click();
+    await expectPlaceKept();
+
+    await button(page, `Accept ${name}`).click();
+    await button(page, 'Back to applicants').click();
+    await expect(page).toHaveURL(path);
+    await expectPlaceKept();
+    await expect(button(page, 'Decline 1')).toBeVisible();
+
+    await page.getByRole('tab', { name: /^Accepted/ }).click();
+    await page.getByRole('link', { name: `Open chat with ${name}` }).click();
+    for (const tab of [/^Settings/, /^Applicants/, /^Pending/])
+      await page.getByRole('tab', { name: tab }).click();
+    await expectPlaceKept();
+  }
 });
 
 test('an answer that comes too late is explained, one made offline keeps its reason, and an applicant can be blocked', async ({

@@ -119,13 +119,14 @@ test('My Jobs closes a job, and one that was taken down can only be deleted', as
 });
 
 test.each(['/employer/applicants', '/employer/job/job/applicants'])(
-  'Accept on %s opens the chat',
+  'Accept on %s opens the chat, for a job beyond the first page',
   async (path) => {
     const quiet = { ...JOB, id: 'quiet', waitingApplicants: 0, newApplicants: 0 };
     const server = await renderApp(path, {
       as: EMPLOYER,
       replies: {
-        'GET /jobs': pageOf(quiet, JOB),
+        'GET /jobs': { items: [quiet], nextCursor: 'more' },
+        'GET /me/waiting-jobs': { items: [JOB], newApplicants: 1 },
         'GET /jobs/:id': JOB,
         'GET /jobs/:id/applicants': ({ id }) => (id === JOB.id ? pageOf(APPLICANT) : pageOf()),
         'POST /applications/:id/accept': { ...APPLICANT, status: 'matched', conversationId: 'chat' },
@@ -138,3 +139,21 @@ test.each(['/employer/applicants', '/employer/job/job/applicants'])(
     expect(server.inputsOf('POST /applications/:id/accept')).toEqual([{ id: 'application' }]);
   },
 );
+
+test('the tabs have totals, a moved job gives a range, and an ended match is no match', async () => {
+  const ended = { ...APPLICANT, status: 'matched', matchEnded: true, interviewCancelled: true };
+  const moved = { ...APPLICANT, distanceKm: 100, distanceMarginKm: 3 };
+  await renderApp('/employer/job/job/applicants', {
+    as: EMPLOYER,
+    replies: {
+      'GET /jobs/:id': JOB,
+      'GET /jobs/:id/applicants/totals': { matched: 1, declined: 70 },
+      'GET /jobs/:id/applicants': ({ query }) => pageOf(query.status === 'pending' ? moved : ended),
+    },
+  });
+  await screen.findByText(/97–103 km/);
+  await screen.findByRole('tab', { name: 'Declined 70' });
+  await press('Accepted 1', 'tab');
+  await screen.findByText('Match ended');
+  expect(screen.getByText('Interview cancelled')).toBeOnTheScreen();
+});

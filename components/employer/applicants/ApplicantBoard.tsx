@@ -1,9 +1,12 @@
-import { type ReactElement, useEffect, useReducer, useRef, useState } from 'react';
+import { type ReactElement, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { JobPosting } from '@/domain/types/job';
 import type { ApplicantStatus } from '@/domain/vocabulary';
 import { announce } from '@/lib/device/announce';
+import { useApplicantTotals } from '@/lib/features/applications/overview';
+import { changeListState, useListState } from '@/stores/applicant-lists';
 import { ApplicantList } from './ApplicantList';
+import type { NextJob } from './NoApplicants';
 import { StatusTabs } from './StatusTabs';
 
 function useAnnounceArrivals(waiting: number): void {
@@ -15,25 +18,21 @@ function useAnnounceArrivals(waiting: number): void {
   }, [waiting, t]);
 }
 
-export function ApplicantBoard({ job }: { job: JobPosting }): ReactElement {
-  const [status, setStatus] = useState<ApplicantStatus>('pending');
-  const [justAccepted, countAccepted] = useReducer((count: number) => count + 1, 0);
+export function ApplicantBoard({ job, next }: { job: JobPosting; next?: NextJob }): ReactElement {
+  const { status } = useListState(job.id);
+  const totals = { ...useApplicantTotals(job.id).data, pending: job.waitingApplicants };
+  const show = (shown: ApplicantStatus): void => changeListState(job.id, () => ({ status: shown }));
   useAnnounceArrivals(job.waitingApplicants);
 
   return (
     <>
-      <StatusTabs
-        value={status}
-        onChange={setStatus}
-        waiting={job.waitingApplicants}
-        justAccepted={justAccepted}
-      />
+      <StatusTabs value={status} onChange={show} totals={totals} />
       <ApplicantList
         key={status}
         job={job}
         status={status}
-        onAccepted={countAccepted}
-        onShowAccepted={() => setStatus('matched')}
+        next={next}
+        onShowAccepted={() => show('matched')}
       />
     </>
   );

@@ -1,8 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { StatusPill } from '@/components/seeker/applications/StatusPill';
 import { Pill } from '@/components/shared/content/Pill';
 import { Text } from '@/components/shared/content/Text';
+import { stageOf } from '@/domain/application-stage';
 import type { Applicant } from '@/domain/types/application';
 import { useFormat } from '@/lib/translations/format';
 
@@ -19,9 +21,13 @@ export function ApplicantHeading({
   required,
   missing,
 }: ApplicantHeadingProps): ReactElement {
-  const { t } = useTranslation(['applicants', 'common']);
+  const { t } = useTranslation(['applicants', 'common', 'interview']);
   const { km, ago } = useFormat();
-  const { firstName, status, distanceKm, jobType, createdAt } = applicant;
+  const { firstName, status, distanceKm = 0, distanceMarginKm: margin, jobType, createdAt } = applicant;
+  const exactly = distanceKm ? km(distanceKm) : t('nearby');
+  const distance = margin
+    ? t('distanceRange', { from: distanceKm - margin, to: distanceKm + margin })
+    : exactly;
 
   return (
     <View className="min-h-11 flex-1 justify-center gap-0.5">
@@ -30,20 +36,20 @@ export function ApplicantHeading({
           {firstName}
         </Text>
         {isNew && <Pill tone="action" label={t('new')} />}
-        {status !== 'pending' && (
-          <Pill
-            tone={status === 'matched' ? 'success' : 'neutral'}
-            label={t(`common:applicationStatus.${status}`)}
-          />
-        )}
+        {status !== 'pending' && <StatusPill status={stageOf(applicant)} />}
       </View>
+      {stageOf(applicant) === 'interview_cancelled' && (
+        <Text variant="small" color="danger-ink">
+          {t('interview:cancelled')}
+        </Text>
+      )}
       {jobType && (
         <View>
           <Text variant="small" color="muted">
             <Text variant="label" color={missing > 0 ? 'warning' : 'success'}>
               {t('required', { has: required - missing, count: required })}
             </Text>
-            {` · ${distanceKm ? km(distanceKm) : t('nearby')}`}
+            {` · ${distance}`}
           </Text>
           <Text variant="small" color="muted">
             {`${jobType === 'both' ? t('anyJobType') : t(`common:jobType.${jobType}`)} · ${ago(createdAt)}`}

@@ -1,15 +1,16 @@
-import { type ReactElement, useCallback, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { PagedList } from '@/components/shared/states/PagedList';
 import { Skeleton } from '@/components/shared/states/Skeleton';
 import type { Applicant } from '@/domain/types/application';
 import type { JobPosting } from '@/domain/types/job';
 import type { ApplicantStatus } from '@/domain/vocabulary';
 import { itemsOf } from '@/lib/core/pages';
-import { type ApplicantFilter, useApplicants } from '@/lib/features/applications/applicants';
+import { useApplicants } from '@/lib/features/applications/applicants';
+import { type ApplicantFilter, changeListState, useListState } from '@/stores/applicant-lists';
 import { ApplicantRow } from './ApplicantRow';
 import { ApplicantMenu } from './ApplicantMenu';
 import { DeclineSheet, type Declining } from './DeclineSheet';
-import { NoApplicants } from './NoApplicants';
+import { type NextJob, NoApplicants } from './NoApplicants';
 import { SelectGroup } from './SelectGroup';
 import { SelectionBar } from './SelectionBar';
 import { Toolbar } from './Toolbar';
@@ -19,13 +20,15 @@ import { type Group, useSelection } from './use-selection';
 interface ApplicantListProps {
   job: JobPosting;
   status: ApplicantStatus;
-  onAccepted: () => void;
+  next?: NextJob;
   onShowAccepted: () => void;
 }
 
-export function ApplicantList({ job, status, onAccepted, onShowAccepted }: ApplicantListProps): ReactElement {
+export function ApplicantList({ job, status, next, onShowAccepted }: ApplicantListProps): ReactElement {
   const showsProfiles = status === 'pending' || status === 'matched';
-  const [filter, setFilter] = useState<ApplicantFilter>({ status, sort: showsProfiles ? 'fit' : 'date' });
+  const filter = useListState(job.id).filters[status];
+  const setFilter = (chosen: ApplicantFilter): void =>
+    changeListState(job.id, ({ filters }) => ({ filters: { ...filters, [status]: chosen } }));
   const [declining, setDeclining] = useState<Declining>();
   const [menuOf, setMenuOf] = useState<Applicant>();
   const query = useApplicants(job.id, filter);
@@ -35,7 +38,7 @@ export function ApplicantList({ job, status, onAccepted, onShowAccepted }: Appli
 
   const changeFilter = (change: ApplicantFilter): void => {
     // Nobody may stay selected out of sight.
-    if (change.skills) selection.clear();
+    if (change.skills && status === 'pending') selection.clear();
     setFilter({ ...filter, ...change });
   };
 
@@ -44,14 +47,6 @@ export function ApplicantList({ job, status, onAccepted, onShowAccepted }: Appli
     setFilter(shown);
     selection.selectGroup(group, shown);
   };
-
-  const noteAccepted = useCallback(
-    (id: string) => {
-      mark([id], false);
-      onAccepted();
-    },
-    [mark, onAccepted],
-  );
 
   const toolbar = (
     <Toolbar filter={filter} onChange={changeFilter}>
@@ -62,6 +57,7 @@ export function ApplicantList({ job, status, onAccepted, onShowAccepted }: Appli
     <NoApplicants
       job={job}
       filter={filter}
+      next={next}
       onShowAll={() => changeFilter({ skills: undefined })}
       onShowAccepted={onShowAccepted}
     />
@@ -87,13 +83,12 @@ export function ApplicantList({ job, status, onAccepted, onShowAccepted }: Appli
             isNew={isNew(applicant)}
             selected={selection.ids.includes(applicant.id)}
             onSelect={mark}
-            onAccepted={noteAccepted}
             onDecline={setDeclining}
             onMenu={setMenuOf}
           />
         )}
       />
-      {selection.ids.length > 0 && (
+      {status === 'pending' && selection.ids.length > 0 && (
         <SelectionBar
           count={selection.ids.length}
           onClear={selection.clear}

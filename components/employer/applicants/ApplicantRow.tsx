@@ -6,11 +6,11 @@ import { Button } from '@/components/shared/controls/Button';
 import { Checkbox } from '@/components/shared/controls/Checkbox';
 import { IconButton } from '@/components/shared/controls/IconButton';
 import { useIsWide } from '@/components/shared/layout/use-is-wide';
-import { chatPath } from '@/domain/screen-paths';
 import type { Applicant } from '@/domain/types/application';
 import { compareSkills, type WantedSkills } from '@/lib/features/applications/compare-skills';
 import { ApplicantHeading } from './ApplicantHeading';
 import { ApplicantSkills } from './ApplicantSkills';
+import { applicantChatPath } from './chat-path';
 import { Decision, type DecisionProps } from './Decision';
 
 interface ApplicantRowProps extends DecisionProps, WantedSkills {
@@ -26,7 +26,6 @@ export const ApplicantRow = memo(function ApplicantRow({
   isNew,
   selected,
   onSelect,
-  onAccepted,
   onDecline,
   onMenu,
   ...wanted
@@ -63,10 +62,10 @@ export const ApplicantRow = memo(function ApplicantRow({
       icon="chatbubble-outline"
       label={t('openChat')}
       aria-label={t('openChatNamed', { name })}
-      href={chatPath(conversationId)}
+      href={applicantChatPath(conversationId)}
     />
   ) : (
-    <Decision applicant={applicant} onAccepted={onAccepted} onDecline={onDecline} />
+    <Decision applicant={applicant} onDecline={onDecline} />
   );
   const menu = (
     <View className="-mr-2.5">

@@ -3,25 +3,20 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/shared/controls/Button';
 import { ButtonRow } from '@/components/shared/controls/ButtonRow';
-import { chatPath } from '@/domain/screen-paths';
 import type { Applicant } from '@/domain/types/application';
 import { hasCode } from '@/lib/api/api-error';
 import { showToast } from '@/lib/device/toast';
 import { useAccept } from '@/lib/features/applications/applicants';
 import { errorText } from '@/lib/translations/error-text';
+import { applicantChatPath } from './chat-path';
 import type { Declining } from './DeclineSheet';
 
 export interface DecisionProps {
   applicant: Applicant;
-  onAccepted: (id: string) => void;
   onDecline: (declining: Declining) => void;
 }
 
-export function Decision({
-  applicant: { id, firstName: name },
-  onAccepted,
-  onDecline,
-}: DecisionProps): ReactElement {
+export function Decision({ applicant: { id, firstName: name }, onDecline }: DecisionProps): ReactElement {
   const { t } = useTranslation('applicants');
   const accepting = useAccept();
 
@@ -29,8 +24,7 @@ export function Decision({
   const accept = async (): Promise<void> => {
     try {
       const { conversationId } = await accepting.mutateAsync(id);
-      onAccepted(id);
-      if (conversationId) router.push(chatPath(conversationId));
+      if (conversationId) router.push(applicantChatPath(conversationId));
     } catch (error) {
       showToast('error', hasCode(error, 'already_decided') ? t('tooLate', { name }) : errorText(error));
     }

@@ -12,8 +12,8 @@ import { Column } from '@/components/shared/layout/Column';
 import { useIsWide } from '@/components/shared/layout/use-is-wide';
 import { Sheet } from '@/components/shared/overlays/Sheet';
 import { PagedList } from '@/components/shared/states/PagedList';
+import type { WaitingJobs } from '@/domain/types/application';
 import type { JobPosting } from '@/domain/types/job';
-import { itemsOf } from '@/lib/core/pages';
 import { usePostings } from '@/lib/features/jobs/postings';
 
 function JobName({ job, lines }: { job: JobPosting; lines: number }): ReactElement {
@@ -31,17 +31,19 @@ function JobName({ job, lines }: { job: JobPosting; lines: number }): ReactEleme
 
 interface JobSwitcherProps {
   job: JobPosting;
-  onChoose: (jobId: string) => void;
+  waiting: WaitingJobs;
+  onChoose: (job: JobPosting) => void;
 }
 
-export function JobSwitcher({ job, onChoose }: JobSwitcherProps): ReactElement {
+export function JobSwitcher({ job, waiting, onChoose }: JobSwitcherProps): ReactElement {
   const { t } = useTranslation('applicants');
   const wide = useIsWide();
   const postings = usePostings();
   const [open, setOpen] = useState(false);
-  const newElsewhere = itemsOf(postings.data)
-    .filter(({ id }) => id !== job.id)
-    .reduce((sum, { newApplicants }) => sum + newApplicants, 0);
+  const [newest, ...older] = postings.data?.pages ?? [];
+  const waitingFirst = newest ? [{ ...newest, items: [...waiting.items, ...newest.items] }, ...older] : [];
+  const newElsewhere =
+    waiting.newApplicants - (waiting.items.find(({ id }) => id === job.id)?.newApplicants ?? 0);
   const news = newElsewhere > 0 ? `. ${t('newElsewhere', { count: newElsewhere })}` : '';
 
   const renderOption = (option: JobPosting): ReactElement => (
@@ -51,7 +53,7 @@ export function JobSwitcher({ job, onChoose }: JobSwitcherProps): ReactElement {
       className="flex-row items-center gap-3 border-b border-hairline bg-surface px-4 py-3 web:-outline-offset-4"
       onPress={() => {
         setOpen(false);
-        onChoose(option.id);
+        onChoose(option);
       }}
     >
       <View className="flex-1 gap-1.5">
@@ -83,7 +85,7 @@ export function JobSwitcher({ job, onChoose }: JobSwitcherProps): ReactElement {
       <Sheet tall visible={open} title={t('switchJob')} onClose={() => setOpen(false)}>
         <PagedList
           layout="rows"
-          query={postings}
+          query={{ ...postings, data: { pages: waitingFirst } }}
           keyOf={({ id }) => id}
           renderItem={renderOption}
           empty={<View />}

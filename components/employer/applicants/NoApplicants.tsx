@@ -2,11 +2,18 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '@/components/shared/states/EmptyState';
 import type { JobPosting } from '@/domain/types/job';
-import type { ApplicantFilter } from '@/lib/features/applications/applicants';
+import type { ApplicantFilter } from '@/stores/applicant-lists';
+
+/** Another job whose applicants wait for an answer. */
+export interface NextJob {
+  job: JobPosting;
+  onShow: () => void;
+}
 
 interface NoApplicantsProps {
   job: JobPosting;
   filter: ApplicantFilter;
+  next?: NextJob;
   onShowAll: () => void;
   onShowAccepted: () => void;
 }
@@ -14,6 +21,7 @@ interface NoApplicantsProps {
 export function NoApplicants({
   job,
   filter: { status = 'pending', skills },
+  next,
   onShowAll,
   onShowAccepted,
 }: NoApplicantsProps): ReactElement {
@@ -28,6 +36,16 @@ export function NoApplicants({
     );
   }
   if (status !== 'pending') return <EmptyState icon="people-outline" title={t(`empty.${status}`)} />;
+  if (next) {
+    return (
+      <EmptyState
+        icon="file-tray-outline"
+        title={t('empty.pendingHere')}
+        text={t('empty.elsewhere', { count: next.job.waitingApplicants, title: next.job.title })}
+        action={{ label: t('empty.showNext'), onPress: next.onShow }}
+      />
+    );
+  }
   return (
     <EmptyState
       icon="file-tray-outline"

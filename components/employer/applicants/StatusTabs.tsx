@@ -5,25 +5,20 @@ import { Text } from '@/components/shared/content/Text';
 import { Touchable } from '@/components/shared/controls/Touchable';
 import { Column } from '@/components/shared/layout/Column';
 import { useIsWide } from '@/components/shared/layout/use-is-wide';
+import type { ApplicantTotals } from '@/domain/types/application';
 import { APPLICANT_STATUSES, type ApplicantStatus } from '@/domain/vocabulary';
 import { useFormat } from '@/lib/translations/format';
 
 interface StatusTabsProps {
   value: ApplicantStatus;
   onChange: (status: ApplicantStatus) => void;
-  waiting: number;
-  /** Counted on their tab, so that it is plain where they went. */
-  justAccepted: number;
+  totals: ApplicantTotals;
 }
 
-export function StatusTabs({ value, onChange, waiting, justAccepted }: StatusTabsProps): ReactElement {
+export function StatusTabs({ value, onChange, totals }: StatusTabsProps): ReactElement {
   const { t } = useTranslation('applicants');
   const { number } = useFormat();
   const spacing = useIsWide() ? 'px-4' : 'grow px-1';
-  const counts: Partial<Record<ApplicantStatus, string>> = {
-    pending: waiting > 0 ? ` ${number(waiting)}` : '',
-    matched: justAccepted > 0 ? ` +${number(justAccepted)}` : '',
-  };
 
   return (
     <View className="border-b border-hairline bg-surface">
@@ -40,8 +35,8 @@ export function StatusTabs({ value, onChange, waiting, justAccepted }: StatusTab
               >
                 <Text variant="label" color={status === value ? 'action-ink' : 'muted'}>
                   {t(`status.${status}`)}
-                  <Text variant="label" color={status === 'matched' ? 'success' : 'ink'}>
-                    {counts[status]}
+                  <Text variant="label" color="ink">
+                    {totals[status] ? ` ${number(totals[status])}` : ''}
                   </Text>
                 </Text>
               </Touchable>

@@ -6,7 +6,7 @@ import { ChipRow } from '@/components/shared/controls/ChipRow';
 import { RadioList } from '@/components/shared/forms/RadioList';
 import { Sheet } from '@/components/shared/overlays/Sheet';
 import { APPLICANT_SORTS } from '@/domain/vocabulary';
-import type { ApplicantFilter } from '@/lib/features/applications/applicants';
+import type { ApplicantFilter } from '@/stores/applicant-lists';
 
 interface ToolbarProps {
   filter: ApplicantFilter;

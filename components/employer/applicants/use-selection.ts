@@ -1,12 +1,13 @@
-import { useCallback, useState } from 'react';
+import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LIMITS } from '@/domain/limits';
 import type { Applicant } from '@/domain/types/application';
 import type { JobPosting } from '@/domain/types/job';
 import { announce } from '@/lib/device/announce';
 import { showFailure, showToast } from '@/lib/device/toast';
-import { type ApplicantFilter, useFindApplicants } from '@/lib/features/applications/applicants';
+import { useFindApplicants } from '@/lib/features/applications/applicants';
 import { compareSkills } from '@/lib/features/applications/compare-skills';
+import { type ApplicantFilter, changeListState, markSelected, useListState } from '@/stores/applicant-lists';
 
 const MOST = LIMITS.applicationsAtOnce.max;
 
@@ -23,14 +24,12 @@ interface Selection {
 export function useSelection(job: JobPosting): Selection {
   const { t } = useTranslation('applicants');
   const search = useFindApplicants(job.id);
-  const [ids, setIds] = useState<string[]>([]);
-
-  const mark = useCallback((changed: string[], selected: boolean) => {
-    setIds((before) => {
-      const rest = before.filter((id) => !changed.includes(id));
-      return selected ? [...rest, ...changed].slice(0, MOST) : rest;
-    });
-  }, []);
+  const ids = useListState(job.id).selectedIds;
+  const setIds = (selectedIds: string[]): void => changeListState(job.id, () => ({ selectedIds }));
+  const mark = useCallback(
+    (changed: string[], selected: boolean) => markSelected(job.id, changed, selected),
+    [job.id],
+  );
 
   const selectGroup = (group: Group, filter: ApplicantFilter): void => {
     const wanted = ({ skills = [] }: Applicant): boolean =>

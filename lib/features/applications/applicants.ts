@@ -6,17 +6,17 @@ import {
   type UseMutationResult,
   useQueryClient,
 } from '@tanstack/react-query';
+import { rulesOf } from '@/domain/application-stage';
 import { LIMITS } from '@/domain/limits';
-import type { ApplicantsQuery, DeclineManyInput } from '@/domain/schemas/application';
+import type { DeclineManyInput } from '@/domain/schemas/application';
 import type { Applicant, Application } from '@/domain/types/application';
 import type { List } from '@/domain/types/list';
 import { api } from '@/lib/api/client';
 import { pagedOptions, type PagedQuery, patchItem, removeItem } from '@/lib/core/pages';
 import { refresh } from '@/lib/core/query-client';
+import { type ApplicantFilter, markSelected } from '@/stores/applicant-lists';
 
 export const APPLICANTS_KEY = ['applicants'];
-
-export type ApplicantFilter = Omit<ApplicantsQuery, 'cursor'>;
 
 /** An applicant whose status changes leaves the list at once, ahead of the next load. */
 export function useApplicants(jobId: string, filter: ApplicantFilter): PagedQuery<Applicant> {
@@ -58,7 +58,13 @@ export function useFindApplicants(jobId: string): UseMutationResult<string[], Er
 
 /** Lists that are not on screen are not loaded again, and must not keep a profile that is no longer shared. */
 export function concealApplicant(client: QueryClient, id: string): void {
-  patchItem(client, APPLICANTS_KEY, { id, skills: undefined, jobType: undefined, distanceKm: undefined });
+  patchItem(client, APPLICANTS_KEY, {
+    id,
+    skills: undefined,
+    jobType: undefined,
+    distanceKm: undefined,
+    distanceMarginKm: undefined,
+  });
 }
 
 /** For when someone may have left without an event that names them, as by deleting their account. */
@@ -67,10 +73,11 @@ export function forgetUnwatchedApplicants(client: QueryClient): void {
 }
 
 export function updateApplicant(client: QueryClient, application: Application): void {
-  const { id, status } = application;
+  const { id, jobId, status } = application;
+  if (status !== 'pending') markSelected(jobId, [id], false);
   if (status === 'withdrawn') return removeItem(client, APPLICANTS_KEY, id);
   patchItem(client, APPLICANTS_KEY, application);
-  if (status !== 'pending' && status !== 'matched') concealApplicant(client, id);
+  if (!rulesOf(application).ongoing) concealApplicant(client, id);
 }
 
 export function useAccept(): UseMutationResult<Application, Error, string> {
