@@ -78,6 +78,10 @@ test('acceptance 10: ending the match disables the input on both sides', async (
   await inspect(inTunnel, 'chat-ended');
   await inTunnel.getByRole('button', { name: 'Discard' }).click();
   await expect(message(inTunnel, 'Are you still there?')).toBeHidden();
+
+  await chooseFromMenu(hers, 'Remove chat');
+  await hers.getByRole('button', { name: 'Remove', exact: true }).click();
+  await expect(hers.getByText('No chats yet')).toBeVisible();
 });
 
 test('ticks, unread counts and badges follow what is in view, on every device', async ({ server, open }) => {
@@ -165,6 +169,7 @@ test('messages written offline outlive a reload, and both sides catch up in orde
 test('a long chat pages backwards and draws only what is near', async ({ server, open }) => {
   const { seeker, employer, conversationId } = await newMatch(server);
   for (let n = 1; n <= 160; n++) await say(n % 2 ? seeker : employer, conversationId, `Number ${n}.`);
+  await seeker.emit('message:read', { conversationId, upTo: 160 });
   const failure = { status: 500, json: { error: { code: 'internal' } } };
   const page = await open(`/chat/${conversationId}`, {
     as: seeker,
@@ -191,6 +196,48 @@ test('a long chat pages backwards and draws only what is near', async ({ server,
   await expect(message(page, 'Number 161.')).toBeInViewport({ ratio: 1 });
   await write(page, 'Number 162.');
   await expect(message(page, 'Number 162.')).toBeInViewport({ ratio: 1 });
+});
+
+test('a chat opens where the unread messages begin, and only what was on screen is read', async ({
+  server,
+  open,
+}) => {
+  const { seeker, employer, conversationId } = await newMatch(server);
+  const readUpTo = async () => (await seeker.ok(`GET /conversations/${conversationId}`)).readUpTo;
+  for (let n = 1; n <= 90; n++) await say(employer, conversationId, `Number ${n}.`);
+  await seeker.emit('message:read', { conversationId, upTo: 20 });
+  const page = await open(`/chat/${conversationId}`, { as: seeker });
+  const sign = page.getByRole('button', { name: /new message/ });
+
+  await expect(thread(page).getByText('New messages')).toBeInViewport();
+  await expect(message(page, 'Number 21.')).toBeInViewport({ ratio: 1 });
+  await expect(sign).toHaveText(/5\d new messages/);
+  await expect.poll(readUpTo).toBeGreaterThan(25);
+  await expect(message(page, `Number ${await readUpTo()}.`)).toBeInViewport();
+  await inspect(page, 'chat-unread');
+  await page.getByRole('button', { name: 'Jump to the latest' }).click();
+  await expect.poll(readUpTo).toBe(90);
+
+  for (let bubbles = 0; bubbles < 3; bubbles++) await thread(page).press('ArrowUp');
+  await expect(page.getByRole('button', { name: 'Jump to the latest' })).toBeVisible();
+  await say(employer, conversationId, 'Number 91.');
+  await expect(sign).toHaveText(/1 new message$/);
+  await say(employer, conversationId, 'Number 92.');
+  await expect(sign).toHaveText(/2 new messages/);
+  await expect(message(page, 'Number 91.')).not.toBeInViewport();
+  expect(await readUpTo()).toBe(90);
+  await sign.click();
+  await expect(message(page, 'Number 92.')).toBeInViewport({ ratio: 1 });
+  await expect.poll(readUpTo).toBe(92);
+  await expect(sign).toBeHidden();
+
+  await setVisibility(page, 'hidden');
+  for (let n = 93; n <= 120; n++) await say(employer, conversationId, `Number ${n}.`);
+  await expect(sign).toHaveText(/28 new messages/);
+  await setVisibility(page, 'visible');
+  await expect(message(page, 'Number 93.')).toBeInViewport({ ratio: 1 });
+  await expect.poll(readUpTo).toBeGreaterThan(95);
+  await expect(message(page, `Number ${await readUpTo()}.`)).toBeInViewport();
 });
 
 test('the composer warns of phone numbers, and keeps text that is too long or refused', async ({

@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import ICAL from 'ical.js';
 import { newMatch } from '@/server/testing/people';
-import { message } from './support/chat';
+import { chooseFromMenu, message } from './support/chat';
 import { inspect } from './support/inspect';
 import { expect, test } from './support/test';
 
@@ -75,4 +75,17 @@ test('an interview is agreed across time zones and the clock change, and saved t
   await expect(hers.getByRole('link', { name: /You: Interview agreed/ })).toBeVisible();
   const stored = await seeker.items(`/conversations/${conversationId}/messages`);
   expect(stored.map(({ body }) => body).join()).not.toMatch(/Leipzig/);
+
+  await chooseFromMenu(his, 'End match');
+  await his.getByRole('button', { name: 'End match' }).last().click();
+  const row = hers.getByRole('link', { name: /1 unread.*Interview cancelled/ });
+  await expect(row).toBeVisible();
+  await inspect(hers, 'chats-cancelled');
+  await row.click();
+  for (const page of [hers, his]) {
+    await expect(message(page, 'Interview cancelled')).toContainText('Sunday, 25 March 2035');
+    await expect(page.getByRole('button', { name: 'Save to calendar' })).toBeHidden();
+  }
+  await inspect(hers, 'interview-cancelled');
+  await expect.poll(() => seeker.ok('GET /me/badges')).toEqual({ unreadMessages: 0, applications: 0 });
 });

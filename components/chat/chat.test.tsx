@@ -1,6 +1,6 @@
 import * as Notifications from 'expo-notifications';
 import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
-import { AppState, Platform } from 'react-native';
+import { AppState, FlatList, Platform } from 'react-native';
 import { layOutChat } from '@/components/testing/lay-out-chat';
 import { EMPLOYER, NOW, pageOf, renderApp, SEEKER } from '@/components/testing/render-app';
 import { CHAT, conversation, greeting } from '@/components/testing/samples';
@@ -36,6 +36,9 @@ test('a seeker opens a chat from the list, reads, answers and reports', async ()
   const server = await renderApp('/seeker/chats', { as: SEEKER, replies });
   await press(/^Robin, 1 unread, Packer/, 'link');
   await layOutChat();
+  expect(server.inputsOf('message:read')).toEqual([]);
+  const { data, onViewableItemsChanged } = screen.UNSAFE_getAllByType(FlatList).at(-1).props;
+  await act(async () => onViewableItemsChanged({ viewableItems: data.map((item) => ({ item })) }));
   expect(server.inputsOf('message:read')).toEqual([{ conversationId: CHAT, upTo: 1 }]);
 
   await waitFor(() => expect(screen.getByLabelText('Message')).toBeEnabled());

@@ -7,32 +7,38 @@ import { Text } from '@/components/shared/content/Text';
 import { Button } from '@/components/shared/controls/Button';
 import { ChipRow } from '@/components/shared/controls/ChipRow';
 import { ErrorNotice } from '@/components/shared/states/ErrorNotice';
+import { type Stage, STAGES } from '@/domain/application-stage';
 import { useSaveToCalendar } from '@/lib/features/chat/interview';
 import type { ChatEntry } from '@/lib/features/chat/timeline';
 import { useFormat } from '@/lib/translations/format';
 import { InterviewCard } from './InterviewCard';
 
 interface AgreedCardProps {
+  stage: Stage;
   entry: ChatEntry;
   /** The server adds the place. */
   agreed: { time: string; place?: string };
 }
 
-export function AgreedCard({ entry, agreed: { time, place } }: AgreedCardProps): ReactElement {
+export function AgreedCard({ stage, entry, agreed: { time, place } }: AgreedCardProps): ReactElement {
   const { t } = useTranslation('interview');
   const format = useFormat();
   const save = useSaveToCalendar();
   const { id, outdated } = entry;
-  const holds = id !== undefined && !outdated;
-  const color = outdated ? 'muted' : 'ink';
+  const holds = id !== undefined && !outdated && STAGES[stage].ongoing;
+  const cancelled = !outdated && stage === 'interview_cancelled';
+  const when = outdated || cancelled ? ({ color: 'muted', className: 'line-through' } as const) : {};
+  const head = cancelled
+    ? ({ icon: 'close-circle-outline', tone: 'danger', title: t('cancelled') } as const)
+    : ({ icon: 'checkmark-circle', tone: holds ? 'success' : 'neutral' } as const);
 
   return (
-    <InterviewCard entry={entry} icon="checkmark-circle" tone={holds ? 'success' : 'neutral'}>
+    <InterviewCard entry={entry} {...head}>
       <View>
-        <Text weight="semibold" color={color}>
+        <Text weight="semibold" {...when}>
           {format.fullDate(time)}
         </Text>
-        <Text variant="display" color={color}>
+        <Text variant="display" {...when}>
           {format.time(time)}
         </Text>
       </View>

@@ -13,10 +13,12 @@ interface InterviewCardProps {
   entry: ChatEntry;
   icon: IconName;
   tone: Tone;
+  /** In place of the step's own words. */
+  title?: string;
   children: ReactNode;
 }
 
-export function InterviewCard({ entry, icon, tone, children }: InterviewCardProps): ReactElement {
+export function InterviewCard({ entry, icon, tone, title, children }: InterviewCardProps): ReactElement {
   const { t } = useTranslation('interview');
   const { textOf } = useChatWords();
   const { ground, ink } = TONES[tone];
@@ -25,7 +27,7 @@ export function InterviewCard({ entry, icon, tone, children }: InterviewCardProp
       <View className={`flex-row items-center gap-2 px-3.5 py-3 ${ground}`}>
         <Icon name={icon} color={ink} />
         <Text weight="bold" color={ink}>
-          {textOf(entry)}
+          {title ?? textOf(entry)}
         </Text>
       </View>
       <View className="gap-3 p-3.5 pb-2">

@@ -9,6 +9,7 @@ import { CountBadge } from '@/components/shared/content/CountBadge';
 import { Pill } from '@/components/shared/content/Pill';
 import { Text } from '@/components/shared/content/Text';
 import { Touchable } from '@/components/shared/controls/Touchable';
+import { stageOfChat } from '@/domain/application-stage';
 import { chatPath } from '@/domain/screen-paths';
 import type { Conversation } from '@/domain/types/chat';
 import { useUnsentMessages } from '@/lib/features/chat/sending';
@@ -25,14 +26,18 @@ export const ConversationRow = memo(function ConversationRow({
   conversation,
   selected,
 }: ConversationRowProps): ReactElement {
-  const { t } = useTranslation('chat');
+  const { t } = useTranslation(['chat', 'interview']);
   const { nameOf, textOf } = useChatWords();
   const format = useFormat();
   const { id, active, counterpart, jobTitle, lastMessage, lastMessageAt, unreadCount } = conversation;
-  const [latest] = timeline(conversation, lastMessage ? [lastMessage] : [], useUnsentMessages(id));
+  const entries = timeline(conversation, lastMessage ? [lastMessage] : [], useUnsentMessages(id));
+  const cancelled = stageOfChat(conversation) === 'interview_cancelled';
+  const latest = cancelled ? undefined : entries[0];
 
   const name = nameOf(conversation);
-  const preview = latest ? textOf(latest) : t(active ? 'list.newMatch' : 'list.noMessages');
+  const emptyText = t(active ? 'list.newMatch' : 'list.noMessages');
+  const note = cancelled ? t('interview:cancelled') : emptyText;
+  const preview = latest ? textOf(latest) : note;
   const time = format.timestamp(latest?.time ?? lastMessageAt);
   const unread = unreadCount > 0;
   const calmColor = active && !latest ? 'action-ink' : 'muted';

@@ -5,13 +5,14 @@ import { useChatWords } from '@/components/chat/use-chat-words';
 import { BlockDialog } from '@/components/safety/BlockDialog';
 import { ReportSheet } from '@/components/safety/ReportSheet';
 import { IconButton } from '@/components/shared/controls/IconButton';
+import { goBack } from '@/components/shared/layout/go-back';
 import { Dialog } from '@/components/shared/overlays/Dialog';
 import { Sheet } from '@/components/shared/overlays/Sheet';
 import { SettingsCard } from '@/components/shared/settings/SettingsCard';
 import { SettingsRow } from '@/components/shared/settings/SettingsRow';
 import type { Conversation } from '@/domain/types/chat';
 import { useSession } from '@/lib/core/session';
-import { useEndMatch } from '@/lib/features/chat/conversations';
+import { useEndMatch, useRemoveChat } from '@/lib/features/chat/conversations';
 
 interface MenuSheetProps {
   conversation: Conversation;
@@ -21,10 +22,11 @@ interface MenuSheetProps {
 function MenuSheet({ conversation, onClose }: MenuSheetProps): ReactElement {
   const { t } = useTranslation('chat');
   const { role } = useSession();
-  const { id, active, counterpart, jobId } = conversation;
+  const { id, active, removed, counterpart, jobId } = conversation;
   const name = useChatWords().nameOf(conversation);
   const endMatch = useEndMatch(id);
-  const [asking, setAsking] = useState<'end' | 'report' | 'block'>();
+  const removeChat = useRemoveChat(id);
+  const [asking, setAsking] = useState<'end' | 'remove' | 'report' | 'block'>();
   const about = { subject: { conversationId: id }, name, onClose };
 
   const showJob = (): void => {
@@ -32,11 +34,16 @@ function MenuSheet({ conversation, onClose }: MenuSheetProps): ReactElement {
     router.push(`/seeker/job/${jobId}`);
   };
 
+  const leave = (): void => {
+    onClose();
+    goBack(`/${role}/chats`);
+  };
+
   // iOS shows a second overlay only from inside the first.
   return (
     <Sheet visible title={t('menu.open')} onClose={onClose}>
       <SettingsCard>
-        {role === 'seeker' && !counterpart.deleted && (
+        {role === 'seeker' && active && (
           <SettingsRow icon="briefcase-outline" label={t('menu.job')} onPress={showJob} />
         )}
         <SettingsRow icon="flag-outline" label={t('menu.report')} onPress={() => setAsking('report')} />
@@ -49,6 +56,14 @@ function MenuSheet({ conversation, onClose }: MenuSheetProps): ReactElement {
             icon="close-circle-outline"
             label={t('end.action')}
             onPress={() => setAsking('end')}
+          />
+        )}
+        {!active && !removed && (
+          <SettingsRow
+            danger
+            icon="trash-outline"
+            label={t('remove.action')}
+            onPress={() => setAsking('remove')}
           />
         )}
       </SettingsCard>
@@ -66,6 +81,20 @@ function MenuSheet({ conversation, onClose }: MenuSheetProps): ReactElement {
         }}
         busy={endMatch.isPending}
         error={endMatch.error}
+        onClose={onClose}
+      />
+      <Dialog
+        visible={asking === 'remove'}
+        icon="trash-outline"
+        tone="danger"
+        title={t('remove.title')}
+        text={t('remove.text')}
+        confirm={{
+          label: t('remove.confirm'),
+          onPress: () => removeChat.mutate(undefined, { onSuccess: leave }),
+        }}
+        busy={removeChat.isPending}
+        error={removeChat.error}
         onClose={onClose}
       />
     </Sheet>

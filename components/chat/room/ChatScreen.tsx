@@ -7,6 +7,8 @@ import { CounterpartAvatar } from '@/components/chat/CounterpartAvatar';
 import { ConversationList, LIST_PANE } from '@/components/chat/list/ConversationList';
 import { useChatWords } from '@/components/chat/use-chat-words';
 import { RoleSidebar } from '@/components/navigation/RoleSidebar';
+import { Button } from '@/components/shared/controls/Button';
+import { goBack } from '@/components/shared/layout/go-back';
 import { Header } from '@/components/shared/layout/Header';
 import { Screen, ScreenTop } from '@/components/shared/layout/Screen';
 import { useIsWide } from '@/components/shared/layout/use-is-wide';
@@ -18,9 +20,9 @@ import { SkeletonBubbles } from './SkeletonBubbles';
 import { Thread } from './Thread';
 
 export function ChatScreen(): ReactElement {
-  const { t } = useTranslation();
-  const { id } = useLocalSearchParams<{ id: string }>();
   const { role } = useSession();
+  const { t } = useTranslation(['common', 'chat']);
+  const { id, from } = useLocalSearchParams<{ id: string; from?: 'applicants' }>();
   const { nameOf } = useChatWords();
   const { top } = useSafeAreaInsets();
   const wide = useIsWide();
@@ -45,7 +47,20 @@ export function ChatScreen(): ReactElement {
             subtitle={conversation?.jobTitle}
             back={wide ? undefined : `/${role}/chats`}
             leading={conversation && <CounterpartAvatar counterpart={conversation.counterpart} size={40} />}
-            actions={conversation && <ChatMenu conversation={conversation} />}
+            actions={
+              <>
+                {wide && from === 'applicants' && (
+                  <Button
+                    compact
+                    variant="tinted"
+                    icon="arrow-back"
+                    label={t('chat:backToApplicants')}
+                    onPress={() => goBack('/employer/applicants')}
+                  />
+                )}
+                {conversation && <ChatMenu conversation={conversation} />}
+              </>
+            }
           />
           <View className="flex-1" onLayout={({ nativeEvent }) => setThreadTop(nativeEvent.layout.y)}>
             <QueryState query={query} skeleton={<SkeletonBubbles />}>

@@ -8,6 +8,7 @@ import { Fact } from '@/components/shared/content/Fact';
 import { IconButton } from '@/components/shared/controls/IconButton';
 import { useBottomInset } from '@/components/shared/layout/use-bottom-inset';
 import { Announced } from '@/components/shared/states/Announced';
+import { type Stage, STAGES } from '@/domain/application-stage';
 import { LIMITS } from '@/domain/limits';
 import { containsPhoneNumber } from '@/domain/phone';
 import { useSession } from '@/lib/core/session';
@@ -19,7 +20,7 @@ import { THREAD_COLUMN } from './thread-column';
 interface ComposerProps {
   conversationId: string;
   jobId: string;
-  active: boolean;
+  stage: Stage;
   onSend: () => void;
 }
 
@@ -29,7 +30,7 @@ const LIMIT = LIMITS.messageBody.max;
 export const Composer = memo(function Composer({
   conversationId,
   jobId,
-  active,
+  stage,
   onSend,
 }: ComposerProps): ReactElement {
   const { t } = useTranslation('chat');
@@ -40,10 +41,12 @@ export const Composer = memo(function Composer({
   const blank = useStore(draft, ({ text }) => !text.trim());
   const excess = useStore(draft, ({ text }) => Math.max(0, [...text.trim()].length - LIMIT));
   const [warning, setWarning] = useState(false);
+  const active = STAGES[stage].ongoing;
+  const alarming = active || stage === 'interview_cancelled';
   const sendable = active && !blank && !excess;
   const note = active
     ? excess > 0 && t('composer.tooLong', { length: LIMIT + excess, limit: LIMIT })
-    : t('composer.ended');
+    : t(stage === 'interview_cancelled' ? 'composer.interviewCancelled' : 'composer.ended');
 
   const send = (): void => {
     void sendDraft(outbox, conversationId);
@@ -62,8 +65,8 @@ export const Composer = memo(function Composer({
           {note && (
             <Announced text={note} className="px-1 pb-2.5">
               <Fact
-                icon={active ? 'alert-circle' : 'lock-closed-outline'}
-                color={active ? 'danger-ink' : 'muted'}
+                icon={alarming ? 'alert-circle' : 'lock-closed-outline'}
+                color={alarming ? 'danger-ink' : 'muted'}
                 text={note}
               />
             </Announced>

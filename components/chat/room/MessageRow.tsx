@@ -3,9 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AgreedCard } from '@/components/chat/interview/AgreedCard';
 import { ProposalCard } from '@/components/chat/interview/ProposalCard';
+import { type Stage, STAGES } from '@/domain/application-stage';
 import type { ChatEntry } from '@/lib/features/chat/timeline';
 import { Bubble } from './Bubble';
 import { DayLabel } from './DayLabel';
+import { NewMessagesLine } from './NewMessagesLine';
 import { RefusedNote, WaitingNote } from './UnsentNotes';
 
 // Flat, so that a row renders again only when something in it has changed.
@@ -13,8 +15,11 @@ interface MessageRowProps extends ChatEntry {
   rowId: string;
   conversationId: string;
   counterpartName: string;
-  active: boolean;
+  stage: Stage;
+  rowKey: string | number;
+  onHeight: (rowKey: string | number, height: number) => void;
   startsDay: boolean;
+  startsNew: boolean;
   /** The message above is from the same side. */
   continues: boolean;
 }
@@ -23,25 +28,29 @@ export const MessageRow = memo(function MessageRow({
   rowId,
   conversationId,
   counterpartName,
-  active,
+  stage,
+  rowKey,
+  onHeight,
   startsDay,
+  startsNew,
   continues,
   ...entry
 }: MessageRowProps): ReactElement {
   const { t } = useTranslation('chat');
   const { interview, delivery } = entry;
-  const inChat = { conversationId, active, entry };
+  const inChat = { conversationId, active: STAGES[stage].ongoing, entry };
 
   const content = (): ReactElement => {
     if (interview?.step === 'proposal') return <ProposalCard {...inChat} proposal={interview} />;
     if (interview?.step === 'choice' && delivery !== 'refused')
-      return <AgreedCard entry={entry} agreed={interview} />;
+      return <AgreedCard stage={stage} entry={entry} agreed={interview} />;
     return <Bubble entry={entry} />;
   };
 
   return (
-    <View id={rowId}>
+    <View id={rowId} onLayout={({ nativeEvent }) => onHeight(rowKey, nativeEvent.layout.height)}>
       {startsDay && <DayLabel time={entry.time} />}
+      {startsNew && <NewMessagesLine />}
       <View
         role="group"
         aria-label={delivery ? t('you') : counterpartName}

@@ -1,25 +1,26 @@
 import { isSameDay } from 'date-fns/isSameDay';
-import { type ReactElement, type RefObject, useCallback, useId, useMemo, useRef, useState } from 'react';
+import { type ReactElement, type RefObject, useId, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, View } from 'react-native';
+import { Platform } from 'react-native';
 import type { FlatList } from 'react-native-gesture-handler';
 import { disableMaintenanceNotice, GiftedChat, type IMessage } from 'react-native-gifted-chat';
 import { useChatWords } from '@/components/chat/use-chat-words';
-import { IconButton } from '@/components/shared/controls/IconButton';
 import { useBottomInset } from '@/components/shared/layout/use-bottom-inset';
-import { shadows } from '@/components/shared/theme/shadows';
+import { stageOfChat } from '@/domain/application-stage';
 import type { Conversation, Message } from '@/domain/types/chat';
 import { useInView } from '@/lib/features/chat/in-view';
 import { useHistory, useLoadOlderMessages } from '@/lib/features/chat/messages';
-import { useReading } from '@/lib/features/chat/reading';
+import { useReading, useUnreadLoaded } from '@/lib/features/chat/reading';
 import { useUnsentMessages } from '@/lib/features/chat/sending';
 import { type ChatEntry, timeline } from '@/lib/features/chat/timeline';
 import { Composer } from './Composer';
 import { LIST_PROPS } from './list-props';
 import { MessageRow } from './MessageRow';
 import { OpeningLines } from './OpeningLines';
+import { ScrollAids } from './ScrollAids';
 import { ThreadStart } from './ThreadStart';
 import { useAnnounceIncoming } from './use-announce-incoming';
+import { useThreadView } from './use-thread-view';
 
 disableMaintenanceNotice();
 
@@ -30,7 +31,6 @@ interface Line extends IMessage {
 const ME = { _id: 'me' };
 const THEM = { _id: 'them' };
 const NO_MESSAGES: Message[] = [];
-const AWAY_FROM_END = 400;
 
 function toLine(entry: ChatEntry): Line {
   const user = entry.delivery ? ME : THEM;
@@ -48,6 +48,7 @@ interface ThreadProps {
 export function Thread({ conversation, top }: ThreadProps): ReactElement {
   const { t } = useTranslation('chat');
   const { id, active, counterpart, counterpartReadUpTo } = conversation;
+  const stage = stageOfChat(conversation);
   const name = useChatWords().nameOf(conversation);
   const bottom = useBottomInset();
   // A query reports only the fields that have been read, and GiftedChat draws its children late.
@@ -61,14 +62,19 @@ export function Thread({ conversation, top }: ThreadProps): ReactElement {
     [counterpart, counterpartReadUpTo, messages, unsent],
   );
   const inView = useInView(id);
-  useReading(conversation, messages, inView);
+  const list = useRef<FlatList<Line>>(null);
+  const unreadLoaded = useUnreadLoaded(conversation, data, older);
+  const view = useThreadView(list, {
+    conversation,
+    messages: unreadLoaded ? messages : undefined,
+    rows: lines,
+    inView,
+  });
+  useReading(conversation, messages, view.seenUpTo, inView);
   useAnnounceIncoming(conversation, data?.items, inView);
 
   const threadId = useId();
   const rowId = ({ _id }: Line): string => `${threadId}${_id}`;
-  const list = useRef<FlatList<Line>>(null);
-  const [scrolledAway, setScrolledAway] = useState(false);
-  const showLatest = useCallback(() => list.current?.scrollToOffset({ offset: 0, animated: false }), []);
 
   // Not `renderMessage`: GiftedChat would wrap each row in views that all render again with every message.
   const renderItem = ({ item, index }: { item: Line; index: number }): ReactElement => {
@@ -79,7 +85,10 @@ export function Thread({ conversation, top }: ThreadProps): ReactElement {
         rowId={rowId(item)}
         conversationId={id}
         counterpartName={name}
-        active={active}
+        stage={stage}
+        rowKey={item._id}
+        onHeight={view.onRowHeight}
+        startsNew={view.newFrom !== undefined && item.entry.seq === view.newFrom}
         startsDay={!above || !isSameDay(item.createdAt, above.createdAt)}
         continues={item.user === above?.user}
       />
@@ -103,24 +112,18 @@ export function Thread({ conversation, top }: ThreadProps): ReactElement {
       }}
       listProps={{
         ...LIST_PROPS,
+        ...view.listProps,
         renderItem,
         role: 'region',
         'aria-label': t('messages'),
         // The flipped list holds the newest row first, which is how a browser would read it out.
         ...(Platform.OS === 'web' && { 'aria-owns': lines.map(rowId).reverse().join(' ') }),
-        onScroll: ({ contentOffset }) => setScrolledAway(contentOffset.y > AWAY_FROM_END),
         ListFooterComponent: <ThreadStart conversation={conversation} history={history} older={older} />,
       }}
       renderFooter={() => active && data && lines.length === 0 && <OpeningLines conversationId={id} />}
-      renderChatFooter={() =>
-        scrolledAway && (
-          <View className="absolute bottom-3 right-4 rounded-full bg-surface" style={shadows.floating}>
-            <IconButton icon="chevron-down" label={t('toLatest')} onPress={showLatest} />
-          </View>
-        )
-      }
+      renderChatFooter={() => <ScrollAids {...view} />}
       renderInputToolbar={() => (
-        <Composer conversationId={id} jobId={conversation.jobId} active={active} onSend={showLatest} />
+        <Composer conversationId={id} jobId={conversation.jobId} stage={stage} onSend={view.showLatest} />
       )}
     />
   );

@@ -3,6 +3,9 @@ import { scrollDefaults } from '@/components/shared/layout/scroll-defaults';
 import { THREAD_COLUMN } from './thread-column';
 
 const LINE = 48;
+export const END_PADDING = 12;
+export const NEAR_THE_END = 80;
+export const ROWS_AT_FIRST = 16;
 
 /** A browser would scroll the flipped list against the direction of the key. */
 function scrollByKey(event: KeyboardEvent): void {
@@ -22,11 +25,12 @@ export const LIST_PROPS = {
   ...scrollDefaults,
   ...(Platform.OS === 'web' && { onKeyDown: scrollByKey }),
   style: [{ flex: 1 }, scrollDefaults.style],
-  contentContainerStyle: [THREAD_COLUMN, { flexGrow: 1, paddingTop: 12 }],
+  contentContainerStyle: [THREAD_COLUMN, { flexGrow: 1, paddingTop: END_PADDING }],
   ListFooterComponentStyle: { flexGrow: 1 },
   ListEmptyComponent: null,
-  initialNumToRender: 16,
   windowSize: 2,
   onEndReachedThreshold: 1,
-  maintainVisibleContentPosition: { minIndexForVisible: 0, autoscrollToTopThreshold: 80 },
+  maintainVisibleContentPosition: { minIndexForVisible: 0, autoscrollToTopThreshold: NEAR_THE_END },
+  // A message is on screen when all of it is, or when it fills a fifth of the list.
+  viewabilityConfig: { viewAreaCoveragePercentThreshold: 20 },
 };

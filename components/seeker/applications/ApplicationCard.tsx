@@ -4,21 +4,30 @@ import { View } from 'react-native';
 import { Fact } from '@/components/shared/content/Fact';
 import { Button, type ButtonProps } from '@/components/shared/controls/Button';
 import { ButtonRow } from '@/components/shared/controls/ButtonRow';
-import { chatPath, jobPath } from '@/domain/screen-paths';
+import { stageOf } from '@/domain/application-stage';
+import { jobPath } from '@/domain/screen-paths';
 import type { OwnApplication } from '@/domain/types/application';
 import { useFormat } from '@/lib/translations/format';
 import { ApplicationFrame } from './ApplicationFrame';
+import { useChatButton } from './use-chat-button';
 
-function Progress({
-  application: { status, seenAt, declineReason },
-}: {
-  application: OwnApplication;
-}): ReactElement {
+const LOOKS = {
+  paused: { icon: 'pause-circle-outline' },
+  matched: { icon: 'sparkles-outline', color: 'success' },
+  ended: { icon: 'information-circle-outline' },
+  interview_cancelled: { icon: 'alert-circle', color: 'danger-ink' },
+  declined: { icon: 'information-circle-outline' },
+  closed: { icon: 'information-circle-outline' },
+  withdrawn: { icon: 'information-circle-outline' },
+} as const;
+
+function Progress({ application }: { application: OwnApplication }): ReactElement {
   const { t } = useTranslation(['applications', 'common']);
   const { ago } = useFormat();
-  if (status === 'matched') return <Fact icon="sparkles-outline" color="success" text={t('matched')} />;
+  const { seenAt, declineReason } = application;
+  const stage = stageOf(application);
   if (declineReason) return <Fact icon="chatbox-outline" text={t(`common:declineReason.${declineReason}`)} />;
-  if (status !== 'pending') return <Fact icon="information-circle-outline" text={t(status)} />;
+  if (stage !== 'pending') return <Fact {...LOOKS[stage]} text={t(`stage.${stage}`)} />;
   if (!seenAt) return <Fact icon="eye-off-outline" text={t('notSeen')} />;
   return <Fact icon="eye-outline" color="action-ink" text={t('seen', { ago: ago(seenAt) })} />;
 }
@@ -31,7 +40,8 @@ interface Props {
 
 export function ApplicationCard({ application, isNews, onWithdraw }: Props): ReactElement {
   const { t } = useTranslation(['applications', 'common']);
-  const { jobId, jobTitle: title, jobViewable, status, conversationId } = application;
+  const { jobId, jobTitle: title, jobViewable, status } = application;
+  const chat = useChatButton(application);
   const named = (action: string): ButtonProps => ({
     compact: true,
     label: action,
@@ -44,21 +54,19 @@ export function ApplicationCard({ application, isNews, onWithdraw }: Props): Rea
       title={title}
       companyName={application.companyId ? application.companyName : t('common:deletedUser')}
       logoUrl={application.logoUrl}
-      status={status}
+      status={stageOf(application)}
       appliedAt={application.createdAt}
       isNews={isNews}
     >
       <Progress application={application} />
-      {(jobViewable || pending || conversationId !== null) && (
+      {(jobViewable || pending || chat) && (
         <View className="mt-auto border-t border-hairline pt-3">
           <ButtonRow>
             {jobViewable && <Button {...named(t('viewJob'))} variant="tinted" href={jobPath(jobId)} />}
             {pending && (
               <Button {...named(t('withdraw.action'))} variant="tinted" tone="neutral" onPress={onWithdraw} />
             )}
-            {conversationId && (
-              <Button {...named(t('openChat'))} icon="chatbubble" href={chatPath(conversationId)} />
-            )}
+            {chat && <Button {...chat} {...named(chat.label)} />}
           </ButtonRow>
         </View>
       )}

@@ -1,28 +1,25 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pill } from '@/components/shared/content/Pill';
-import type { ApplicationStatus } from '@/domain/vocabulary';
+import type { Stage } from '@/domain/application-stage';
 
 const LOOKS = {
-  queued: { tone: 'neutral', icon: 'cloud-upload-outline' },
-  refused: { tone: 'danger', icon: 'alert-circle-outline' },
-  pending: { tone: 'warning', icon: 'hourglass-outline' },
-  matched: { tone: 'success', icon: 'checkmark-circle' },
-  declined: { tone: 'danger', icon: 'close-circle-outline' },
-  closed: { tone: 'neutral', icon: 'lock-closed-outline' },
-  withdrawn: { tone: 'neutral', icon: 'arrow-undo-outline' },
+  queued: { tone: 'neutral', icon: 'cloud-upload-outline', label: 'queued' },
+  refused: { tone: 'danger', icon: 'alert-circle-outline', label: 'refused' },
+  pending: { tone: 'warning', icon: 'hourglass-outline', label: 'common:applicationStatus.pending' },
+  paused: { tone: 'warning', icon: 'hourglass-outline', label: 'common:applicationStatus.pending' },
+  matched: { tone: 'success', icon: 'checkmark-circle', label: 'common:applicationStatus.matched' },
+  ended: { tone: 'neutral', icon: 'lock-closed-outline', label: 'matchEnded' },
+  interview_cancelled: { tone: 'neutral', icon: 'lock-closed-outline', label: 'matchEnded' },
+  declined: { tone: 'danger', icon: 'close-circle-outline', label: 'common:applicationStatus.declined' },
+  closed: { tone: 'neutral', icon: 'lock-closed-outline', label: 'common:applicationStatus.closed' },
+  withdrawn: { tone: 'neutral', icon: 'arrow-undo-outline', label: 'common:applicationStatus.withdrawn' },
 } as const;
 
-export type Standing = ApplicationStatus | 'queued' | 'refused';
+export type Standing = Stage | 'queued' | 'refused';
 
 export function StatusPill({ status }: { status: Standing }): ReactElement {
   const { t } = useTranslation(['applications', 'common']);
-  return (
-    <Pill
-      {...LOOKS[status]}
-      label={
-        status === 'queued' || status === 'refused' ? t(status) : t(`common:applicationStatus.${status}`)
-      }
-    />
-  );
+  const { label, ...look } = LOOKS[status];
+  return <Pill {...look} label={t(label)} />;
 }

@@ -1,5 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
+import { stageOf } from '@/domain/application-stage';
 import type { OwnApplication } from '@/domain/types/application';
 import { api } from '@/lib/api/client';
 import { itemsOf } from '@/lib/core/pages';
@@ -26,16 +27,20 @@ export function useReadNews(inView: boolean): string[] {
   return newsIds;
 }
 
-/** The application that this device last saw go from pending to matched. It also keeps the list loaded for offline use. */
+/** The application that this device last saw go from pending to matched, while that lasts. It also keeps the list loaded for offline use. */
 export function useLatestMatch(): OwnApplication | undefined {
   const { data } = useOwnApplications();
   const [known, setKnown] = useState(data);
-  const [match, setMatch] = useState<OwnApplication>();
+  const [matchId, setMatchId] = useState<string>();
 
   if (data !== known) {
     const wasPending = new Set(itemsOf(known).flatMap(({ id, status }) => (status === 'pending' ? id : [])));
     setKnown(data);
-    setMatch(itemsOf(data).find(({ id, status }) => status === 'matched' && wasPending.has(id)) ?? match);
+    setMatchId(
+      itemsOf(data).find(({ id, status }) => status === 'matched' && wasPending.has(id))?.id ?? matchId,
+    );
   }
-  return match;
+  return itemsOf(data).find(
+    (application) => application.id === matchId && stageOf(application) === 'matched',
+  );
 }

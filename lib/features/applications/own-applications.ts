@@ -6,6 +6,7 @@ import {
   useQueryClient,
 } from '@tanstack/react-query';
 import { useShallow } from 'zustand/react/shallow';
+import { rulesOf, stageOf } from '@/domain/application-stage';
 import type { Application, OwnApplication, Swipe } from '@/domain/types/application';
 import type { JobCard } from '@/domain/types/job';
 import { api } from '@/lib/api/client';
@@ -57,6 +58,9 @@ export function listNewApplication(
     createdAt,
     updatedAt: createdAt,
     status: 'pending',
+    jobPaused: false,
+    matchEnded: false,
+    interviewCancelled: false,
     conversationId: null,
     seenAt: null,
     declineReason: null,
@@ -68,11 +72,11 @@ export function listNewApplication(
 
 /** An answer is news as soon as it arrives: by the next load, it may have been marked as seen along with another. */
 export function updateOwnApplication(client: QueryClient, changed: Application): void {
-  const answered = changed.status !== 'pending' && changed.status !== 'withdrawn';
+  const { isNews } = rulesOf(changed);
   patchPages<OwnApplication>(client, OWN_APPLICATIONS_KEY, (items) =>
     items.map((item) =>
       item.id === changed.id
-        ? { ...item, ...changed, hasNews: item.hasNews || (answered && item.status === 'pending') }
+        ? { ...item, ...changed, hasNews: stageOf(item) === stageOf(changed) ? item.hasNews : isNews }
         : item,
     ),
   );

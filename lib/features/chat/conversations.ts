@@ -9,7 +9,7 @@ import {
 } from '@tanstack/react-query';
 import type { Conversation } from '@/domain/types/chat';
 import { api } from '@/lib/api/client';
-import { fromList, pagedOptions, type PagedQuery, patchItem } from '@/lib/core/pages';
+import { fromList, pagedOptions, type PagedQuery, patchItem, removeItem } from '@/lib/core/pages';
 import { concealApplicant } from '@/lib/features/applications/applicants';
 import { eraseDeletedCounterpart } from './messages';
 
@@ -60,5 +60,13 @@ export function useEndMatch(id: string): UseMutationResult<Conversation, Error, 
   return useMutation({
     mutationFn: () => api('POST /conversations/:id/end', { id }),
     onSuccess: (conversation) => patchConversation(client, id, conversation),
+  });
+}
+
+export function useRemoveChat(id: string): UseMutationResult<void, Error, void> {
+  const client = useQueryClient();
+  return useMutation({
+    mutationFn: () => api('DELETE /conversations/:id', { id }),
+    onSuccess: () => removeItem(client, LIST_KEY, id),
   });
 }

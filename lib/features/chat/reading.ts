@@ -1,26 +1,53 @@
 import { useEffect } from 'react';
-import type { Conversation, Message } from '@/domain/types/chat';
+import type { Conversation, Message, MessagePage } from '@/domain/types/chat';
 import { useSession } from '@/lib/core/session';
 import { request } from '@/lib/core/socket';
 import { notifier } from '@/lib/device/notifications';
+import type { useLoadOlderMessages } from './messages';
 
-/** While the chat is in view, its messages count as read and its notification goes. */
-export function useReading({ id, counterpart }: Conversation, messages: Message[], inView: boolean): void {
+const MOST_TO_OPEN_WITH = 300;
+
+/** Pages back to the first unread message, and says when it is there or cannot be had. */
+export function useUnreadLoaded(
+  { readUpTo, unreadCount }: Conversation,
+  history: MessagePage | undefined,
+  { mutate: loadOlder, isError }: ReturnType<typeof useLoadOlderMessages>,
+): boolean {
+  const messages = history?.items ?? [];
+  const firstSeq = messages[0]?.seq ?? 1;
+  const missing =
+    unreadCount > 0 && firstSeq > readUpTo + 1 && messages.length < MOST_TO_OPEN_WITH && !isError;
+  useEffect(() => {
+    if (missing) loadOlder();
+  }, [missing, firstSeq, loadOlder]);
+  return history !== undefined && !missing;
+}
+
+/** Marks as read what was seen. While the chat is in view, its notification goes. */
+export function useReading(
+  conversation: Conversation,
+  messages: Message[],
+  seenUpTo: number,
+  inView: boolean,
+): void {
   const { socket } = useSession();
-  const latest = messages.findLast(({ senderId }) => senderId === counterpart.userId);
-  const upTo = latest && !latest.readAt ? latest.seq : undefined;
+  const { id, counterpart, readUpTo, interviewCancelled, unreadCount } = conversation;
+  const lastSeen = messages.findLast(
+    ({ seq, senderId }) => senderId === counterpart.userId && seq > readUpTo && seq <= seenUpTo,
+  );
+  const upTo = interviewCancelled && unreadCount > 0 && inView ? seenUpTo : lastSeen?.seq;
 
   useEffect(() => {
     if (inView) void notifier.dismiss(id);
   }, [id, inView]);
 
   useEffect(() => {
-    if (!inView || upTo === undefined) return;
+    if (upTo === undefined) return;
     // The mark only rises, so the next connection, message or visit makes up for one that fails.
     const markRead = (): void =>
       void request(socket, 'message:read', { conversationId: id, upTo }).catch(() => {});
     markRead();
     socket.on('connect', markRead);
     return () => void socket.off('connect', markRead);
-  }, [socket, id, inView, upTo]);
+  }, [socket, id, upTo]);
 }

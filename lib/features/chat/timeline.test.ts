@@ -16,6 +16,16 @@ test('a message shows once, even while it is both stored and queued', () => {
   expect(entries.map(({ delivery }) => delivery)).toEqual(['refused', 'queued', null, 'sent', 'read']);
 });
 
+test('a refused message keeps its place in time, while a waiting one stays last', () => {
+  const at = (time) => ({ body: `stored ${time}`, sentAt: new Date(time).toISOString() });
+  const unsent = [
+    { clientId: 'a', body: 'refused', queuedAt: 2, refusedWith: 'invalid_input' },
+    { clientId: 'b', body: 'waiting', queuedAt: 3 },
+  ];
+  const entries = timeline(sides, stored(at(1), at(4)), unsent);
+  expect(entries.map(({ body }) => body)).toEqual(['waiting', 'stored 4', 'refused', 'stored 1']);
+});
+
 test('an agreed time holds until another is agreed', () => {
   expect(outdated(steps('proposal', 'choice', 'proposal'), [])).toEqual([true, false, false]);
   expect(outdated(steps('proposal', 'choice', 'proposal', 'choice'), [])).toEqual([true, true, true, false]);

@@ -34,13 +34,19 @@ function unsentEntry({ clientId, body, interview, queuedAt, refusedWith }: Queue
   return { clientId, body, erased: false, interview: interview ?? null, delivery, time: queuedAt };
 }
 
+/** A waiting message will follow all that the server has. A refused one stays where it was written. */
+function withUnsent(entries: ChatEntry[], unsent: ChatEntry): ChatEntry[] {
+  const later = unsent.delivery === 'refused' ? entries.findIndex(({ time }) => time > unsent.time) : -1;
+  return later < 0 ? [...entries, unsent] : [...entries.slice(0, later), unsent, ...entries.slice(later)];
+}
+
 /** Newest first. Any later step closes a proposal, while an agreed time holds until another is agreed. */
 export function timeline(sides: Sides, messages: Message[], unsent: QueuedMessage[]): ChatEntry[] {
   const stored = messages.map((message) => storedEntry(message, sides));
   const waiting = unsent.filter(
     ({ clientId }) => !stored.some((entry) => entry.delivery && entry.clientId === clientId),
   );
-  const entries = [...stored, ...waiting.map(unsentEntry)].reverse();
+  const entries = waiting.map(unsentEntry).reduce(withUnsent, stored).reverse();
 
   const steps = entries.filter(({ interview, delivery }) => interview && delivery !== 'refused');
   const agreed = steps.find(({ interview }) => interview?.step === 'choice');

@@ -42,11 +42,16 @@ export const chat = defineTexts({
     messages: 'Verlauf',
     you: 'Du',
     toLatest: 'Zur neuesten Nachricht',
+    newFromHere: 'Neue Nachrichten',
+    unseen_one: '{{count}} neue Nachricht',
+    unseen_other: '{{count}} neue Nachrichten',
+    backToApplicants: 'Zurück zu den Bewerbern',
     composer: {
       label: 'Nachricht',
       send: 'Senden',
       tooLong: 'Zu lang: {{length, number}} von höchstens {{limit, number}} Zeichen.',
       ended: 'Dieses Match ist beendet. Ihr könnt euch nicht mehr schreiben.',
+      interviewCancelled: 'Dieses Match ist beendet. Das vereinbarte Gespräch findet nicht statt.',
     },
     phone: {
       title: 'Telefonnummer senden?',
@@ -57,7 +62,13 @@ export const chat = defineTexts({
     end: {
       action: 'Match beenden',
       title: 'Match mit {{name}} beenden?',
-      text: 'Ihr könnt den Chat noch lesen, aber nicht mehr schreiben. Das lässt sich nicht zurücknehmen.',
+      text: 'Ihr könnt den Chat noch lesen, aber nicht mehr schreiben. Ein vereinbartes Gespräch sagen wir ab. Das lässt sich nicht zurücknehmen.',
+    },
+    remove: {
+      action: 'Chat entfernen',
+      title: 'Chat aus der Liste entfernen?',
+      text: 'Er verschwindet nur aus deiner Liste. Die andere Seite erfährt davon nichts.',
+      confirm: 'Entfernen',
     },
   },
   en: {
@@ -101,11 +112,16 @@ export const chat = defineTexts({
     messages: 'Conversation',
     you: 'You',
     toLatest: 'Jump to the latest',
+    newFromHere: 'New messages',
+    unseen_one: '{{count}} new message',
+    unseen_other: '{{count}} new messages',
+    backToApplicants: 'Back to applicants',
     composer: {
       label: 'Message',
       send: 'Send',
       tooLong: 'Too long: {{length, number}} of at most {{limit, number}} characters.',
       ended: 'This match has ended. You can no longer write to each other.',
+      interviewCancelled: 'This match has ended. The agreed interview will not take place.',
     },
     phone: {
       title: 'Send a phone number?',
@@ -116,7 +132,13 @@ export const chat = defineTexts({
     end: {
       action: 'End match',
       title: 'End the match with {{name}}?',
-      text: 'You can both still read the chat, but no longer write. This cannot be undone.',
+      text: 'You can both still read the chat, but no longer write. An agreed interview is cancelled. This cannot be undone.',
+    },
+    remove: {
+      action: 'Remove chat',
+      title: 'Remove this chat from the list?',
+      text: 'It only leaves your list. The other side is not told.',
+      confirm: 'Remove',
     },
   },
 });
