@@ -1,6 +1,7 @@
+import type { StageFacts } from '@/domain/application-stage';
 import type { Place, Point } from '@/domain/geo';
 import type { JobFields } from '@/domain/schemas/job';
-import type { ApplicationStatus, Area, ReplySpeed } from '@/domain/vocabulary';
+import type { Area, ReplySpeed } from '@/domain/vocabulary';
 
 export interface JobSummary extends JobFields<'card'> {
   id: string;
@@ -46,7 +47,7 @@ export interface JobDetail extends JobCard, JobFields<'detail'> {
   /** Snapped to a 2 km grid. */
   location: Point;
   nearbyTowns: Place[];
-  application: { id: string; status: ApplicationStatus; conversationId: string | null } | null;
+  application: (StageFacts & { id: string; conversationId: string | null }) | null;
   /** The company's other jobs that Discover would show. */
   otherJobs: JobCard[];
 }

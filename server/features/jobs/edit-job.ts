@@ -7,7 +7,8 @@ import { applications } from '@/server/db/schema/applications';
 import { jobs } from '@/server/db/schema/jobs';
 import { only } from '@/server/db/sql';
 import { Refusal } from '@/server/errors';
-import { settle } from '@/server/features/applications/settle';
+import { resolvePending } from '@/server/features/applications/decide';
+import { followJobChange } from '@/server/features/applications/job-changes';
 import { refreshSkillFit } from '@/server/features/applications/skill-fit';
 import { lockCompany } from '@/server/features/companies/company';
 import { locate } from '@/server/features/places/locate';
@@ -70,7 +71,8 @@ export async function updateLockedJob(
   jobId: string,
   values: Partial<typeof jobs.$inferInsert>,
 ): Promise<JobPosting> {
-  if (values.status === 'closed') await settle(tx, eq(applications.jobId, jobId), { status: 'closed' });
+  if (values.status === 'closed')
+    await resolvePending(tx, eq(applications.jobId, jobId), { status: 'closed' });
   tx.emit([employerId], 'data:stale', { topic: 'jobs' });
   return only(await tx.db.update(jobs).set(values).where(eq(jobs.id, jobId)).returning(postingFields));
 }
@@ -102,6 +104,7 @@ export async function changeJob(
   const posting = await updateLockedJob(tx, employerId, jobId, values);
   if (!isDeepStrictEqual(codes, { requiredCodes: job.requiredCodes, niceCodes: job.niceCodes }))
     await refreshSkillFit(tx, eq(applications.jobId, jobId));
+  await followJobChange(tx, job, posting);
   return posting;
 }
 
