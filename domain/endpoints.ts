@@ -28,7 +28,15 @@ import type {
   SeekerProfile,
   SignedIn,
 } from './types/account';
-import type { Applicant, Application, OwnApplication, Swipe, VisibleSeeker } from './types/application';
+import type {
+  Applicant,
+  ApplicantTotals,
+  Application,
+  OwnApplication,
+  Swipe,
+  VisibleSeeker,
+  WaitingJobs,
+} from './types/application';
 import type { Conversation, MessagePage } from './types/chat';
 import type { JobCard, JobDetail, JobPosting, Opportunities } from './types/job';
 import type { List, Page } from './types/list';
@@ -90,6 +98,8 @@ export interface Endpoints {
   'PATCH /jobs/:id': { body: JobChange; reply: JobPosting };
   'DELETE /jobs/:id': { reply: JobPosting };
   'GET /jobs/:id/applicants': { query: ApplicantsQuery; reply: Page<Applicant> };
+  'GET /jobs/:id/applicants/totals': { reply: ApplicantTotals };
+  'GET /me/waiting-jobs': { reply: WaitingJobs };
   'POST /jobs/:id/applicants/seen': { body: SeenApplicants; reply: void };
   'POST /jobs/:id/applicants/decline': { body: DeclineManyInput; reply: List<Application> };
   'POST /applications/:id/accept': { reply: Application };
@@ -99,6 +109,7 @@ export interface Endpoints {
   'GET /conversations': { query: PageQuery; reply: Page<Conversation> };
   'GET /conversations/:id': { reply: Conversation };
   'POST /conversations/:id/end': { reply: Conversation };
+  'DELETE /conversations/:id': { reply: void };
   'GET /conversations/:id/messages': { query: MessagesQuery; reply: MessagePage };
   'GET /messages/:id/calendar': { reply: ArrayBuffer };
 

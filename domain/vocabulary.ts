@@ -46,7 +46,15 @@ export type ReplySpeed = (typeof REPLY_SPEEDS)[number];
 
 export const REPORT_REASONS = ['spam', 'abuse', 'fake', 'other'] as const;
 
-export const NOTICE_KINDS = ['application', 'reminder', 'match', 'decline', 'job_closed', 'message'] as const;
+export const NOTICE_KINDS = [
+  'application',
+  'reminder',
+  'match',
+  'decline',
+  'job_closed',
+  'message',
+  'interview_cancelled',
+] as const;
 export type NoticeKind = (typeof NOTICE_KINDS)[number];
 
 export const PLATFORMS = ['ios', 'android', 'web'] as const;

@@ -57,6 +57,7 @@ const FOR_ROLES = {
   'DELETE /me/company/logo': ['employer'],
   'GET /jobs': ['employer'],
   'POST /jobs': ['employer'],
+  'GET /me/waiting-jobs': ['employer'],
 };
 
 /** These name something that belongs to one side of a match, or to both. The first is the owner. */
@@ -68,6 +69,7 @@ const FOR_SIDES = {
   'PATCH /jobs/:id': ['employer'],
   'DELETE /jobs/:id': ['employer'],
   'GET /jobs/:id/applicants': ['employer'],
+  'GET /jobs/:id/applicants/totals': ['employer'],
   'POST /jobs/:id/applicants/seen': ['employer'],
   'POST /jobs/:id/applicants/decline': ['employer'],
   'POST /applications/:id/accept': ['employer'],
@@ -75,6 +77,7 @@ const FOR_SIDES = {
   'GET /seekers/:id': ['employer'],
   'GET /conversations/:id': ROLES,
   'POST /conversations/:id/end': ROLES,
+  'DELETE /conversations/:id': ROLES,
   'GET /conversations/:id/messages': ROLES,
   'GET /messages/:id/calendar': ROLES,
   'POST /reports': ROLES,

@@ -89,6 +89,7 @@ const INPUTS = {
   'PATCH /jobs/:id': ({ job }) => ({ id: job.id, body: aJob({ hoursText: 'Mornings', ...LEIPZIG }) }),
   'DELETE /jobs/:id': ofJob,
   'GET /jobs/:id/applicants': ofJob,
+  'GET /jobs/:id/applicants/totals': ofJob,
   'POST /jobs/:id/applicants/seen': ({ job, applicationId }) => ({
     id: job.id,
     body: { applicationIds: [applicationId] },
@@ -105,6 +106,9 @@ const INPUTS = {
   'GET /seekers/:id': ({ seeker }) => ({ id: seeker.id }),
   'GET /conversations/:id': ofChat,
   'POST /conversations/:id/end': ofChat,
+  'DELETE /conversations/:id': async ({ owner, conversationId }) => ({
+    id: (await owner.ok(`POST /conversations/${conversationId}/end`)).id,
+  }),
   'GET /conversations/:id/messages': ofChat,
   'GET /messages/:id/calendar': async ({ seeker, employer, conversationId }) => {
     const { seq, interview } = (await say(employer, conversationId, 'When?', { interview: aProposal() }))

@@ -5,9 +5,6 @@ import { seekerProfiles } from '@/server/db/schema/profiles';
 import { skillFitFields } from '@/server/features/discover/score';
 import type { Transaction } from '@/server/transaction';
 
-/** Set on an application when its employer may no longer read the profile. */
-export const CONCEALED = { skillFit: null, hasAllRequired: null, distanceKm: null };
-
 /** Keeps the order of applicants true after a seeker's or a job's skills changed. */
 export async function refreshSkillFit({ db }: Pick<Transaction, 'db'>, which: SQL): Promise<void> {
   await db

@@ -8,6 +8,7 @@ import { conversations } from '@/server/db/schema/chat';
 import { jobs } from '@/server/db/schema/jobs';
 import { companies, seekerProfiles as seeker } from '@/server/db/schema/profiles';
 import { jobDetailFields } from '@/server/features/jobs/postings';
+import { stageFacts } from '@/server/features/applications/stage';
 import { townsAround } from '@/server/features/places/geocoder';
 import { cardFields, suggestOtherJobsOfCompany } from './cards';
 import { MATCH, points, WEIGHTS } from './score';
@@ -25,7 +26,7 @@ export async function readJobDetail(ctx: Context, seekerId: string, jobId: strin
         earned: points(MATCH),
         position: { lat: jobs.lat, lng: jobs.lng },
         home: { lat: seeker.lat, lng: seeker.lng },
-        application: { id: applications.id, status: applications.status },
+        application: { id: applications.id, ...stageFacts },
         conversationId: conversations.id,
       })
       .from(jobs)
