@@ -20,6 +20,8 @@ export const blocks = pgTable(
     blockerId: userReference(),
     seekerId: userReference(),
     employerUserId: userReference(),
+    /** What the blocked side was called then. A new name could carry a message. */
+    name: text().notNull(),
     createdAt: instant().notNull(),
   },
   (block) => [

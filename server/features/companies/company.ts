@@ -6,6 +6,7 @@ import { jobs } from '@/server/db/schema/jobs';
 import { companies } from '@/server/db/schema/profiles';
 import { columnsExcept, only } from '@/server/db/sql';
 import { Refusal } from '@/server/errors';
+import { reviseDistances } from '@/server/features/applications/job-changes';
 import { locate } from '@/server/features/places/locate';
 import type { Transaction } from '@/server/transaction';
 
@@ -26,10 +27,11 @@ export async function lockCompany(
 }
 
 export async function saveCompany(
-  { db, emit }: Transaction,
+  tx: Transaction,
   ownerUserId: string,
   input: CompanyInput,
 ): Promise<Company> {
+  const { db, emit } = tx;
   const { label: placeLabel, lat, lng } = locate(input);
   const values = { ...input, placeLabel, lat, lng };
   const company = only(
@@ -40,10 +42,19 @@ export async function saveCompany(
       .returning(companyFields),
   );
   const followsCompany = and(eq(jobs.companyId, company.id), isNull(jobs.address), isNull(jobs.deletedAt));
-  await db
+  const moved = await db
     .update(jobs)
     .set({ placeLabel, lat, lng })
-    .where(and(followsCompany, or(ne(jobs.lat, lat), ne(jobs.lng, lng), ne(jobs.placeLabel, placeLabel))));
+    .where(and(followsCompany, or(ne(jobs.lat, lat), ne(jobs.lng, lng), ne(jobs.placeLabel, placeLabel))))
+    .returning({ id: jobs.id });
+  if (moved.length > 0) {
+    await reviseDistances(
+      tx,
+      moved.map(({ id }) => id),
+      company,
+    );
+    emit([ownerUserId], 'data:stale', { topic: 'jobs' });
+  }
   emit([ownerUserId], 'data:stale', { topic: 'account' });
   return company;
 }

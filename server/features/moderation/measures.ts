@@ -1,20 +1,18 @@
 import type { Readable } from 'node:stream';
-import { and, eq, isNull, sql } from 'drizzle-orm';
+import { and, eq, isNull } from 'drizzle-orm';
 import { ID_PATTERN } from '@/domain/schemas/fields';
-import { isPartyToApplication, isPartyToConversation, ownsJob } from '@/server/access/policy';
+import { ownsJob } from '@/server/access/policy';
 import { endAllSessions } from '@/server/access/sessions';
 import { enqueue } from '@/server/background/queue';
 import { users } from '@/server/db/schema/accounts';
-import { conversations } from '@/server/db/schema/chat';
 import { jobs } from '@/server/db/schema/jobs';
 import { notices } from '@/server/db/schema/notifications';
 import { companies } from '@/server/db/schema/profiles';
 import { moderationActions, type reportOutcome, reports } from '@/server/db/schema/safety';
 import { only } from '@/server/db/sql';
 import { type LiveUser, lockUsers } from '@/server/features/account/lock-users';
-import { settle } from '@/server/features/applications/settle';
 import { findUserByAddress } from '@/server/features/auth/addresses';
-import { endConversations } from '@/server/features/chat/conversations';
+import { breakOff } from '@/server/features/applications/endings';
 import { updateLockedJob } from '@/server/features/jobs/edit-job';
 import { eraseAccount } from '@/server/features/privacy/erase-account';
 import { exportAccount } from '@/server/features/privacy/export-account';
@@ -94,8 +92,7 @@ export async function suspendAccount(tx: OperatorWork, idOrAddress: string, reas
   if (user.suspendedAt) throw new Error('This account is already suspended.');
   await setSuspended(tx, user.id, true);
   await endAllSessions(tx, user.id);
-  await settle(tx, isPartyToApplication(user), { status: user.role === 'seeker' ? 'withdrawn' : 'closed' });
-  await endConversations(tx, sql`${isPartyToConversation(user)} and ${conversations.active}`);
+  await breakOff(tx, user, 'suspension');
   await tx.db.delete(notices).where(eq(notices.userId, user.id));
   await recordAndMail(tx, { kind: 'suspend', targetUserId: user.id, reason });
 }
