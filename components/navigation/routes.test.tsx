@@ -15,6 +15,7 @@ const ROUTES = {
   index: [undefined, /looking for work/],
   '+not-found': [undefined, /page/],
   unsubscribe: [undefined, 'Turn off e-mails'],
+  'mail/unsubscribe': [undefined, 'Turn off e-mails'],
   'legal/[page]': [undefined, 'post@example.org'],
   '(auth)/welcome': [undefined, /looking for work/],
   '(auth)/sign-in': [undefined, 'Send code'],

@@ -104,6 +104,7 @@ export const conversation = {
   counterpart: { userId: 'them', name: 'Robin', logoUrl: null, deleted: false },
   lastMessage: greeting,
   unreadCount: 1,
+  readUpTo: 0,
   counterpartReadUpTo: 0,
 };
 
@@ -118,6 +119,7 @@ export const everyReply = {
   'GET /jobs': pageOf(JOB),
   'GET /jobs/:id': JOB,
   'GET /jobs/:id/applicants': ({ query }) => (query.status === 'pending' ? pageOf(APPLICANT) : pageOf()),
+  'GET /me/waiting-jobs': { items: [JOB], newApplicants: 1 },
   'GET /conversations': pageOf(conversation),
   'GET /conversations/:id': conversation,
   'GET /conversations/:id/messages': { items: [greeting], hasMore: false },

@@ -2,11 +2,12 @@ import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { StatusPill } from '@/components/seeker/applications/StatusPill';
+import { useChatButton } from '@/components/seeker/applications/use-chat-button';
 import { Text } from '@/components/shared/content/Text';
 import { Button } from '@/components/shared/controls/Button';
 import { ButtonRow } from '@/components/shared/controls/ButtonRow';
 import { Notice } from '@/components/shared/states/Notice';
-import { chatPath } from '@/domain/screen-paths';
+import { stageOf } from '@/domain/application-stage';
 import type { JobCard, JobDetail } from '@/domain/types/job';
 import type { SwipeDirection } from '@/domain/vocabulary';
 import { isWaiting } from '@/lib/core/outbox/items';
@@ -23,13 +24,14 @@ interface Props {
 
 /** Apply and Skip, or where the application stands. */
 export function JobActions({ job, onDecided }: Props): ReactElement {
-  const { t } = useTranslation(['jobDetail', 'discover', 'applications', 'errors']);
+  const { t } = useTranslation(['jobDetail', 'discover', 'errors']);
   const decide = useDecide();
   const [choice, setChoice] = useState<{ direction: SwipeDirection; stored: boolean }>();
   const queued = useQueuedApplications().some((swipe) => swipe.card.id === job.id && isWaiting(swipe));
   // The list learns of a new application, and of each answer, before the job's details do.
   const application =
     itemsOf(useOwnApplications().data).find(({ jobId }) => jobId === job.id) ?? job.application;
+  const chat = useChatButton(application);
 
   const choose = async (direction: SwipeDirection): Promise<void> => {
     if (choice) return;
@@ -54,15 +56,9 @@ export function JobActions({ job, onDecided }: Props): ReactElement {
       <>
         <View className="min-h-9 flex-row flex-wrap items-center justify-between gap-2">
           <Text weight="semibold">{t('yourApplication')}</Text>
-          <StatusPill status={application?.status ?? 'queued'} />
+          <StatusPill status={application ? stageOf(application) : 'queued'} />
         </View>
-        {application?.conversationId && (
-          <Button
-            icon="chatbubble"
-            label={t('applications:openChat')}
-            href={chatPath(application.conversationId)}
-          />
-        )}
+        {chat && <Button {...chat} />}
       </>
     );
   }
