@@ -80,7 +80,9 @@ test("a deleted employer's jobs close, those who wait are told, and company and 
     { status: 'closed', jobTitle: 'Packer', companyName: 'Deleted user', jobViewable: false },
     { status: 'matched', jobTitle: 'Warehouse worker' },
   ]);
-  expect(server.push.sent.at(-1)).toMatchObject({ userId: seeker.id, payload: { kind: 'job_closed' } });
+  expect(server.push.sent.slice(-2)).toMatchObject(
+    ['job_closed', 'interview_cancelled'].map((kind) => ({ userId: seeker.id, payload: { kind } })),
+  );
   expect(await server.nobody.call(`GET ${logoUrl}`)).toMatchObject({ status: 403 });
   expect(await swipe(await newSeeker(server), job, 'right')).toMatchObject({ code: 'job_not_open' });
   await expect.poll(() => tablesHolding(server, employer.company.id)).toEqual([]);

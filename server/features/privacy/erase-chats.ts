@@ -5,17 +5,17 @@ import type { Actor } from '@/server/access/sessions';
 import { users } from '@/server/db/schema/accounts';
 import { conversations, messages } from '@/server/db/schema/chat';
 import { notices } from '@/server/db/schema/notifications';
-import { endConversations } from '@/server/features/chat/conversations';
+import { endMatches } from '@/server/features/applications/endings';
 import type { Transaction } from '@/server/transaction';
 
 /** Leaves the other side an ended chat with their own words only. The user is already marked as deleted. */
 export async function eraseChats(tx: Transaction, user: Actor): Promise<void> {
   const { db } = tx;
   const isOwn = isPartyToConversation(user);
-  await endConversations(tx, isOwn);
+  await endMatches(tx, user, 'deletion');
 
   const ownChats = db.select({ id: conversations.id }).from(conversations).where(isOwn);
-  await db.delete(notices).where(inArray(notices.subjectId, ownChats));
+  await db.delete(notices).where(and(eq(notices.kind, 'message'), inArray(notices.subjectId, ownChats)));
 
   const remainingParty = db
     .select({ id: users.id })

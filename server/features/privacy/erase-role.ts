@@ -1,4 +1,5 @@
 import { and, eq, isNull, notExists, sql } from 'drizzle-orm';
+import { ENDINGS } from '@/domain/application-stage';
 import { dequeue } from '@/server/background/queue';
 import { applications } from '@/server/db/schema/applications';
 import { jobs, swipes } from '@/server/db/schema/jobs';
@@ -6,7 +7,7 @@ import { notices } from '@/server/db/schema/notifications';
 import { companies, seekerProfiles } from '@/server/db/schema/profiles';
 import { isAnyOf } from '@/server/db/sql';
 import { changedApplicationFields } from '@/server/features/applications/application';
-import { settle } from '@/server/features/applications/settle';
+import { resolvePending } from '@/server/features/applications/decide';
 import type { Transaction } from '@/server/transaction';
 
 const STRIPPED_JOB = {
@@ -70,11 +71,12 @@ export async function eraseEmployer(tx: Transaction, employerId: string): Promis
     .where(eq(jobs.companyId, company.id))
     .returning({ id: jobs.id });
   const toCompany = eq(applications.companyId, company.id);
-  await settle(tx, toCompany, { status: 'closed' });
+  await resolvePending(tx, toCompany, { status: ENDINGS.deletion.pendingBecomes.employer });
   const applicants = await db
-    .selectDistinct({ id: applications.seekerId })
-    .from(applications)
-    .where(toCompany);
+    .update(applications)
+    .set({ keptCompanyName: null, keptLogoUrl: null })
+    .where(toCompany)
+    .returning({ id: applications.seekerId });
 
   await db.delete(companies).where(eq(companies.id, company.id));
   await eraseUnneededTitles(
@@ -82,9 +84,5 @@ export async function eraseEmployer(tx: Transaction, employerId: string): Promis
     closed.map(({ id }) => id),
   );
   await dequeue(tx, company.id);
-  emit(
-    applicants.map(({ id }) => id),
-    'data:stale',
-    { topic: 'applications' },
-  );
+  emit([...new Set(applicants.map(({ id }) => id))], 'data:stale', { topic: 'applications' });
 }
