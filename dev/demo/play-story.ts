@@ -6,7 +6,7 @@ import { type InterviewProposal, messageSchema } from '@/domain/schemas/chat';
 import { OTHER_ROLE, type Role } from '@/domain/vocabulary';
 import type { Actor } from '@/server/access/sessions';
 import { markApplicantsSeen } from '@/server/features/applications/applicants';
-import { decide } from '@/server/features/applications/settle';
+import { decide } from '@/server/features/applications/decide';
 import { markRead } from '@/server/features/chat/mark-read';
 import { sendMessage } from '@/server/features/chat/send-message';
 import { swipe } from '@/server/features/swipes/swipe';
