@@ -8,6 +8,13 @@ const config = getDefaultConfig(__dirname);
 // The web build inlines the app's settings, and Metro's cache would keep those of an earlier build.
 config.cacheVersion = JSON.stringify(getConfig(__dirname, { skipPlugins: true }).exp.extra);
 
+// In a browser a module runs when it is first used, so a screen does not wait for those that it never needs.
+config.transformer.getTransformOptions = async (_entryFiles, { platform }) => ({
+  transform: { experimentalImportSupport: true, inlineRequires: platform === 'web' },
+});
+
+config.transformer.minifierPath = require.resolve('./scripts/web/minifier');
+
 // Builds and tests make and remove folders here, and Metro's watcher dies when one vanishes under it.
 for (const folder of ['.cache', 'dist', 'test-results']) {
   config.resolver.blockList.push(new RegExp(`^${join(__dirname, folder, sep).replace(/\W/g, '\\$&')}`));

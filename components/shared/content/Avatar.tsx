@@ -1,7 +1,7 @@
-import { Image } from 'expo-image';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 import { colors } from '@/components/shared/theme/colors';
+import { Picture } from './Picture';
 import { Text } from './Text';
 
 interface AvatarProps {
@@ -21,11 +21,8 @@ export function Avatar({ name, uri, size = 48 }: AvatarProps): ReactElement {
       style={{ width: size, height: size }}
     >
       {uri && uri !== brokenUri ? (
-        <Image
-          source={{ uri }}
-          accessibilityLabel=""
-          contentFit="contain"
-          recyclingKey={uri}
+        <Picture
+          uri={uri}
           onError={() => setBrokenUri(uri)}
           style={{ width: size, height: size, backgroundColor: colors.surface }}
         />
