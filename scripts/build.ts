@@ -1,10 +1,12 @@
 import { once } from 'node:events';
-import { cp, readdir, readFile, rm, writeFile } from 'node:fs/promises';
+import { cp, rm } from 'node:fs/promises';
 import { join } from 'node:path';
-import { parseArgs, promisify } from 'node:util';
-import { brotliCompress, gzip } from 'node:zlib';
+import { parseArgs } from 'node:util';
 import { build } from 'esbuild';
 import { spawnExpo } from './expo-cli';
+import { precompress } from './web/precompress';
+import { buildServiceWorker } from './web/service-worker';
+import { versionScripts } from './web/version-scripts';
 
 async function exportApp(platforms: string[], directory: string): Promise<void> {
   const targets = platforms.flatMap((platform) => ['--platform', platform]);
@@ -15,12 +17,6 @@ async function exportApp(platforms: string[], directory: string): Promise<void> 
     'exit',
   );
   if (exitCode !== 0) throw new Error(`The export for ${platforms.join(' and ')} failed.`);
-}
-
-async function precompress(file: string): Promise<void> {
-  const content = await readFile(file);
-  await writeFile(`${file}.gz`, await promisify(gzip)(content, { level: 9 }));
-  await writeFile(`${file}.br`, await promisify(brotliCompress)(content));
 }
 
 const TARGETS: Record<string, (directory: string) => Promise<void>> = {
@@ -42,10 +38,9 @@ const TARGETS: Record<string, (directory: string) => Promise<void>> = {
 
   web: async (directory) => {
     await exportApp(['web'], directory);
-    const files = await readdir(directory, { recursive: true });
-    await Promise.all(
-      files.filter((file) => /\.(js|css|ttf)$/.test(file)).map((file) => precompress(join(directory, file))),
-    );
+    await versionScripts(directory);
+    await buildServiceWorker(directory);
+    await precompress(directory);
   },
 
   phones: (directory) => exportApp(['ios', 'android'], directory),

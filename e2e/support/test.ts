@@ -12,7 +12,8 @@ export const SMALL_PHONE = { width: 320, height: 568 };
 export const LAPTOP = { width: 1280, height: 800 };
 
 // What Chromium itself logs for a refused or cut request.
-const NETWORK_NOISE = /^(Failed to load resource|WebSocket connection to|WebSocket is already in CLOSING)/;
+const NETWORK_NOISE =
+  /^(Failed to load resource|WebSocket connection to|WebSocket is already in CLOSING|Refused to execute .* MIME type)/;
 
 export const test = base.extend({
   /** The production build, on a database and a mail inbox of this worker's own. */
@@ -48,14 +49,16 @@ export const test = base.extend({
   open: async ({ browser, server }, provide) => {
     const contexts = [];
     const errors = [];
-    await provide(async (path, { as, prepare, mayThrow, ...options } = {}) => {
+    await provide(async (path, { as, prepare, mayThrow, baseURL = server.url, ...options } = {}) => {
       const localStorage = as ? [{ name: 'token', value: as.token }] : [];
       const context = await browser.newContext({
-        baseURL: server.url,
+        baseURL,
         viewport: PHONE,
         locale: 'en-GB',
         timezoneId: 'Europe/Berlin',
-        storageState: { cookies: [], origins: [{ origin: server.url, localStorage }] },
+        // It would answer in place of a test's own routes, and download the whole app for each device.
+        serviceWorkers: options.permissions?.includes('notifications') ? 'allow' : 'block',
+        storageState: { cookies: [], origins: [{ origin: baseURL, localStorage }] },
         ...options,
       });
       contexts.push(context);
