@@ -1,1 +1,3 @@
-export { SignInScreen as default } from '@/components/auth/SignInScreen';
+import { screensChunk } from '@/components/navigation/screens-chunk';
+
+export default screensChunk.component((screens) => screens.SignInScreen);

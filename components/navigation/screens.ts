@@ -1,84 +1,25 @@
-import type { Role } from '@/domain/vocabulary';
-import { type LazyScreen, lazyScreen } from './lazy-screen';
+// Every screen but Welcome, Discover and Chat, and the parts of those that hold a form. They are one chunk, since
+// Metro moves whatever two chunks share into the first load: the form libraries alone would add a tenth to it.
 
-// Split here and not by expo-router's async routes, which also split the layouts: those then load one after the
-// other, and meanwhile the address bar names the wrong screen.
-
-export const ChatsScreen = lazyScreen('ChatsScreen', () => import('@/components/chat/list/ChatsScreen'));
-export const ChatScreen = lazyScreen('ChatScreen', () => import('@/components/chat/room/ChatScreen'));
-export const ApplicantsScreen = lazyScreen(
-  'ApplicantsScreen',
-  () => import('@/components/employer/applicants/ApplicantsScreen'),
-);
-export const JobApplicantsScreen = lazyScreen(
-  'JobApplicantsScreen',
-  () => import('@/components/employer/applicants/JobApplicantsScreen'),
-);
-export const CompanyOnboardingScreen = lazyScreen(
-  'CompanyOnboardingScreen',
-  () => import('@/components/employer/company/CompanyOnboardingScreen'),
-);
-export const CompanyScreen = lazyScreen(
-  'CompanyScreen',
-  () => import('@/components/employer/company/CompanyScreen'),
-);
-export const EditJobScreen = lazyScreen(
-  'EditJobScreen',
-  () => import('@/components/employer/job-editor/EditJobScreen'),
-);
-export const NewJobScreen = lazyScreen(
-  'NewJobScreen',
-  () => import('@/components/employer/job-editor/NewJobScreen'),
-);
-export const MyJobsScreen = lazyScreen(
-  'MyJobsScreen',
-  () => import('@/components/employer/jobs/MyJobsScreen'),
-);
-export const LegalScreen = lazyScreen('LegalScreen', () => import('@/components/legal/LegalScreen'));
-export const UnsubscribeScreen = lazyScreen(
-  'UnsubscribeScreen',
-  () => import('@/components/legal/UnsubscribeScreen'),
-);
-export const BlocksScreen = lazyScreen('BlocksScreen', () => import('@/components/safety/BlocksScreen'));
-export const ApplicationsScreen = lazyScreen(
-  'ApplicationsScreen',
-  () => import('@/components/seeker/applications/ApplicationsScreen'),
-);
-export const DiscoverScreen = lazyScreen(
-  'DiscoverScreen',
-  () => import('@/components/seeker/discover/DiscoverScreen'),
-);
-export const JobDetailScreen = lazyScreen(
-  'JobDetailScreen',
-  () => import('@/components/seeker/job/JobDetailScreen'),
-);
-export const OnboardingScreen = lazyScreen(
-  'OnboardingScreen',
-  () => import('@/components/seeker/onboarding/OnboardingScreen'),
-);
-export const ProfileScreen = lazyScreen(
-  'ProfileScreen',
-  () => import('@/components/seeker/profile/ProfileScreen'),
-);
-export const PasskeysScreen = lazyScreen(
-  'PasskeysScreen',
-  () => import('@/components/settings/PasskeysScreen'),
-);
-export const SettingsScreen = lazyScreen(
-  'SettingsScreen',
-  () => import('@/components/settings/SettingsScreen'),
-);
-
-export const OFFLINE_SCREENS: Record<Role, LazyScreen[]> = {
-  seeker: [DiscoverScreen, JobDetailScreen, ApplicationsScreen, ChatsScreen, SettingsScreen, ProfileScreen],
-  employer: [
-    MyJobsScreen,
-    ApplicantsScreen,
-    JobApplicantsScreen,
-    NewJobScreen,
-    EditJobScreen,
-    ChatsScreen,
-    SettingsScreen,
-    CompanyScreen,
-  ],
-};
+export { SignInScreen } from '@/components/auth/SignInScreen';
+export { ProposeInterview } from '@/components/chat/interview/ProposeInterview';
+export { ChatsScreen } from '@/components/chat/list/ChatsScreen';
+export { ApplicantsScreen } from '@/components/employer/applicants/ApplicantsScreen';
+export { JobApplicantsScreen } from '@/components/employer/applicants/JobApplicantsScreen';
+export { CompanyOnboardingScreen } from '@/components/employer/company/CompanyOnboardingScreen';
+export { CompanyScreen } from '@/components/employer/company/CompanyScreen';
+export { EditJobScreen } from '@/components/employer/job-editor/EditJobScreen';
+export { NewJobScreen } from '@/components/employer/job-editor/NewJobScreen';
+export { MyJobsScreen } from '@/components/employer/jobs/MyJobsScreen';
+export { LegalScreen } from '@/components/legal/LegalScreen';
+export { UnsubscribeScreen } from '@/components/legal/UnsubscribeScreen';
+export { BlocksScreen } from '@/components/safety/BlocksScreen';
+export { ReportSheet } from '@/components/safety/ReportSheet';
+export { ApplicationsScreen } from '@/components/seeker/applications/ApplicationsScreen';
+export { DetailsPane } from '@/components/seeker/discover/DetailsPane';
+export { JobDetailScreen } from '@/components/seeker/job/JobDetailScreen';
+export { OnboardingScreen } from '@/components/seeker/onboarding/OnboardingScreen';
+export { ProfileScreen } from '@/components/seeker/profile/ProfileScreen';
+export { PasskeysScreen } from '@/components/settings/PasskeysScreen';
+export { SettingsScreen } from '@/components/settings/SettingsScreen';
+export { InstallOffer } from '@/components/web-app/InstallOffer';

@@ -1,1 +1,3 @@
-export { ChatScreen as default } from '@/components/navigation/screens';
+import { chatChunk } from '@/components/navigation/chat-chunk';
+
+export default chatChunk.component((chat) => chat.ChatScreen);

@@ -1,1 +1,3 @@
-export { SettingsScreen as default } from '@/components/navigation/screens';
+import { screensChunk } from '@/components/navigation/screens-chunk';
+
+export default screensChunk.component((screens) => screens.SettingsScreen);

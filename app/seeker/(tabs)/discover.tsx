@@ -1,1 +1,1 @@
-export { DiscoverScreen as default } from '@/components/navigation/screens';
+export { DiscoverScreen as default } from '@/components/seeker/discover/DiscoverScreen';
