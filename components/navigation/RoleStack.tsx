@@ -1,7 +1,6 @@
 import { Stack } from 'expo-router';
-import { type ReactElement, useEffect } from 'react';
+import type { ReactElement } from 'react';
 import type { Role } from '@/domain/vocabulary';
-import { OFFLINE_SCREENS } from './screens';
 import { SignedInOnly } from './SignedInOnly';
 import { stackOptions } from './stack-options';
 
@@ -13,8 +12,6 @@ interface Props {
 
 /** Onboarding until there is a profile or a company, and everything else from then on. */
 export function RoleStack({ role, pages }: Props): ReactElement {
-  // A browser would fetch a screen's code when it is first opened, which may be in a tunnel.
-  useEffect(() => OFFLINE_SCREENS[role].forEach(({ preload }) => void preload()), [role]);
   return (
     <SignedInOnly role={role}>
       {({ profile, company }) => (

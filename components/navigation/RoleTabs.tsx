@@ -1,25 +1,27 @@
-import { type ReactElement, useContext, useEffect } from 'react';
+import { usePathname } from 'expo-router';
+import { type ReactElement, type ReactNode, useContext } from 'react';
 import { PasskeyOffer } from '@/components/settings/PasskeyOffer';
 import { ScreenBannerContext } from '@/components/shared/layout/Screen';
 import { TabLayout } from '@/components/shared/layout/TabLayout';
 import { useRecentChats } from '@/lib/features/chat/recent-chats';
 import { useAuth } from '@/stores/auth';
-import { ChatScreen } from './screens';
+import { InstallOffer } from './lazy-parts';
 import { useRoleTabs } from './use-role-tabs';
+
+function InstallOfferOverOwnList(): ReactNode {
+  return ['/seeker/applications', '/employer/jobs'].includes(usePathname()) && <InstallOffer />;
+}
 
 export function RoleTabs(): ReactElement {
   const tabs = useRoleTabs();
   const banner = useContext(ScreenBannerContext);
   const offersPasskey = useAuth((state) => state.offersPasskey);
-  const hasChats = useRecentChats().length > 0;
-  useEffect(() => {
-    if (hasChats) void ChatScreen.preload();
-  }, [hasChats]);
+  useRecentChats();
 
   const banners = (
     <>
       {banner}
-      {offersPasskey && <PasskeyOffer />}
+      {offersPasskey ? <PasskeyOffer /> : <InstallOfferOverOwnList />}
     </>
   );
   return (

@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { memo, type ReactElement, useCallback, useDeferredValue, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import { DetailsPane } from '@/components/navigation/lazy-parts';
 import { DOUBLE_TAP_MS } from '@/components/seeker/job/use-decide';
 import type { JobCard } from '@/domain/types/job';
 import type { SwipeDirection } from '@/domain/vocabulary';
@@ -11,7 +12,6 @@ import { isTooSoonToApply } from '@/lib/features/discover/swipes';
 import { useFormat } from '@/lib/translations/format';
 import { DeckButtons } from './DeckButtons';
 import { DeckLayout, useIsRoomy } from './DeckLayout';
-import { DetailsPane } from './DetailsPane';
 import { StackLayer } from './StackLayer';
 import { SwipeCard, type SwipeCardHandle } from './SwipeCard';
 import { useArrowKeys } from './use-arrow-keys';
