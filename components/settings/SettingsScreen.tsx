@@ -9,6 +9,7 @@ import { ScrollBody } from '@/components/shared/layout/ScrollBody';
 import { useIsWide } from '@/components/shared/layout/use-is-wide';
 import { SettingsCard } from '@/components/shared/settings/SettingsCard';
 import { SettingsRow } from '@/components/shared/settings/SettingsRow';
+import { InstallCard } from '@/components/web-app/InstallCard';
 import type { LegalPage } from '@/lib/features/legal/public-pages';
 import { useSignOut, useSignOutEverywhere } from '@/lib/features/session/leave';
 import { DataCard } from './DataCard';
@@ -51,6 +52,7 @@ export function SettingsScreen(): ReactElement {
               </View>
             </SettingsCard>
             <NotificationsCard />
+            <InstallCard />
           </View>
           <View className={column}>
             <AccountCard />
