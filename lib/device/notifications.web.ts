@@ -1,3 +1,4 @@
+import { installServiceWorker } from '@/lib/web-app/service-worker';
 import type { NotificationTarget, Notifier } from './notification-types';
 
 // Safari on an iPhone offers them only to a page on the home screen.
@@ -23,7 +24,7 @@ export const notifier: Notifier = {
 
   // Through a service worker, as Chrome on Android throws on `new Notification()`.
   show: async ({ tag, title, body, target }) => {
-    await navigator.serviceWorker.register('/notification-worker.js');
+    void installServiceWorker({ signedIn: true });
     const worker = await navigator.serviceWorker.ready;
     await worker.showNotification(title, { body, tag, data: target, icon: '/favicon.ico' });
   },
