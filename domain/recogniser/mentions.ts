@@ -30,7 +30,7 @@ function isSomeoneElse({ words, namesPerson }: Title, text: Word[]): boolean {
     before?.role === 'content' &&
     !before.is.everyday &&
     !before.is.beforeOwnJob &&
-    !before.readings.some(({ stems }) => stems.every(({ uses }) => uses > 0));
+    (before.isCorrected || !before.readings.some(({ stems }) => stems.every(({ uses }) => uses > 0)));
   if (head.is.surname && followsName) return true;
   return Boolean(text[(words[0]?.position ?? 0) - 1]?.is.beforeSomeone) && !isOwnJob(words, text);
 }

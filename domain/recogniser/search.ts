@@ -11,7 +11,9 @@ const WEIGHT = { whole: 20, start: 1, wordStart: 0.3, inside: 0.05, use: 0.02 };
 function forgiving(word: string): string {
   return word
     .replace(/([aou])e/g, '$1')
-    .replace(/(.)\1*/g, (_, letter: string) => ('aou'.includes(letter) ? `${letter}+e?` : `${letter}+`));
+    .replace(/(.)\1?/g, (_, letter: string) =>
+      'aou'.includes(letter) ? `${letter}{1,2}e?` : `${letter}{1,2}`,
+    );
 }
 
 /** The skills whose names hold half-typed words, best first. */
@@ -31,7 +33,8 @@ export function searchSkills(query: string, vocabularies: Vocabulary[]): string[
   for (const [skill, name] of vocabularies.flatMap((vocabulary) => vocabulary.scan('name', anywhere))) {
     const id = SKILL_OUTLINES[skill]?.id ?? '';
     const weight = places.find(([pattern]) => pattern.test(name))?.[1] ?? WEIGHT.inside;
-    ranks.add(id, weight * (1 + occupationsUsing(id).length * WEIGHT.use));
+    // The less of a name is left to type, the likelier it is meant.
+    ranks.add(id, (weight / name.length ** 2) * (1 + occupationsUsing(id).length * WEIGHT.use));
   }
   return ranks.ranked();
 }

@@ -1,6 +1,8 @@
 import { describe, expect, test } from 'vitest';
-import { recognise } from './recognise';
+import { recogniser } from './recogniser';
 import { testSkills } from './testing/test-skills';
+
+const { recognise } = recogniser;
 
 describe('misspellings', () => {
   testSkills({
@@ -71,5 +73,5 @@ test.each([
   'I pick things up quickly',
   'I read the description',
 ])('a bold reading needs support: "%s"', (text) => {
-  expect(recognise(text).skills).toEqual([]);
+  expect(recognise(text).stated).toEqual([]);
 });

@@ -9,8 +9,13 @@ export interface AdWords {
   otherMatters: Phrases;
   /** What makes a sentence under any heading a demand. */
   demanded: Phrases;
+  /** Follows what would be a plus, or heads a list of such things. */
   plus: Phrases;
+  /** What follows it would be a plus. */
+  ideally: Phrases;
   /** In a title: the job is there to be learnt. */
   apprenticeship: Phrases;
+  /** In a title: it only seems so. */
+  training: Phrases;
   beginnersWelcome: Phrases;
 }

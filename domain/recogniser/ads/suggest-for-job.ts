@@ -58,7 +58,9 @@ export function suggestForJob(
     return {
       ...passage,
       ...mentions,
-      skills: mentions.skills.filter(({ isSure }) => isSure || passage.tells !== 'tasks'),
+      skills: mentions.skills.filter(
+        ({ id, isSure }) => isSure || (passage.tells !== 'tasks' && !isOfTrade(id)),
+      ),
     };
   });
   const named = (tells: Passage['tells']): string[] =>
@@ -84,7 +86,7 @@ export function suggestForJob(
   const licences = [...inTitle, ...demanded].filter(isLicence);
   const wanted = [...essential.slice(0, 1), ...licences, ...essential];
   const required = new Set(
-    has.apprenticeship(title) && !has.demanded(title)
+    has.apprenticeship(title) && !has.training(title)
       ? [WILLING_TO_LEARN]
       : has.beginnersWelcome(`${title}\n${description}`)
         ? [

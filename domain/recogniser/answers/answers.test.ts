@@ -1,16 +1,26 @@
 import { expect, test } from 'vitest';
 import { AREAS } from '@/domain/vocabulary';
-import { readAreas, readFirstName, readJobType, readPlaceQuery, readRadiusKm } from './answers';
+import { recogniser } from '../recogniser';
+
+const { readAreas, readFirstNames, readJobType, readPlaceQuery, readRadiusKm } = recogniser;
+const allBut = (refused) => AREAS.filter((area) => area !== refused);
 
 test.each([
   ['Ich heiße Anna', 'Anna'],
   ["hi i'm tom", 'Tom'],
-  ['Mein Name ist Ayşe Yılmaz', 'Ayşe'],
+  ['Mein Name ist Ayşe Yılmaz', 'Ayşe or Ayşe Yılmaz'],
+  ['Abdul Rahman', 'Abdul Rahman'],
+  ['anna maria', 'Anna or Anna Maria'],
+  ['My', 'My'],
+  ['my name is My', 'My'],
+  ['Hallo zusammen, Eva', 'Eva'],
+  ['Ich bin Eva und suche Arbeit', 'Eva'],
+  ['Eva, 23 Jahre', 'Eva'],
   ['hallo, ich bin die anna-lena!', 'Anna-Lena'],
   ['ich bin 30 und heisse JONAS', 'Jonas'],
   ['Anna heiße ich', 'Anna'],
   ['Jana', 'Jana'],
-  ['Мария Иванова', 'Мария'],
+  ['Мария Иванова', 'Мария or Мария Иванова'],
   ['ich heiße محمد', 'محمد'],
   ['DeShawn 😀', 'DeShawn'],
   ['sag ich nicht', null],
@@ -18,7 +28,7 @@ test.each([
   ['123', null],
   ['a'.repeat(41), null],
 ])('the first name in "%s" is %s', (text, name) => {
-  expect(readFirstName(text)).toBe(name);
+  expect(readFirstNames(text).join(' or ') || null).toBe(name);
 });
 
 test.each([
@@ -27,10 +37,16 @@ test.each([
   ['retail, but no office', ['retail']],
   ['Dachdecker', ['trades']],
   ['egal', AREAS],
-  ['alles außer Handwerk', AREAS.filter((area) => area !== 'trades')],
+  ['alles außer Handwerk', allBut('trades')],
+  ['anything but hospitality', allBut('hospitality')],
+  ['alles bis auf Lager', allBut('logistics')],
+  ['alles außer Küche', allBut('hospitality')],
+  ['egal, nur keine Pflege', allBut('service')],
+  ['Ja, und Verkauf', ['trades', 'manufacturing', 'retail']],
+  ['ja, aber kein Handwerk', ['manufacturing']],
   ['weiß nicht', []],
 ])('the areas in "%s" are %j', (text, areas) => {
-  expect(readAreas(text)).toEqual(areas);
+  expect(readAreas(text, ['trades', 'manufacturing'])).toEqual(areas);
 });
 
 test.each([
@@ -41,6 +57,11 @@ test.each([
   ['Vollzeit, kein Minijob', 'permanent'],
   ['Teilzeit oder Vollzeit', 'both'],
   ["I don't mind", 'both'],
+  ['Teilzeit 30 Stunden', 'both'],
+  ['Festanstellung in Teilzeit', 'permanent'],
+  ['Ausbildung', 'permanent'],
+  ['geringfügig', 'flexible'],
+  ['80% Pensum', 'both'],
   ['hm', null],
 ])('the job type in "%s" is %s', (text, jobType) => {
   expect(readJobType(text)).toBe(jobType);

@@ -5,7 +5,7 @@ import { isGeneral } from '../vocabulary/lexicon';
 import { findMatches, isPlace, type Match } from './matches';
 import type { Title } from './titles';
 import { joinsItems } from './tokens';
-import type { Word } from './words';
+import { activityReadings, hasShape, type Word } from './words';
 
 export interface NamedSkill {
   id: string;
@@ -43,9 +43,10 @@ function isChance(
   )
     return true;
   if (pieces.length > 1) return false;
-  const { compoundJoint, marks } = vocabulary.language;
-  if (isPartial) return !compoundJoint || piece.text.length < SHORTEST_HEAD || isGeneral(piece);
-  const namesAction = marks.action instanceof RegExp && marks.action.test(phrase.words.join(''));
+  const { compoundJoint } = vocabulary.language;
+  if (isPartial)
+    return !compoundJoint || word.is.past || piece.text.length < SHORTEST_HEAD || isGeneral(piece);
+  const namesAction = hasShape(phrase.words.join(''), 'action', vocabulary);
   return on('nounverb') && namesAction && !word.is.action && !standsAsVerb(word, text);
 }
 
@@ -133,7 +134,9 @@ function withoutOverlaps(matches: Match[], text: Word[]): Match[] {
       (spansList ||
         (vocabulary.language.putsVerbLast &&
           !(on('placeobject') && words.some((word) => isFree(word) && isPlace(word, text)))));
-    if (words.every(isFree) || isVerbatim || isFurtherObject) take(match);
+    const repeatsCompound =
+      on('repeats') && pieces.some(({ word, at }) => match.isPartial && at > 0 && !isFree(word));
+    if (words.every(isFree) || isVerbatim || (isFurtherObject && !repeatsCompound)) take(match);
   }
   return chosen;
 }
@@ -160,13 +163,11 @@ function likeliestId(match: Match, matches: Match[], chosen: Match[], titles: Ti
 
 /** A Schweißer can weld: the skill that a title names when its person is read as an activity. */
 export function skillInTitle({ words, occupation }: Title): NamedSkill[] {
-  const asActivity = words.map((word, position) => {
-    const readings = word.readings.flatMap(({ vocabulary }) => {
-      const activity = word.is.person && vocabulary.language.activityOf?.(word.text);
-      return activity ? [{ vocabulary, stems: vocabulary.lexicon.stemsOf(activity) }] : [];
-    });
-    return { ...word, position, readings: [...readings, ...word.readings] };
-  });
+  const asActivity = words.map((word, position) => ({
+    ...word,
+    position,
+    readings: [...activityReadings(word), ...word.readings],
+  }));
   const vocabularies = new Set(words.flatMap(({ readings }) => readings.map(({ vocabulary }) => vocabulary)));
   const match = findMatches(asActivity, [...vocabularies]).find(
     (found) => found.phrase.kind !== 'title' && occupation.core.includes(idOf(found)),

@@ -10,7 +10,7 @@ import { on } from '../ablate';
 import { isGeneral, type Stem } from '../vocabulary/lexicon';
 import type { Vocabulary } from '../vocabulary/vocabulary';
 import { isPlace, type Match } from './matches';
-import type { Reading, Word } from './words';
+import { activityReadings, hasShape, type Reading, type Word } from './words';
 
 export interface Title {
   occupation: Occupation;
@@ -18,9 +18,12 @@ export interface Title {
   /** A workplace like "Lager" names no person. */
   namesPerson: boolean;
   isGuessed: boolean;
+  /** How much it tells of the work. */
+  weight: number;
 }
 
 const VOTE = { head: 1.5, other: 1, general: 0.35, throughSkill: 0.5, area: 1.5, least: 0.9 };
+const WEIGHT = { anyWorker: 0, workplace: 1, vagueJob: 2, trade: 3 };
 const MOST_WORDS = 6;
 
 const isVague = (stem: Stem): boolean => isGeneral(stem) || stem.kinds.includes('anyWorker');
@@ -43,9 +46,8 @@ function readsAsTitle(
   const [first, head] = [words[0], pieces.at(-1)?.word];
   if (!first || !head || spansList || between.some(({ role }) => role === 'content' || role === 'filler'))
     return false;
-  if (isPartial && !head.is.person) return false;
-  const { action } = vocabulary.language.marks;
-  const isAction = action instanceof RegExp && action.test(phrase.words.at(-1) ?? '');
+  if (isPartial && (!head.is.person || pieces.every(isVague))) return false;
+  const isAction = hasShape(phrase.words.at(-1) ?? '', 'action', vocabulary);
   const isVerb = text[first.position - 1]?.role === 'subject' || text[head.position + 1]?.role === 'subject';
   return (
     isVerbatim ||
@@ -83,8 +85,9 @@ function guessOccupation(words: Word[], head: Word): Occupation | undefined {
   const languages = new Tally<Vocabulary>();
   for (const reading of words.flatMap(({ readings }) => readings))
     languages.add(reading.vocabulary, knownShare(reading));
+  const stemCount = words.flatMap(({ readings }) => readings[0]?.stems ?? []).length;
   for (const word of words) {
-    const [reading] = [...word.readings].sort(
+    const [reading] = [...word.readings, ...(on('activity') ? activityReadings(word) : [])].sort(
       (a, b) => knownShare(b) - knownShare(a) || languages.of(b.vocabulary) - languages.of(a.vocabulary),
     );
     for (const stem of reading?.stems ?? []) {
@@ -98,7 +101,8 @@ function guessOccupation(words: Word[], head: Word): Occupation | undefined {
       occupations.forEachShare((occupation, share) => {
         votes.add(occupation, weight * Math.sqrt(share));
         areaVotes.add(occupation.areas[0], weight * share);
-        if (!isVague(stem)) backed.add(occupation);
+        // The head alone would make a "food preparer" a tax preparer.
+        if (!isVague(stem) && !(on('headalone') && isHead && stemCount > 1)) backed.add(occupation);
       });
     }
   }
@@ -121,16 +125,16 @@ function wordsAround(head: Word, text: Word[]): Word[] {
   return text.slice(first, last + 1).filter(({ role, is }) => role === 'content' && !is.everyday);
 }
 
+function weightOf({ pieces: [first, ...more], words }: Match): number {
+  if (more.length === 0 && first?.kinds.includes('anyWorker')) return WEIGHT.anyWorker;
+  if (!words.some(namesPerson)) return WEIGHT.workplace;
+  return more.length === 0 && first?.kinds.includes('vagueJob') ? WEIGHT.vagueJob : WEIGHT.trade;
+}
+
 /** "Koch im Pflegeheim" is a cook, and "Helfer, Lager" works in a warehouse. */
 export function mostTelling<Named extends Title>(titles: Named[]): Named[] {
-  const weightOf = ({ words, namesPerson: isPerson }: Title): number => {
-    const stems = words.flatMap(({ readings }) => readings[0]?.stems ?? []).filter((stem) => !isVague(stem));
-    if (stems.length === 0) return 0;
-    if (!isPerson) return 1;
-    return stems.every(({ kinds }) => kinds.includes('vagueJob')) ? 2 : 3;
-  };
-  const most = Math.max(...titles.map(weightOf));
-  return titles.filter((title) => weightOf(title) === most);
+  const most = Math.max(...titles.map(({ weight }) => weight));
+  return titles.filter(({ weight }) => weight === most);
 }
 
 /** The jobs and workplaces that a text names, in its order. An unlisted title counts only where one is to be expected. */
@@ -140,34 +144,33 @@ export function findTitles(matches: Match[], text: Word[], isHeading: boolean): 
     const isFree = !listed.some(({ words }) => words.some((word) => match.words.includes(word)));
     if (match.phrase.kind === 'title' && isFree && readsAsTitle(match, text)) listed.push(match);
   }
-  let titles = listed.flatMap(({ phrase, words }): Title[] => {
+  const titles = listed.flatMap((match): Title[] => {
+    const { phrase, words } = match;
     const occupation = OCCUPATION_OUTLINES[phrase.meaning];
-    return occupation ? [{ occupation, words, namesPerson: words.some(namesPerson), isGuessed: false }] : [];
+    return occupation
+      ? [
+          {
+            occupation,
+            words,
+            namesPerson: words.some(namesPerson),
+            isGuessed: false,
+            weight: weightOf(match),
+          },
+        ]
+      : [];
   });
 
-  for (const head of text.filter(
-    (word, at) => namesPerson(word) && !(text[at + 1] && namesPerson(text[at + 1] as Word)),
-  )) {
-    const own = listed.find(({ words }) => words.includes(head));
-    const others = titles
-      .filter((title) => title.namesPerson && !title.words.includes(head))
-      .flatMap(({ words }) => words);
-    const around = wordsAround(head, text);
-    const words = around.filter((word) => !others.includes(word));
-    if (!isHeading && around[0]?.position !== 0 && !isOwnJob(around, text)) continue;
-    // Many occupations are some "Mechaniker" or "machine operator", so the words around decide. Not so for "Dachdecker".
-    if (own) {
-      const last = own.pieces.at(-1);
-      const uses = last && occupationsFor(last, own.vocabulary);
-      const occupation = OCCUPATION_OUTLINES[own.phrase.meaning];
-      const isShared =
-        uses && occupation && uses.of(occupation) < uses.total / 2 && own.pieces.slice(0, -1).every(isVague);
-      if (!isShared || (!own.isPartial && words.length <= own.words.length)) continue;
-    }
-    const occupation = guessOccupation(words, head);
-    if (!occupation) continue;
-    titles = titles.filter((title) => !title.words.some((word) => words.includes(word)));
-    titles.push({ occupation, words, namesPerson: true, isGuessed: true });
+  // Many occupations are some "Mechaniker" or "operator", so the words around decide. Not so for "Dachdecker".
+  const heads = titles.some((title) => title.weight === WEIGHT.trade) ? [] : text.filter(namesPerson);
+  for (const head of heads.filter(({ position }) => !heads.some((next) => next.position === position + 1))) {
+    const words = wordsAround(head, text);
+    const isExpected = isHeading || words[0]?.position === 0 || isOwnJob(words, text);
+    const isListed = listed.some(
+      (match) => !match.isPartial && words.every((word) => match.words.includes(word)),
+    );
+    const occupation = isExpected && !isListed && guessOccupation(words, head);
+    if (occupation)
+      titles.unshift({ occupation, words, namesPerson: true, isGuessed: true, weight: WEIGHT.trade });
   }
   return titles.sort((a, b) => (a.words[0]?.position ?? 0) - (b.words[0]?.position ?? 0));
 }

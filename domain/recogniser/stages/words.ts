@@ -22,22 +22,23 @@ const REACH = 8;
 
 const isKnown = ({ stems }: Reading): boolean => stems.every(({ uses }) => uses > 0);
 
+export function hasShape(text: string, mark: Mark, { language }: Vocabulary): boolean {
+  const shape = language.marks[mark];
+  return shape instanceof RegExp && shape.test(text);
+}
+
 function readingsOf(text: string, vocabulary: Vocabulary): Reading[] {
   const read = (form: string): Reading => ({ vocabulary, stems: vocabulary.lexicon.stemsOf(form) });
-  const asTyped = read(text);
   const forms = [...new Set(vocabulary.language.baseForms?.(text))].filter((form) => form !== text);
-  const guessed = forms.filter(
-    (form) => vocabulary.isListed(form) || (!isKnown(asTyped) && read(form).stems.length === 1),
-  );
-  const { past } = vocabulary.language.marks;
-  const mayBeForm =
-    !on('formguard') ||
-    !vocabulary.isListed(text) ||
-    !vocabulary.language.putsVerbLast ||
-    (past instanceof RegExp && past.test(text));
-  return [asTyped, ...(mayBeForm ? guessed : []).map(read)]
-    .filter(isKnown)
-    .sort((a, b) => (vocabulary.isListed(text) ? 0 : a.stems.length - b.stems.length));
+  const listedForms = forms.filter((form) => vocabulary.isListed(form)).map(read);
+  const asTyped = read(text);
+  if (vocabulary.isListed(text)) return [asTyped, ...listedForms];
+  // "Gerüstet" comes from rüsten, not from Gerüst.
+  if (listedForms.length > 0 && hasShape(text, 'past', vocabulary)) return listedForms;
+  if (isKnown(asTyped)) return [asTyped, ...listedForms];
+  return listedForms.length > 0
+    ? listedForms
+    : forms.map(read).filter((reading) => isKnown(reading) && reading.stems.length === 1);
 }
 
 /** A word that some languages list is read in those alone. */
@@ -46,6 +47,14 @@ function knownReadings(text: string, vocabularies: Vocabulary[]): Reading[] {
     [text, ...(vocabulary.language.baseForms?.(text) ?? [])].some((form) => vocabulary.isListed(form)),
   );
   return (listing.length > 0 ? listing : vocabularies).flatMap((vocabulary) => readingsOf(text, vocabulary));
+}
+
+/** What a person does: "Walzer" as "walzen". */
+export function activityReadings({ text, readings, is }: Word): Reading[] {
+  return readings.flatMap(({ vocabulary }) => {
+    const activity = is.person && vocabulary.language.activityOf?.(text);
+    return activity ? [{ vocabulary, stems: vocabulary.lexicon.stemsOf(activity) }] : [];
+  });
 }
 
 /** Dictation and learners break words apart. Halves that are known words match without being joined. */
@@ -59,7 +68,9 @@ function joinBrokenWords(tokens: Token[], vocabularies: Vocabulary[]): Token[] {
       last?.role === 'content' &&
       token.role === 'content' &&
       isListed(last.text + token.text) &&
-      !(isListed(last.text) && isListed(token.text));
+      (!isListed(last.text) ||
+        !isListed(token.text) ||
+        knownReadings(last.text + token.text, vocabularies)[0]?.stems.length === 1);
     if (isBroken) last.text += token.text;
     else joined.push({ ...token, position: joined.length });
   }

@@ -1,8 +1,8 @@
 import { expect, test } from 'vitest';
-import { recognise } from '../recognise';
+import { recogniser } from '../recogniser';
 
 export function skillsIn(text: string): string[] {
-  return recognise(text).skills.map(({ id }) => id);
+  return recogniser.recognise(text).stated;
 }
 
 /** One test for each text, with the ids that it must give, in order. */

@@ -13,7 +13,9 @@ export interface Stem {
 
 const SHORTEST_PART = 4;
 const SHORTEST_HEAD_OF_UNKNOWN = 6;
-const USES_OF_UNKNOWN = 1e-6;
+const MOST_CUTS = 3;
+const WORTH_OF_A_FURTHER_CUT = 1e-5;
+const USES_OF_UNKNOWN = 1e-9;
 
 export function isGeneral({ kinds }: Stem): boolean {
   return kinds.includes('general') || kinds.includes('empty');
@@ -52,21 +54,22 @@ export class Lexicon {
     const isWhole = this.holdsCompounds
       ? this.families.has(stem) || this.kinds.get(stem)?.includes('whole')
       : this.uses.has(stem);
-    return (!isWhole && this.bestCut(stem)?.flatMap((part) => this.split(part))) || [stem];
+    return (!isWhole && this.bestCut(stem, MOST_CUTS)?.parts.flatMap((part) => this.split(part))) || [stem];
   }
 
-  /** The cut into the most used words: Reise-Plan, not Reis-EPLAN. The start may be unknown if the head is beyond doubt. */
-  private bestCut(stem: string): [start: string, head: string] | undefined {
-    let best: [string, string] | undefined;
-    let bestUses = 0;
-    for (let cut = 3; cut <= stem.length - 3; cut++) {
+  /** The fewest and most used words: Reise-Plan, not Reis-EPLAN. The start may be unknown if the head is beyond doubt. */
+  private bestCut(stem: string, mostCuts: number): { parts: string[]; uses: number } | undefined {
+    let best: { parts: string[]; uses: number } | undefined;
+    for (let cut = 3; mostCuts > 0 && cut <= stem.length - 3; cut++) {
       const head = stem.slice(cut);
       if (!this.usesAsPart(head)) continue;
       const start = this.stemOfStart(stem.slice(0, cut));
       const mayBeUnknown =
         start.length > SHORTEST_PART && (head.length >= SHORTEST_HEAD_OF_UNKNOWN || this.kinds.has(head));
-      const uses = this.usesAsPart(start) * this.usesAsPart(head) || Number(mayBeUnknown) * USES_OF_UNKNOWN;
-      if (uses > bestUses) [best, bestUses] = [[start, head], uses];
+      const startUses =
+        this.usesAsPart(start) || (this.bestCut(start, mostCuts - 1)?.uses ?? 0) * WORTH_OF_A_FURTHER_CUT;
+      const uses = Math.max(startUses * this.usesAsPart(head), Number(mayBeUnknown) * USES_OF_UNKNOWN);
+      if (uses > (best?.uses ?? 0)) best = { parts: [start, head], uses };
     }
     return best;
   }

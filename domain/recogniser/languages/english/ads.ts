@@ -5,7 +5,9 @@ export const AD_WORDS: AdWords = {
   demands: 'requirements, your profile, qualifications, about you, you bring, skills',
   otherMatters: 'we offer, we provide, perks, about us, apply, application, salary, discount*',
   demanded: 'experience, knowledge, required, must, essential, licen*, fluent',
-  plus: 'a plus, an advantage, advantageous, nice to have, preferred, preferably, ideally, desirable, a bonus',
+  plus: 'a plus, an advantage, advantageous, nice to have, preferred, desirable, a bonus',
+  ideally: 'preferably, ideally',
   apprenticeship: 'apprentice*, internship',
+  training: 'completed',
   beginnersWelcome: 'career changer*, no experience, beginner*, training provided',
 };

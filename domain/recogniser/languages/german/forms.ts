@@ -85,7 +85,7 @@ const INFIX = new RegExp(
 export function baseForms(word: string): string[] {
   const infinitives = [word, word.replace(INFIX, '$1')].flatMap((form) => [
     regularVerb(form),
-    form.replace(/(..[^e])(?:e?t(?:en?)?|st)$/, '$1en'),
+    form.replace(/(..[^e](?=t|st)|..[^ekp])(?:e?t(?:en?)?|st)$/, '$1en'),
     form.replace(/le$/, 'eln').replace(/([^i]e[lr])t$/, '$1n'),
     form.replace(/([bdfgkpstxz]|ch)n$/, '$1en').replace(/ie?rn$/, 'ieren'),
   ]);

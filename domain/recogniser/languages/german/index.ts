@@ -22,9 +22,9 @@ export const german: Language = {
   rewrites: [
     [/\(?\b[mwfdx](?: ?[/|,] ?[mwfdxi]\b){1,3}\)?|\((?:all genders|gn\*?)\)/g, ' , '],
     [/(?:[*:_]|\/ ?-?| \* )(?:innen|in|frau|mann|r|e|n)\b|\((?:innen|in|r|e)\)/g, ''],
-    [/\b(e|ausser)-/g, '$1'],
+    [/\b(e(?=-mail)|ausser)-/g, '$1'],
     [/\b(?:z\. ?b|u\. ?a|ca|inkl|ggf|evtl|usw|etc)\./g, ','],
-    [/\b(kaufm|techn|med|gepr|dipl|exam|staatl|bzw|kl|u)\./g, '$1 '],
+    [/\b(kaufm|kfm|kat|stv|techn|med|gepr|dipl|exam|staatl|bzw|kl|u)\./g, '$1 '],
     // "be- und entladen"
     [new RegExp(`\\b(?:${PREFIX}-|(be)) ?(?:und|oder|u|&|/) ?${PREFIX}(\\w{3,})`, 'g'), '$1$2$4 und $3$4'],
     // "Führerschein: nein", "Kasse doch nicht"

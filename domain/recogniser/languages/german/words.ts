@@ -73,7 +73,8 @@ export const LISTED_MARKS: Language['marks'] = {
     kosmetika konserven teppiche gardinen matratzen`,
   aboutWork: `kann konnte kenne kenn beherrsche spreche arbeite arbeiten gearbeitet jobbe gejobbt ausgeholfen
     taetig beschaeftigt angestellt zustaendig beruf beruflich job ausbildung lehre praktikum gelernt erfahrung
-    gekuemmert kuemmere verantwortlich aufgaben kenntnisse jahr jahre jahren jahrelang monate frueher`,
+    gekuemmert kuemmere verantwortlich aufgaben kenntnisse jahr jahre jahren jahrelang monate frueher
+    teilzeit vollzeit minijob`,
   aboutTheDay: ABOUT_THE_DAY,
   trouble: 'problem probleme unfall unfaelle angst scheu schwierigkeiten aerger schaden schaeden stress',
   beforeOwnJob: 'als bin war beruf gelernte gelernter ausgebildete ausgebildeter ausbildung lehre umschulung',
@@ -85,7 +86,7 @@ export const LISTED_MARKS: Language['marks'] = {
 
 export const STEM_KINDS: Language['stemKinds'] = {
   empty: `kenntnisse grundkenntnisse erfahrung arbeiten taetigkeit technik technologie verfahren wesen bereich
-    aufgaben praxis kurs wissen grundlagen`,
+    aufgaben praxis praktikum kurs wissen grundlagen`,
   general: `herstellen erstellen anfertigen fertigen durchfuehren ausfuehren bearbeiten verarbeiten abwickeln
     bedienen fuehren anwenden einsetzen planen organisieren ueberwachen verwalten vorbereiten gestalten
     pruefen kontrollieren einrichten management system anlagen maschinen geraete mittel kunde lehre
@@ -93,7 +94,7 @@ export const STEM_KINDS: Language['stemKinds'] = {
     prozesse steuern behandeln berechnen ermitteln entwickeln analyse machen wirtschaft betrieb
     massnahmen erzeugnisse konzepte standards bedarf einrichtungen ausruestung zubehoer uebertragen
     optimieren erledigen einhalten beachten geschaeft ablauf ablaeufe unterlagen pflege abfertigen
-    allgemein spezial technisch fach`,
+    allgemein spezial technisch fach beruf`,
   anyWorker: `helfer hilfe aushilfe gehilfe hilfskraft kraft fachkraft arbeiter facharbeiter hilfsarbeiter
     vorarbeiter mitarbeiter werker fachwerker angestellte fachangestellte assistent fachmann mann frau
     meister geselle techniker technologe leiter fuehrer personal praktiker fachpraktiker spezialist
