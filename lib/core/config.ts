@@ -17,7 +17,8 @@ function loadedFrom(): URL | undefined {
 }
 
 export function serverUrl(): string {
-  const { apiUrl } = buildSettings;
+  // A page can call only the server that it came from.
+  const apiUrl = Platform.OS === 'web' ? undefined : buildSettings.apiUrl;
   const source = loadedFrom();
   if (!apiUrl && source) {
     const port = process.env.EXPO_PUBLIC_API_PORT;
