@@ -68,9 +68,7 @@ function joinBrokenWords(tokens: Token[], vocabularies: Vocabulary[]): Token[] {
       last?.role === 'content' &&
       token.role === 'content' &&
       isListed(last.text + token.text) &&
-      (!isListed(last.text) ||
-        !isListed(token.text) ||
-        knownReadings(last.text + token.text, vocabularies)[0]?.stems.length === 1);
+      !(isListed(last.text) && isListed(token.text));
     if (isBroken) last.text += token.text;
     else joined.push({ ...token, position: joined.length });
   }

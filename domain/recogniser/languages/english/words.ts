@@ -13,7 +13,7 @@ export const ROLES: Language['roles'] = {
   wish: 'interested want wanna would wish hope',
   yes: 'yes good well fine fluent fluently',
   place: 'in at on',
-  link: 'the a an of for with to from by as up out off into it',
+  link: 'the a an of for with to from by as up out off into',
   filler: `wanted very really much some bit little lot lots any my their me them him her his our then every daily
     mostly mainly sometimes usually too also often always ever yet been years year experience quite all two three
     four five six seven eight nine ten twelve twenty each peoples like`,
@@ -32,7 +32,7 @@ export const LISTED_MARKS: Language['marks'] = {
     removed message password relationship sleeping singing singer wearing woke kept rode toilet medical
     words type types handle prefer biggest fond bleeding beaten reported picked orders germany russia
     spelling failing nails rails dish stock`,
-  ambiguous: `word office outlook zoom python java robot polish till truck reports soup sauce dough juice plastic
+  ambiguous: `it word office outlook zoom python java robot polish till truck reports soup sauce dough juice plastic
     sales reservation calendar calendars pick reception complaints dishes shelves gardens brakes`,
   aboutWork:
     'responsible duties can know speak work worked working experience experienced skills trained years months',
