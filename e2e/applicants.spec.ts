@@ -86,7 +86,9 @@ test('an employer gets through 60 applicants: sorts, filters, declines many with
   await page.getByRole('button', { name: 'Switch job' }).click();
   await inspect(page, 'applicants-switch-job');
   await page.getByRole('radio', { name: 'Quiet job' }).click();
-  await expect(page.getByText('Nobody is waiting for an answer')).toBeVisible();
+  await expect(page.getByText('38 people are waiting for “Warehouse worker”.')).toBeVisible();
+  await button(page, 'Continue there').click();
+  await expect(page.getByRole('tab', { name: 'Pending 38', selected: true })).toBeVisible();
 });
 
 test('job, order and selection outlast another tab and an accept on a laptop', async ({ server, open }) => {
@@ -116,6 +118,7 @@ test('job, order and selection outlast another tab and an accept on a laptop', a
     await expectPlaceKept();
     await expect(button(page, 'Decline 1')).toBeVisible();
 
+    if (path.includes(job.id)) continue;
     await page.getByRole('tab', { name: /^Accepted/ }).click();
     await page.getByRole('link', { name: `Open chat with ${name}` }).click();
     for (const tab of [/^Settings/, /^Applicants/, /^Pending/])

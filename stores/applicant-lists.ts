@@ -1,6 +1,7 @@
 import { create } from 'zustand';
 import { LIMITS } from '@/domain/limits';
 import type { ApplicantsQuery } from '@/domain/schemas/application';
+import type { JobPosting } from '@/domain/types/job';
 import type { ApplicantStatus } from '@/domain/vocabulary';
 
 export type ApplicantFilter = Omit<ApplicantsQuery, 'cursor'>;
@@ -40,3 +41,6 @@ export function markSelected(jobId: string, ids: string[], selected: boolean): v
     return { selectedIds: selected ? [...others, ...ids].slice(0, LIMITS.applicationsAtOnce.max) : others };
   });
 }
+
+/** By employer: the job that their Applicants tab shows. */
+export const useChosenJobs = create<Partial<Record<string, JobPosting>>>(() => ({}));

@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useCallback, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { NoJobs } from '@/components/employer/jobs/NoJobs';
 import { Screen } from '@/components/shared/layout/Screen';
@@ -8,8 +8,10 @@ import type { WaitingJobs } from '@/domain/types/application';
 import type { JobPosting } from '@/domain/types/job';
 import { hasCode } from '@/lib/api/api-error';
 import { itemsOf } from '@/lib/core/pages';
+import { useSession } from '@/lib/core/session';
 import { useWaitingJobs } from '@/lib/features/applications/overview';
 import { usePosting, usePostings } from '@/lib/features/jobs/postings';
+import { changeListState, useChosenJobs } from '@/stores/applicant-lists';
 import { ApplicantBoard } from './ApplicantBoard';
 import { JobSwitcher } from './JobSwitcher';
 
@@ -20,17 +22,26 @@ interface ChosenJobProps {
 }
 
 function ChosenJob({ suggested, waiting }: ChosenJobProps): ReactElement {
-  // Looking at a job makes it less urgent, and that must not switch to another.
-  const [chosen, choose] = useState(suggested);
-  const { data: job = chosen, error } = usePosting(chosen.id);
+  const { userId } = useSession();
+  const chosen = useChosenJobs((jobs) => jobs[userId]);
+  const choose = useCallback((job: JobPosting) => useChosenJobs.setState({ [userId]: job }), [userId]);
+  const shown = chosen ?? suggested;
+  const { data: job = shown, error } = usePosting(shown.id);
   const deleted = hasCode(error, 'forbidden');
-  if (deleted && chosen.id !== suggested.id) choose(suggested);
+  // Looking at a job makes it less urgent, and that must not switch to another.
+  useEffect(() => {
+    if (!chosen || deleted) choose(suggested);
+  }, [chosen, deleted, suggested, choose]);
   const next = waiting.items.find(({ id }) => id !== job.id);
+  const showWaiting = (other: JobPosting): void => {
+    changeListState(other.id, () => ({ status: 'pending' }));
+    choose(other);
+  };
 
   return (
     <>
       <JobSwitcher job={job} waiting={waiting} onChoose={choose} />
-      <ApplicantBoard key={job.id} job={job} next={next && { job: next, onShow: () => choose(next) }} />
+      <ApplicantBoard key={job.id} job={job} next={next && { job: next, onShow: () => showWaiting(next) }} />
     </>
   );
 }
