@@ -1,6 +1,6 @@
 import * as Notifications from 'expo-notifications';
 import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
-import { AppState, FlatList, Platform } from 'react-native';
+import { AppState, Platform } from 'react-native';
 import { layOutChat } from '@/components/testing/lay-out-chat';
 import { EMPLOYER, NOW, pageOf, renderApp, SEEKER } from '@/components/testing/render-app';
 import { CHAT, conversation, greeting } from '@/components/testing/samples';
@@ -37,8 +37,11 @@ test('a seeker opens a chat from the list, reads, answers and reports', async ()
   await press(/^Robin, 1 unread, Packer/, 'link');
   await layOutChat();
   expect(server.inputsOf('message:read')).toEqual([]);
-  const { data, onViewableItemsChanged } = screen.UNSAFE_getAllByType(FlatList).at(-1).props;
-  await act(async () => onViewableItemsChanged({ viewableItems: data.map((item) => ({ item })) }));
+  const layOut = (element, height) =>
+    fireEvent(element, 'layout', { nativeEvent: { layout: { width: 390, height } } });
+  layOut(screen.getByLabelText('Conversation'), 600);
+  layOut(screen.getByText(greeting.body), 50);
+  await act(() => jest.advanceTimersByTimeAsync(200));
   expect(server.inputsOf('message:read')).toEqual([{ conversationId: CHAT, upTo: 1 }]);
 
   await waitFor(() => expect(screen.getByLabelText('Message')).toBeEnabled());

@@ -8,7 +8,7 @@ import { Touchable } from '@/components/shared/controls/Touchable';
 import { shadows } from '@/components/shared/theme/shadows';
 
 // A message that arrives in plain sight is unseen for an instant, too.
-const SIGN_DELAY_MS = 400;
+const SIGN_DELAY_MS = 600;
 
 function UnseenSign({ count, onPress }: { count: number; onPress: () => void }): ReactElement | null {
   const { t } = useTranslation('chat');

@@ -1,9 +1,9 @@
 import { Platform } from 'react-native';
 import { scrollDefaults } from '@/components/shared/layout/scroll-defaults';
+import { END_PADDING } from './row-positions';
 import { THREAD_COLUMN } from './thread-column';
 
 const LINE = 48;
-export const END_PADDING = 12;
 export const NEAR_THE_END = 80;
 export const ROWS_AT_FIRST = 16;
 
@@ -31,6 +31,4 @@ export const LIST_PROPS = {
   windowSize: 2,
   onEndReachedThreshold: 1,
   maintainVisibleContentPosition: { minIndexForVisible: 0, autoscrollToTopThreshold: NEAR_THE_END },
-  // A message is on screen when all of it is, or when it fills a fifth of the list.
-  viewabilityConfig: { viewAreaCoveragePercentThreshold: 20 },
 };

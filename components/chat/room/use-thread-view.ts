@@ -1,13 +1,9 @@
-import { type RefObject, useCallback, useEffect, useRef, useState } from 'react';
-import type { FlatList, LayoutChangeEvent, NativeScrollEvent } from 'react-native';
+import { useCallback, useState } from 'react';
+import type { LayoutChangeEvent, NativeScrollEvent } from 'react-native';
 import type { Conversation, Message } from '@/domain/types/chat';
-import type { ChatEntry } from '@/lib/features/chat/timeline';
-import { END_PADDING, NEAR_THE_END, ROWS_AT_FIRST } from './list-props';
-
-interface Row {
-  _id: string | number;
-  entry: ChatEntry;
-}
+import { unreadAmong } from '@/lib/features/chat/reading';
+import { NEAR_THE_END } from './list-props';
+import { type ListRef, type Row, useThreadGeometry } from './use-thread-geometry';
 
 interface Shown {
   conversation: Conversation;
@@ -19,7 +15,7 @@ interface Shown {
 }
 
 interface ThreadView {
-  /** The highest `seq` that has been on screen while somebody could see it. */
+  /** The other side's last message that has been on screen while somebody could see it. */
   seenUpTo: number;
   unseenCount: number;
   /** The `seq` above which the "New messages" line is drawn. */
@@ -32,56 +28,34 @@ interface ThreadView {
     initialNumToRender: number;
     onLayout: (event: LayoutChangeEvent) => void;
     onScroll: (event: NativeScrollEvent) => void;
-    onViewableItemsChanged: (change: { viewableItems: { item: Row }[] }) => void;
   };
 }
 
 /** Follows which messages the reader has seen, and takes them to where the unseen ones begin. */
-export function useThreadView(
-  list: RefObject<Pick<FlatList, 'scrollToOffset'> | null>,
-  { conversation: { counterpart, readUpTo }, messages, rows, inView }: Shown,
-): ThreadView {
-  const [onScreen, setOnScreen] = useState<number[]>([]);
+export function useThreadView(list: ListRef, { conversation, messages, rows, inView }: Shown): ThreadView {
   const [scrolledAway, setScrolledAway] = useState(false);
   const [seenUpTo, setSeenUpTo] = useState(0);
   const [hadUnseen, setHadUnseen] = useState<boolean>();
   const [newFrom, setNewFrom] = useState<number>();
   // The message that the list is on its way to. What it shows until then does not count as seen.
   const [target, setTarget] = useState<number>();
+  const { rest, ...geometry } = useThreadGeometry(list, rows, target);
 
-  const unseen = (messages ?? []).filter(
-    ({ seq, senderId }) => senderId === counterpart.userId && seq > readUpTo && seq > seenUpTo,
-  );
+  const unseen = unreadAmong(messages ?? [], conversation).filter(({ seq }) => seq > seenUpTo);
   const firstUnseen = unseen[0]?.seq;
-  const lastOnScreen = Math.max(0, ...onScreen);
+  const hasUnseen = unseen.length > 0;
 
-  if (messages && hadUnseen !== unseen.length > 0) {
-    setHadUnseen(unseen.length > 0);
+  if (messages && hasUnseen !== hadUnseen) {
+    setHadUnseen(hasUnseen);
     const watchedItArrive = hadUnseen === false && unseen.length === 1 && inView && !scrolledAway;
-    if (firstUnseen && !watchedItArrive) {
+    if (hasUnseen && !watchedItArrive) {
       setNewFrom(firstUnseen);
       if (!scrolledAway) setTarget(firstUnseen);
     }
-  } else if (messages && inView) {
-    if (target && onScreen.includes(target)) setTarget(undefined);
-    if (!target && lastOnScreen > seenUpTo) setSeenUpTo(lastOnScreen);
+  } else if (messages && inView && rest.target === target) {
+    if (target) setTarget(undefined);
+    if (rest.lastSeq > seenUpTo) setSeenUpTo(rest.lastSeq);
   }
-
-  // The list's own scrollToIndex relies on rows' positions, which a browser does not report again when they shift.
-  const sizes = useRef({ list: 0, rows: new Map<Row['_id'], number>() });
-  const rowsToPass = useRef<Row[]>([]);
-  const approachTarget = useCallback(() => {
-    const heights = rowsToPass.current.flatMap(({ _id }) => sizes.current.rows.get(_id) ?? []);
-    if (!sizes.current.list || heights.length === 0 || heights.length < rowsToPass.current.length) return;
-    const targetTop = heights.reduce((sum, height) => sum + height, END_PADDING);
-    list.current?.scrollToOffset({ offset: Math.max(0, targetTop - sizes.current.list), animated: false });
-  }, [list]);
-
-  const countToPass = target ? rows.findIndex(({ entry }) => entry.seq === target) + 1 : 0;
-  useEffect(() => {
-    rowsToPass.current = rows.slice(0, countToPass);
-    approachTarget();
-  }, [rows, countToPass, approachTarget]);
 
   return {
     seenUpTo,
@@ -93,24 +67,14 @@ export function useThreadView(
       setTarget(undefined);
       list.current?.scrollToOffset({ offset: 0, animated: false });
     }, [list]),
-    onRowHeight: useCallback(
-      (rowKey, height) => {
-        sizes.current.rows.set(rowKey, height);
-        approachTarget();
-      },
-      [approachTarget],
-    ),
+    onRowHeight: geometry.onRowHeight,
     listProps: {
-      initialNumToRender: Math.max(ROWS_AT_FIRST, countToPass),
-      onLayout: ({ nativeEvent }) => {
-        sizes.current.list = nativeEvent.layout.height;
-        approachTarget();
+      initialNumToRender: geometry.rowsToRender,
+      onLayout: ({ nativeEvent }) => geometry.onListHeight(nativeEvent.layout.height),
+      onScroll: ({ contentOffset }) => {
+        geometry.onOffset(contentOffset.y);
+        setScrolledAway(contentOffset.y > NEAR_THE_END);
       },
-      onScroll: ({ contentOffset }) => setScrolledAway(contentOffset.y > NEAR_THE_END),
-      onViewableItemsChanged: useCallback(
-        ({ viewableItems }) => setOnScreen(viewableItems.flatMap(({ item }) => item.entry.seq ?? [])),
-        [],
-      ),
     },
   };
 }

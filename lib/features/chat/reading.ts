@@ -7,6 +7,10 @@ import type { useLoadOlderMessages } from './messages';
 
 const MOST_TO_OPEN_WITH = 300;
 
+export function unreadAmong(messages: Message[], { counterpart, readUpTo }: Conversation): Message[] {
+  return messages.filter(({ seq, senderId }) => senderId === counterpart.userId && seq > readUpTo);
+}
+
 /** Pages back to the first unread message, and says when it is there or cannot be had. */
 export function useUnreadLoaded(
   { readUpTo, unreadCount }: Conversation,
@@ -31,11 +35,12 @@ export function useReading(
   inView: boolean,
 ): void {
   const { socket } = useSession();
-  const { id, counterpart, readUpTo, interviewCancelled, unreadCount } = conversation;
-  const lastSeen = messages.findLast(
-    ({ seq, senderId }) => senderId === counterpart.userId && seq > readUpTo && seq <= seenUpTo,
-  );
-  const upTo = interviewCancelled && unreadCount > 0 && inView ? seenUpTo : lastSeen?.seq;
+  const { id, interviewCancelled, unreadCount } = conversation;
+  const unread = unreadAmong(messages, conversation);
+  const lastSeen = unread.findLast(({ seq }) => seq <= seenUpTo);
+  // A cancelled interview is read with the chat's last message, whoever wrote that.
+  const readsCancellation = interviewCancelled && unreadCount > 0 && inView && lastSeen === unread.at(-1);
+  const upTo = (readsCancellation ? messages.at(-1) : lastSeen)?.seq;
 
   useEffect(() => {
     if (inView) void notifier.dismiss(id);

@@ -22,9 +22,9 @@ export const safety = defineTexts({
     block: {
       title: '{{name}} blockieren?',
       seeker:
-        'Eure Chats enden, und deine offenen Bewerbungen dort werden zurückgezogen. Du siehst keine Jobs dieser Firma mehr.',
+        'Eure Chats enden, vereinbarte Gespräche sagen wir ab, und deine offenen Bewerbungen dort werden zurückgezogen. Du siehst keine Jobs dieser Firma mehr.',
       employer:
-        'Eure Chats enden, und offene Bewerbungen werden abgelehnt. Du bekommst von dieser Person keine neuen mehr.',
+        'Eure Chats enden, vereinbarte Gespräche sagen wir ab, und offene Bewerbungen werden abgelehnt. Du bekommst von dieser Person keine neuen mehr.',
       confirm: 'Blockieren',
       done: '{{name}} ist blockiert. Das kannst du in den Einstellungen ändern.',
     },
@@ -60,9 +60,9 @@ export const safety = defineTexts({
     block: {
       title: 'Block {{name}}?',
       seeker:
-        'Your chats end, and your pending applications there are withdrawn. You no longer see this company’s jobs.',
+        'Your chats end, agreed interviews are cancelled, and your pending applications there are withdrawn. You no longer see this company’s jobs.',
       employer:
-        'Your chats end, and pending applications are declined. You get no new ones from this person.',
+        'Your chats end, agreed interviews are cancelled, and pending applications are declined. You get no new ones from this person.',
       confirm: 'Block',
       done: '{{name}} is blocked. You can change that in Settings.',
     },
