@@ -1,5 +1,5 @@
 import { index, pgEnum, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
-import { userReference } from './accounts';
+import { userReference, users } from './accounts';
 import { instant, reportReason } from './columns';
 import { jobs } from './jobs';
 
@@ -11,6 +11,7 @@ export const moderationKind = pgEnum('moderation_kind', [
   'restore',
   'export',
   'erase',
+  'allow_jobs',
 ]);
 
 export const blocks = pgTable(
@@ -35,7 +36,8 @@ export const reports = pgTable(
   'reports',
   {
     id: uuid().primaryKey().defaultRandom(),
-    reporterId: userReference(),
+    /** Null where the content filter made the report. */
+    reporterId: uuid().references(() => users.id),
     targetUserId: userReference(),
     jobId: uuid().references(() => jobs.id),
     clientId: text(),

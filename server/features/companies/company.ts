@@ -8,6 +8,7 @@ import { columnsExcept, only } from '@/server/db/sql';
 import { Refusal } from '@/server/errors';
 import { reviseDistances } from '@/server/features/applications/job-changes';
 import { locate } from '@/server/features/places/locate';
+import { screenPublished } from '@/server/features/safety/content-filter';
 import type { Transaction } from '@/server/transaction';
 
 export const companyFields = columnsExcept(companies, 'replySpeed');
@@ -55,6 +56,7 @@ export async function saveCompany(
     );
     emit([ownerUserId], 'data:stale', { topic: 'jobs' });
   }
+  await screenPublished(tx, { id: ownerUserId, role: 'employer' });
   emit([ownerUserId], 'data:stale', { topic: 'account' });
   return company;
 }

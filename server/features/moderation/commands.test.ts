@@ -6,6 +6,7 @@ import { expect, onTestFinished, test } from 'vitest';
 import { addPasskey, signInWithPasskey } from '@/server/features/passkeys/testing/authenticator';
 import { tablesHolding } from '@/server/testing/database-dump';
 import {
+  aJob,
   applyTo,
   newApplication,
   newMatch,
@@ -109,4 +110,17 @@ test('a command that cannot apply says why and records nothing', async () => {
   );
   await expect(admin(server, 'restore', id, '--reason', 'Sorry')).rejects.toThrow('not suspended');
   expect(await admin(server, 'log')).toBe(log);
+});
+
+test("the operator sets a company's limit of open jobs", async () => {
+  const { seeker, employer } = await newApplication(server);
+  const postAnother = () => employer.call('POST /jobs', aJob());
+
+  await admin(server, 'allow-jobs', employer.email, '1');
+  expect(await postAnother()).toMatchObject({ code: 'too_many_open_jobs' });
+  await admin(server, 'allow-jobs', employer.id, '5000');
+  expect((await postAnother()).body).toMatchObject({ status: 'open' });
+
+  expect(await admin(server, 'log')).toContain(`allow_jobs  user ${employer.id}  "5000"`);
+  await expect(admin(server, 'allow-jobs', seeker.id, '5')).rejects.toThrow('no company');
 });

@@ -1,15 +1,17 @@
 import { writeFile } from 'node:fs/promises';
 import { userInfo } from 'node:os';
 import { Argument, Command, InvalidArgumentError, Option } from 'commander';
+import { OPEN_JOBS } from '@/domain/open-jobs';
 import { ID_PATTERN } from '@/domain/schemas/fields';
 import type { Context } from '@/server/context';
 import { reportOutcome } from '@/server/db/schema/safety';
 import { repeatErasures } from '@/server/features/privacy/repeat-erasures';
 import { transact } from '@/server/transaction';
 import {
+  allowOpenJobs,
   eraseOnRequest,
   exportOnRequest,
-  type OperatorWork,
+  type OperatorTransaction,
   type ReportOutcome,
   resolveReport,
   restoreAccount,
@@ -71,7 +73,7 @@ const MEASURES = [
 
 export function adminCommands(run: RunCommand): Command {
   const program = new Command('npm run admin --').description('Moderates Kannwas.');
-  const change = (done: string, task: (tx: OperatorWork) => Promise<void>): Promise<void> =>
+  const change = (done: string, task: (tx: OperatorTransaction) => Promise<void>): Promise<void> =>
     run(async (ctx) => {
       await transact(ctx, (tx) => task({ ...tx, operator: userInfo().username }));
       return done;
@@ -108,6 +110,15 @@ export function adminCommands(run: RunCommand): Command {
         change(done, (tx) => apply(tx, id, options.reason)),
       );
   }
+
+  program
+    .command('allow-jobs')
+    .description(`set how many open jobs an employer may have, instead of ${OPEN_JOBS.perCompany}`)
+    .addArgument(account)
+    .argument('<count>', 'the new limit', parseCount)
+    .action((id: string, count: number) =>
+      change(`The company's limit of open jobs is now ${count}.`, (tx) => allowOpenJobs(tx, id, count)),
+    );
 
   program
     .command('export')

@@ -14,19 +14,20 @@ import { type LiveUser, lockUsers } from '@/server/features/account/lock-users';
 import { findUserByAddress } from '@/server/features/auth/addresses';
 import { breakOff } from '@/server/features/applications/endings';
 import { updateLockedJob } from '@/server/features/jobs/edit-job';
+import { setOpenJobLimit } from '@/server/features/jobs/open-limits';
 import { eraseAccount } from '@/server/features/privacy/erase-account';
 import { exportAccount } from '@/server/features/privacy/export-account';
 import type { Transaction } from '@/server/transaction';
 
 /** One transaction of the operator, who is named in the action log. */
-export interface OperatorWork extends Transaction {
+export interface OperatorTransaction extends Transaction {
   operator: string;
 }
 
 export type ReportOutcome = (typeof reportOutcome.enumValues)[number];
 type Action = Omit<typeof moderationActions.$inferInsert, 'operator' | 'createdAt'>;
 
-async function record({ db, now, operator }: OperatorWork, action: Action): Promise<string> {
+async function record({ db, now, operator }: OperatorTransaction, action: Action): Promise<string> {
   return only(
     await db
       .insert(moderationActions)
@@ -35,7 +36,7 @@ async function record({ db, now, operator }: OperatorWork, action: Action): Prom
   ).id;
 }
 
-async function recordAndMail(tx: OperatorWork, action: Action): Promise<void> {
+async function recordAndMail(tx: OperatorTransaction, action: Action): Promise<void> {
   await enqueue(tx, 'mail_measure', [{ payload: { actionId: await record(tx, action) } }]);
 }
 
@@ -47,7 +48,7 @@ async function lockAccount(tx: Transaction, idOrAddress: string): Promise<LiveUs
 }
 
 export async function resolveReport(
-  tx: OperatorWork,
+  tx: OperatorTransaction,
   reportId: string,
   outcome: ReportOutcome,
 ): Promise<void> {
@@ -62,7 +63,7 @@ export async function resolveReport(
   await enqueue(tx, 'mail_report_outcome', [{ payload: { reportId } }]);
 }
 
-export async function takeDownJob(tx: OperatorWork, jobId: string, reason: string): Promise<void> {
+export async function takeDownJob(tx: OperatorTransaction, jobId: string, reason: string): Promise<void> {
   const isJob = eq(jobs.id, jobId);
   const [owner] = await tx.db
     .select({ id: companies.ownerUserId })
@@ -87,7 +88,11 @@ async function setSuspended({ db, now }: Transaction, userId: string, suspended:
 }
 
 /** Nobody is left waiting for a suspended user: their applications and chats end, as if they had ended them. */
-export async function suspendAccount(tx: OperatorWork, idOrAddress: string, reason: string): Promise<void> {
+export async function suspendAccount(
+  tx: OperatorTransaction,
+  idOrAddress: string,
+  reason: string,
+): Promise<void> {
   const user = await lockAccount(tx, idOrAddress);
   if (user.suspendedAt) throw new Error('This account is already suspended.');
   await setSuspended(tx, user.id, true);
@@ -97,22 +102,36 @@ export async function suspendAccount(tx: OperatorWork, idOrAddress: string, reas
   await recordAndMail(tx, { kind: 'suspend', targetUserId: user.id, reason });
 }
 
-export async function restoreAccount(tx: OperatorWork, idOrAddress: string, reason: string): Promise<void> {
+export async function restoreAccount(
+  tx: OperatorTransaction,
+  idOrAddress: string,
+  reason: string,
+): Promise<void> {
   const user = await lockAccount(tx, idOrAddress);
   if (!user.suspendedAt) throw new Error('This account is not suspended.');
   await setSuspended(tx, user.id, false);
   await recordAndMail(tx, { kind: 'restore', targetUserId: user.id, reason });
 }
 
+export async function allowOpenJobs(
+  tx: OperatorTransaction,
+  idOrAddress: string,
+  count: number,
+): Promise<void> {
+  const user = await lockAccount(tx, idOrAddress);
+  if (!(await setOpenJobLimit(tx.db, user.id, count))) throw new Error('This account has no company.');
+  await record(tx, { kind: 'allow_jobs', targetUserId: user.id, reason: String(count) });
+}
+
 // A suspended user cannot sign in, and still has the rights to their data and to its erasure.
 
-export async function exportOnRequest(tx: OperatorWork, idOrAddress: string): Promise<Readable> {
+export async function exportOnRequest(tx: OperatorTransaction, idOrAddress: string): Promise<Readable> {
   const user = await lockAccount(tx, idOrAddress);
   await record(tx, { kind: 'export', targetUserId: user.id });
   return exportAccount(tx.db, user);
 }
 
-export async function eraseOnRequest(tx: OperatorWork, idOrAddress: string): Promise<void> {
+export async function eraseOnRequest(tx: OperatorTransaction, idOrAddress: string): Promise<void> {
   const user = await lockAccount(tx, idOrAddress);
   await record(tx, { kind: 'erase', targetUserId: user.id });
   await eraseAccount(tx, user);

@@ -3,6 +3,7 @@ import type { Db } from '@/server/db/client';
 import { users } from '@/server/db/schema/accounts';
 import { moderationActions, reports } from '@/server/db/schema/safety';
 import { only } from '@/server/db/sql';
+import { erasedAt } from '@/server/features/safety/retention';
 
 function lines(rows: (string | null)[][], whenEmpty: string): string {
   return rows.map((cells) => cells.filter(Boolean).join('  ')).join('\n') || whenEmpty;
@@ -18,9 +19,9 @@ async function describeUser(db: Db, id: string): Promise<string> {
 }
 
 export async function showReports(db: Db, resolvedToo: boolean): Promise<string> {
-  const { id, createdAt, outcome, reason, targetUserId, jobId } = reports;
+  const { id, createdAt, outcome, reason, reporterId, targetUserId, jobId } = reports;
   const found = await db
-    .select({ id, createdAt, outcome, reason, targetUserId, jobId })
+    .select({ id, createdAt, outcome, reason, reporterId, targetUserId, jobId, erasedAt })
     .from(reports)
     .where(resolvedToo ? undefined : isNull(outcome))
     .orderBy(createdAt);
@@ -30,7 +31,10 @@ export async function showReports(db: Db, resolvedToo: boolean): Promise<string>
       report.createdAt,
       (report.outcome ?? 'open').padEnd(9),
       report.reason.padEnd(5),
-      report.jobId ? `job ${report.jobId}` : `user ${report.targetUserId}`,
+      report.jobId && `job ${report.jobId}`,
+      `user ${report.targetUserId}`,
+      report.reporterId ? null : 'by the filter',
+      report.erasedAt && `goes on ${report.erasedAt.slice(0, 10)}`,
     ]),
     'No reports.',
   );
@@ -44,7 +48,7 @@ export async function showReport(db: Db, id: string): Promise<string> {
     `Made      ${report.createdAt}`,
     `Status    ${report.outcome ?? 'open'}`,
     `Reason    ${report.reason}`,
-    `Reporter  ${await describeUser(db, report.reporterId)}`,
+    `Reporter  ${report.reporterId ? await describeUser(db, report.reporterId) : 'the content filter'}`,
     `Reported  ${await describeUser(db, report.targetUserId)}`,
     `Reports   ${await db.$count(reports, eq(reports.targetUserId, report.targetUserId))} about this user`,
     ...(report.jobId ? [`Job       ${report.jobId}`] : []),

@@ -1,6 +1,6 @@
-import { and, desc, eq, gt, sql } from 'drizzle-orm';
+import { desc, eq, ne } from 'drizzle-orm';
 import type { Subject } from '@/domain/schemas/safety';
-import { DELETED_USER } from '@/domain/vocabulary';
+import { DELETED_USER, OTHER_ROLE } from '@/domain/vocabulary';
 import type { Actor } from '@/server/access/sessions';
 import type { Db } from '@/server/db/client';
 import { conversations, messages } from '@/server/db/schema/chat';
@@ -8,7 +8,9 @@ import { jobs } from '@/server/db/schema/jobs';
 import { companies, seekerProfiles } from '@/server/db/schema/profiles';
 import { isBetween, pairOf } from './pair';
 
-const RECENT_MESSAGES = 100;
+export type Author = Pick<Actor, 'id' | 'role'>;
+
+const RECENT = { chats: 10, messages: 100 };
 
 /** Further lines are indented, so that no text can pose as an entry of its own. */
 function entry(label: string, text: string): string {
@@ -21,20 +23,20 @@ function entries(rows: Record<string, string | null>[]): string[] {
     .flatMap(([label, text]) => (text ? entry(label, text) : []));
 }
 
-async function selfDescription(db: Db, reporter: Actor, targetId: string): Promise<string[]> {
-  const rows = await (reporter.role === 'seeker'
+export async function selfDescription(db: Db, { id, role }: Author): Promise<string[]> {
+  const rows = await (role === 'employer'
     ? db
         .select({ Company: companies.name, About: companies.description, Address: companies.address })
         .from(companies)
-        .where(eq(companies.ownerUserId, targetId))
+        .where(eq(companies.ownerUserId, id))
     : db
         .select({ Name: seekerProfiles.firstName })
         .from(seekerProfiles)
-        .where(eq(seekerProfiles.userId, targetId)));
+        .where(eq(seekerProfiles.userId, id)));
   return entries(rows.length > 0 ? rows : [{ Name: DELETED_USER }]);
 }
 
-async function jobText(db: Db, jobId: string): Promise<string[]> {
+export async function jobText(db: Db, jobId: string): Promise<string[]> {
   return entries(
     await db
       .select({
@@ -49,35 +51,13 @@ async function jobText(db: Db, jobId: string): Promise<string[]> {
   );
 }
 
-async function recentMessages(
-  db: Db,
-  reporter: Actor,
-  targetId: string,
-  conversationId?: string,
-): Promise<string[]> {
+async function recentMessages(db: Db, conversationId: string, targetId: string): Promise<string[]> {
   const recent = await db
-    .select({
-      senderId: messages.senderId,
-      sentAt: messages.sentAt,
-      body: messages.body,
-      interview: messages.interview,
-    })
-    .from(conversations)
-    .innerJoin(
-      messages,
-      and(
-        eq(messages.conversationId, conversations.id),
-        gt(messages.seq, sql`${conversations.lastSeq} - ${RECENT_MESSAGES}`),
-      ),
-    )
-    .where(
-      and(
-        isBetween(conversations, pairOf(reporter, targetId)),
-        conversationId ? eq(conversations.id, conversationId) : undefined,
-      ),
-    )
-    .orderBy(desc(messages.sentAt), desc(messages.seq))
-    .limit(RECENT_MESSAGES);
+    .select()
+    .from(messages)
+    .where(eq(messages.conversationId, conversationId))
+    .orderBy(desc(messages.seq))
+    .limit(RECENT.messages);
   return recent
     .reverse()
     .map(({ senderId, sentAt, body, interview }) =>
@@ -86,6 +66,32 @@ async function recentMessages(
         interview?.step === 'proposal' ? `${body}\nInterview at ${interview.place}` : body,
       ),
     );
+}
+
+/** The reported chat comes first. What is done in one chat is often prepared in another. */
+async function chatsOfPair(
+  db: Db,
+  reporter: Actor,
+  targetId: string,
+  reportedId?: string,
+): Promise<string[]> {
+  const chats = await db
+    .select({ id: conversations.id, jobId: jobs.id, title: jobs.title })
+    .from(conversations)
+    .innerJoin(jobs, eq(jobs.id, conversations.jobId))
+    .where(isBetween(conversations, pairOf(reporter, targetId)))
+    .orderBy(...(reportedId ? [ne(conversations.id, reportedId)] : []), desc(conversations.lastMessageAt))
+    .limit(RECENT.chats);
+  const lines: string[] = [];
+  for (const { id, jobId, title } of chats)
+    lines.push(entry(`Chat about job ${jobId}`, title), ...(await recentMessages(db, id, targetId)));
+  return lines;
+}
+
+/** What a user has published about themselves, and in one of their jobs. */
+export async function publishedText(db: Db, author: Author, jobId?: string): Promise<string> {
+  const job = jobId && author.role === 'employer' ? await jobText(db, jobId) : [];
+  return [...(await selfDescription(db, author)), ...job].join('\n');
 }
 
 /** A copy of the reported text, which a later edit or deletion leaves as it is. */
@@ -97,8 +103,7 @@ export async function gatherEvidence(
 ): Promise<string> {
   const aboutJobAlone = jobId && !conversationId;
   return [
-    ...(await selfDescription(db, reporter, targetId)),
-    ...(jobId ? await jobText(db, jobId) : []),
-    ...(aboutJobAlone ? [] : await recentMessages(db, reporter, targetId, conversationId)),
+    await publishedText(db, { id: targetId, role: OTHER_ROLE[reporter.role] }, jobId),
+    ...(aboutJobAlone ? [] : await chatsOfPair(db, reporter, targetId, conversationId)),
   ].join('\n');
 }

@@ -4,6 +4,7 @@ import type { Context } from '@/server/context';
 import { reports } from '@/server/db/schema/safety';
 import { layOut } from '@/server/mail/layout';
 import { mailUser } from '@/server/mail/mail-user';
+import { sendQueuedMail } from '@/server/mail/send-queued-mail';
 
 interface AboutReport {
   reportId: string;
@@ -53,12 +54,13 @@ async function findReport({ db }: Context, id: string): Promise<Report | undefin
   return report;
 }
 
-function mailReporter(
+async function mailReporter(
   ctx: Context,
   report: Report,
   news: NonNullable<Report['outcome']> | 'received',
 ): Promise<void> {
-  return mailUser(ctx, report.reporterId, (locale) => {
+  if (!report.reporterId) return;
+  await mailUser(ctx, report.reporterId, (locale) => {
     const {
       [news]: { subject, text },
       discreet,
@@ -85,8 +87,8 @@ export async function mailReportAlert(ctx: Context, { reportId }: AboutReport): 
   const { operator } = ctx.config;
   const subject = `New report: ${report.reason}`;
   const blocks = [
-    `A ${report.jobId ? 'job' : 'user'} was reported as "${report.reason}". Read the report on the server:`,
+    `${report.reporterId ? 'A user' : 'The content filter'} has reported something as "${report.reason}". Read the report on the server:`,
     `npm run admin -- report ${report.id}`,
   ];
-  await ctx.mailer.send({ to: operator.email, ...layOut({ locale: 'en', subject, blocks }, operator) });
+  await sendQueuedMail(ctx, { to: operator.email, ...layOut({ locale: 'en', subject, blocks }, operator) });
 }

@@ -1,7 +1,15 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { tablesHolding } from '@/server/testing/database-dump';
-import { newApplication, newEmployer, newMatch, newSeeker, postJob, say } from '@/server/testing/people';
+import {
+  applyTo,
+  newApplication,
+  newEmployer,
+  newMatch,
+  newSeeker,
+  postJob,
+  say,
+} from '@/server/testing/people';
 import { testServer } from '@/server/testing/test-server';
 
 const server = testServer();
@@ -29,6 +37,26 @@ test('a reported chat is kept as evidence, and the mails to operator and reporte
     [seeker.email]: 'Wir haben deine Meldung erhalten',
   });
   expect(JSON.stringify(mailsAbout(filed))).not.toMatch(/your ID|my papers|Auenlager/);
+});
+
+test("a report from a chat names its job, and holds the pair's other chat too", async () => {
+  const { seeker, employer, job, conversationId } = await newMatch(server);
+  const otherJob = await postJob(employer, { title: 'Night porter' });
+  const other = await employer.ok(`POST /applications/${await applyTo(seeker, otherJob)}/accept`);
+  await say(employer, conversationId, 'Do as I said over there');
+  await say(employer, other.conversationId, 'Bring 200 euros');
+  const stranger = await newMatch(server);
+  await say(stranger.employer, stranger.conversationId, 'Unrelated');
+
+  const { job_id, evidence } = await stored(await report(seeker, { conversationId }));
+  expect(job_id).toBe(job.id);
+  expect(evidence).toMatch(
+    new RegExp(
+      `Job: ${job.title}.*job ${job.id}.*over there.*job ${otherJob.id}: Night porter.*200 euros$`,
+      's',
+    ),
+  );
+  expect(evidence).not.toContain('Unrelated');
 });
 
 test('a job can be reported without applying, and its text outlasts an edit', async () => {

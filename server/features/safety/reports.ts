@@ -7,6 +7,7 @@ import type { Context } from '@/server/context';
 import type { Db } from '@/server/db/client';
 import { reports } from '@/server/db/schema/safety';
 import { only } from '@/server/db/sql';
+import { readConversation } from '@/server/features/chat/conversations';
 import { transactAs, type Transaction } from '@/server/transaction';
 import { gatherEvidence } from './evidence';
 import { targetOf } from './subject';
@@ -25,9 +26,11 @@ async function firstTry(db: Db, reporter: Actor, { clientId }: ReportInput): Pro
 
 async function storeReport(tx: Transaction, reporter: Actor, input: ReportInput): Promise<Receipt> {
   const { db, now } = tx;
-  const { jobId, clientId, reason, note } = input;
+  const { conversationId, clientId, reason, note } = input;
   const targetUserId = await targetOf(db, reporter, input);
-  const evidence = await gatherEvidence(db, reporter, targetUserId, input);
+  const jobId =
+    input.jobId ?? (conversationId && (await readConversation(db, reporter, conversationId)).jobId);
+  const evidence = await gatherEvidence(db, reporter, targetUserId, { jobId, conversationId });
   const [report] = await db
     .insert(reports)
     .values({
