@@ -65,7 +65,7 @@ async function employerData(db: Db, employer: Actor): Promise<object> {
     }),
     // Without the seekers' profiles, as a file would outlast the right to read them.
     applications: allRows(db, {
-      select: applicationFields,
+      select: { ...applicationFields, remindedAt: applications.remindedAt },
       from: applications,
       where: and(isPartyToApplication(employer), isListedApplicantOf(employer.id)),
       orderBy: [applications.createdAt, applications.id],
