@@ -41,6 +41,31 @@ test('a new address is asked for its role, after a typo and a wrong code', async
   await expect(page).toHaveURL('/employer/onboarding');
 });
 
+test('a sign-up outlasts a closed tab, and a wrong role is mended at once', async ({ server, open }) => {
+  const email = newAddress();
+  const closed = await open('/');
+  await closed.getByRole('button', { name: "I'm hiring" }).click();
+  await expect(closed.getByRole('heading', { name: 'Employer account' })).toBeVisible();
+  await inspect(closed, 'sign-up');
+  await closed.getByRole('textbox', { name: 'E-mail address' }).fill(email);
+  await closed.getByRole('button', { name: 'Send code' }).click();
+  await expect(closed.getByText('Check your inbox')).toBeVisible();
+  await closed.close();
+
+  const page = await closed.context().newPage();
+  await page.goto('/');
+  await page.getByRole('textbox', { name: 'Code' }).fill(await server.codeFor(email));
+  await expect(page).toHaveURL('/employer/onboarding');
+  await page.getByRole('button', { name: 'Account', exact: true }).click();
+  await inspect(page, 'onboarding-menu');
+  await page.getByRole('button', { name: 'Delete account' }).click();
+  await page.getByRole('button', { name: 'Delete for good' }).click();
+
+  await page.getByRole('button', { name: "I'm looking for work" }).click();
+  await enterAddressAndCode(page, server, email);
+  await expect(page).toHaveURL('/seeker/onboarding');
+});
+
 test('a link opened while signed out is taken up after the sign-in', async ({ server, open }) => {
   const { email } = await newEmployer(server);
   const page = await open('/employer/settings');
@@ -82,12 +107,21 @@ test('a passkey is offered, signs in, and stops working once removed', async ({ 
   await page.goto('/account/passkeys');
   await expect(page.getByText('Last used on')).toBeVisible();
   await inspect(page, 'passkeys');
+
+  await server.rows(`update sessions set created_at = now() - interval '1 hour'`);
+  await page.getByRole('button', { name: 'Add a passkey' }).click();
+  await page.getByRole('button', { name: 'Send code' }).click();
+  await expect(page.getByRole('textbox', { name: 'Code' })).toBeFocused();
+  await inspect(page, 'passkey-confirm');
+  await page.getByRole('textbox', { name: 'Code' }).fill(await server.codeFor(email));
+  await expect(page.getByText('This device already has a passkey').first()).toBeVisible();
+
   await page.getByRole('button', { name: 'Remove passkey' }).click();
   await page.getByRole('dialog').getByRole('button', { name: 'Remove' }).click();
   await expect(page.getByText('No passkey yet')).toBeVisible();
   await page.getByRole('button', { name: 'Back' }).click();
   await signOutAndUsePasskey();
-  await expect(page.getByText('The passkey did not work.')).toBeVisible();
+  await expect(page.getByText('This passkey was removed from its account.')).toBeVisible();
 });
 
 test('the legal pages are readable while signed out, in both languages', async ({ open }) => {

@@ -1,18 +1,17 @@
-import { yupResolver } from '@hookform/resolvers/yup';
-import { type ReactElement, useEffect } from 'react';
-import { useForm, useWatch } from 'react-hook-form';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/shared/controls/Button';
-import { FormTextField } from '@/components/shared/forms/FormTextField';
 import { ErrorNotice } from '@/components/shared/states/ErrorNotice';
-import { SIGN_IN_CODE } from '@/domain/limits';
-import { codeAnswerSchema } from '@/domain/schemas/auth';
 import type { Role } from '@/domain/vocabulary';
 import { hasCode } from '@/lib/api/api-error';
-import { type SentCode, useSignInWithCode } from '@/lib/features/session/sign-in';
+import { useSignInWithCode } from '@/lib/features/session/sign-in';
+import type { SentCode } from '@/stores/pending-sign-in';
+import { CodeField } from './CodeField';
 import { ResendButton } from './ResendButton';
 import { RoleCards } from './RoleCards';
 import { Step } from './Step';
+import { useCodeForm } from './use-code-form';
+import { useSentText } from './use-sent-text';
 
 interface CodeStepProps {
   sent: SentCode;
@@ -22,19 +21,9 @@ interface CodeStepProps {
 
 export function CodeStep({ sent, role, onResent }: CodeStepProps): ReactElement {
   const { t } = useTranslation('signIn');
-  const { email } = sent;
+  const sentText = useSentText();
   const { mutate: signIn, isPending, error, variables } = useSignInWithCode();
-  const { control, handleSubmit } = useForm({
-    resolver: yupResolver(codeAnswerSchema),
-    defaultValues: { email, role, code: '' },
-  });
-  const submit = handleSubmit((answer) => isPending || signIn(answer));
-
-  const code = useWatch({ control, name: 'code' });
-  useEffect(() => {
-    const answer = { email, role, code };
-    if (codeAnswerSchema.isValidSync(answer)) signIn(answer);
-  }, [code, email, role, signIn]);
+  const form = useCodeForm((code) => signIn({ email: sent.email, code, role }));
 
   if (variables && hasCode(error, 'role_required')) {
     return (
@@ -44,24 +33,10 @@ export function CodeStep({ sent, role, onResent }: CodeStepProps): ReactElement 
     );
   }
   return (
-    <Step
-      icon="mail-unread"
-      title={t('codeQuestion')}
-      text={t('codeSentTo', { email, minutes: SIGN_IN_CODE.validMinutes })}
-    >
-      <FormTextField
-        control={control}
-        name="code"
-        label={t('code')}
-        hint={t('codeHint')}
-        inputMode="numeric"
-        autoComplete="one-time-code"
-        autoFocus
-        onSubmitEditing={() => void submit()}
-        prominent
-      />
+    <Step icon="mail-unread" title={t(sent.delayed ? 'codeDelayed' : 'codeQuestion')} text={sentText(sent)}>
+      <CodeField form={form} />
       <ErrorNotice error={error} />
-      <Button label={t('signIn')} busy={isPending} onPress={submit} />
+      <Button label={t('signIn')} busy={isPending} onPress={form.submit} />
       <ResendButton key={sent.resendAt} sent={sent} onResent={onResent} />
     </Step>
   );

@@ -1,5 +1,5 @@
 import { yupResolver } from '@hookform/resolvers/yup';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -9,15 +9,17 @@ import { Button } from '@/components/shared/controls/Button';
 import { FormTextField } from '@/components/shared/forms/FormTextField';
 import { ErrorNotice } from '@/components/shared/states/ErrorNotice';
 import { codeRequestSchema } from '@/domain/schemas/auth';
-import { type SentCode, useRequestCode } from '@/lib/features/session/sign-in';
+import { useRequestCode } from '@/lib/features/session/sign-in';
+import type { SentCode } from '@/stores/pending-sign-in';
 import { Step } from './Step';
 
 interface EmailStepProps {
   email: string;
   onSent: (sent: SentCode) => void;
+  children: ReactNode;
 }
 
-export function EmailStep({ email, onSent }: EmailStepProps): ReactElement {
+export function EmailStep({ email, onSent, children }: EmailStepProps): ReactElement {
   const { t } = useTranslation('signIn');
   const request = useRequestCode();
   const { control, handleSubmit } = useForm({
@@ -28,6 +30,7 @@ export function EmailStep({ email, onSent }: EmailStepProps): ReactElement {
 
   return (
     <Step icon="mail" title={t('emailQuestion')} text={t('emailWhy')}>
+      {children}
       <FormTextField
         control={control}
         name="email"

@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/shared/controls/Button';
 import { ErrorNotice } from '@/components/shared/states/ErrorNotice';
 import { showToast } from '@/lib/device/toast';
-import { type SentCode, useRequestCode } from '@/lib/features/session/sign-in';
+import { useRequestCode } from '@/lib/features/session/sign-in';
+import type { SentCode } from '@/stores/pending-sign-in';
 
 interface ResendButtonProps {
   sent: SentCode;
@@ -21,7 +22,7 @@ export function ResendButton({ sent, onResent }: ResendButtonProps): ReactElemen
   const seconds = Math.ceil((sent.resendAt - now) / 1000);
 
   const onSuccess = (resent: SentCode): void => {
-    showToast('success', t('resent'));
+    if (!resent.delayed) showToast('success', t('resent'));
     onResent(resent);
   };
 

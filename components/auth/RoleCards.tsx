@@ -7,7 +7,7 @@ import { IconDisc } from '@/components/shared/content/IconDisc';
 import { Text } from '@/components/shared/content/Text';
 import { type Role, ROLES } from '@/domain/vocabulary';
 
-const DISCS = {
+export const ROLE_DISCS = {
   seeker: { icon: 'person', tone: 'action' },
   employer: { icon: 'storefront', tone: 'success' },
 } as const;
@@ -23,7 +23,7 @@ export function RoleCards({ onChoose }: { onChoose: (role: Role) => void }): Rea
           onPress={() => onChoose(role)}
           className="min-h-[104px] flex-row items-center gap-3.5"
         >
-          <IconDisc {...DISCS[role]} />
+          <IconDisc {...ROLE_DISCS[role]} />
           <View className="flex-1 gap-0.5">
             <Text variant="cardTitle">{t(`role.${role}`)}</Text>
             <Text variant="small" color="muted">

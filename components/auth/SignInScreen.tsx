@@ -1,28 +1,38 @@
-import { useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Screen } from '@/components/shared/layout/Screen';
 import { ROLES } from '@/domain/vocabulary';
-import type { SentCode } from '@/lib/features/session/sign-in';
+import { forgetPendingSignIn, type SentCode, usePendingSignIn } from '@/stores/pending-sign-in';
+import { ChosenRole } from './ChosenRole';
 import { CodeStep } from './CodeStep';
 import { EmailStep } from './EmailStep';
 
 export function SignInScreen(): ReactElement {
   const { t } = useTranslation('signIn');
   const params = useLocalSearchParams();
-  const role = ROLES.find((name) => name === params.role);
-  const [step, setStep] = useState<SentCode | { email: string }>({ email: '' });
-  const sent = 'resendAt' in step;
+  const pending = usePendingSignIn((state) => state.pending);
+  const role = ROLES.find((name) => name === params.role) ?? pending?.role;
+  const [email, setEmail] = useState('');
+
+  const awaitCode = (sent: SentCode): void => void usePendingSignIn.setState({ pending: { ...sent, role } });
+  const changeAddress = (sent: SentCode): void => {
+    setEmail(sent.email);
+    router.setParams({ role });
+    forgetPendingSignIn();
+  };
 
   return (
     <Screen
-      title={t(role ? 'signUp' : 'signIn')}
-      back={sent ? () => setStep({ email: step.email }) : '/welcome'}
+      title={t(role ? `account.${role}` : 'signIn')}
+      back={pending ? () => changeAddress(pending) : '/welcome'}
     >
-      {sent ? (
-        <CodeStep sent={step} role={role} onResent={setStep} />
+      {pending ? (
+        <CodeStep sent={pending} role={role} onResent={awaitCode} />
       ) : (
-        <EmailStep email={step.email} onSent={setStep} />
+        <EmailStep email={email} onSent={awaitCode}>
+          {role && <ChosenRole role={role} onChange={(other) => router.setParams({ role: other })} />}
+        </EmailStep>
       )}
     </Screen>
   );

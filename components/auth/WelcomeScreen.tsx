@@ -14,6 +14,7 @@ import { ButtonRow } from '@/components/shared/controls/ButtonRow';
 import { Screen } from '@/components/shared/layout/Screen';
 import { useIsWide } from '@/components/shared/layout/use-is-wide';
 import { ErrorNotice } from '@/components/shared/states/ErrorNotice';
+import { Notice } from '@/components/shared/states/Notice';
 import { passkeysSupported } from '@/lib/device/passkeys';
 import { useSignInWithPasskey } from '@/lib/features/session/sign-in';
 import { DriftingCircles } from './DriftingCircles';
@@ -54,7 +55,7 @@ function Pitch({ wide }: { wide: boolean }): ReactElement {
 }
 
 function ReturningUser(): ReactElement {
-  const { t } = useTranslation('signIn');
+  const { t } = useTranslation(['signIn', 'passkeys']);
   const passkey = useSignInWithPasskey();
   return (
     <View className="gap-3">
@@ -73,6 +74,7 @@ function ReturningUser(): ReactElement {
           />
         )}
       </ButtonRow>
+      {passkey.data && <Notice announced text={t(`passkeys:obstacle.${passkey.data}`)} />}
       <ErrorNotice error={passkey.error} />
     </View>
   );

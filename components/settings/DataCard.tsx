@@ -2,7 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SettingsCard } from '@/components/shared/settings/SettingsCard';
 import { SettingsRow } from '@/components/shared/settings/SettingsRow';
-import { showFailure } from '@/lib/device/toast';
+import { ErrorNotice } from '@/components/shared/states/ErrorNotice';
 import { useDownloadData } from '@/lib/features/account/export';
 import { DeleteAccountDialog } from './DeleteAccountDialog';
 
@@ -18,7 +18,7 @@ export function DataCard(): ReactElement {
           label={t('download')}
           hint={t(download.isPending ? 'downloading' : 'downloadHint')}
           disabled={download.isPending}
-          onPress={() => download.mutate(t('fileName'), { onError: showFailure })}
+          onPress={() => download.mutate(t('fileName'))}
         />
         <SettingsRow
           danger
@@ -27,6 +27,7 @@ export function DataCard(): ReactElement {
           onPress={() => setDeleting(true)}
         />
       </SettingsCard>
+      <ErrorNotice error={download.error} />
       <DeleteAccountDialog visible={deleting} onClose={() => setDeleting(false)} />
     </>
   );

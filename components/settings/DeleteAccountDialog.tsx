@@ -4,12 +4,13 @@ import { View } from 'react-native';
 import { Fact } from '@/components/shared/content/Fact';
 import { Dialog } from '@/components/shared/overlays/Dialog';
 import { RETENTION_DAYS } from '@/domain/limits';
-import { useSession } from '@/lib/core/session';
+import { useAccount } from '@/lib/features/account/account';
 import { useDeleteAccount } from '@/lib/features/session/leave';
 
 export function DeleteAccountDialog(props: { visible: boolean; onClose: () => void }): ReactElement {
   const { t } = useTranslation(['settings', 'common']);
-  const { role } = useSession();
+  const { role, profile, company } = useAccount();
+  const isEmpty = !profile && !company;
   const { mutate, isPending, error } = useDeleteAccount();
   return (
     <Dialog
@@ -17,15 +18,21 @@ export function DeleteAccountDialog(props: { visible: boolean; onClose: () => vo
       icon="trash"
       tone="danger"
       title={t('deleteQuestion')}
+      text={isEmpty ? t('deleteEmpty') : undefined}
       confirm={{ label: t('deleteForGood'), onPress: mutate }}
       busy={isPending}
       error={error}
     >
-      <View className="gap-3">
-        <Fact icon="person-remove-outline" text={t(`deleteErases.${role}`)} />
-        <Fact icon="chatbubbles-outline" text={t('deleteChats', { deletedUser: t('common:deletedUser') })} />
-        <Fact icon="mail-outline" text={t('deleteAddress', { days: RETENTION_DAYS.deletedAddress })} />
-      </View>
+      {!isEmpty && (
+        <View className="gap-3">
+          <Fact icon="person-remove-outline" text={t(`deleteErases.${role}`)} />
+          <Fact
+            icon="chatbubbles-outline"
+            text={t('deleteChats', { deletedUser: t('common:deletedUser') })}
+          />
+          <Fact icon="mail-outline" text={t('deleteAddress', { days: RETENTION_DAYS.deletedAddress })} />
+        </View>
+      )}
     </Dialog>
   );
 }

@@ -1,5 +1,7 @@
+import { useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ConfirmIdentityDialog } from '@/components/auth/ConfirmIdentityDialog';
 import { PushedScreen } from '@/components/navigation/PushedScreen';
 import { Text } from '@/components/shared/content/Text';
 import { Button } from '@/components/shared/controls/Button';
@@ -53,9 +55,22 @@ function PasskeyRow({ id, name, createdAt, lastUsedAt }: Passkey): ReactElement 
 
 function AddPasskey(): ReactElement {
   const { t } = useTranslation('passkeys');
-  const add = useAddPasskey();
+  const [confirming, setConfirming] = useState(useLocalSearchParams().step === 'confirm');
+  const add = useAddPasskey(() => setConfirming(true));
+  const addConfirmed = (): void => {
+    setConfirming(false);
+    add.mutate();
+  };
+
   if (!passkeysSupported()) return <Notice text={t('unsupported')} />;
-  return <Button icon="add" label={t('add')} busy={add.isPending} onPress={add.mutate} />;
+  return (
+    <>
+      <Button icon="add" label={t('add')} busy={add.isPending} onPress={add.mutate} />
+      {confirming && (
+        <ConfirmIdentityDialog onConfirmed={addConfirmed} onClose={() => setConfirming(false)} />
+      )}
+    </>
+  );
 }
 
 export function PasskeysScreen(): ReactElement {

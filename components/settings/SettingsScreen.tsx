@@ -10,13 +10,13 @@ import { useIsWide } from '@/components/shared/layout/use-is-wide';
 import { SettingsCard } from '@/components/shared/settings/SettingsCard';
 import { SettingsRow } from '@/components/shared/settings/SettingsRow';
 import { InstallCard } from '@/components/web-app/InstallCard';
+import { PASSKEYS_PATH } from '@/domain/screen-paths';
 import type { LegalPage } from '@/lib/features/legal/public-pages';
-import { useSignOut, useSignOutEverywhere } from '@/lib/features/session/leave';
 import { DataCard } from './DataCard';
 import { LanguageChoice } from './LanguageChoice';
 import { NotificationsCard } from './NotificationsCard';
 import { ProfileCard } from './ProfileCard';
-import { SignOutRow } from './SignOutRow';
+import { SignOutEverywhereRow, SignOutRow } from './SignOutRows';
 
 const LEGAL_ROWS: { page: LegalPage; icon: IconName }[] = [
   { page: 'privacy', icon: 'shield-checkmark-outline' },
@@ -28,10 +28,10 @@ function AccountCard(): ReactElement {
   const { t } = useTranslation(['settings', 'passkeys']);
   return (
     <SettingsCard title={t('account')}>
-      <SettingsRow icon="finger-print" label={t('passkeys:title')} href="/account/passkeys" />
+      <SettingsRow icon="finger-print" label={t('passkeys:title')} href={PASSKEYS_PATH} />
       <SettingsRow icon="ban-outline" label={t('blocks')} href="/account/blocks" />
-      <SignOutRow kind="signOut" icon="log-out-outline" leaving={useSignOut()} />
-      <SignOutRow kind="signOutEverywhere" icon="phone-portrait-outline" leaving={useSignOutEverywhere()} />
+      <SignOutRow />
+      <SignOutEverywhereRow />
     </SettingsCard>
   );
 }

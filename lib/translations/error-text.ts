@@ -1,4 +1,5 @@
 import { useCallback } from 'react';
+import { ApiError } from '@/lib/api/api-error';
 import { i18n, useLocale } from './i18n';
 import { errors } from './screens/errors';
 
@@ -9,9 +10,22 @@ export function errorKey(error: unknown): ErrorKey {
   return Object.hasOwn(errors.en, code) ? (code as ErrorKey) : 'unknown';
 }
 
-/** Words anything that was thrown, by its `code`. */
+/** Rounds up, so that the wait is over by then. */
+function waitText(seconds: number, language: string): string {
+  const t = i18n.getFixedT(language, 'common');
+  const minutes = Math.ceil(seconds / 60);
+  if (minutes < 120) return t('retryIn.minutes', { count: minutes });
+  const hours = Math.ceil(minutes / 60);
+  return hours < 48
+    ? t('retryIn.hours', { count: hours })
+    : t('retryIn.days', { count: Math.ceil(hours / 24) });
+}
+
+/** Words anything that was thrown, by its `code`, and says how long a refusal lasts. */
 export function errorText(error: unknown, language: string = i18n.language): string {
-  return i18n.getFixedT(language, 'errors')(errorKey(error));
+  const text = i18n.getFixedT(language, 'errors')(errorKey(error));
+  const seconds = error instanceof ApiError && error.retryAfterSeconds;
+  return seconds ? `${text} ${waitText(seconds, language)}` : text;
 }
 
 export function useErrorText(): (error: unknown) => string {

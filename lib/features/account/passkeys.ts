@@ -8,6 +8,7 @@ import {
 } from '@tanstack/react-query';
 import type { Passkey } from '@/domain/types/account';
 import type { List } from '@/domain/types/list';
+import { hasCode } from '@/lib/api/api-error';
 import { api } from '@/lib/api/client';
 import { createPasskey } from '@/lib/device/passkeys';
 import { showFailure, showToast } from '@/lib/device/toast';
@@ -22,13 +23,15 @@ export function usePasskeys(): UseQueryResult<List<Passkey>> {
   return useQuery({ queryKey: PASSKEYS_KEY, queryFn: () => api('GET /me/passkeys') });
 }
 
-export function useAddPasskey(): UseMutationResult<void, Error, void> {
+export function useAddPasskey(onSignInTooOld: () => void): UseMutationResult<void, Error, void> {
   const client = useQueryClient();
   return useMutation({
     mutationFn: async () => {
       const { challengeId, options } = await api('POST /me/passkeys/options');
       const credential = await createPasskey(options);
-      if (!credential) return;
+      if (credential === 'cancelled') return;
+      if (typeof credential === 'string')
+        return showToast('error', i18n.t(`passkeys:obstacle.${credential}`));
       const { modelName, osName } = await import('expo-device');
       await api('POST /me/passkeys', {
         body: { challengeId, credential, name: modelName ?? osName ?? 'Passkey' },
@@ -36,7 +39,7 @@ export function useAddPasskey(): UseMutationResult<void, Error, void> {
       showToast('success', i18n.t('passkeys:added'));
       await reloadPasskeys(client);
     },
-    onError: showFailure,
+    onError: (error) => (hasCode(error, 'sign_in_too_old') ? onSignInTooOld() : showFailure(error)),
   });
 }
 

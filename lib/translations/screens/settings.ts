@@ -20,7 +20,9 @@ export const settings = defineTexts({
     signOutEffect: 'Dein Konto bleibt. Entwürfe auf diesem Gerät werden gelöscht.',
     signOutEverywhere: 'Überall abmelden',
     signOutEverywhereQuestion: 'Überall abmelden?',
-    signOutEverywhereEffect: 'Du wirst auf allen Geräten abgemeldet, auch auf diesem.',
+    signOutEverywhereEffect:
+      'Du wirst auf allen Geräten abgemeldet, auch auf diesem. Wer einen Passkey für dein Konto hat, kann sich damit wieder anmelden.',
+    removePasskeys: 'Auch alle Passkeys entfernen',
     unsent_one:
       '{{count}} Änderung ist noch nicht gesendet. Sie geht verloren, wenn du dich jetzt abmeldest.',
     unsent_other:
@@ -39,6 +41,11 @@ export const settings = defineTexts({
     deleteChats:
       'Deine Chats enden. Statt deines Namens und deiner Nachrichten steht dort „{{deletedUser}}“.',
     deleteAddress: 'Mit dieser E-Mail-Adresse kannst du dich {{days, number}} Tage lang nicht neu anmelden.',
+    deleteEmpty: 'Dein Konto ist noch leer. Du kannst mit derselben Adresse sofort neu anfangen.',
+    wrongRole: {
+      seeker: 'Du willst doch einstellen? Dann lösche dieses Konto und fang mit derselben Adresse neu an.',
+      employer: 'Du suchst doch Arbeit? Dann lösche dieses Konto und fang mit derselben Adresse neu an.',
+    },
     deleteForGood: 'Für immer löschen',
     deleted: 'Dein Konto ist gelöscht.',
     about: 'Über Kannwas',
@@ -64,7 +71,9 @@ export const settings = defineTexts({
     signOutEffect: 'Your account stays. Drafts on this device are deleted.',
     signOutEverywhere: 'Sign out everywhere',
     signOutEverywhereQuestion: 'Sign out everywhere?',
-    signOutEverywhereEffect: 'You will be signed out on all devices, this one too.',
+    signOutEverywhereEffect:
+      'You will be signed out on all devices, this one too. Whoever has a passkey for your account can sign in with it again.',
+    removePasskeys: 'Remove all passkeys too',
     unsent_one: '{{count}} change has not been sent yet. It will be lost if you sign out now.',
     unsent_other: '{{count}} changes have not been sent yet. They will be lost if you sign out now.',
     data: 'Your data',
@@ -80,6 +89,11 @@ export const settings = defineTexts({
     },
     deleteChats: 'Your chats end. They show “{{deletedUser}}” instead of your name and your messages.',
     deleteAddress: 'This e-mail address cannot sign up again for {{days, number}} days.',
+    deleteEmpty: 'Your account is still empty. You can start again with the same address at once.',
+    wrongRole: {
+      seeker: 'Hiring after all? Then delete this account and start again with the same address.',
+      employer: 'Looking for work after all? Then delete this account and start again with the same address.',
+    },
     deleteForGood: 'Delete for good',
     deleted: 'Your account has been deleted.',
     about: 'About Kannwas',
