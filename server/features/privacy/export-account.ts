@@ -1,5 +1,5 @@
 import { Readable } from 'node:stream';
-import { and, eq, inArray, ne } from 'drizzle-orm';
+import { and, eq, ne } from 'drizzle-orm';
 import { isListedApplicantOf, isPartyToApplication } from '@/server/access/policy';
 import type { Actor } from '@/server/access/sessions';
 import type { Db } from '@/server/db/client';
@@ -60,7 +60,7 @@ async function employerData(db: Db, employer: Actor): Promise<object> {
     jobs: allRows(db, {
       select: { ...postingFields, deletedAt: jobs.deletedAt },
       from: jobs,
-      where: inArray(jobs.companyId, db.select({ id: companies.id }).from(companies).where(isOwnCompany)),
+      where: eq(jobs.companyId, db.select({ id: companies.id }).from(companies).where(isOwnCompany)),
       orderBy: [jobs.createdAt, jobs.id],
     }),
     // Without the seekers' profiles, as a file would outlast the right to read them.
