@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
+import { act, cleanupAsync, fireEvent, screen, waitFor } from 'expo-router/testing-library';
 import * as SecureStore from 'expo-secure-store';
 import * as passkeys from 'react-native-passkeys';
 import { arriveAt, press, renderApp, SEEKER, tokenOf } from '@/components/testing/render-app';
@@ -25,7 +25,7 @@ async function askForCode() {
 
 /** Leaves the storage as it is, and nothing in memory. */
 async function closeApp() {
-  screen.unmount();
+  await cleanupAsync();
   const stored = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
   await act(async () => forgetPendingSignIn());
   await AsyncStorage.multiSet(stored);

@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
+import { act, cleanupAsync, fireEvent, screen, waitFor } from 'expo-router/testing-library';
 import * as SecureStore from 'expo-secure-store';
 import { shareAsync } from 'expo-sharing';
 import * as passkeys from 'react-native-passkeys';
@@ -82,7 +82,7 @@ test('a language chosen offline reaches the account later, and gives way to a ne
   const offline = { 'PATCH /me': () => Promise.reject(new ApiError('offline')) };
   await renderApp('/seeker/settings', { as: account, replies: offline });
   await press('Deutsch', 'radio');
-  screen.unmount();
+  await cleanupAsync();
 
   const replies = {
     'GET /me': () => ({ ...account }),
