@@ -7,7 +7,7 @@ export const deleteAccount: LegalDocument = {
       heading: 'In drei Schritten',
       paragraphs: [
         '1. Melde dich in der App oder im Browser an.',
-        '2. Öffne die Einstellungen. Wenn du deine Daten behalten willst, lade sie dort zuerst herunter.',
+        '2. Öffne die Einstellungen, oder das Menü oben rechts, wenn du noch kein Profil hast. Wenn du deine Daten behalten willst, lade sie dort zuerst herunter.',
         '3. Tippe auf „Konto löschen“ und bestätige.',
         'Du kannst dich nicht anmelden? Dann schreib uns von der E-Mail-Adresse deines Kontos.',
       ],
@@ -22,8 +22,9 @@ export const deleteAccount: LegalDocument = {
     {
       heading: 'Was bleibt',
       paragraphs: [
-        `Ein Prüfwert deiner E-Mail-Adresse bleibt ${DAYS.deletedAddress} Tage. So lange kannst du dich mit ihr nicht neu anmelden.`,
+        `Ein Prüfwert deiner E-Mail-Adresse bleibt ${DAYS.deletedAddress} Tage. So lange kannst du dich mit ihr nicht neu anmelden. Hattest du noch kein Profil und keine Firma, ist die Adresse sofort wieder frei.`,
         `Text, der gemeldet wurde, bleibt höchstens ${DAYS.reportEvidence} Tage als Beleg. Wer sich auf einen deiner Jobs beworben hat, sieht weiter dessen Titel.`,
+        'Die zufällige Kennung deines Kontos steht im Protokoll unseres Servers. So können wir es erneut löschen, falls wir eine Sicherung zurückspielen müssen.',
       ],
     },
   ],
@@ -32,7 +33,7 @@ export const deleteAccount: LegalDocument = {
       heading: 'In three steps',
       paragraphs: [
         '1. Sign in, in the app or in a browser.',
-        '2. Open Settings. If you want to keep your data, download it there first.',
+        '2. Open Settings, or the menu at the top right if you have no profile yet. If you want to keep your data, download it there first.',
         '3. Tap “Delete account” and confirm.',
         'You cannot sign in? Then write to us from your account’s e-mail address.',
       ],
@@ -47,8 +48,9 @@ export const deleteAccount: LegalDocument = {
     {
       heading: 'What stays',
       paragraphs: [
-        `A hash of your e-mail address stays for ${DAYS.deletedAddress} days. Until then, the address cannot sign up again.`,
+        `A hash of your e-mail address stays for ${DAYS.deletedAddress} days. Until then, the address cannot sign up again. If you had no profile or company yet, it is free at once.`,
         `Text that was reported stays as evidence for at most ${DAYS.reportEvidence} days. Whoever applied to one of your jobs still sees its title.`,
+        'Your account’s random id is written to our server’s log, so that we can delete it again if we ever restore a backup.',
       ],
     },
   ],

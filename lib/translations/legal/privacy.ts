@@ -23,9 +23,9 @@ export const privacy: LegalDocument = {
     {
       heading: 'Was wir nur eine Weile speichern',
       paragraphs: [
-        `Ein Code zum Anmelden gilt ${SIGN_IN_CODE.validMinutes} Minuten und liegt nur als Prüfwert vor. Falsche Versuche zählen wir einen Tag lang. Deine IP-Adresse speichern wir nur als Prüfwert, höchstens zwei Stunden, um Anmeldeversuche zu begrenzen.`,
+        `Ein Code zum Anmelden gilt ${SIGN_IN_CODE.validMinutes} Minuten und liegt nur als Prüfwert vor. Falsche Versuche zählen wir einen Tag lang. Deine IP-Adresse speichern wir nur als Prüfwert, höchstens zwei Stunden, um Anfragen und Anmeldeversuche zu begrenzen.`,
         `Eine Sitzung und eine zufällige Kennung deiner App bleiben, bis du dich abmeldest, höchstens ${DAYS.session} Tage nach der letzten Nutzung. Übersprungene Jobs merken wir uns ${DAYS.skip} Tage.`,
-        `Bei einer Meldung sichern wir die Notiz und den gemeldeten Text (die Anzeige, oder den Namen und die letzten Nachrichten beider Seiten) höchstens ${DAYS.reportEvidence} Tage, auch wenn ein Konto inzwischen gelöscht wird. Grund und Ergebnis bleiben, solange beide Konten bestehen.`,
+        `Bei einer Meldung sichern wir die Notiz und den gemeldeten Text (die Anzeige, den Namen und die letzten Nachrichten aus euren Chats). Beides bleibt, bis die Meldung erledigt und ${DAYS.reportEvidence} Tage alt ist. Wird eines der Konten gelöscht, bleibt es noch höchstens ${DAYS.reportEvidence} Tage. Grund und Ergebnis bleiben, solange beide Konten bestehen.`,
         'Das dient unserem berechtigten Interesse, Kannwas vor Missbrauch zu schützen (Art. 6 Abs. 1 f DSGVO).',
       ],
     },
@@ -34,7 +34,7 @@ export const privacy: LegalDocument = {
       paragraphs: [
         'Nach deiner Bewerbung sieht der Arbeitgeber deinen Vornamen, deine Fähigkeiten, die Art des Jobs und eine ungefähre Entfernung. Das gilt, solange die Bewerbung offen ist oder euer Chat läuft. Danach bleiben nur Vorname und Status. Deine E-Mail-Adresse, deinen Ort und deinen Umkreis sieht er nie.',
         'Wer Arbeit sucht, sieht offene Jobs mit Firma, Logo, ungefährem Ort und der üblichen Antwortzeit.',
-        'Wir lesen gemeldete Inhalte. Wer gemeldet oder blockiert wird, erfährt von uns nicht, von wem.',
+        'Ein Wortfilter prüft Anzeigen, Firmenprofile und Vornamen auf Betrug und Beleidigungen und meldet uns Treffer. Chats liest er nicht. Wir lesen gemeldete Inhalte. Wer gemeldet oder blockiert wird, erfährt von uns nicht, von wem.',
         'Die Punktzahl eines Jobs folgt einer festen Formel aus Fähigkeiten und Entfernung. Sie wählt und sortiert deine Vorschläge. Über eine Bewerbung entscheidet immer ein Mensch.',
       ],
     },
@@ -51,7 +51,8 @@ export const privacy: LegalDocument = {
     {
       heading: 'Auf deinem Gerät',
       paragraphs: [
-        'Damit Kannwas ohne Netz geht, speichert die App deine Anmeldung, zuletzt geladene Jobs, Bewerbungen und Chats, Entwürfe und alles, was noch gesendet wird. Wenn du dich abmeldest, wird das gelöscht.',
+        'Damit Kannwas ohne Netz geht, speichert die App deine Anmeldung, zuletzt geladene Jobs, Bewerbungen und Chats, Entwürfe und alles, was noch gesendet wird. Wenn du dich abmeldest, wird das gelöscht. Löschst du dein Konto, löschen es auch deine anderen Geräte, sobald die App dort wieder online ist.',
+        'Während du auf einen Code wartest, merkt sich die App deine E-Mail-Adresse.',
         'Standort, Mikrofon und Mitteilungen nutzt die App nur, wenn du es erlaubst. Du kannst die Erlaubnis jederzeit in den Einstellungen deines Geräts zurücknehmen.',
       ],
     },
@@ -84,9 +85,9 @@ export const privacy: LegalDocument = {
     {
       heading: 'What we store for a while',
       paragraphs: [
-        `A sign-in code is valid for ${SIGN_IN_CODE.validMinutes} minutes and is stored only as a hash. We count wrong tries for a day. We store your IP address only as a hash, for two hours at most, to limit sign-in attempts.`,
+        `A sign-in code is valid for ${SIGN_IN_CODE.validMinutes} minutes and is stored only as a hash. We count wrong tries for a day. We store your IP address only as a hash, for two hours at most, to limit requests and sign-in attempts.`,
         `A session and a random id of your app stay until you sign out, and at most ${DAYS.session} days after their last use. We remember skipped jobs for ${DAYS.skip} days.`,
-        `When something is reported, we keep the note and the reported text (the job advert, or the name and both sides’ latest messages) for at most ${DAYS.reportEvidence} days, even if an account is deleted meanwhile. The reason and the outcome stay while both accounts exist.`,
+        `When something is reported, we keep the note and the reported text (the job advert, the name and the latest messages of your chats with each other). Both stay until the report is resolved and ${DAYS.reportEvidence} days old. If either account is deleted, they stay for at most ${DAYS.reportEvidence} more days. The reason and the outcome stay while both accounts exist.`,
         'This serves our legitimate interest in protecting Kannwas from abuse (Art. 6(1)(f) GDPR).',
       ],
     },
@@ -95,7 +96,7 @@ export const privacy: LegalDocument = {
       paragraphs: [
         'Once you apply, the employer sees your first name, your skills, your job type and a rough distance. That holds while the application is pending or your chat is active. After that, only your first name and the status remain. They never see your e-mail address, your place or your radius.',
         'People who look for work see open jobs with the company, its logo, the rough location and how fast it usually answers.',
-        'We read what is reported. We do not tell anyone who reported or blocked them.',
+        'A word filter checks adverts, company profiles and first names for scams and abuse, and reports hits to us. It does not read chats. We read what is reported. We do not tell anyone who reported or blocked them.',
         'A job’s score follows a fixed formula of skills and distance. It picks and sorts your suggestions. An application is always decided by a person.',
       ],
     },
@@ -112,7 +113,8 @@ export const privacy: LegalDocument = {
     {
       heading: 'On your device',
       paragraphs: [
-        'So that Kannwas works without a network, the app stores your sign-in, the jobs, applications and chats that it last loaded, drafts and whatever waits to be sent. Signing out erases them.',
+        'So that Kannwas works without a network, the app stores your sign-in, the jobs, applications and chats that it last loaded, drafts and whatever waits to be sent. Signing out erases them. If you delete your account, your other devices erase them too, once the app is online there.',
+        'While you wait for a code, the app remembers your e-mail address.',
         'The app uses your location, the microphone and notifications only if you allow it. You can take that back at any time in your device’s settings.',
       ],
     },
