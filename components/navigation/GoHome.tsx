@@ -1,6 +1,7 @@
 import { Redirect } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useOptionalSession } from '@/lib/core/session';
+import { usePendingSignIn } from '@/stores/pending-sign-in';
 import { wantedPathOf } from '@/stores/wanted-screen';
 
 const HOME = { seeker: '/seeker/discover', employer: '/employer/jobs' };
@@ -9,5 +10,7 @@ export function GoHome(): ReactElement {
   const session = useOptionalSession();
   // Read once, since arriving there clears it.
   const [wantedPath] = useState(() => session && wantedPathOf(session.userId));
-  return <Redirect href={session ? (wantedPath ?? HOME[session.role]) : '/welcome'} />;
+  const awaitsCode = usePendingSignIn(({ pending }) => pending !== null);
+  if (!session) return <Redirect href={awaitsCode ? '/sign-in' : '/welcome'} />;
+  return <Redirect href={wantedPath ?? HOME[session.role]} />;
 }

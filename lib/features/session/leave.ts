@@ -1,10 +1,11 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import type { SignOutEverywhere } from '@/domain/schemas/auth';
 import { api } from '@/lib/api/client';
 import { showToast } from '@/lib/device/toast';
 import { i18n } from '@/lib/translations/i18n';
 import { useSessionManager } from './session-manager';
 
-export type Leaving = UseMutationResult<void, Error, void>;
+type Leaving = UseMutationResult<void, Error, void>;
 
 /** Works offline too: the server is told once it can be reached. */
 export function useSignOut(): Leaving {
@@ -12,9 +13,11 @@ export function useSignOut(): Leaving {
   return useMutation({ mutationFn: () => signOut() });
 }
 
-export function useSignOutEverywhere(): Leaving {
+export function useSignOutEverywhere(): UseMutationResult<void, Error, SignOutEverywhere> {
   const { signOut } = useSessionManager();
-  return useMutation({ mutationFn: () => signOut(() => api('POST /auth/sign-out-everywhere')) });
+  return useMutation({
+    mutationFn: (body) => signOut(() => api('POST /auth/sign-out-everywhere', { body })),
+  });
 }
 
 export function useDeleteAccount(): Leaving {

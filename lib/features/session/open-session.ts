@@ -9,7 +9,7 @@ import type { Session } from '@/lib/core/session';
 import { openSocket } from '@/lib/core/socket';
 import { watchConnection } from '@/lib/core/watch-connection';
 import { ACCOUNT_KEY } from '@/lib/features/account/account';
-import { shareLanguageWithServer } from '@/lib/features/account/language';
+import { followAccountLanguage } from '@/lib/features/account/language';
 import { followOutbox } from '@/lib/features/sync/follow-outbox';
 import { catchUpWithServer, followServer } from '@/lib/features/sync/follow-server';
 import { pruneJobDetails } from '@/lib/features/sync/prune-job-details';
@@ -33,7 +33,6 @@ export async function openSession(credentials: Credentials, account?: Account): 
   const stopWatchingConnection = watchConnection(socket, () => {
     outbox.flush();
     catchUpWithServer(queryClient);
-    shareLanguageWithServer(queryClient);
   });
   const session: Session = {
     ...credentials,
@@ -48,6 +47,7 @@ export async function openSession(credentials: Credentials, account?: Account): 
     },
   };
   followServer(session);
+  followAccountLanguage(queryClient);
   pruneJobDetails(queryClient);
 
   // If the queue cannot be read just now, flushing tries again.

@@ -14,6 +14,7 @@ import { clearToken, storeToken } from '@/lib/device/token-storage';
 import { restoreLanguage } from '@/lib/features/account/language';
 import { wipeAccount } from '@/stores/account-storage';
 import { type Credentials, type SessionEnd, useAuth } from '@/stores/auth';
+import { restorePendingSignIn } from '@/stores/pending-sign-in';
 import { useWantedScreen } from '@/stores/wanted-screen';
 import { credentialsOf, loadCredentials } from './credentials';
 import { openSession } from './open-session';
@@ -107,7 +108,7 @@ export function createSessionManager(): SessionManager {
     });
 
   function start(): () => void {
-    void Promise.all([restoreLanguage(), useWantedScreen.persist.rehydrate()])
+    void Promise.all([restoreLanguage(), restorePendingSignIn(), useWantedScreen.persist.rehydrate()])
       .then(resumeStoredSession)
       .finally(() => {
         state.setState({ restored: true });
