@@ -1,15 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { WrongAddressButton } from '@/components/auth/WrongAddressButton';
+import { OnboardingMenu } from '@/components/settings/OnboardingMenu';
 import { Screen } from '@/components/shared/layout/Screen';
-import { useAccount } from '@/lib/features/account/account';
 import { CompanyForm } from './CompanyForm';
 
 export function CompanyOnboardingScreen(): ReactElement {
   const { t } = useTranslation('company');
-  const { email } = useAccount();
   return (
-    <Screen title={t('title')} actions={<WrongAddressButton email={email} />}>
+    <Screen title={t('title')} actions={<OnboardingMenu />}>
       <CompanyForm />
     </Screen>
   );
