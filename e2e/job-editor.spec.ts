@@ -47,7 +47,7 @@ test('from sign-up to a first job at a real address, with a logo and the editorâ
   // More pixels than the server takes.
   await chooseLogo(page, 'image/jpeg', await aPicture(6000, 4500).jpeg().toBuffer());
   await expect(button(page, 'Change logo')).toBeVisible({ timeout: 20_000 });
-  await expect(button(page, 'Sign out')).toBeVisible();
+  await expect(button(page, 'Account')).toBeVisible();
   await inspect(page, 'company-onboarding');
   await button(page, 'Continue').click();
 
