@@ -187,11 +187,10 @@ test('someone who chose the wrong address can sign out', async ({ server, open }
   const seeker = await signIn(server, 'seeker');
   const page = await open('/', { as: seeker });
   await answer(page, 'Annabelle');
+  await tap(page, 'Account');
+  await expect(page.getByRole('dialog')).toContainText(seeker.email);
   await tap(page, 'Sign out');
-  const dialog = page.getByRole('dialog', { name: 'Wrong address?' });
-  await expect(dialog).toContainText(seeker.email);
-  await inspect(page, 'onboarding-sign-out');
-  await tap(dialog, 'Sign out');
+  await tap(page.getByRole('dialog', { name: 'Sign out?' }), 'Sign out');
 
   await expect(page).toHaveURL('/welcome');
   await expect.poll(() => page.evaluate(() => JSON.stringify(localStorage))).not.toContain('Annabelle');

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { WrongAddressButton } from '@/components/auth/WrongAddressButton';
+import { OnboardingMenu } from '@/components/settings/OnboardingMenu';
 import { Card } from '@/components/shared/content/Card';
 import { StepProgress } from '@/components/shared/content/StepProgress';
 import { Column } from '@/components/shared/layout/Column';
@@ -55,7 +55,7 @@ export function OnboardingScreen(): ReactElement {
         title={t('title')}
         subtitle={email}
         width={useIsWide() ? 'wide' : 'narrow'}
-        actions={<WrongAddressButton email={email} />}
+        actions={<OnboardingMenu />}
       >
         {loaded && <OnboardingChat />}
         <View className="bg-surface" style={{ height: inset }} />

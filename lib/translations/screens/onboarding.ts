@@ -70,11 +70,6 @@ export const onboarding = defineTexts({
     searchHere: 'Ja, dort suchen',
     finish: 'Passende Jobs zeigen',
     soFar: 'Deine Antworten',
-    signOut: {
-      action: 'Abmelden',
-      title: 'Falsche Adresse?',
-      text: 'Du bist als {{email}} angemeldet. Wenn du dich abmeldest, werden deine Antworten gelöscht.',
-    },
   },
   en: {
     title: 'Your profile',
@@ -141,10 +136,5 @@ export const onboarding = defineTexts({
     searchHere: 'Yes, search there',
     finish: 'Show my jobs',
     soFar: 'Your answers',
-    signOut: {
-      action: 'Sign out',
-      title: 'Wrong address?',
-      text: 'You are signed in as {{email}}. Signing out deletes your answers.',
-    },
   },
 });
