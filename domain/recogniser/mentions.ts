@@ -22,16 +22,15 @@ export type MentionFinder = (text: string, kind: TextKind) => Mentions;
 const LONGEST_SMALL_TALK = 14;
 
 /** "Ich gehe zum Friseur" and "Anna Müller" name no job of one's own. */
-function isSomeoneElse({ words, namesPerson }: Title, text: Word[]): boolean {
+function isSomeoneElse({ words, namesPerson }: Title, text: Word[], titles: Title[]): boolean {
+  const isListedJob = (word: Word): boolean =>
+    titles.some((title) => title.namesPerson && title.words.includes(word));
   const head = words.find(({ is }) => is.person);
   if (!namesPerson || !head) return false;
   const before = text[head.position - 1];
   const followsName =
-    before?.role === 'content' &&
-    !before.is.everyday &&
-    !before.is.beforeOwnJob &&
-    (before.isCorrected || !before.readings.some(({ stems }) => stems.every(({ uses }) => uses > 0)));
-  if (head.is.surname && followsName) return true;
+    before?.role === 'content' && !before.is.adjective && !before.is.everyday && !before.is.aboutWork;
+  if (head.is.surname && followsName && words.length === 1 && !isListedJob(before)) return true;
   return Boolean(text[(words[0]?.position ?? 0) - 1]?.is.beforeSomeone) && !isOwnJob(words, text);
 }
 
@@ -76,7 +75,7 @@ export function mentionFinder(vocabularies: Vocabulary[]): MentionFinder {
     const titles = named
       .filter((title) => !isPartOfSkill(title))
       .flatMap((title) =>
-        !isSomeoneElse(title, text)
+        !isSomeoneElse(title, text, named)
           ? [title]
           : title.words.some(({ is }) => is.surname)
             ? []
@@ -85,7 +84,7 @@ export function mentionFinder(vocabularies: Vocabulary[]): MentionFinder {
 
     const isTerm =
       kind !== 'description' && isBareTerm(text) && !titles.some(({ namesPerson }) => namesPerson);
-    const guessed = isTerm && skills.length === 0 && skillOfTerm(text);
+    const guessed = isTerm && skills.length + titles.length === 0 && skillOfTerm(text);
     if (guessed) skills.push({ id: guessed, words: text, isSure: false });
     if (kind === 'answer' && !isTerm && !isAboutWork(text, skills, titles, vocabularies))
       return { skills: [], titles: [], isBareTerm: false };

@@ -46,7 +46,7 @@ function typicalSkills(occupations: Occupation[], without: string[]): string[] {
 }
 
 /** Asked for their job, many name only its field: "Fernverkehr", "Metallverarbeitung". */
-function occupationOfField(skillId: string): Occupation[] {
+export function occupationOfField(skillId: string): Occupation[] {
   return occupationsUsing(skillId)
     .filter(({ core, areas }) => core.includes(skillId) && areas[0] === outlineOf(skillId)?.area)
     .sort((a, b) => a.core.indexOf(skillId) - b.core.indexOf(skillId))

@@ -18,4 +18,5 @@ export interface AdWords {
   /** In a title: it only seems so. */
   training: Phrases;
   beginnersWelcome: Phrases;
+  noBeginners: Phrases;
 }

@@ -4,6 +4,7 @@ import { Tally } from '@/domain/catalogue/tally';
 import { type Area, WILLING_TO_LEARN } from '@/domain/vocabulary';
 import { areasForSkills } from '../areas';
 import type { MentionFinder, Mentions } from '../mentions';
+import { occupationOfField } from '../recognise';
 import { mostTelling } from '../stages/titles';
 import { type AdPatterns, type Passage, passagesOf } from './passages';
 
@@ -37,6 +38,12 @@ function occupationsIn({ titles }: Mentions): Occupation[] {
   ];
 }
 
+/** The first job's area, unless another's is one in which people from all of them look. */
+function sharedArea(occupations: Occupation[]): Area | undefined {
+  const main = occupations.flatMap(({ areas }) => areas.slice(0, 1));
+  return main.find((area) => occupations.every(({ areas }) => areas.includes(area))) ?? main[0];
+}
+
 /** Where a title names several jobs, anyone from one of them will do, so each gives its broadest skill first. */
 function requiredFor(occupations: Occupation[]): string[] {
   const weights = new Tally<string>();
@@ -68,9 +75,16 @@ export function suggestForJob(
   const [inTitle, tasks, plus] = [affirmedSkills(heading), named('tasks'), named('plus')];
   const demanded = named('demands').filter((id) => !plus.includes(id));
 
-  const occupations = occupationsIn(heading);
+  const waived = passages.flatMap(({ skills }) =>
+    skills.filter(({ stance }) => stance === 'denied').map(({ id }) => id),
+  );
+
+  const occupations =
+    heading.titles.length > 0
+      ? occupationsIn(heading)
+      : inTitle.filter(isOfTrade).slice(0, 1).flatMap(occupationOfField);
   const described = inTitle.some(isOfTrade) ? inTitle : [...demanded, ...tasks];
-  const area = occupations[0]?.areas[0] ?? areasForSkills(described)[0];
+  const area = sharedArea(occupations) ?? areasForSkills(described)[0];
   const typical = occupations.flatMap(({ skills }) => skills);
   // An ad's own words count only where they suit the job: a hotel's "Pflege der Zimmer" is no nursing.
   const suits = (id: string): boolean =>
@@ -81,14 +95,14 @@ export function suggestForJob(
       ? requiredFor(occupations)
       : [...new Set(described.filter(isOfTrade).filter(suits))];
   const essential = ofTrade
-    .filter((id, rank) => rank === 0 || !plus.includes(id))
+    .filter((id, rank) => rank === 0 || ![...plus, ...waived].includes(id))
     .slice(0, MOST_OF_THE_TRADE);
   const licences = [...inTitle, ...demanded].filter(isLicence);
   const wanted = [...essential.slice(0, 1), ...licences, ...essential];
   const required = new Set(
     has.apprenticeship(title) && !has.training(title)
       ? [WILLING_TO_LEARN]
-      : has.beginnersWelcome(`${title}\n${description}`)
+      : has.beginnersWelcome(`${title}\n${description}`) && !has.noBeginners(description)
         ? [
             ...wanted.slice(0, 1),
             WILLING_TO_LEARN,

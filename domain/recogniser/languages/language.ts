@@ -33,6 +33,7 @@ export type Mark =
   /** A verb, or a noun for doing something. */
   | 'action'
   | 'past'
+  | 'adjective'
   | 'person'
   /** Looks like a form or a typo of a catalogue word, but is taken only as it stands. */
   | 'everyday'

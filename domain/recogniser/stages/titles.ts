@@ -22,7 +22,15 @@ export interface Title {
   weight: number;
 }
 
-const VOTE = { head: 1.5, other: 1, general: 0.35, throughSkill: 0.5, area: 1.5, least: 0.9 };
+const VOTE = {
+  head: 1.5,
+  other: 1,
+  general: 0.35,
+  throughSkill: 0.5,
+  area: 1.5,
+  least: 0.9,
+  leastShare: 0.05,
+};
 const WEIGHT = { anyWorker: 0, workplace: 1, vagueJob: 2, trade: 3 };
 const MOST_WORDS = 6;
 
@@ -48,11 +56,14 @@ function readsAsTitle(
     return false;
   if (isPartial && (!head.is.person || pieces.every(isVague))) return false;
   const isAction = hasShape(phrase.words.at(-1) ?? '', 'action', vocabulary);
-  const isVerb = text[first.position - 1]?.role === 'subject' || text[head.position + 1]?.role === 'subject';
+  const isVerb =
+    !head.is.person &&
+    text[first.position - 1]?.role === 'subject' &&
+    text[first.position - 2]?.role !== 'auxiliary';
   return (
-    isVerbatim ||
     isPlace(first, text) ||
-    (!isVerb && (Boolean(head.is.person) || (isAction === Boolean(head.is.action) && !head.is.verb)))
+    (!isVerb &&
+      (isVerbatim || Boolean(head.is.person) || (isAction === Boolean(head.is.action) && !head.is.verb)))
   );
 }
 
@@ -90,8 +101,9 @@ function guessOccupation(words: Word[], head: Word): Occupation | undefined {
     const [reading] = [...word.readings, ...(on('activity') ? activityReadings(word) : [])].sort(
       (a, b) => knownShare(b) - knownShare(a) || languages.of(b.vocabulary) - languages.of(a.vocabulary),
     );
-    for (const stem of reading?.stems ?? []) {
-      if (!reading || stem.uses === 0) continue;
+    if (!reading) continue;
+    const telling: Tally<Occupation>[] = [];
+    for (const stem of reading.stems) {
       const occupations = occupationsFor(stem, reading.vocabulary);
       const isHead = word === head && stem === reading.stems.at(-1);
       // A stem that the catalogue uses once proves less than one that it uses often.
@@ -101,10 +113,15 @@ function guessOccupation(words: Word[], head: Word): Occupation | undefined {
       occupations.forEachShare((occupation, share) => {
         votes.add(occupation, weight * Math.sqrt(share));
         areaVotes.add(occupation.areas[0], weight * share);
-        // The head alone would make a "food preparer" a tax preparer.
-        if (!isVague(stem) && !(on('headalone') && isHead && stemCount > 1)) backed.add(occupation);
       });
+      // The head alone would make a "food preparer" a tax preparer.
+      if (!isVague(stem) && !(isHead && stemCount > 1)) telling.push(occupations);
     }
+    telling[0]?.forEach(
+      (occupation) =>
+        telling.every((other) => other.of(occupation) >= other.total * VOTE.leastShare && other.total > 0) &&
+        backed.add(occupation),
+    );
   }
   votes.forEach((occupation) => votes.add(occupation, VOTE.area * areaVotes.of(occupation.areas[0])));
   return votes.ranked().find((occupation) => backed.has(occupation) && votes.of(occupation) >= VOTE.least);
@@ -161,7 +178,15 @@ export function findTitles(matches: Match[], text: Word[], isHeading: boolean): 
   });
 
   // Many occupations are some "Mechaniker" or "operator", so the words around decide. Not so for "Dachdecker".
-  const heads = titles.some((title) => title.weight === WEIGHT.trade) ? [] : text.filter(namesPerson);
+  const heads = titles.some(
+    (title) =>
+      title.weight === WEIGHT.trade ||
+      (on('fieldwins') &&
+        title.weight === WEIGHT.workplace &&
+        !titles.some(({ weight }) => weight === WEIGHT.vagueJob)),
+  )
+    ? []
+    : text.filter(namesPerson);
   for (const head of heads.filter(({ position }) => !heads.some((next) => next.position === position + 1))) {
     const words = wordsAround(head, text);
     const isExpected = isHeading || words[0]?.position === 0 || isOwnJob(words, text);

@@ -57,7 +57,12 @@ export class Vocabulary {
     this.lexicon = new Lexicon(language, uses);
     const mapOf = (index: Index): Map<string, string> => new Map(Object.entries(index));
     this.groups = { name: mapOf(skills), title: mapOf(titles), thing: mapOf(objects) };
-    this.listed = new Set([skills, titles, objects, verbs].flatMap(Object.values).join(' ').split(/[ |,]/));
+    this.listed = new Set(
+      [skills, titles, objects, verbs, [language.families]]
+        .flatMap(Object.values)
+        .join(' ')
+        .split(/[\s|,]/),
+    );
   }
 
   isListed(word: string): boolean {

@@ -2,26 +2,23 @@ import { describe, expect, test } from 'vitest';
 import { findSkills, SKILLS } from '@/domain/catalogue/skills';
 import { profileSchema } from '@/domain/schemas/profile';
 import { AREAS } from '@/domain/vocabulary';
-import * as catalogue from '@/lib/late/catalogue';
-import { loadLateModules } from '@/lib/late/modules';
+import { recogniser } from '@/domain/recogniser/recogniser';
 import { choose, confirm, correct, finishedProfile, NEW_DIALOGUE, openStep } from './dialogue';
 import { hear, offerPosition, placeQueryIn } from './hear';
 import { transcript } from './transcript';
-
-await loadLateModules();
 
 const LEIPZIG = { label: '04109 Leipzig', lat: 51.34, lng: 12.37 };
 const HALLE = { label: 'Halle', lat: 51.48, lng: 11.97 };
 
 const after = (dialogue, ...answers) =>
-  answers.reduce((sofar, said) => hear(sofar, said, catalogue), dialogue);
+  answers.reduce((sofar, said) => hear(sofar, said, recogniser), dialogue);
 const lastReply = (dialogue) => transcript(dialogue).at(-1).reply;
 
 const atSkills = after(NEW_DIALOGUE, 'Ich heiße Anna');
 const atAreas = after(atSkills, 'hab 5 jahre kommisioniert und staplerfahren kann ich auch', "Das war's");
 const atJobType = after(atAreas, 'ja, passt');
 const atPlace = after(atJobType, 'am liebsten Vollzeit');
-const atRadius = hear(atPlace, 'ich wohne in 04109', catalogue, [LEIPZIG]);
+const atRadius = hear(atPlace, 'ich wohne in 04109', recogniser, [LEIPZIG]);
 const finished = after(atRadius, 'zehn Kilometer');
 
 test('words alone lead to a valid profile', () => {
@@ -53,6 +50,8 @@ test.each([
   ['xyzzy', 'areasUnclear', atAreas],
   ['xyzzy', 'jobTypeUnclear', atJobType],
   ['xyzzy', 'placeNotFound', atPlace],
+  ['500 km', 'radiusOutOfRange', atRadius],
+  ['Anna Müller', 'nameChoice', NEW_DIALOGUE],
   ['eine halbe Stunde', 'radiusUnclear', atRadius],
 ])('"%s" changes no answer and gets the reply %s', (said, reply, before) => {
   const dialogue = after(before, said);
@@ -62,12 +61,25 @@ test.each([
 });
 
 describe('skills', () => {
-  test("a job's skills are only offered, and its area is preselected", () => {
-    const offered = after(atSkills, 'ich war Bäckereifachverkäuferin');
-    expect(offered.answers.skills).toEqual([]);
-    expect(offered.offeredSkills).toContain('bakery-sales');
-    expect(confirm(offered, catalogue)).toBe(offered);
-    expect(confirm(choose(offered, { skills: ['english'] }), catalogue).answers.areas).toEqual(['retail']);
+  test("a job's core skills become chips, its others are offered, and its areas are preselected", () => {
+    const named = after(atSkills, 'ich war Bäckereifachverkäuferin');
+    expect(named.answers.skills).toEqual(expect.arrayContaining(['bakery-sales', 'cash-register']));
+    expect(named.offeredSkills).toContain('customer-advice');
+    expect(confirm(named, recogniser).answers.areas[0]).toBe('retail');
+  });
+
+  test('the will to learn is always offered, and languages once', () => {
+    const first = after(atSkills, 'ich war Kellner');
+    expect(first.offeredSkills.slice(-5)).toEqual([
+      'willing-to-learn',
+      'german-basic',
+      'german',
+      'german-fluent',
+      'english',
+    ]);
+    const { offeredSkills } = after(first, 'und Rezeptionist');
+    expect(offeredSkills).toContain('willing-to-learn');
+    expect(offeredSkills.filter((id) => /german|english/.test(id))).toEqual([]);
   });
 
   test.each([
@@ -85,9 +97,9 @@ describe('skills', () => {
   });
 
   test('a denied skill is no longer offered', () => {
-    const { offeredSkills } = after(atSkills, 'ich war Bäckereifachverkäuferin', 'Kasse nicht');
-    expect(offeredSkills).toContain('bakery-sales');
-    expect(offeredSkills).not.toContain('cash-register');
+    const { offeredSkills } = after(atSkills, 'ich war Bäckereifachverkäuferin', 'keine Kundenberatung');
+    expect(offeredSkills).not.toEqual([]);
+    expect(offeredSkills).not.toContain('customer-advice');
   });
 
   test('half a word brings close matches', () => {
@@ -116,17 +128,18 @@ describe('skills', () => {
       ...skills,
       'excel',
     ]);
+    expect(lastReply(after(choose(atSkills, { skills }), 'Excel und Word'))).toBe('skillsTooMany');
   });
 });
 
 describe('areas', () => {
   test('a removed skill preselects nothing', () => {
-    const both = after(atSkills, 'Excel und Kommissionieren');
-    expect(confirm(choose(both, { skills: ['excel'] }), catalogue).answers.areas).toEqual(['office']);
+    const both = after(atSkills, 'Buchhaltung und Kommissionieren');
+    expect(confirm(choose(both, { skills: ['bookkeeping'] }), recogniser).answers.areas).toEqual(['office']);
   });
 
   test('skills that fit everywhere preselect all', () => {
-    expect(after(atSkills, 'Türkisch', 'fertig').answers.areas).toEqual(AREAS);
+    expect(after(atSkills, 'Türkisch und Führerschein', 'fertig').answers.areas).toEqual(AREAS);
   });
 
   test.each([
@@ -139,13 +152,13 @@ describe('areas', () => {
 
 describe('place', () => {
   test('only an answer to this question is looked up', () => {
-    expect(placeQueryIn(atPlace, 'Ich wohne in Halle', catalogue)).toBe('Halle');
-    expect(placeQueryIn(atPlace, 'nein', catalogue)).toBe('');
-    expect(placeQueryIn(atSkills, 'Ich wohne in Halle', catalogue)).toBe('');
+    expect(placeQueryIn(atPlace, 'Ich wohne in Halle', recogniser)).toBe('Halle');
+    expect(placeQueryIn(atPlace, 'nein', recogniser)).toBe('');
+    expect(placeQueryIn(atSkills, 'Ich wohne in Halle', recogniser)).toBe('');
   });
 
   test('namesakes wait for a choice', () => {
-    const dialogue = hear(atPlace, 'Halle', catalogue, [HALLE, LEIPZIG]);
+    const dialogue = hear(atPlace, 'Halle', recogniser, [HALLE, LEIPZIG]);
     expect(dialogue.offeredPlaces).toEqual([HALLE, LEIPZIG]);
     expect(after(dialogue, 'ja').answers.place).toBeUndefined();
   });
@@ -163,11 +176,10 @@ describe('place', () => {
 });
 
 test.each([
-  ['1 km', 5],
-  ['30', 25],
-  ['75 km', 100],
-  ['500', 100],
-])('a radius of %s becomes the step %i', (said, km) => {
+  ['15 km', 15],
+  ['70 km', 70],
+  ['30', 30],
+])('a radius of %s is kept as %i', (said, km) => {
   expect(after(atRadius, said).answers.radiusKm).toBe(km);
 });
 
@@ -186,7 +198,7 @@ describe('correcting', () => {
 
   test('skills reopen the areas only if they point to a further one', () => {
     expect(openStep(after(correct(atPlace, 'skills'), 'Englisch', 'fertig'))).toBe('place');
-    const widened = after(correct(atPlace, 'skills'), 'Excel und Word', 'fertig');
+    const widened = after(correct(atPlace, 'skills'), 'Buchhaltung', 'fertig');
     expect(openStep(widened)).toBe('areas');
     expect(widened.answers.areas).toEqual(['logistics', 'office']);
   });

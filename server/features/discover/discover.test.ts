@@ -1,4 +1,5 @@
 import { beforeEach, expect, test } from 'vitest';
+import { SKILLS } from '@/domain/catalogue/skills';
 import { distanceKm, snapToGrid } from '@/domain/geo';
 import {
   applyTo,
@@ -10,7 +11,8 @@ import {
   postJob,
 } from '@/server/testing/people';
 import { testServer } from '@/server/testing/test-server';
-import { SKILL_IDS } from './testing/random-market';
+
+const SKILL_IDS = SKILLS.filter(({ implies }) => implies.length === 0).map(({ id }) => id);
 
 const server = testServer();
 let employer;

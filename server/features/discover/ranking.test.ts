@@ -34,13 +34,16 @@ test('an opportunity counts exactly the jobs that its skill or area would add', 
     const now = countWith({});
     const mostFirst = (options) => options.filter(({ jobs }) => jobs > 0).sort((a, b) => b.jobs - a.jobs);
 
+    const mostAsked = mostFirst(
+      SKILL_IDS.toSorted().map((skillId) => ({ skillId, jobs: countWith({ bareSkill: skillId }) - now })),
+    ).slice(0, 5);
     expect(await market.seeker.ok('GET /me/opportunities')).toEqual({
       skills: mostFirst(
-        SKILL_IDS.toSorted().map((skillId) => ({
+        mostAsked.map(({ skillId }) => ({
           skillId,
           jobs: countWith({ skills: [...profile.skills, skillId] }) - now,
         })),
-      ).slice(0, 5),
+      ),
       areas: mostFirst(
         AREAS.map((area) => ({ area, jobs: countWith({ areas: [...profile.areas, area] }) - now })),
       ),

@@ -10,4 +10,5 @@ export const AD_WORDS: AdWords = {
   apprenticeship: 'apprentice*, internship',
   training: 'completed',
   beginnersWelcome: 'career changer*, no experience, beginner*, training provided',
+  noBeginners: 'no beginners, not for beginners',
 };

@@ -19,4 +19,5 @@ export const AD_WORDS: AdWords = {
   training: 'mit ausbildung, mit lehre, ohne ausbildung, abgeschlossen*',
   beginnersWelcome: `quereinst*, berufseinsteig*, berufsanfaeng*, ungelernt*, keine vorkenntnisse, ohne vorkenntnisse,
     keine *erfahrung, ohne *erfahrung, angelernt, lernen dich an, lernen sie an`,
+  noBeginners: 'kein* quereinst*, kein* berufs*er, nicht fuer quereinst*, nicht fuer berufs*er',
 };

@@ -37,6 +37,7 @@ export const german: Language = {
       /\bsuche\b(?= (?:\w+ ){0,2}(?:\w*job|\w*stelle|arbeit|ausbildung\w*|lehre|praktikum|was|etwas)\b)/g,
       'moechte',
     ],
+    [/\b((?:moechte|will|wuerde) (?:\w+ ){0,3})(?:ausbildung|lehre|umschulung|praktikum)\b/g, '$1lehrstelle'],
     // What others do, the speaker's name, and their way to work.
     [
       new RegExp(
@@ -62,6 +63,7 @@ export const german: Language = {
     verb: /^(?!.*(?:ung|ion|anlag|maschin|bank|dat|war|flaech|pflanz|kart|list|kund)en$)(?:.*(?:en|[el][rl]n|iert|ge.{2,}t)|(?:be|ver|ent).{3,}t)$/,
     action:
       /(?:[ebdfgkpstxz]n|chn|[el][rl]n|ung|ion|iert|irn|te|[sz]t|elt)$|ge.{2,}t$|^\w{0,4}(?:be|ver|ent|er|ueber|unter|g|je).{3,}t$/,
+    adjective: /.{3}(?:ig|lich|isch|end|iert|en|[dn]t|det|ft|voll|bar|sam|ell|iv)e[rn]?$/,
     past: new RegExp(
       `^(?!ge(?:ruest$|raet|schaeft|richt$|wicht$))(?:(?:${PARTICLE})?ge.{3,}(?:t|en)|(?:be|ver|ent|er|zer).{3,}t|.*iert)$`,
     ),

@@ -9,7 +9,7 @@ const descending = (a, b) => (a < b ? 1 : a > b ? -1 : 0);
 
 /** The score as an exact fraction, rounded half up. */
 function scoreOf(profile, job) {
-  const own = withBroaderSkills(profile.skills);
+  const own = [...withBroaderSkills(profile.skills), profile.bareSkill];
   const share = (skills) =>
     skills.length === 0 ? [1, 1] : [skills.filter((skill) => own.includes(skill)).length, skills.length];
   const [held, required] = share(job.requiredSkills).map(BigInt);

@@ -1,0 +1,84 @@
+import { describe, expect, test } from 'vitest';
+import { recogniser } from './recogniser';
+import { testSkills } from './testing/test-skills';
+
+const { recognise } = recogniser;
+
+describe('misspellings and dialect', () => {
+  testSkills({
+    'packete zustelen und sprinter faren': 'parcel-delivery van-driving',
+    'kase gemacht und regale eingereumt': 'cash-register stocking-shelves',
+    'reifen wekseln': 'tyre-fitting',
+    'ich räume die Tische ab und decke neu ein': 'clearing-tables table-setting',
+    'i hob in da kuchl gholfn': 'kitchen-help',
+  });
+});
+
+describe('things without a listed verb', () => {
+  testSkills({
+    'Gerüstbretter hochgegeben': 'scaffolding',
+    'I dressed the mannequins': 'window-dressing',
+    'ich habe nie Kompressionsstrümpfe angezogen': '',
+  });
+});
+
+describe('the rest of the text chooses between trades', () => {
+  testSkills({
+    'Im Lager: Rüsten und Verpacken': 'order-picking packing',
+    'CNC-Maschinen bedienen, Rüsten': 'cnc-operation machine-setup',
+    'Bagger gefahren und Rohre verlegt': 'excavator pipeline-laying',
+    'ich kann Schubmaststapler fahren': 'reach-truck',
+  });
+});
+
+test.each([
+  'Mein Cousin ist Schweißer',
+  'meine beste Freundin arbeitet als Köchin',
+  'my uncle drives a lorry',
+  'Ich fahre mit dem Zug zur Arbeit',
+  'ich kann mit dem Auto zur Arbeit kommen',
+  'nur Frühschicht',
+  'Anna Müller',
+  'Hallo, ich bin Peter Schneider',
+  'ich bin Frau Koch',
+  'Astronaut',
+  'ich habe die Stelle gewechselt',
+  'I pick things up quickly',
+])('"%s" says nothing of what the speaker can do', (text) => {
+  expect(recognise(text)).toMatchObject({ stated: [], denied: [], typical: [] });
+});
+
+test.each(['Ich hatte nie einen Unfall mit dem Stapler', 'keine Probleme mit dem Stapler'])(
+  '"%s" denies the trouble, not the skill',
+  (text) => {
+    expect(recognise(text)).toMatchObject({ stated: ['forklift'], denied: [] });
+  },
+);
+
+test.each([
+  ['war bei Lidl', 'cash-register'],
+  ['MFA in Teilzeit', 'treatment-assistance'],
+  ['Ergotherapeut', 'occupational-therapy'],
+  ['Mediengestalter', 'graphic-design'],
+  ['Gesellenbrief', 'completed-training'],
+  ['ich habe den Meisterbrief', 'master-craftsman'],
+  ['bisschen deutsch', 'german-basic'],
+  ['Deutsch fließend', 'german-fluent'],
+  ['ich suche eine Ausbildung', 'willing-to-learn'],
+  ['ich will eine Ausbildung machen', 'willing-to-learn'],
+  ['ich möchte eine Lehre als Koch', 'willing-to-learn'],
+])('"%s" gives the chip %s', (text, id) => {
+  const { stated, core } = recognise(text);
+  expect([...stated, ...core]).toContain(id);
+});
+
+test('a workplace gives its core skills only to someone who did its work', () => {
+  expect(recognise('ich habe im Restaurant geputzt').core).toEqual([]);
+  expect(recognise('ich habe im Restaurant gearbeitet').core).toContain('serving');
+});
+
+test('a licence is only offered', () => {
+  const { stated, core, typical } = recognise('ich war Lkw-Fahrer');
+  expect(typical).toContain('driving-licence-ce');
+  expect([...stated, ...core].filter((id) => id.includes('licence'))).toEqual([]);
+});
