@@ -13,8 +13,8 @@ function openTappedNotifications(): () => void {
 }
 
 function clearNotificationsAtSignOut(): () => void {
-  return useAuth.subscribe(({ credentials }, previous) => {
-    if (previous.credentials && !credentials) void notifier.dismissAll();
+  return useAuth.subscribe(({ lastSessionEnded }, previous) => {
+    if (lastSessionEnded && !previous.lastSessionEnded) void notifier.dismissAll();
   });
 }
 

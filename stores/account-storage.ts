@@ -1,8 +1,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create, type StoreApi, type UseBoundStore } from 'zustand';
 import { persist } from 'zustand/middleware';
-import { deviceStorage } from './device-storage';
 import { useAuth } from './auth';
+import { deviceStorage } from './device-storage';
+import { forgetWantedPath, useWantedScreen } from './wanted-screen';
 
 /** All that the device keeps for an account lies under such a key, so that no other account ever reads it. */
 export function accountKey(userId: string, name: string): string {
@@ -17,6 +18,7 @@ export async function storedAccountIds(): Promise<Set<string>> {
 export async function wipeAccount(userId: string): Promise<void> {
   const keys = await AsyncStorage.getAllKeys();
   await AsyncStorage.multiRemove(keys.filter((key) => key.startsWith(accountKey(userId, ''))));
+  if (useWantedScreen.getState().wanted?.userId === userId) forgetWantedPath();
 }
 
 function signedInKey(name: string): string | null {

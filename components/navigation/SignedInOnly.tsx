@@ -38,7 +38,8 @@ function TurnAway({ lastUserId }: { lastUserId: string | undefined }): ReactElem
 
 export function SignedInOnly({ role, children }: Props): ReactElement {
   const session = useOptionalSession();
-  const [lastUserId] = useState(session?.userId);
+  const [lastUserId, setLastUserId] = useState(session?.userId);
+  if (session && session.userId !== lastUserId) setLastUserId(session.userId);
   useEffect(() => {
     if (session) forgetWantedPath();
   }, [session]);

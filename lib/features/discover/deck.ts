@@ -74,5 +74,6 @@ export function applyToDeck(client: QueryClient, item: OutboxItem): void {
 }
 
 export function removeFromDeck(client: QueryClient, jobId: string): void {
-  changeCards(client, (cards) => cards.filter(({ id }) => id !== jobId));
+  if (client.getQueryData<Deck>(DECK_KEY)?.cards.some(({ id }) => id === jobId))
+    changeCards(client, (cards) => cards.filter(({ id }) => id !== jobId));
 }

@@ -9,7 +9,7 @@ import { createQueryClient } from '@/lib/core/query-client';
 import { openSocket } from '@/lib/core/socket';
 import { followOutbox } from '@/lib/features/sync/follow-outbox';
 import { STORED_QUERIES } from '@/lib/features/sync/stored-queries';
-import { type Credentials, reportDeadSession } from '@/stores/auth';
+import { type Credentials, reportDeadSession, useAuth } from '@/stores/auth';
 
 // iOS gives a background task about 30 s.
 const TIME_LIMIT_MS = 20_000;
@@ -52,6 +52,7 @@ export async function sendOutboxInBackground({ id, userId, token }: Credentials)
   await sendForAWhile(outbox);
   outbox.stop();
   closeSocket();
-  await cache.save();
+  // A running app has erased the cache of a dead session.
+  if (useAuth.getState().deadSessionId !== id) await cache.save();
   cache.close();
 }

@@ -5,7 +5,7 @@ import type { Outcome } from '@/lib/core/outbox/outbox';
 import { refresh } from '@/lib/core/query-client';
 import { showToast } from '@/lib/device/toast';
 import { listNewApplication, OWN_APPLICATIONS_KEY } from '@/lib/features/applications/own-applications';
-import { patchConversation } from '@/lib/features/chat/conversations';
+import { CONVERSATIONS_KEY, patchConversation } from '@/lib/features/chat/conversations';
 import { receiveMessage } from '@/lib/features/chat/messages';
 import { applyToDeck } from '@/lib/features/discover/deck';
 import { applyToOtherJobs } from '@/lib/features/discover/job-detail';
@@ -18,7 +18,10 @@ export function followOutbox(client: QueryClient, { entry, refusal, swipe, messa
   if (entry.kind === 'message') {
     if (message) receiveMessage(client, message);
     if (refusal) showToast('error', errorText(refusal), chatPath(entry.conversationId));
-    if (refusal?.status === 403) patchConversation(client, entry.conversationId, { active: false });
+    if (refusal?.status === 403) {
+      patchConversation(client, entry.conversationId, { active: false });
+      refresh(client, CONVERSATIONS_KEY);
+    }
     return;
   }
   if (refusal)
