@@ -1,1 +1,0 @@
-export { recogniser } from '@/domain/recogniser/recogniser';
