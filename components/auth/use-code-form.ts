@@ -1,6 +1,6 @@
 import { yupResolver } from '@hookform/resolvers/yup';
-import { useEffect, useEffectEvent } from 'react';
-import { type Control, useForm, useWatch } from 'react-hook-form';
+import { useEffect } from 'react';
+import { type Control, useForm } from 'react-hook-form';
 import { type Confirmation, confirmationSchema } from '@/domain/schemas/auth';
 
 export interface CodeForm {
@@ -10,17 +10,20 @@ export interface CodeForm {
 
 /** Its last digit submits a code, as the button does. */
 export function useCodeForm(onCode: (code: string) => void): CodeForm {
-  const { control, handleSubmit } = useForm({
+  const { control, handleSubmit, subscribe } = useForm({
     resolver: yupResolver(confirmationSchema),
     defaultValues: { code: '' },
   });
-  const submit = (): void => void handleSubmit(({ code }) => onCode(code))();
-
-  const typed = useWatch({ control, name: 'code' });
-  const submitTyped = useEffectEvent(submit);
-  useEffect(() => {
-    if (confirmationSchema.isValidSync({ code: typed })) submitTyped();
-  }, [typed]);
-
-  return { control, submit };
+  useEffect(
+    () =>
+      subscribe({
+        formState: { values: true },
+        callback: ({ type, values }) => {
+          if (type === 'change' && confirmationSchema.isValidSync(values))
+            onCode(confirmationSchema.cast(values).code);
+        },
+      }),
+    [subscribe, onCode],
+  );
+  return { control, submit: () => void handleSubmit(({ code }) => onCode(code))() };
 }

@@ -12,7 +12,7 @@ const server = testServer();
 const ask = (email) => server.nobody.call('POST /auth/code', { email }, fromOwnNetwork());
 const verify = (email, code) => server.nobody.call('POST /auth/verify', { email, code, role: 'seeker' });
 
-async function useSmtp(options) {
+async function mailThroughSmtp(options) {
   const inbox = await startSmtpInbox(options);
   onTestFinished(inbox.close);
   server.mail.send = createSmtpMailer({ ...server.ctx.config, smtpUrl: inbox.url }).send;
@@ -20,16 +20,16 @@ async function useSmtp(options) {
 }
 
 /** A mail server that answers a recipient only when the test says so. */
-async function useStallingSmtp() {
+async function mailThroughStallingSmtp() {
   const waiting = [];
-  const inbox = await useSmtp({ onRcptTo: (_to, _session, answer) => waiting.push(answer) });
+  const inbox = await mailThroughSmtp({ onRcptTo: (_to, _session, answer) => waiting.push(answer) });
   const untilStalled = () => expect.poll(() => waiting.length).toBeGreaterThan(0);
   const answer = (refusal?) => untilStalled().then(() => waiting.shift()(refusal));
   return { ...inbox, untilStalled, answer };
 }
 
 test('thirty people get their codes through a mail server that allows three connections', async () => {
-  const inbox = await useSmtp({ maxClients: 3 });
+  const inbox = await mailThroughSmtp({ maxClients: 3 });
   const addresses = Array.from({ length: 30 }, newAddress);
   expect(await Promise.all(addresses.map(ask))).toMatchObject(Array(30).fill({ status: 204 }));
   expect(inbox.mails.map(({ to }) => to).sort()).toEqual(addresses.sort());
@@ -40,13 +40,13 @@ test.each([
   ['the recipient for now', 'onRcptTo', 451, { status: 503, code: 'mail_unavailable' }],
   ['our sender', 'onMailFrom', 550, { status: 503, code: 'mail_unavailable' }],
 ])('a mail server that refuses %s is reported as such, each time', async (_case, step, code, told) => {
-  await useSmtp({ [step]: (_address, _session, answer) => answer(smtpReply(code)) });
+  await mailThroughSmtp({ [step]: (_address, _session, answer) => answer(smtpReply(code)) });
   const email = newAddress();
   expect([await ask(email), await ask(email)]).toMatchObject([told, told]);
 });
 
 test('a mail that stalls is called late before the app gives up, and its code works beside a newer one', async () => {
-  const smtp = await useStallingSmtp();
+  const smtp = await mailThroughStallingSmtp();
   const email = newAddress();
   expect(await ask(email)).toMatchObject({ status: 503, code: 'mail_delayed' });
   await smtp.answer();
@@ -59,7 +59,7 @@ test('a mail that stalls is called late before the app gives up, and its code wo
 });
 
 test('a request behind one that fails sends a code of its own', async () => {
-  const smtp = await useStallingSmtp();
+  const smtp = await mailThroughStallingSmtp();
   const email = newAddress();
   const first = ask(email);
   await smtp.untilStalled();
@@ -73,7 +73,7 @@ test('a request behind one that fails sends a code of its own', async () => {
 });
 
 test('a resend that fails leaves the delivered code valid', async () => {
-  const smtp = await useStallingSmtp();
+  const smtp = await mailThroughStallingSmtp();
   const email = newAddress();
   await Promise.all([ask(email), smtp.answer()]);
   server.advance({ seconds: 60 });
@@ -86,9 +86,11 @@ test.each([
   [550, 1],
   [451, 2],
 ])('a queued mail that is once answered with %i is tried %i times', async (code, expectedTries) => {
-  const user = await signIn({ url: server.url, codeFor: (await useSmtp({})).codeFor }, 'seeker');
+  const user = await signIn({ url: server.url, codeFor: (await mailThroughSmtp({})).codeFor }, 'seeker');
   let tries = 0;
-  await useSmtp({ onRcptTo: (_to, _session, answer) => answer(++tries === 1 ? smtpReply(code) : null) });
+  await mailThroughSmtp({
+    onRcptTo: (_to, _session, answer) => answer(++tries === 1 ? smtpReply(code) : null),
+  });
   await addPasskey(user);
   await letTimePass(server, { hours: 1 });
   await letTimePass(server, { hours: 1 });

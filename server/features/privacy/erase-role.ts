@@ -8,19 +8,8 @@ import { companies, seekerProfiles } from '@/server/db/schema/profiles';
 import { isAnyOf } from '@/server/db/sql';
 import { changedApplicationFields } from '@/server/features/applications/application';
 import { resolvePending } from '@/server/features/applications/decide';
+import { ERASED_JOB } from '@/server/features/jobs/erased-job';
 import type { Transaction } from '@/server/transaction';
-
-const STRIPPED_JOB = {
-  status: 'closed',
-  clientId: null,
-  description: '',
-  payText: null,
-  hoursText: null,
-  address: null,
-  placeLabel: '',
-  lat: 0,
-  lng: 0,
-} as const;
 
 /** A deleted employer's job keeps its title for as long as somebody's application shows it. */
 async function eraseUnneededTitles({ db }: Transaction, jobIds: string[]): Promise<void> {
@@ -67,7 +56,7 @@ export async function eraseEmployer(tx: Transaction, employerId: string): Promis
 
   const closed = await db
     .update(jobs)
-    .set({ ...STRIPPED_JOB, deletedAt: sql`coalesce(${jobs.deletedAt}, ${now})` })
+    .set({ ...ERASED_JOB, deletedAt: sql`coalesce(${jobs.deletedAt}, ${now})` })
     .where(eq(jobs.companyId, company.id))
     .returning({ id: jobs.id });
   const toCompany = eq(applications.companyId, company.id);
