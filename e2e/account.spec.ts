@@ -57,8 +57,8 @@ test('settings reach the server and the other device, until both are signed out'
   await inspect(phone, 'settings');
   await inspect(laptop, 'settings-laptop');
 
-  await laptop.getByRole('button', { name: 'Sign out everywhere' }).click();
-  await laptop.getByRole('dialog').getByRole('button', { name: 'Sign out everywhere' }).click();
+  await laptop.getByRole('button', { name: 'Überall abmelden' }).click();
+  await laptop.getByRole('dialog').getByRole('button', { name: 'Überall abmelden' }).click();
   await expect(laptop).toHaveURL('/welcome');
   await expect(phone).toHaveURL('/welcome');
 });

@@ -62,6 +62,8 @@ function ReturningUser(): ReactElement {
       <Text variant="small" color="muted" className="text-center">
         {t('haveAccount')}
       </Text>
+      {passkey.data && <Notice announced text={t(`passkeys:obstacle.${passkey.data}`)} />}
+      <ErrorNotice error={passkey.error} />
       <ButtonRow>
         <Button variant="secondary" icon="mail-outline" label={t('signIn')} href="/sign-in" />
         {passkeysSupported() && (
@@ -74,8 +76,6 @@ function ReturningUser(): ReactElement {
           />
         )}
       </ButtonRow>
-      {passkey.data && <Notice announced text={t(`passkeys:obstacle.${passkey.data}`)} />}
-      <ErrorNotice error={passkey.error} />
     </View>
   );
 }

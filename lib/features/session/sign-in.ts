@@ -9,7 +9,7 @@ import { type PasskeyObstacle, presentPasskey } from '@/lib/device/passkeys';
 import { showToast } from '@/lib/device/toast';
 import { i18n, useLocale } from '@/lib/translations/i18n';
 import { useAuth } from '@/stores/auth';
-import { forgetPendingSignIn, type SentCode } from '@/stores/pending-sign-in';
+import { forgetPendingSignIn, type SentCode, usePendingSignIn } from '@/stores/pending-sign-in';
 import { useSessionManager } from './session-manager';
 
 function sentCode(email: string, resendInSeconds: number = SIGN_IN_CODE.resendSeconds): SentCode {
@@ -70,6 +70,10 @@ export function useSignInWithCode(): UseMutationResult<void, Error, CodeAnswer> 
       useAuth.setState({ offersPasskey: true });
       const { role } = signedIn.user;
       if (body.role && body.role !== role) showToast('info', i18n.t(`signIn:hasOtherRole.${role}`));
+    },
+    onError: (error) => {
+      // The step stays on screen to say so, but the device keeps no deleted address.
+      if (hasCode(error, 'account_deleted')) usePendingSignIn.persist.clearStorage();
     },
   });
 }
