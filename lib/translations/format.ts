@@ -29,10 +29,14 @@ interface Format {
   ago: (moment: Moment) => string;
   /** 2.5 km, or 12 km */
   km: (distance: number) => string;
+  /** The same between two places, or Same area */
+  distance: (km: number) => string;
   number: (value: number) => string;
 }
 
 const MINUTE_MS = 60_000;
+/** A whole postcode or town has one point, so "0 km" could be the other end of Berlin. */
+const SAME_AREA_KM = 1;
 
 function createFormat(language: Locale): Format {
   const locale = { de, en: enGB }[language];
@@ -47,6 +51,9 @@ function createFormat(language: Locale): Format {
     return write(moment, days > 1 && days < 7 ? weekdayPattern : datePattern);
   };
 
+  const km = (distance: number): string =>
+    `${numbers.format(distance < 10 ? distance : Math.round(distance))}\u00a0km`;
+
   return {
     time: (moment) => write(moment, 'p'),
     date: (moment) => write(moment, 'PPP'),
@@ -60,7 +67,8 @@ function createFormat(language: Locale): Format {
       Date.now() - new Date(moment).getTime() < MINUTE_MS
         ? t('justNow')
         : formatDistanceToNowStrict(moment, { locale, addSuffix: true, roundingMethod: 'floor' }),
-    km: (distance) => `${numbers.format(distance < 10 ? distance : Math.round(distance))}\u00a0km`,
+    km,
+    distance: (distance) => (distance <= SAME_AREA_KM ? t('sameArea') : km(distance)),
     number: (value) => numbers.format(value),
   };
 }

@@ -60,11 +60,12 @@ function DevicePlace({ onChoose }: Choosing): ReactElement {
 }
 
 function PlaceSearch({ onChoose }: Choosing): ReactElement {
-  const { t } = useTranslation('pickers');
+  const { t } = useTranslation(['pickers', 'problems']);
   const errorText = useErrorText();
   const [text, setText] = useState('');
   const query = useRecogniser()?.readPlaceQuery(text) ?? text;
-  const { data: places, error, refetch } = usePlacesWhileTyping(query);
+  const { data: found, error, refetch } = usePlacesWhileTyping(query);
+  const places = found?.items;
 
   const results = (): ReactElement => {
     if (!query) return <DevicePlace onChoose={onChoose} />;
@@ -86,6 +87,7 @@ function PlaceSearch({ onChoose }: Choosing): ReactElement {
         onSubmitEditing={() => places?.length === 1 && places[0] && onChoose(places[0])}
       />
       <View aria-live="polite" className="gap-4">
+        {found?.mismatch && <Notice text={t('problems:place_mismatch')} />}
         {results()}
       </View>
     </ScrollView>

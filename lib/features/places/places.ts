@@ -1,22 +1,22 @@
 import { useMutation, type UseMutationResult, useQuery, type UseQueryResult } from '@tanstack/react-query';
-import type { Place } from '@/domain/geo';
+import type { FoundPlaces, Place } from '@/domain/geo';
 import { LIMITS } from '@/domain/limits';
 import { api } from '@/lib/api/client';
 import { useSettled } from '@/lib/core/use-settled';
 import { devicePosition, type NoPosition } from '@/lib/device/location';
 
-async function findPlaces(typed: string): Promise<Place[]> {
+function findPlaces(typed: string): Promise<FoundPlaces> {
   const query = [...typed].slice(0, LIMITS.address.max).join('');
-  return (await api('POST /places/geocode', { body: { query } })).items;
+  return api('POST /places/geocode', { body: { query } });
 }
 
 /** Several places are namesakes to choose from. None is the error `place_not_found`. */
 export function useFindPlaces(): UseMutationResult<Place[], Error, string> {
-  return useMutation({ mutationFn: findPlaces });
+  return useMutation({ mutationFn: async (typed) => (await findPlaces(typed)).items });
 }
 
 /** The same for a text that is still being typed. It stays pending until the typing pauses. */
-export function usePlacesWhileTyping(typed: string): UseQueryResult<Place[]> {
+export function usePlacesWhileTyping(typed: string): UseQueryResult<FoundPlaces> {
   const query = typed.trim();
   const settled = useSettled(query);
 
