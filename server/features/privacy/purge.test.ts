@@ -18,6 +18,7 @@ test('each kind of data stays for its time and no longer', async () => {
   const { seeker, employer, conversationId } = await newMatch(server);
   await swipe(seeker, await postJob(employer), 'left');
   await employer.ok('POST /reports', { conversationId, reason: 'spam', note: 'A note on a user who stays' });
+  await server.rows("update reports set outcome = 'dismissed'");
   const socket = await seeker.connect();
 
   const scam = await newMatch(server);

@@ -1,33 +1,14 @@
 import { subMinutes } from 'date-fns/subMinutes';
-import { and, eq, exists, isNotNull, isNull, lte, or, sql } from 'drizzle-orm';
+import { and, eq, isNull, lte, or, sql } from 'drizzle-orm';
 import { RETENTION_DAYS, SIGN_IN_CODE } from '@/domain/limits';
 import { endExpiredSessions } from '@/server/access/sessions';
 import type { Context } from '@/server/context';
-import type { Db } from '@/server/db/client';
-import { deletedAddresses, passkeyChallenges, signInCodes, users } from '@/server/db/schema/accounts';
+import { deletedAddresses, passkeyChallenges, signInCodes } from '@/server/db/schema/accounts';
 import { rateLimits } from '@/server/db/schema/cluster';
 import { swipes } from '@/server/db/schema/jobs';
-import { reports } from '@/server/db/schema/safety';
 import { DAY_LOCK } from '@/server/features/auth/codes';
+import { purgeReports } from '@/server/features/safety/retention';
 import { transact } from '@/server/transaction';
-
-// A day early, so that the promised limit holds even when some runs are missed.
-const EVIDENCE_DAYS = RETENTION_DAYS.reportEvidence - 1;
-
-async function purgeReports(db: Db, madeBefore: string): Promise<void> {
-  const isOld = lte(reports.createdAt, madeBefore);
-  await db
-    .update(reports)
-    .set({ evidence: null, note: null })
-    .where(and(isOld, or(isNotNull(reports.evidence), isNotNull(reports.note))));
-  const deletedParty = db
-    .select({ id: users.id })
-    .from(users)
-    .where(
-      and(sql`${users.id} in (${reports.reporterId}, ${reports.targetUserId})`, isNotNull(users.deletedAt)),
-    );
-  await db.delete(reports).where(and(isOld, exists(deletedParty)));
-}
 
 export async function purgeExpired(ctx: Context): Promise<void> {
   const { db } = ctx;
@@ -35,7 +16,7 @@ export async function purgeExpired(ctx: Context): Promise<void> {
   const minutesAgo = (minutes: number): string => subMinutes(now, minutes).toISOString();
   const daysAgo = (days: number): string => minutesAgo(days * 24 * 60);
 
-  await purgeReports(db, daysAgo(EVIDENCE_DAYS));
+  await purgeReports(db, now);
   // Wrong tries count for as long as the longest lock lasts, so a row without recent ones holds no lock either.
   await db
     .delete(signInCodes)
