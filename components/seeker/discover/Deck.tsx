@@ -19,9 +19,9 @@ import { useArrowKeys } from './use-arrow-keys';
 const Announcement = memo(function Announcement({ card }: { card: JobCard }): null {
   const { id, title, companyName: company, distanceKm, score } = card;
   const { t } = useTranslation('discover');
-  const { km } = useFormat();
+  const { distance } = useFormat();
   const focused = useIsFocused();
-  const text = t('newCard', { title, company, distance: km(distanceKm), score });
+  const text = t('newCard', { title, company, distance: distance(distanceKm), score });
   useEffect(() => {
     if (focused) announce(text);
   }, [id, text, focused]);

@@ -23,14 +23,14 @@ export function DescriptionSection({ job }: { job: JobDetail }): ReactElement {
 
 export function MapSection({ job }: { job: JobDetail }): ReactElement {
   const { t } = useTranslation('jobDetail');
-  const { km } = useFormat();
+  const { distance } = useFormat();
   const home = useProfile();
   return (
     <Section title={t('map.title')}>
       <View
         accessible
         role="img"
-        aria-label={t('map.label', { place: job.placeLabel, distance: km(job.distanceKm) })}
+        aria-label={t('map.label', { place: job.placeLabel, distance: distance(job.distanceKm) })}
         className="overflow-hidden rounded-[12px] border border-hairline"
       >
         <JobMap job={{ ...job.location, label: job.placeLabel }} home={home} towns={job.nearbyTowns} />

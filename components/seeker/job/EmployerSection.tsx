@@ -15,7 +15,7 @@ import { useFormat } from '@/lib/translations/format';
 
 function OtherJob({ card }: { card: JobCard }): ReactElement {
   const { t } = useTranslation();
-  const { km } = useFormat();
+  const { distance } = useFormat();
   return (
     <Touchable
       href={jobPath(card.id)}
@@ -28,7 +28,7 @@ function OtherJob({ card }: { card: JobCard }): ReactElement {
           <Text
             variant="small"
             color="muted"
-          >{`${km(card.distanceKm)} · ${t(`jobType.${card.jobType}`)}`}</Text>
+          >{`${distance(card.distanceKm)} · ${t(`jobType.${card.jobType}`)}`}</Text>
         </ChipRow>
       </View>
       <Icon name="chevron-forward" size={16} />

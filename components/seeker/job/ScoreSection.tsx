@@ -59,7 +59,7 @@ function Skills({ asked, matched }: { asked: string[]; matched: string[] }): Rea
 
 export function ScoreSection({ job }: { job: JobDetail }): ReactElement {
   const { t } = useTranslation('jobDetail');
-  const { km } = useFormat();
+  const { distance, km } = useFormat();
   const { radiusKm } = useProfile();
   const points = wholePoints(job.scoreParts, job.score);
   const parts = [
@@ -68,7 +68,7 @@ export function ScoreSection({ job }: { job: JobDetail }): ReactElement {
     {
       name: 'distance',
       skills: undefined,
-      note: t('score.distanceText', { distance: km(job.distanceKm), radius: km(radiusKm) }),
+      note: t('score.distanceText', { distance: distance(job.distanceKm), radius: km(radiusKm) }),
     },
   ] as const;
 
