@@ -42,7 +42,7 @@ function Verdict({ card: { score, matchedSkills, missingSkills } }: { card: JobC
 
 /** A job's card down to its skills, for a `Card` that is flush. */
 export function JobOverview({ card, preview, children, ...size }: JobOverviewProps): ReactElement {
-  const { km } = useFormat();
+  const { distance } = useFormat();
   const { roomy, fixedHeight } = size;
   const largeTitle = card.title.length > LONG_TITLE ? 'title' : 'display';
   const leastSpacing = roomy ? 'gap-2 px-4 py-2.5' : 'gap-1.5 px-3 py-2';
@@ -65,7 +65,7 @@ export function JobOverview({ card, preview, children, ...size }: JobOverviewPro
         <JobFacts
           {...size}
           pay={card.payText}
-          place={preview ? card.placeLabel : `${km(card.distanceKm)} · ${card.placeLabel}`}
+          place={preview ? card.placeLabel : `${distance(card.distanceKm)} · ${card.placeLabel}`}
           hours={card.hoursText}
         />
         {children}

@@ -24,7 +24,7 @@ export function CardPreview({ form: { control } }: SectionProps): ReactElement {
   const company = useCompany();
   const job = useWatch({ control });
   const address = job.address?.trim() ?? '';
-  const places = usePlacesWhileTyping(address).data ?? [];
+  const places = usePlacesWhileTyping(address).data?.items ?? [];
   const place = places.find(({ lat }) => lat === job.lat) ?? places[0];
 
   const card: JobCard = {

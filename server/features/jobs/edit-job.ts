@@ -12,6 +12,7 @@ import { followJobChange } from '@/server/features/applications/job-changes';
 import { refreshSkillFit } from '@/server/features/applications/skill-fit';
 import { lockCompany } from '@/server/features/companies/company';
 import { locate } from '@/server/features/places/locate';
+import { screenPublished } from '@/server/features/safety/content-filter';
 import { encodeSkills } from '@/server/features/skills/skill-codes';
 import { invalidInput } from '@/server/validate';
 import type { Transaction } from '@/server/transaction';
@@ -61,7 +62,9 @@ export async function createJob(tx: Transaction, employerId: string, input: JobI
   };
   await requireRoomFor(db, company.id, job);
   tx.emit([employerId], 'data:stale', { topic: 'jobs' });
-  return only(await db.insert(jobs).values(job).returning(postingFields));
+  const posting = only(await db.insert(jobs).values(job).returning(postingFields));
+  if (posting.status === 'open') await screenPublished(tx, { id: employerId, role: 'employer' }, posting.id);
+  return posting;
 }
 
 /** The caller holds the job's row lock, so no application can land on it as it closes. */
@@ -105,6 +108,7 @@ export async function changeJob(
   if (!isDeepStrictEqual(codes, { requiredCodes: job.requiredCodes, niceCodes: job.niceCodes }))
     await refreshSkillFit(tx, eq(applications.jobId, jobId));
   await followJobChange(tx, job, posting);
+  if (posting.status === 'open') await screenPublished(tx, { id: employerId, role: 'employer' }, posting.id);
   return posting;
 }
 

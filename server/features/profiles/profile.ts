@@ -7,6 +7,7 @@ import { seekerProfiles } from '@/server/db/schema/profiles';
 import { columnsExcept, only } from '@/server/db/sql';
 import { Refusal } from '@/server/errors';
 import { refreshSkillFit } from '@/server/features/applications/skill-fit';
+import { screenPublished } from '@/server/features/safety/content-filter';
 import { encodeHeldSkills } from '@/server/features/skills/broader-skills';
 import type { Transaction } from '@/server/transaction';
 
@@ -36,6 +37,7 @@ export async function saveProfile(
   );
   if (!isDeepStrictEqual(before?.skillCodes, values.skillCodes))
     await refreshSkillFit(tx, eq(applications.seekerId, userId));
+  await screenPublished(tx, { id: userId, role: 'seeker' });
   tx.emit([userId], 'data:stale', { topic: 'account' });
   return profile;
 }
