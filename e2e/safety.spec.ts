@@ -51,7 +51,7 @@ test('a block ends the chat and hides the jobs until it is lifted', async ({ ser
 
 test('a fake job goes from report to takedown, and everyone is told', async ({ server, open }) => {
   const [seeker, employer] = await Promise.all([newSeeker(server), newEmployer(server)]);
-  const job = await postJob(employer, { description: 'Pay 50 € for your starter kit and earn from home.' });
+  const job = await postJob(employer, { description: 'Get our starter kit and earn a fortune from home.' });
   const page = await open(`/seeker/job/${job.id}`, { as: seeker });
 
   await page.getByRole('button', { name: 'Report job' }).click();

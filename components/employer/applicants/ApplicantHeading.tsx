@@ -22,9 +22,9 @@ export function ApplicantHeading({
   missing,
 }: ApplicantHeadingProps): ReactElement {
   const { t } = useTranslation(['applicants', 'common', 'interview']);
-  const { km, ago } = useFormat();
+  const format = useFormat();
   const { firstName, status, distanceKm = 0, distanceMarginKm: margin, jobType, createdAt } = applicant;
-  const exactly = distanceKm ? km(distanceKm) : t('nearby');
+  const exactly = format.distance(distanceKm);
   const distance = margin
     ? t('distanceRange', { from: distanceKm - margin, to: distanceKm + margin })
     : exactly;
@@ -52,7 +52,7 @@ export function ApplicantHeading({
             {` · ${distance}`}
           </Text>
           <Text variant="small" color="muted">
-            {`${jobType === 'both' ? t('anyJobType') : t(`common:jobType.${jobType}`)} · ${ago(createdAt)}`}
+            {`${jobType === 'both' ? t('anyJobType') : t(`common:jobType.${jobType}`)} · ${format.ago(createdAt)}`}
           </Text>
         </View>
       )}
