@@ -14,7 +14,7 @@ export const discover = defineTexts({
     applied: 'Beworben: {{title}}',
     skipped: 'Übersprungen: {{title}}',
     notStored: 'Dein Gerät konnte das nicht speichern. Versuche es noch einmal.',
-    newCard: '{{title}} bei {{company}}, {{distance}} entfernt, passt zu {{score, number}} Prozent',
+    newCard: '{{title}} bei {{company}}, {{distance}}, passt zu {{score, number}} Prozent',
     empty: {
       title: 'Gerade keine neuen Jobs in deiner Nähe',
       text: 'Du suchst im Umkreis von {{radius}}.',
@@ -52,7 +52,7 @@ export const discover = defineTexts({
     applied: 'Applied: {{title}}',
     skipped: 'Skipped: {{title}}',
     notStored: 'Your device could not save that. Please try again.',
-    newCard: '{{title}} at {{company}}, {{distance}} away, a {{score, number}} percent fit',
+    newCard: '{{title}} at {{company}}, {{distance}}, a {{score, number}} percent fit',
     empty: {
       title: 'No new jobs in your area right now',
       text: 'You are searching within {{radius}}.',
