@@ -1,5 +1,5 @@
 import type { Area } from '@/domain/vocabulary';
-import { useSettled } from '@/lib/core/use-settled';
+import { useDebounced } from '@/lib/core/use-debounced';
 import { useSkillReading } from '@/lib/features/skills/use-skill-reading';
 
 const MOST_SKILLS = 8;
@@ -11,7 +11,7 @@ interface JobSuggestions {
 
 /** What the texts say outright comes before what is typical of the job, and the title counts most. */
 export function useJobSuggestions(title: string, description: string): JobSuggestions {
-  const readings = [useSkillReading(useSettled(title)), useSkillReading(useSettled(description))].filter(
+  const readings = [useSkillReading(useDebounced(title)), useSkillReading(useDebounced(description))].filter(
     (reading) => reading !== undefined,
   );
   const skills = [...readings.flatMap(({ stated }) => stated), ...readings.flatMap(({ typical }) => typical)];
