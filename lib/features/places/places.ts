@@ -2,7 +2,7 @@ import { useMutation, type UseMutationResult, useQuery, type UseQueryResult } fr
 import type { FoundPlaces, Place } from '@/domain/geo';
 import { LIMITS } from '@/domain/limits';
 import { api } from '@/lib/api/client';
-import { useSettled } from '@/lib/core/use-settled';
+import { useDebounced } from '@/lib/core/use-debounced';
 import { devicePosition, type NoPosition } from '@/lib/device/location';
 
 function findPlaces(typed: string): Promise<FoundPlaces> {
@@ -18,12 +18,12 @@ export function useFindPlaces(): UseMutationResult<Place[], Error, string> {
 /** The same for a text that is still being typed. It stays pending until the typing pauses. */
 export function usePlacesWhileTyping(typed: string): UseQueryResult<FoundPlaces> {
   const query = typed.trim();
-  const settled = useSettled(query);
+  const debounced = useDebounced(query);
 
   return useQuery({
     queryKey: ['places', query],
     queryFn: () => findPlaces(query),
-    enabled: query !== '' && query === settled,
+    enabled: query !== '' && query === debounced,
     gcTime: 0,
   });
 }
