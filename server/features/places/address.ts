@@ -50,7 +50,7 @@ function kindOf(piece: string): Token['kind'] | undefined {
 
 /** In Vienna a district's number gives its postcode. Elsewhere it says nothing that the table knows. */
 function withoutDistrictNumber(folded: string): string {
-  const needsPostcode = /\b(?:wien(?:er)?|vienna)\b/.test(folded) && !/\d{4}/.test(folded);
+  const needsPostcode = /\b(?:wien|vienna|wiener \w*bezirk)\b/.test(folded) && !/\d{4}/.test(folded);
   return folded.replace(NUMBERED_DISTRICT, (district) => {
     const number = parseInt(district, 10);
     return needsPostcode && number <= VIENNA_DISTRICTS ? `, ${1000 + 10 * number} wien,` : ',';

@@ -60,7 +60,7 @@ const WAYS_TO_WRITE = {
     'Vienna, 10th district',
   ],
   'Wien-Leopoldstadt (AT)': ['Leopoldstadt', 'Wien Leopoldstadt'],
-  'Graz (AT)': ['Graz 3. Bezirk'],
+  'Graz (AT)': ['Graz 3. Bezirk', 'Wiener Straße 5, Graz, 4. Bezirk'],
   '7222 Mittellunden (CH)': ['7222 Lunden', 'Dorfstrasse 3, 7222 Lunden', 'Lunden 7222'],
   '04109 Leipzig': [
     '4109 Leipzig',

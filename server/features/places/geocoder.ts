@@ -10,7 +10,7 @@ import { nameKey, shortName } from './place-names';
 import { findPostcodes, mistypedAs, townsAgainst } from './postcode-search';
 import { prefer } from './prefer';
 import { postcodes, postcodesOf, towns } from './table';
-import { biggestFirst, type Postcode, type Town } from './table-format';
+import type { Postcode, Town } from './table-format';
 import { besidePostcode, findMentions, likeliestTowns } from './town-search';
 
 const MAX_KM_TO_NEAREST = 30;
