@@ -24,7 +24,6 @@ test('every part of the profile can be edited, and a failed save keeps the edits
   await skills.fill('Excel and MAG welding but no forklift');
   await skills.press('Enter');
   await expect(button(page, /^Remove /)).toHaveText([/Excel/, /MAG welding/]);
-  await checkbox(page, 'Welding').click();
   await skills.fill('xyzzy');
   await expect(page.getByText('Nothing found for that')).toBeVisible();
   await skills.fill('engl');
@@ -60,7 +59,7 @@ test('every part of the profile can be edited, and a failed save keeps the edits
   await expect(page.getByText('Saved').first()).toBeVisible();
   await expectSaved(seeker, {
     firstName: 'Mirjam',
-    skills: ['excel', 'mag-welding', 'welding', 'english', 'packing'],
+    skills: ['excel', 'mag-welding', 'english', 'packing'],
     areas: ['logistics', 'manufacturing'],
     jobType: 'permanent',
     placeLabel: '80331 München',
@@ -100,7 +99,8 @@ test('at 30 skills the picker says why it takes no more', async ({ server, open 
   await page.getByRole('textbox', { name: 'Skills' }).fill('Excel and Word');
   await button(page, 'Add all 2').click();
   await expect(page.getByText('30 skills is the limit')).toBeVisible();
-  await expect(checkbox(page, 'Word')).toBeHidden();
+  await expect(page.getByText('Not added: Word.').first()).toBeVisible();
   await button(page, 'Remove Excel').click();
-  await expect(checkbox(page, 'Word')).toBeEnabled();
+  await button(page, 'Add Word').click();
+  await expect(button(page, 'Remove Word')).toBeVisible();
 });

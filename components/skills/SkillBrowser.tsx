@@ -1,12 +1,13 @@
 import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { ActivityIndicator, ScrollView, View } from 'react-native';
 import { Icon, type IconName } from '@/components/shared/content/Icon';
 import { Text } from '@/components/shared/content/Text';
 import { Button } from '@/components/shared/controls/Button';
 import { Touchable } from '@/components/shared/controls/Touchable';
 import { scrollDefaults } from '@/components/shared/layout/scroll-defaults';
 import { Sheet } from '@/components/shared/overlays/Sheet';
+import { colors } from '@/components/shared/theme/colors';
 import { type Area, AREAS } from '@/domain/vocabulary';
 import { useRecogniser } from '@/lib/features/skills/recogniser';
 import { SkillLimitNotice, type SkillSelection, SkillTicks } from './SkillTicks';
@@ -35,6 +36,8 @@ function AreaSkills({ area, exclude, ...selection }: Browsing & { area: Area }):
   const recogniser = useRecogniser();
   const skills = useMemo(() => recogniser?.commonSkillsInArea(area) ?? [], [recogniser, area]);
   const skillIds = skills.filter((id) => !exclude.includes(id));
+  if (!recogniser)
+    return <ActivityIndicator aria-label={t('common:loading')} color={colors.action} className="p-4" />;
   return (
     <View className="gap-2 px-4 pb-3">
       <SkillTicks label={t(`common:area.${area}`)} skillIds={skillIds.slice(0, shown)} {...selection} />

@@ -11,11 +11,10 @@ import type { SkillReading } from '@/lib/features/skills/read-skills';
 interface SkillMatchesProps {
   reading: SkillReading;
   isNew: (skillId: string) => boolean;
-  full: boolean;
   onAdd: (skillIds: string[]) => void;
 }
 
-export function SkillMatches({ reading, isNew, full, onAdd }: SkillMatchesProps): ReactElement | null {
+export function SkillMatches({ reading, isNew, onAdd }: SkillMatchesProps): ReactElement | null {
   const { t } = useTranslation('pickers');
   const labelOf = useSkillLabel();
   const found = [...reading.stated, ...reading.close];
@@ -39,11 +38,10 @@ export function SkillMatches({ reading, isNew, full, onAdd }: SkillMatchesProps)
           icon="add"
           label={labelOf(id)}
           aria-label={t('skills.add', { label: labelOf(id) })}
-          disabled={full}
           onPress={() => onAdd([id])}
         />
       ))}
-      {stated.length > 1 && !full && (
+      {stated.length > 1 && (
         <Button
           compact
           variant="link"

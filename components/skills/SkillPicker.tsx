@@ -1,21 +1,21 @@
-import { type ReactElement, type Ref, useState } from 'react';
+import { type ReactElement, type ReactNode, type Ref, useEffect, useImperativeHandle, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type TextInput, View } from 'react-native';
 import { DictatedField } from '@/components/dictation/DictatedField';
 import { Field, type FieldText } from '@/components/shared/forms/Field';
-import { announce } from '@/lib/device/announce';
-import { useSkillLabel } from '@/lib/features/skills/skill-label';
-import { readSkills } from '@/lib/features/skills/read-skills';
-import { useSkillReading } from '@/lib/features/skills/use-skill-reading';
-import { loadRecogniser } from '@/lib/features/skills/recogniser';
 import { SkillBoard, type SkillBoardProps } from './SkillBoard';
 import { SkillMatches } from './SkillMatches';
+import { type SkillTarget, useSkillEntry } from './use-skill-entry';
+import type { TypedSkills } from './use-typed-skills';
 
-interface SkillPickerProps extends SkillBoardProps, FieldText {
-  ref?: Ref<TextInput>;
+interface SkillPickerProps extends SkillBoardProps, SkillTarget, FieldText {
+  typedSkills: TypedSkills;
+  /** Shown under the chosen skills. */
+  children?: ReactNode;
+  ref?: Ref<Pick<TextInput, 'focus'>>;
 }
 
-/** One field for a word, a job title or a sentence. Enter adds the skills that the text states. */
+/** One field for a word, a job title or a sentence. Enter, or the form's Save, adds the skills that the text states. */
 export function SkillPicker({
   label,
   hideLabel,
@@ -23,38 +23,40 @@ export function SkillPicker({
   hint,
   error,
   ref,
+  typedSkills,
+  getValue,
+  takesCoreSkills,
+  children,
   ...board
 }: SkillPickerProps): ReactElement {
   const { t } = useTranslation('pickers');
-  const labelOf = useSkillLabel();
-  const { value, onChange, max, exclude = [], suggestions = [] } = board;
-  const [text, setText] = useState('');
-  const [leftOver, setLeftOver] = useState<string[]>([]);
-  const reading = useSkillReading(text);
+  const { value, onChange, max, suggestions = [] } = board;
+  const { text, setText, reading, typical, problem, take, change } = useSkillEntry({
+    getValue,
+    takesCoreSkills,
+    onChange,
+    max,
+  });
+  const input = useRef<TextInput>(null);
+  useImperativeHandle(ref, () => ({ focus: () => input.current?.focus() }), []);
 
-  const isNew = (id: string): boolean => !value.includes(id) && !exclude.includes(id);
-
-  const add = async (wanted?: string[]): Promise<void> => {
-    const { stated, typical } = readSkills(text, await loadRecogniser());
-    const added = (wanted ?? stated).filter(isNew).slice(0, Math.max(0, max - value.length));
-    if (added.length === 0 && typical.length === 0) return;
-    const rest = [...stated, ...typical].filter((id) => !added.includes(id));
-    if (rest.length > 0) setLeftOver(rest);
-    setText('');
-    if (added.length === 0) return;
-    onChange([...value, ...added]);
-    announce(t('skills.added', { labels: added.map(labelOf).join(', ') }));
-  };
+  useEffect(() =>
+    typedSkills.register(async () => {
+      const taken = await take();
+      if (!taken) input.current?.focus();
+      return taken;
+    }),
+  );
 
   return (
     <View role="group" aria-label={label}>
       <Field label={label} hideLabel={hideLabel} optional={optional}>
-        <SkillBoard
-          {...board}
-          suggestions={[...(reading?.typical.length ? reading.typical : leftOver), ...suggestions]}
-        >
+        <SkillBoard {...board} suggestions={[...typical, ...suggestions]} onChange={change}>
+          {children}
           <DictatedField
-            {...{ label, hint, error, ref }}
+            {...{ label, hint }}
+            ref={input}
+            error={problem ?? error}
             hideLabel
             icon="search"
             placeholder={t('skills.placeholder')}
@@ -63,9 +65,15 @@ export function SkillPicker({
             blurOnSubmit={false}
             value={text}
             onChangeText={setText}
-            onSubmitEditing={() => add()}
+            onSubmitEditing={() => void take()}
           />
-          {reading && <SkillMatches reading={reading} isNew={isNew} full={value.length >= max} onAdd={add} />}
+          {reading && (
+            <SkillMatches
+              reading={reading}
+              isNew={(id) => !value.includes(id)}
+              onAdd={(skillIds) => void take(skillIds)}
+            />
+          )}
         </SkillBoard>
       </Field>
     </View>

@@ -14,36 +14,43 @@ import { useIsWide } from '@/components/shared/layout/use-is-wide';
 import { Announced } from '@/components/shared/states/Announced';
 import { ErrorNotice } from '@/components/shared/states/ErrorNotice';
 import { Notice } from '@/components/shared/states/Notice';
+import { useTypedSkills } from '@/components/skills/use-typed-skills';
 import type { JobInput } from '@/domain/schemas/job';
 import type { JobPosting } from '@/domain/types/job';
 import { ApiError } from '@/lib/api/api-error';
 import { showFieldErrors } from '@/lib/api/field-errors';
 import { showToast } from '@/lib/device/toast';
+import { jobState } from '@/lib/features/jobs/job-state';
 import { askForNotificationsOnce } from '@/lib/features/notifications/permission';
 import { CardPreview } from './CardPreview';
-import { FIELD_ORDER, type SectionProps } from './job-form';
+import { FIELD_ORDER } from './job-form';
 import { MatchingSections } from './MatchingSections';
 import { OfferSection } from './OfferSection';
 import { PlaceSection } from './PlaceSection';
 import { StatusSection } from './StatusSection';
+import type { Editing } from './use-editing';
+import { catchUpWithTexts } from './use-ticks';
 import { WorkSection } from './WorkSection';
 
-interface JobEditorProps extends SectionProps {
-  /** A new job is kept on the device as it is typed; the others ask before they are left. */
-  mode: 'new' | 'copy' | 'edit';
+interface JobEditorProps {
+  editing: Editing;
   /** The job as the server has it. */
   saved?: JobPosting;
-  onSave: (input: JobInput) => Promise<JobPosting>;
+  /** Gives nothing if the employer has thought better of it. */
+  onSave: (input: JobInput) => Promise<JobPosting | undefined>;
 }
 
-export function JobEditor({ form, mode, saved, onSave }: JobEditorProps): ReactElement {
+export function JobEditor({ editing, saved, onSave }: JobEditorProps): ReactElement {
+  const { form, kind } = editing;
   const { t } = useTranslation(['jobEditor', 'myJobs', 'common']);
   const wide = useIsWide();
-  const { errors, isDirty, isSubmitting } = useFormState({ control: form.control });
+  const { errors } = useFormState({ control: form.control });
+  const typedSkills = useTypedSkills();
   const body = useRef<ScrollBodyRef>(null);
   const [areaTop, setAreaTop] = useState(0);
   const [failure, setFailure] = useState<unknown>();
   const [askingToClose, setAskingToClose] = useState(false);
+  const [saving, setSaving] = useState(false);
   const [done, setDone] = useState(false);
   const wrong = FIELD_ORDER.find((name) => errors[name]);
   const refusal = wrong && t('common:checkFields', { fields: t(`field.${wrong}`) });
@@ -64,9 +71,14 @@ export function JobEditor({ form, mode, saved, onSave }: JobEditorProps): ReactE
 
   const send = async (input: JobInput): Promise<void> => {
     try {
-      const { status } = await onSave(input);
-      showToast('success', status === saved?.status ? t('common:saved') : t(`myJobs:nowIs.${status}`));
-      if (status === 'open') askForNotificationsOnce();
+      const job = await onSave(input);
+      if (!job) return;
+      editing.finish();
+      showToast(
+        'success',
+        job.status === saved?.status ? t('common:saved') : t(`myJobs:nowIs.${jobState(job)}`),
+      );
+      if (job.status === 'open') askForNotificationsOnce();
       setDone(true);
     } catch (error) {
       showFieldErrors(error, form.setError);
@@ -79,10 +91,18 @@ export function JobEditor({ form, mode, saved, onSave }: JobEditorProps): ReactE
     else await send(input);
   };
 
-  const submit = (onValid: typeof send): void => {
+  const submit = async (onValid: typeof send): Promise<void> => {
     setFailure(undefined);
     setAskingToClose(false);
-    void form.handleSubmit(onValid, showFirst)();
+    setSaving(true);
+    await catchUpWithTexts(editing);
+    if (await typedSkills.takeAll()) await form.handleSubmit(onValid, showFirst)();
+    setSaving(false);
+  };
+
+  const pauseInstead = (): void => {
+    form.setValue('status', 'draft', { shouldDirty: true });
+    void submit(send);
   };
 
   const footer = (
@@ -95,20 +115,24 @@ export function JobEditor({ form, mode, saved, onSave }: JobEditorProps): ReactE
         </Announced>
       )}
       <ErrorNotice error={failure} />
-      <Button label={t('common:save')} busy={isSubmitting || done} onPress={() => submit(sendOrAsk)} />
+      <Button label={t('common:save')} busy={saving || done} onPress={() => void submit(sendOrAsk)} />
     </>
   );
 
   return (
     <Column className="flex-1 flex-row">
       <ScrollBody ref={body} footer={footer}>
-        {mode === 'copy' && <Notice icon="copy" text={t('copyHint')} />}
-        {mode === 'copy' && <PlaceSection form={form} />}
+        {kind === 'copy' && <Notice icon="copy" text={t('copyHint')} />}
+        {kind === 'copy' && <PlaceSection form={form} />}
         <WorkSection form={form} />
-        <MatchingSections form={form} onAreaLayout={({ nativeEvent }) => setAreaTop(nativeEvent.layout.y)} />
+        <MatchingSections
+          editing={editing}
+          typedSkills={typedSkills}
+          onAreaLayout={({ nativeEvent }) => setAreaTop(nativeEvent.layout.y)}
+        />
         <OfferSection form={form} />
-        {mode !== 'copy' && <PlaceSection form={form} />}
-        <StatusSection form={form} />
+        {kind !== 'copy' && <PlaceSection form={form} />}
+        <StatusSection form={form} wasPublished={saved?.wasPublished ?? false} />
         {!wide && <CardPreview form={form} />}
       </ScrollBody>
       {wide && (
@@ -122,11 +146,12 @@ export function JobEditor({ form, mode, saved, onSave }: JobEditorProps): ReactE
         <EndJobDialog
           job={saved}
           ending="close"
-          onConfirm={() => submit(send)}
+          onConfirm={() => void submit(send)}
+          onPause={pauseInstead}
           onClose={() => setAskingToClose(false)}
         />
       )}
-      <LeaveGuard active={mode !== 'new' && isDirty && !done} />
+      <LeaveGuard active={editing.atRisk && !done} />
     </Column>
   );
 }

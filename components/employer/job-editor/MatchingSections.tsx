@@ -8,51 +8,29 @@ import { ChipRow } from '@/components/shared/controls/ChipRow';
 import { ChoiceChips } from '@/components/shared/forms/ChoiceChips';
 import { FormChoice } from '@/components/shared/forms/FormChoice';
 import { useFormField } from '@/components/shared/forms/use-form-field';
-import { Notice } from '@/components/shared/states/Notice';
-import { SkillPicker } from '@/components/skills/SkillPicker';
-import { LIMITS } from '@/domain/limits';
+import type { TypedSkills } from '@/components/skills/use-typed-skills';
 import { AREAS, JOB_TYPES } from '@/domain/vocabulary';
-import { useJobSuggestions } from '@/lib/features/jobs/use-job-suggestions';
-import type { SectionProps } from './job-form';
+import { SkillsSection } from './SkillsSection';
+import type { Editing } from './use-editing';
+import { useTicks } from './use-ticks';
 
-const REQUIRED_WITHOUT_HINT = 5;
-const NICE_SUGGESTIONS = 4;
-const OTHER_LIST = { requiredSkills: 'niceSkills', niceSkills: 'requiredSkills' } as const;
-
-interface SkillsFieldProps extends SectionProps {
-  name: keyof typeof OTHER_LIST;
-  suggestions?: string[];
+interface MatchingSectionsProps {
+  editing: Editing;
+  typedSkills: TypedSkills;
+  onAreaLayout: ViewProps['onLayout'];
 }
 
-function SkillsField({ form: { control }, name, suggestions }: SkillsFieldProps): ReactElement {
-  const { t } = useTranslation('jobEditor');
-  const { ref, onChange, error } = useFormField({ control, name });
-  const [value, exclude, area] = useWatch({ control, name: [name, OTHER_LIST[name], 'area'] });
-  return (
-    <SkillPicker
-      {...{ ref, value, onChange, error, exclude, suggestions }}
-      label={t(`field.${name}`)}
-      optional={LIMITS[name].min === 0}
-      max={LIMITS[name].max}
-      areas={area && [area]}
-    />
-  );
-}
-
-/** What a job is matched by, with what its title and description suggest. */
+/** What a job is matched by, ticked from its title and description. */
 export function MatchingSections({
-  form,
+  editing,
+  typedSkills,
   onAreaLayout,
-}: SectionProps & { onAreaLayout: ViewProps['onLayout'] }): ReactElement {
+}: MatchingSectionsProps): ReactElement {
   const { t } = useTranslation(['jobEditor', 'common']);
-  const { control } = form;
-  const [title, description, area, required] = useWatch({
-    control,
-    name: ['title', 'description', 'area', 'requiredSkills'],
-  });
-  const { onChange: chooseArea, error } = useFormField({ control, name: 'area' });
-  const suggested = useJobSuggestions(title, description);
-  const leftOver = suggested.skills.filter((id) => !required.includes(id)).slice(0, NICE_SUGGESTIONS);
+  const { control } = editing.form;
+  const area = useWatch({ control, name: 'area' });
+  const { error } = useFormField({ control, name: 'area' });
+  const { suggestedArea, chooseArea, ...ticking } = useTicks(editing);
 
   return (
     <>
@@ -65,12 +43,12 @@ export function MatchingSections({
           onChange={chooseArea}
           error={error && t('chooseArea')}
         />
-        {suggested.area && suggested.area !== area && (
+        {suggestedArea && suggestedArea !== area && (
           <ChipRow>
             <ActionChip
               icon="sparkles"
-              label={t('suggestedArea', { area: t(`common:area.${suggested.area}`) })}
-              onPress={() => chooseArea(suggested.area)}
+              label={t('suggestedArea', { area: t(`common:area.${suggestedArea}`) })}
+              onPress={() => chooseArea(suggestedArea)}
             />
           </ChipRow>
         )}
@@ -82,13 +60,7 @@ export function MatchingSections({
           labelOf={(option) => t(`common:jobType.${option}`)}
         />
       </Section>
-      <Section title={t('section.skills')}>
-        <SkillsField form={form} name="requiredSkills" suggestions={suggested.skills} />
-        {required.length > REQUIRED_WITHOUT_HINT && (
-          <Notice announced kind="warning" icon="eye-off" text={t('manyRequired')} />
-        )}
-        <SkillsField form={form} name="niceSkills" suggestions={required.length > 0 ? leftOver : undefined} />
-      </Section>
+      <SkillsSection form={editing.form} typedSkills={typedSkills} {...ticking} />
     </>
   );
 }

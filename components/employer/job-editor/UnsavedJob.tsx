@@ -1,50 +1,50 @@
-import { type ReactElement, useEffect, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import type { JobInput } from '@/domain/schemas/job';
 import type { JobPosting } from '@/domain/types/job';
-import { hasCode } from '@/lib/api/api-error';
 import { randomId } from '@/lib/core/random-id';
-import { useCreateJob } from '@/lib/features/jobs/postings';
-import { useJobDraft } from '@/stores/job-draft';
+import { isStoredAs } from '@/lib/features/jobs/job-changes';
+import { useChangeJob, useCreateJob } from '@/lib/features/jobs/postings';
+import type { DraftOrigin, JobDraft } from '@/stores/job-drafts';
+import { AlreadySavedDialog, type SecondSave, type SecondSaveQuestion } from './AlreadySavedDialog';
 import { useJobForm } from './job-form';
 import { JobEditor } from './JobEditor';
-
-function keepOnDevice(job: JobInput): void {
-  const entered = [
-    job.title,
-    job.description,
-    job.payText,
-    job.hoursText,
-    job.address,
-    ...job.requiredSkills,
-    ...job.niceSkills,
-  ];
-  useJobDraft.setState({ job: entered.some((text) => text?.trim()) ? { ...job } : null });
-}
+import { useEditing } from './use-editing';
 
 interface UnsavedJobProps {
-  mode: 'new' | 'copy';
+  origin: DraftOrigin;
   start: Partial<JobInput>;
+  resumed?: JobDraft;
 }
 
-export function UnsavedJob({ mode, start }: UnsavedJobProps): ReactElement {
+export function UnsavedJob({ origin, start, resumed }: UnsavedJobProps): ReactElement {
   const creating = useCreateJob();
-  const [defaultValues] = useState(() => ({ clientId: randomId(), ...start }));
-  const form = useJobForm({ defaultValues });
-  const { subscribe } = form;
+  const changing = useChangeJob();
+  const form = useJobForm({ defaultValues: { ...start, ...resumed?.values } });
+  const editing = useEditing({ form, origin, base: start, resumed });
+  const [question, setQuestion] = useState<SecondSaveQuestion>();
 
-  useEffect(() => {
-    if (mode === 'new')
-      return subscribe({ formState: { values: true }, callback: ({ values }) => keepOnDevice(values) });
-  }, [mode, subscribe]);
+  const ask = (first: JobPosting, title: string): Promise<SecondSave | undefined> =>
+    new Promise<SecondSave | undefined>((onAnswer) => setQuestion({ first, title, onAnswer })).finally(() =>
+      setQuestion(undefined),
+    );
 
-  const create = async (input: JobInput): Promise<JobPosting> => {
-    const job = await creating.mutateAsync(input, {
-      // The job of an earlier try has been deleted since, so the next try makes another.
-      onError: (error) => hasCode(error, 'forbidden') && form.setValue('clientId', randomId()),
-    });
-    if (mode === 'new') useJobDraft.setState({ job: null });
-    return job;
+  // After a lost answer, or a Save in another tab, the server answers with the job that this draft became then.
+  const save = async (input: JobInput): Promise<JobPosting | undefined> => {
+    const job = await creating.mutateAsync({ ...input, clientId: editing.draft.getState().clientId });
+    if (job && isStoredAs(input, job)) return job;
+    const answer = job ? await ask(job, input.title) : 'asAnother';
+    if (answer === 'asAnother') {
+      editing.draft.setState({ clientId: randomId() });
+      return save(input);
+    }
+    const { status, ...body } = input;
+    return job && answer ? changing.mutateAsync({ id: job.id, body }) : undefined;
   };
 
-  return <JobEditor mode={mode} form={form} onSave={create} />;
+  return (
+    <>
+      <JobEditor editing={editing} onSave={save} />
+      {question && <AlreadySavedDialog {...question} />}
+    </>
+  );
 }

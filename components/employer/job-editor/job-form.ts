@@ -1,22 +1,13 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useForm, type UseFormProps, type UseFormReturn } from 'react-hook-form';
-import { type JobInput, jobSchema } from '@/domain/schemas/job';
+import { JOB_FIELD_NAMES, type JobInput, jobSchema } from '@/domain/schemas/job';
 
 export interface SectionProps {
   form: UseFormReturn<JobInput>;
 }
 
-/** From the top of the form down. */
-export const FIELD_ORDER = [
-  'title',
-  'description',
-  'area',
-  'requiredSkills',
-  'niceSkills',
-  'payText',
-  'hoursText',
-  'address',
-] as const;
+/** The fields that have a control, from the top of the form down. The address sets the point. */
+export const FIELD_ORDER = JOB_FIELD_NAMES.filter((name) => name !== 'lat' && name !== 'lng');
 
 export function useJobForm(options: UseFormProps<JobInput>): UseFormReturn<JobInput> {
   return useForm<JobInput>({

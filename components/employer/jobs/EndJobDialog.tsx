@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/shared/controls/Button';
 import { Dialog } from '@/components/shared/overlays/Dialog';
 import { Notice } from '@/components/shared/states/Notice';
 import type { JobPosting } from '@/domain/types/job';
@@ -17,10 +18,18 @@ interface EndJobDialogProps {
   busy?: boolean;
   error?: unknown;
   onConfirm: () => void;
+  /** Offered for an open job whose applications would end. */
+  onPause?: () => void;
   onClose: () => void;
 }
 
-export function EndJobDialog({ job, ending, onConfirm, ...dialog }: EndJobDialogProps): ReactElement {
+export function EndJobDialog({
+  job,
+  ending,
+  onConfirm,
+  onPause,
+  ...dialog
+}: EndJobDialogProps): ReactElement {
   const { t } = useTranslation('myJobs');
   return (
     <Dialog
@@ -32,7 +41,18 @@ export function EndJobDialog({ job, ending, onConfirm, ...dialog }: EndJobDialog
       {...dialog}
     >
       {job.waitingApplicants > 0 && (
-        <Notice kind="warning" icon="people" text={t('willBeTold', { count: job.waitingApplicants })} />
+        <Notice kind="warning" icon="people" text={t('willBeTold', { count: job.waitingApplicants })}>
+          {onPause && job.status === 'open' && (
+            <Button
+              compact
+              variant="secondary"
+              icon="pause"
+              label={t('pauseInstead')}
+              disabled={dialog.busy}
+              onPress={onPause}
+            />
+          )}
+        </Notice>
       )}
     </Dialog>
   );

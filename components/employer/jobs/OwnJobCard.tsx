@@ -10,6 +10,7 @@ import { ChipRow } from '@/components/shared/controls/ChipRow';
 import { Touchable } from '@/components/shared/controls/Touchable';
 import { Notice } from '@/components/shared/states/Notice';
 import type { JobPosting } from '@/domain/types/job';
+import { DeleteJobButton } from './DeleteJobButton';
 import { JobStatusPill } from './JobStatusPill';
 import { PostingActions } from './PostingActions';
 import { WaitingCount } from './WaitingCount';
@@ -21,17 +22,19 @@ export function OwnJobCard({ job }: { job: JobPosting }): ReactElement {
       <View className="grow gap-2">
         <ChipRow className="justify-between">
           <JobStatusPill job={job} />
-          {!job.takenDown && (
-            <Button
-              compact
-              variant="link"
-              icon="copy-outline"
-              className="-my-2.5 -mr-3"
-              label={t('duplicate')}
-              aria-label={`${t('duplicate')}: ${job.title}`}
-              href={`/employer/job/new?copyOf=${job.id}`}
-            />
-          )}
+          <View className="-my-2.5 -mr-2.5 flex-row items-center">
+            {!job.takenDown && (
+              <Button
+                compact
+                variant="link"
+                icon="copy-outline"
+                label={t('duplicate')}
+                aria-label={`${t('duplicate')}: ${job.title}`}
+                href={`/employer/job/new?copyOf=${job.id}`}
+              />
+            )}
+            <DeleteJobButton job={job} />
+          </View>
         </ChipRow>
         <Text variant="cardTitle" heading={2}>
           {job.title}
@@ -52,7 +55,7 @@ export function OwnJobCard({ job }: { job: JobPosting }): ReactElement {
           <Icon name="chevron-forward" size={18} color="outline" />
         </Touchable>
       )}
-      <PostingActions job={job} />
+      {!job.takenDown && <PostingActions job={job} />}
     </Card>
   );
 }

@@ -1,78 +1,64 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, type ButtonProps } from '@/components/shared/controls/Button';
+import { Button } from '@/components/shared/controls/Button';
 import { ButtonRow } from '@/components/shared/controls/ButtonRow';
 import type { JobPosting } from '@/domain/types/job';
+import type { JobStatus } from '@/domain/vocabulary';
 import { showFailure, showToast } from '@/lib/device/toast';
-import { useChangeJob, useDeleteJob } from '@/lib/features/jobs/postings';
+import { jobState } from '@/lib/features/jobs/job-state';
+import { useChangeJob } from '@/lib/features/jobs/postings';
 import { askForNotificationsOnce } from '@/lib/features/notifications/permission';
-import { type Ending, EndJobDialog } from './EndJobDialog';
+import { cardAction } from './card-action';
+import { EndJobDialog } from './EndJobDialog';
 
 export function PostingActions({ job }: { job: JobPosting }): ReactElement {
   const { t } = useTranslation(['myJobs', 'common']);
-  const { id, title, status, takenDown } = job;
-  const [ending, setEnding] = useState<Ending>();
-  const changing = useChangeJob();
-  const deleting = useDeleteJob(() => showToast('success', t('deleted')));
-  const { isPending, error, reset } = ending === 'delete' ? deleting : changing;
+  const { id, title } = job;
+  const state = jobState(job);
+  const [askingToClose, setAskingToClose] = useState(false);
+  const { mutate, isPending, error, reset } = useChangeJob();
 
-  const dismiss = (): void => {
+  const setStatus = (status: JobStatus): void =>
+    mutate(
+      { id, body: { status } },
+      {
+        onSuccess: (changed) => {
+          setAskingToClose(false);
+          showToast('success', t(`nowIs.${jobState(changed)}`));
+          if (status === 'open') askForNotificationsOnce();
+        },
+        onError: askingToClose ? undefined : showFailure,
+      },
+    );
+
+  const askToClose = (): void => {
     reset();
-    setEnding(undefined);
+    setAskingToClose(true);
   };
-
-  const open = (): void =>
-    changing.mutate(
-      { id, body: { status: 'open' } },
-      {
-        onSuccess: () => {
-          showToast('success', t('nowIs.open'));
-          askForNotificationsOnce();
-        },
-        onError: showFailure,
-      },
-    );
-
-  const close = (): void =>
-    changing.mutate(
-      { id, body: { status: 'closed' } },
-      {
-        onSuccess: () => {
-          setEnding(undefined);
-          showToast('success', t('nowIs.closed'));
-        },
-      },
-    );
-
-  const named = (label: string): ButtonProps => ({
-    label,
-    'aria-label': `${label}: ${title}`,
-    compact: true,
-    variant: 'tinted',
-  });
 
   return (
     <>
       <ButtonRow>
-        {!takenDown && <Button {...named(t('common:edit'))} href={`/employer/job/${id}/edit`} />}
-        {!takenDown && (
-          <Button
-            {...named(t(`statusAction.${status}`))}
-            tone={status === 'open' ? 'neutral' : 'success'}
-            busy={changing.isPending && !ending}
-            onPress={status === 'open' ? () => setEnding('close') : open}
-          />
+        <Button {...cardAction(t('common:edit'), title)} href={`/employer/job/${id}/edit`} />
+        <Button
+          {...cardAction(t(`stateAction.${state}`), title)}
+          tone={state === 'open' ? 'neutral' : 'success'}
+          busy={isPending && !askingToClose}
+          onPress={() => setStatus(state === 'open' ? 'draft' : 'open')}
+        />
+        {(state === 'open' || state === 'paused') && (
+          <Button {...cardAction(t('closeAction'), title)} tone="warning" onPress={askToClose} />
         )}
-        <Button {...named(t('common:delete'))} tone="danger" onPress={() => setEnding('delete')} />
       </ButtonRow>
-      {ending && (
+      {askingToClose && (
         <EndJobDialog
           job={job}
-          ending={ending}
+          ending="close"
           busy={isPending}
           error={error}
-          onConfirm={ending === 'close' ? close : () => deleting.mutate(id)}
-          onClose={dismiss}
+          onConfirm={() => setStatus('closed')}
+          onPause={() => setStatus('draft')}
+          onClose={() => setAskingToClose(false)}
         />
       )}
     </>

@@ -6,6 +6,7 @@ import { FormChoice } from '@/components/shared/forms/FormChoice';
 import { FormTextField } from '@/components/shared/forms/FormTextField';
 import { useFormField } from '@/components/shared/forms/use-form-field';
 import { SkillPicker } from '@/components/skills/SkillPicker';
+import type { TypedSkills } from '@/components/skills/use-typed-skills';
 import type { Place } from '@/domain/geo';
 import { LIMITS } from '@/domain/limits';
 import { RADIUS_STEPS_KM } from '@/domain/radius';
@@ -16,9 +17,11 @@ import { useFormat } from '@/lib/translations/format';
 import { PlaceField } from './PlaceField';
 
 export function ProfileFields({
-  form: { control, setValue },
+  form: { control, getValues, setValue },
+  typedSkills,
 }: {
   form: UseFormReturn<ProfileInput>;
+  typedSkills: TypedSkills;
 }): ReactElement {
   const { t } = useTranslation(['profile', 'common']);
   const format = useFormat();
@@ -43,9 +46,11 @@ export function ProfileFields({
           autoCapitalize="words"
         />
         <SkillPicker
-          {...{ ref, areas, onChange, error }}
+          {...{ ref, areas, onChange, error, typedSkills }}
           label={t('field.skills')}
+          takesCoreSkills
           value={skills}
+          getValue={() => getValues('skills')}
           max={LIMITS.seekerSkills.max}
         />
       </Section>

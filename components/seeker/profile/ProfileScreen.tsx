@@ -12,14 +12,23 @@ import { ScrollBody } from '@/components/shared/layout/ScrollBody';
 import { useIsWide } from '@/components/shared/layout/use-is-wide';
 import { ErrorNotice } from '@/components/shared/states/ErrorNotice';
 import { Notice } from '@/components/shared/states/Notice';
-import { type ProfileInput, profileSchema } from '@/domain/schemas/profile';
+import { useTypedSkills } from '@/components/skills/use-typed-skills';
+import { LIMITS } from '@/domain/limits';
+import { pick } from '@/domain/objects';
+import { PROFILE_FIELD_NAMES, type ProfileInput, profileSchema } from '@/domain/schemas/profile';
 import { showFieldErrors } from '@/lib/api/field-errors';
 import { showFailure, showToast } from '@/lib/device/toast';
-import { profileInput, useChangeProfile, useProfile } from '@/lib/features/profile/profile';
+import { useChangeProfile, useProfile } from '@/lib/features/profile/profile';
 import { PauseCard } from './PauseCard';
 import { ProfileFields } from './ProfileFields';
 
-const FIELDS_THAT_CAN_BE_WRONG = ['firstName', 'skills', 'areas'] as const;
+/** A place is chosen from the server's own, and the pause is a switch that saves itself. */
+const FIELDS_THAT_CAN_BE_WRONG = PROFILE_FIELD_NAMES.filter(
+  (name) => name !== 'lat' && name !== 'lng' && name !== 'placeLabel' && name !== 'paused',
+);
+
+/** The fields that this app knows, whatever else the server sent. */
+const profileInput = (profile: ProfileInput): ProfileInput => pick(profile, PROFILE_FIELD_NAMES);
 
 type Lists = Pick<ProfileInput, 'skills' | 'areas'>;
 
@@ -31,19 +40,21 @@ function joined({ skills, areas }: Lists, more: Partial<Lists>): Lists {
 }
 
 export function ProfileScreen(): ReactElement {
-  const { t } = useTranslation(['profile', 'common']);
+  const { t } = useTranslation(['profile', 'pickers', 'common']);
   const wide = useIsWide();
+  const profile = useProfile();
   const saving = useChangeProfile();
   const adding = useChangeProfile();
+  const typedSkills = useTypedSkills();
   const form = useForm<ProfileInput>({
     resolver: yupResolver(profileSchema),
-    values: profileInput(useProfile()),
+    values: profileInput(profile),
     resetOptions: { keepDirtyValues: true },
   });
   const { errors, dirtyFields } = form.formState;
   const wrong = FIELDS_THAT_CAN_BE_WRONG.filter((name) => errors[name]).map((name) => t(`field.${name}`));
 
-  const save = form.handleSubmit(({ paused, ...edited }) =>
+  const send = form.handleSubmit(({ paused, ...edited }) =>
     saving.mutate(() => edited, {
       onSuccess: (saved) => {
         form.reset(profileInput(saved), { keepDirtyValues: false });
@@ -53,9 +64,16 @@ export function ProfileScreen(): ReactElement {
     }),
   );
 
+  const save = async (): Promise<void> => {
+    if (await typedSkills.takeAll()) await send();
+  };
+
   // The counts are about the saved profile, so what they offer is saved at once, and joins any unsaved edits.
   const add = (more: Partial<Lists>): void => {
     const { skills, areas } = joined(form.getValues(), more);
+    const { max } = LIMITS.seekerSkills;
+    if (Math.max(skills.length, joined(profile, more).skills.length) > max)
+      return showToast('error', t('pickers:skills.full', { max }));
     if (dirtyFields.skills) form.setValue('skills', skills);
     if (dirtyFields.areas) form.setValue('areas', areas);
     adding.mutate((saved) => joined(saved, more), {
@@ -85,7 +103,7 @@ export function ProfileScreen(): ReactElement {
       <ScrollBody footer={footer}>
         <View className={wide ? 'flex-row items-start gap-4' : 'gap-4'}>
           <View className={wide ? 'flex-1 gap-4' : 'gap-4'}>
-            <ProfileFields form={form} />
+            <ProfileFields form={form} typedSkills={typedSkills} />
           </View>
           <View className={wide ? 'w-[380px] gap-4' : 'gap-4'}>
             <Opportunities

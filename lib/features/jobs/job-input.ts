@@ -1,31 +1,14 @@
-import type { JobChange, JobInput } from '@/domain/schemas/job';
+import { pick, pluck } from '@/domain/objects';
+import { JOB_FIELD_NAMES, JOB_FIELDS, type JobInput } from '@/domain/schemas/job';
 import type { JobPosting } from '@/domain/types/job';
 
-export const EMPTY_JOB: Partial<JobInput> = {
-  title: '',
-  description: '',
-  jobType: 'permanent',
-  requiredSkills: [],
-  niceSkills: [],
-  payText: '',
-  hoursText: '',
-  address: null,
-  status: 'open',
-};
+export const NEW_JOB: Partial<JobInput> = pluck(JOB_FIELDS, 'initial');
 
+/** What the editor holds for a stored job: the fields that this app knows, whatever else the server sent. */
 export function jobInput(job: JobPosting): JobInput {
-  const { title, description, area, jobType, requiredSkills, niceSkills, address, lat, lng, status } = job;
-  return {
-    ...{ title, description, area, jobType, requiredSkills, niceSkills, address, status },
-    ...(address !== null && { lat, lng }),
-    payText: job.payText ?? '',
-    hoursText: job.hoursText ?? '',
-  };
+  return { ...pick(job, JOB_FIELD_NAMES), ...(job.address === null && { lat: undefined, lng: undefined }) };
 }
 
-export function wouldChange(job: JobPosting, change: JobChange): boolean {
-  return Object.entries(change).some(
-    ([name, value]) =>
-      value !== undefined && JSON.stringify(value) !== JSON.stringify(job[name as keyof JobPosting]),
-  );
+export function copyOf(job: JobPosting): JobInput {
+  return { ...jobInput(job), status: 'open' };
 }

@@ -8,6 +8,7 @@ import {
 } from '@tanstack/react-query';
 import type { JobChange, JobInput } from '@/domain/schemas/job';
 import type { JobPosting } from '@/domain/types/job';
+import { hasCode } from '@/lib/api/api-error';
 import { api } from '@/lib/api/client';
 import {
   fromList,
@@ -18,7 +19,8 @@ import {
   removeItem,
 } from '@/lib/core/pages';
 import { refresh } from '@/lib/core/query-client';
-import { wouldChange } from './job-input';
+import { useDraftActions } from './drafts';
+import { isStoredAs } from './job-changes';
 
 export const POSTINGS_KEY = ['postings'];
 const LIST_KEY = [...POSTINGS_KEY, 'list'];
@@ -39,18 +41,21 @@ export function usePosting(id: string): UseQueryResult<JobPosting> {
   });
 }
 
-/** A repeated `clientId` is answered with the job of the first try, so what was edited since is sent after it. */
-async function createJob({ clientId, ...body }: JobInput): Promise<JobPosting> {
-  const job = await api('POST /jobs', { body: { ...body, clientId } });
-  return wouldChange(job, body) ? api('PATCH /jobs/:id', { id: job.id, body }) : job;
+async function createJob(body: JobInput): Promise<JobPosting | null> {
+  const job = await api('POST /jobs', { body });
+  if (isStoredAs(body, job)) return job;
+  return api('GET /jobs/:id', { id: job.id }).catch((error: unknown) => {
+    if (hasCode(error, 'forbidden')) return null;
+    throw error;
+  });
 }
 
-/** Keep the input's `clientId` across retries. */
-export function useCreateJob(): UseMutationResult<JobPosting, Error, JobInput> {
+/** A repeated `clientId` gives the job of the first try, whatever the input says now, or null if that was deleted. */
+export function useCreateJob(): UseMutationResult<JobPosting | null, Error, JobInput> {
   const client = useQueryClient();
   return useMutation({
     mutationFn: createJob,
-    onSuccess: (job) => prependItem(client, LIST_KEY, job),
+    onSuccess: (job) => job && prependItem(client, LIST_KEY, job),
     onSettled: () => refresh(client, POSTINGS_KEY),
   });
 }
@@ -69,11 +74,13 @@ export function useChangeJob(): UseMutationResult<JobPosting, Error, { id: strin
 
 export function useDeleteJob(onDeleted: () => void): UseMutationResult<JobPosting, Error, string> {
   const client = useQueryClient();
+  const { discardEditsOf } = useDraftActions();
   return useMutation({
     mutationFn: (id) => api('DELETE /jobs/:id', { id }),
     onSuccess: (job) => {
       removeItem(client, LIST_KEY, job.id);
       client.removeQueries({ queryKey: postingKey(job.id) });
+      void discardEditsOf(job.id);
       onDeleted();
     },
     onSettled: () => refresh(client, POSTINGS_KEY),

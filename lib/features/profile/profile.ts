@@ -1,5 +1,5 @@
 import { type QueryClient, useMutation, type UseMutationResult, useQueryClient } from '@tanstack/react-query';
-import type { ProfileInput } from '@/domain/schemas/profile';
+import type { ProfileChange, ProfileInput } from '@/domain/schemas/profile';
 import type { SeekerProfile } from '@/domain/types/account';
 import { ApiError } from '@/lib/api/api-error';
 import { api } from '@/lib/api/client';
@@ -14,16 +14,7 @@ export function useProfile(): SeekerProfile {
   return profile;
 }
 
-export function profileInput({ userId, updatedAt, ...input }: SeekerProfile): ProfileInput {
-  return input;
-}
-
-async function saveProfile(
-  client: QueryClient,
-  body: ProfileInput,
-  keepsDeck = false,
-): Promise<SeekerProfile> {
-  const profile = await api('PUT /me/profile', { body });
+function showProfile(client: QueryClient, profile: SeekerProfile, keepsDeck = false): SeekerProfile {
   patchAccount(client, { profile });
   // The old cards, and above all an old empty deck, would be wrong for the new profile.
   if (!keepsDeck) void client.resetQueries({ queryKey: DECK_KEY });
@@ -33,10 +24,10 @@ async function saveProfile(
 
 export function useSaveProfile(): UseMutationResult<SeekerProfile, Error, ProfileInput> {
   const client = useQueryClient();
-  return useMutation({ mutationFn: (body) => saveProfile(client, body) });
+  return useMutation({
+    mutationFn: async (body) => showProfile(client, await api('PUT /me/profile', { body })),
+  });
 }
-
-type ProfileChange = (current: SeekerProfile) => Partial<ProfileInput>;
 
 interface ChangeOptions {
   /** For a change that takes no card away: the deck stays in view while it loads again. */
@@ -47,15 +38,15 @@ interface ChangeOptions {
 export function useChangeProfile({ keepsDeck }: ChangeOptions = {}): UseMutationResult<
   SeekerProfile,
   Error,
-  ProfileChange
+  (current: SeekerProfile) => ProfileChange
 > {
   const client = useQueryClient();
   return useMutation({
     scope: { id: 'profile' },
-    mutationFn: (change) => {
+    mutationFn: async (change) => {
       const profile = cachedAccount(client)?.profile;
       if (!profile) throw new ApiError('profile_required');
-      return saveProfile(client, { ...profileInput(profile), ...change(profile) }, keepsDeck);
+      return showProfile(client, await api('PATCH /me/profile', { body: change(profile) }), keepsDeck);
     },
   });
 }

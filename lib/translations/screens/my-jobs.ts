@@ -14,8 +14,25 @@ export const myJobs = defineTexts({
     takenDownText:
       'Dieser Job wurde nach einer Prüfung gesperrt. Den Grund haben wir dir per E-Mail geschickt.',
     duplicate: 'Kopieren',
-    statusAction: { draft: 'Veröffentlichen', open: 'Schließen', closed: 'Öffnen' },
+    state: { draft: 'Entwurf', open: 'Offen', paused: 'Pausiert', closed: 'Geschlossen' },
+    stateAction: {
+      draft: 'Veröffentlichen',
+      open: 'Pausieren',
+      paused: 'Fortsetzen',
+      closed: 'Wieder öffnen',
+    },
+    closeAction: 'Schließen',
+    pauseInstead: 'Lieber pausieren',
+    unfinished: {
+      new: 'Noch nicht fertig',
+      copy: 'Kopie, noch nicht fertig',
+      edit: 'Änderung nicht gespeichert',
+      changed: 'Nur auf diesem Gerät · {{ago}}',
+      discardTitle: 'Eingaben verwerfen?',
+      discardText: 'Was du bei „{{title}}“ nicht gespeichert hast, geht verloren.',
+    },
     nowIs: {
+      paused: 'Pausiert. Die Bewerbungen bleiben.',
       draft: 'Als Entwurf gespeichert',
       open: 'Dein Job ist online',
       closed: 'Der Job ist geschlossen',
@@ -23,7 +40,7 @@ export const myJobs = defineTexts({
     deleted: 'Der Job ist gelöscht',
     close: {
       title: 'Job schließen?',
-      text: 'Auf „{{title}}“ kann sich dann niemand mehr bewerben. Deine Chats bleiben, und du kannst den Job wieder öffnen.',
+      text: 'Auf „{{title}}“ kann sich dann niemand mehr bewerben. Offene Bewerbungen enden für immer, auch wenn du den Job wieder öffnest. Deine Chats bleiben.',
       confirm: 'Job schließen',
     },
     delete: {
@@ -47,12 +64,28 @@ export const myJobs = defineTexts({
     takenDown: 'Taken down',
     takenDownText: 'This job was taken down after a review. We sent you the reason by e-mail.',
     duplicate: 'Duplicate',
-    statusAction: { draft: 'Publish', open: 'Close', closed: 'Reopen' },
-    nowIs: { draft: 'Saved as a draft', open: 'Your job is live', closed: 'The job is closed' },
+    state: { draft: 'Draft', open: 'Open', paused: 'Paused', closed: 'Closed' },
+    stateAction: { draft: 'Publish', open: 'Pause', paused: 'Unpause', closed: 'Reopen' },
+    closeAction: 'Close',
+    pauseInstead: 'Pause instead',
+    unfinished: {
+      new: 'Unfinished',
+      copy: 'Unfinished copy',
+      edit: 'Unfinished changes',
+      changed: 'Only on this device · {{ago}}',
+      discardTitle: 'Discard what you typed?',
+      discardText: 'What you have not saved in “{{title}}” will be lost.',
+    },
+    nowIs: {
+      paused: 'Paused. The applications stand.',
+      draft: 'Saved as a draft',
+      open: 'Your job is live',
+      closed: 'The job is closed',
+    },
     deleted: 'The job has been deleted',
     close: {
       title: 'Close this job?',
-      text: 'Nobody will be able to apply to “{{title}}”. Your chats stay, and you can reopen the job.',
+      text: 'Nobody will be able to apply to “{{title}}”. Pending applications end for good, even if you reopen the job. Your chats stay.',
       confirm: 'Close job',
     },
     delete: {
