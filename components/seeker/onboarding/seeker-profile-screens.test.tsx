@@ -15,6 +15,7 @@ const HALLE = { label: '06108 Halle', lat: 51.48, lng: 11.97 };
 
 const replies = {
   'PUT /me/profile': ({ body }) => ({ ...SEEKER.profile, ...body }),
+  'PATCH /me/profile': SEEKER.profile,
   'POST /places/nearest': HALLE,
   'POST /places/geocode': { items: [HALLE] },
   'GET /jobs/suggested': { items: [] },
@@ -101,7 +102,7 @@ test('the profile editor saves a dictated skill, also without an installed langu
   await press('Save');
 
   await screen.findByText('Saved');
-  expect(savedProfiles(server)).toMatchObject([{ skills: [...SEEKER.profile.skills, 'excel'] }]);
+  expect(server.inputsOf('PATCH /me/profile')[0].body.skills).toEqual([...SEEKER.profile.skills, 'excel']);
 });
 
 test('the profile editor hides a denied microphone, and gives up on a position that never comes', async () => {

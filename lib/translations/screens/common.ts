@@ -67,11 +67,6 @@ export const common = defineTexts({
       permanent: 'Festanstellung',
       both: 'Beides',
     },
-    jobStatus: {
-      draft: 'Entwurf',
-      open: 'Offen',
-      closed: 'Geschlossen',
-    },
     applicationStatus: {
       pending: 'Ausstehend',
       matched: 'Match',
@@ -157,11 +152,6 @@ export const common = defineTexts({
       flexible: 'Flexible',
       permanent: 'Permanent',
       both: 'Both',
-    },
-    jobStatus: {
-      draft: 'Draft',
-      open: 'Open',
-      closed: 'Closed',
     },
     applicationStatus: {
       pending: 'Pending',
