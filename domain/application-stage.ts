@@ -60,14 +60,14 @@ export type Ending = 'end_match' | 'block' | 'suspension' | 'deletion';
 interface EndingRules {
   /** What a pending application becomes, by the role of the side that leaves. A deleted seeker's are erased. */
   pendingBecomes: Partial<Record<Role, Exclude<ApplicationStatus, 'pending'>>>;
-  /** The last messages of the side that leaves still count as unread for the other. */
-  lastMessagesCount: boolean;
+  /** For whom the unread messages of a chat go on counting, in the badge and for a mail. */
+  unreadCountsFor: 'both' | 'other_side' | 'nobody';
 }
 
 /** To the other side, a block looks exactly like a withdrawal, a decline or the end of a match. */
 export const ENDINGS = {
-  end_match: { pendingBecomes: {}, lastMessagesCount: true },
-  block: { pendingBecomes: { seeker: 'withdrawn', employer: 'declined' }, lastMessagesCount: true },
-  suspension: { pendingBecomes: { seeker: 'withdrawn', employer: 'closed' }, lastMessagesCount: false },
-  deletion: { pendingBecomes: { employer: 'closed' }, lastMessagesCount: false },
+  end_match: { pendingBecomes: {}, unreadCountsFor: 'both' },
+  block: { pendingBecomes: { seeker: 'withdrawn', employer: 'declined' }, unreadCountsFor: 'other_side' },
+  suspension: { pendingBecomes: { seeker: 'withdrawn', employer: 'closed' }, unreadCountsFor: 'nobody' },
+  deletion: { pendingBecomes: { employer: 'closed' }, unreadCountsFor: 'nobody' },
 } as const satisfies Record<Ending, EndingRules>;

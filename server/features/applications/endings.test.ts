@@ -126,10 +126,11 @@ function expectedView(state, ending, role) {
   const hasChat = ['matched', 'ended', 'interview_cancelled'].includes(stage);
   const wasWrittenTo = hasChat && (role === 'seeker' || state !== 'matched');
   const knowsOfMatch = stage === 'matched' && state !== 'matched';
-  const left = (endsMatch && role === leaver) || (before !== 'matched' && role === 'employer');
+  const blocked = act === block && role === leaver;
+  const endedIt = role === (before === 'matched' ? leaver : 'employer');
   const inChat = [
-    wasWrittenTo && !left && act !== suspend && act !== erase && 'New message',
-    stage === 'interview_cancelled' && !left && 'Interview cancelled',
+    wasWrittenTo && !blocked && act !== suspend && act !== erase && 'New message',
+    stage === 'interview_cancelled' && !endedIt && !blocked && 'Interview cancelled',
   ].filter(Boolean);
   const news = role === 'seeker' ? MAIL_OF_NEWS[stage] : isWaiting(stage) && 'New application';
   const unlisted = role === 'employer' && (stage === 'withdrawn' || UNLISTING.includes(ending));

@@ -4,7 +4,8 @@ import { OTHER_ROLE, type Role } from '@/domain/vocabulary';
 import { isPartyToApplication, isPartyToConversation } from '@/server/access/policy';
 import type { Actor } from '@/server/access/sessions';
 import { applications } from '@/server/db/schema/applications';
-import { conversations } from '@/server/db/schema/chat';
+import { conversations, messages } from '@/server/db/schema/chat';
+import { notices } from '@/server/db/schema/notifications';
 import { isAnyOf } from '@/server/db/sql';
 import { agreedTime } from '@/server/features/chat/interview';
 import {
@@ -54,33 +55,34 @@ async function endActive(tx: Transaction, chatIds: string[], toldSide: Role): Pr
 }
 
 /**
- * The only way out of a match. Nothing in it is unread any more for the side that leaves, though it is not marked as
- * read. It takes in chats that had ended before: a block or a deletion changes those too.
+ * The only way out of a match. What no longer counts as unread is not marked as read, which the sender would see.
+ * It takes in chats that had ended before: a block or a deletion changes those too.
  */
 export async function endMatches(tx: Transaction, leaver: Actor, ending: Ending, which?: SQL): Promise<void> {
+  const { unreadCountsFor } = ENDINGS[ending];
   const otherSide = OTHER_ROLE[leaver.role];
   const unread = `${otherSide}Unread` as const;
-  const cancellationOnly = sql`least(${conversations[unread]}, ${conversations.interviewCancelled}::int)`;
+  const cancellationOnly = sql`greatest(0, ${conversations[unread]} - (select count(*) from ${messages}
+    where ${messages.conversationId} = ${conversations.id} and ${messages.senderId} = ${leaver.id}
+      and ${messages.seq} > ${conversations[`${otherSide}ReadUpTo`]}))`;
   // This also locks the chats, so the next step sees an interview that was agreed in this very moment.
   const chats = await tx.db
     .update(conversations)
     .set({
-      [`${leaver.role}Unread`]: 0,
-      ...(!ENDINGS[ending].lastMessagesCount && { [unread]: cancellationOnly }),
+      [unread]: unreadCountsFor === 'nobody' ? cancellationOnly : conversations[unread],
+      ...(unreadCountsFor !== 'both' && { [`${leaver.role}Unread`]: 0 }),
     })
     .where(and(isPartyToConversation(leaver), which))
     .returning();
-  await endActive(
-    tx,
-    chats.map(({ id }) => id),
-    otherSide,
-  );
+  const chatIds = chats.map(({ id }) => id);
+  if (unreadCountsFor === 'nobody') {
+    await tx.db.delete(notices).where(and(eq(notices.kind, 'message'), isAnyOf(notices.subjectId, chatIds)));
+  }
+  await endActive(tx, chatIds, otherSide);
 
   for (const { id, active, seekerId, employerUserId } of chats) {
-    const changedForBoth = active || !ENDINGS[ending].lastMessagesCount;
-    tx.emit(changedForBoth ? [seekerId, employerUserId] : [leaver.id], 'conversation:ended', {
-      conversationId: id,
-    });
+    const changedFor = active || unreadCountsFor === 'nobody' ? [seekerId, employerUserId] : [leaver.id];
+    tx.emit(changedFor, 'conversation:ended', { conversationId: id });
   }
 }
 

@@ -67,7 +67,7 @@ function unreadMessages(db: Db, user: Actor): Promise<Unseen[]> {
       and(
         eq(notices.userId, user.id),
         eq(notices.kind, 'message'),
-        gt(conversations[`${user.role}Unread`], sql`${conversations.interviewCancelled}::int`),
+        gt(conversations[`${user.role}Unread`], 0),
         gt(messages.seq, conversations[`${user.role}ReadUpTo`]),
         ne(messages.senderId, user.id),
         not(messages.erased),
