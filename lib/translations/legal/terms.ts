@@ -33,7 +33,7 @@ export const terms: LegalDocument = {
     {
       heading: 'Melden und Sperren',
       paragraphs: [
-        'Du kannst einen Job, einen Chat oder eine Person in der App melden oder uns schreiben. Ein Mensch prüft jede Meldung, und du erfährst das Ergebnis.',
+        'Du kannst einen Job, einen Chat oder eine Person in der App melden oder uns schreiben. Auch ein Wortfilter meldet uns verdächtige Anzeigen, Firmenprofile und Vornamen; er sperrt nichts. Ein Mensch prüft jede Meldung, und du erfährst das Ergebnis.',
         'Bei einem Verstoß können wir einen Job entfernen oder ein Konto sperren. Den Grund schicken wir per E-Mail. Wenn du die Entscheidung für falsch hältst, schreib uns. Dann prüfen wir sie noch einmal.',
       ],
     },
@@ -77,7 +77,7 @@ export const terms: LegalDocument = {
     {
       heading: 'Reports and suspensions',
       paragraphs: [
-        'You can report a job, a chat or a person in the app, or write to us. A person looks at each report, and you learn the outcome.',
+        'You can report a job, a chat or a person in the app, or write to us. A word filter also reports suspect adverts, company profiles and first names; it blocks nothing. A person looks at each report, and you learn the outcome.',
         'If these rules are broken, we may take a job down or suspend an account. We send the reason by e-mail. If you think the decision is wrong, write to us and we will look at it again.',
       ],
     },
