@@ -62,6 +62,7 @@ const INPUTS = {
     await server.nobody.ok('POST /auth/code', { email }, fromOwnNetwork());
     return { body: { code: server.codeFor(email) } };
   },
+  'POST /auth/sign-out-everywhere': () => ({ body: { removePasskeys: true } }),
   'PATCH /me': () => ({ body: { locale: 'de', notifyMessages: false } }),
   'PUT /me/profile': () => ({ body: aProfile({ paused: false }) }),
   'PATCH /me/profile': () => ({ body: { skills: ['packing'], radiusKm: 15 } }),
