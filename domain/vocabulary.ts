@@ -23,6 +23,16 @@ export type JobType = (typeof JOB_TYPES)[number];
 export const JOB_TYPE_PREFERENCES = [...JOB_TYPES, 'both'] as const;
 export type JobTypePreference = (typeof JOB_TYPE_PREFERENCES)[number];
 
+export const WORKLOADS = ['full_time', 'part_time', 'mini_job', 'apprenticeship'] as const;
+export type Workload = (typeof WORKLOADS)[number];
+
+/** Kinds of shift, of which any one will do. */
+export const TIMES = ['morning', 'day', 'afternoon', 'evening', 'night', 'weekend', 'rotating'] as const;
+export type Time = (typeof TIMES)[number];
+
+export const STARTS = ['now', 'within_month', 'later'] as const;
+export const EXPERIENCES = ['beginner', 'under_2_years', '2_to_5_years', 'over_5_years'] as const;
+
 export const JOB_STATUSES = ['draft', 'open', 'closed'] as const;
 export type JobStatus = (typeof JOB_STATUSES)[number];
 

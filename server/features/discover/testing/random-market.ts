@@ -100,7 +100,13 @@ export function randomMarket(server) {
         const blockerId = index % 2 ? seekerId : employerUserId;
         await db
           .insert(blocks)
-          .values({ blockerId, seekerId, employerUserId, createdAt: server.now().toISOString() });
+          .values({
+            blockerId,
+            seekerId,
+            employerUserId,
+            name: 'Someone',
+            createdAt: server.now().toISOString(),
+          });
       }
       return {
         profile: await market.seeker.ok('PUT /me/profile', aProfile({ ...position, ...wishes })),
