@@ -2,6 +2,7 @@ import { useIsFetching } from '@tanstack/react-query';
 import { usePathname } from 'expo-router';
 import { useEffect, useRef } from 'react';
 import { useOptionalSession } from '@/lib/core/session';
+import { loadRecogniser } from '@/lib/features/skills/recogniser';
 import { installServiceWorker } from '@/lib/web-app/service-worker';
 import { useNewReleases } from '@/lib/web-app/use-new-releases';
 import { chatChunk } from './chat-chunk';
@@ -9,8 +10,10 @@ import { screensChunk } from './screens-chunk';
 
 const QUIET_MS = 1000;
 
-async function loadTheRest(signedIn: boolean): Promise<void> {
+async function loadTheRest(pathname: string, signedIn: boolean): Promise<void> {
   await screensChunk.preload();
+  // While the user waits for the code. If it fails, the screen that needs it asks again.
+  if (pathname === '/sign-in') await loadRecogniser().catch(() => {});
   if (signedIn) await chatChunk.preload();
   await installServiceWorker({ signedIn });
 }
@@ -27,7 +30,7 @@ export function BackgroundLoads(): null {
     if (busy || doneFor.current === pathname) return;
     const timer = setTimeout(() => {
       doneFor.current = pathname;
-      void loadTheRest(signedIn);
+      void loadTheRest(pathname, signedIn);
     }, QUIET_MS);
     return () => clearTimeout(timer);
   }, [busy, pathname, signedIn]);
