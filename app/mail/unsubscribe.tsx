@@ -1,2 +1,2 @@
 // The address in a mail's List-Unsubscribe header: mail programs post to it, or open it in a browser.
-export { UnsubscribeScreen as default } from '@/components/navigation/screens';
+export { default } from '@/app/unsubscribe';
