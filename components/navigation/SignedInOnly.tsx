@@ -1,5 +1,5 @@
-import { Redirect, usePathname } from 'expo-router';
-import { type ReactElement, useEffect, useState } from 'react';
+import { Redirect } from 'expo-router';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Screen } from '@/components/shared/layout/Screen';
 import { QueryState } from '@/components/shared/states/QueryState';
@@ -7,8 +7,7 @@ import type { Account } from '@/domain/types/account';
 import type { Role } from '@/domain/vocabulary';
 import { useOptionalSession } from '@/lib/core/session';
 import { useAccountQuery } from '@/lib/features/account/account';
-import { useAuth } from '@/stores/auth';
-import { forgetWantedPath, rememberWantedPath } from '@/stores/wanted-screen';
+import { RememberScreen } from './RememberScreen';
 
 interface Props {
   role?: Role;
@@ -26,25 +25,13 @@ function WithAccount({ children }: Props): ReactElement {
   );
 }
 
-/** Remembers the screen for after the sign-in, unless its user has just signed out. */
-function TurnAway({ lastUserId }: { lastUserId: string | undefined }): ReactElement {
-  const [path] = useState(usePathname());
-  useEffect(() => {
-    const signedOut = lastUserId && useAuth.getState().lastSessionEnded === 'here';
-    if (!signedOut) rememberWantedPath(path, lastUserId);
-  }, [path, lastUserId]);
-  return <Redirect href="/" />;
-}
-
 export function SignedInOnly({ role, children }: Props): ReactElement {
   const session = useOptionalSession();
-  const [lastUserId, setLastUserId] = useState(session?.userId);
-  if (session && session.userId !== lastUserId) setLastUserId(session.userId);
-  useEffect(() => {
-    if (session) forgetWantedPath();
-  }, [session]);
-
-  if (!session) return <TurnAway lastUserId={lastUserId} />;
-  if (role && role !== session.role) return <Redirect href="/" />;
-  return <WithAccount key={session.id}>{children}</WithAccount>;
+  const admitted = session && (!role || role === session.role);
+  return (
+    <>
+      <RememberScreen />
+      {admitted ? <WithAccount key={session.id}>{children}</WithAccount> : <Redirect href="/" />}
+    </>
+  );
 }

@@ -124,7 +124,11 @@ export async function restartApp(path, replies) {
   return renderApp(path, { replies: { 'GET /me': fakeServer.replies['GET /me'], ...replies } });
 }
 
-export const wait = (ms) => act(() => jest.advanceTimersByTimeAsync(ms));
+/** In steps, since React renders only at the end of an `act`. */
+export async function wait(ms) {
+  for (let left = ms; left > 0; left -= 50)
+    await act(() => jest.advanceTimersByTimeAsync(Math.min(left, 50)));
+}
 
 /** All keys and values on the device, once the cache has been saved. */
 export async function storedText() {
