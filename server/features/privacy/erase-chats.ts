@@ -4,7 +4,6 @@ import { isPartyToConversation } from '@/server/access/policy';
 import type { Actor } from '@/server/access/sessions';
 import { users } from '@/server/db/schema/accounts';
 import { conversations, messages } from '@/server/db/schema/chat';
-import { notices } from '@/server/db/schema/notifications';
 import { endMatches } from '@/server/features/applications/endings';
 import type { Transaction } from '@/server/transaction';
 
@@ -15,7 +14,6 @@ export async function eraseChats(tx: Transaction, user: Actor): Promise<void> {
   await endMatches(tx, user, 'deletion');
 
   const ownChats = db.select({ id: conversations.id }).from(conversations).where(isOwn);
-  await db.delete(notices).where(and(eq(notices.kind, 'message'), inArray(notices.subjectId, ownChats)));
 
   const remainingParty = db
     .select({ id: users.id })
