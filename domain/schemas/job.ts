@@ -2,7 +2,8 @@ import type { InferType, Schema } from 'yup';
 import { LIMITS } from '@/domain/limits';
 import { keysOf, pluck } from '@/domain/objects';
 import { AREAS, JOB_STATUSES, JOB_TYPES } from '@/domain/vocabulary';
-import { choice, clientId, line, optional, paragraphs, record, set } from './fields';
+import { choice, clientId, flag, line, optional, paragraphs, record, set } from './fields';
+import { times, workloads } from './hours';
 import { latitude, longitude } from './place';
 import { problem } from './problems';
 import { published } from './published';
@@ -52,11 +53,17 @@ export const JOB_FIELDS = {
   }),
   niceSkills: field({ rule: niceSkills, reach: 'card', initial: [] }),
   payText: field({ rule: optional(published(line(LIMITS.payText))), reach: 'card', initial: '' }),
+  workloads: field({ rule: workloads, reach: 'card', initial: [] }),
+  times: field({ rule: times, reach: 'card', initial: [] }),
   hoursText: field({ rule: optional(published(line(LIMITS.hoursText))), reach: 'card', initial: '' }),
   address: field({ rule: optional(published(line(LIMITS.address))), reach: 'employer', initial: null }),
   lat: field({ rule: latitude.optional(), reach: 'employer' }),
   lng: field({ rule: longitude.optional(), reach: 'employer' }),
   status: field({ rule: choice(JOB_STATUSES), reach: 'employer', initial: 'open' }),
+  /** Whether the open job has a page on the web. */
+  isPublic: field({ rule: flag().optional(), reach: 'employer', initial: true }),
+  /** The employer's own number for the job, by which an upload finds it again. */
+  reference: field({ rule: optional(line({ min: 0, max: 100 })), reach: 'employer', initial: null }),
 };
 
 type Declared = typeof JOB_FIELDS;

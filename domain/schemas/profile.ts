@@ -1,8 +1,9 @@
 import type { InferType } from 'yup';
 import { LIMITS } from '@/domain/limits';
 import { keysOf } from '@/domain/objects';
-import { AREAS, JOB_TYPE_PREFERENCES } from '@/domain/vocabulary';
+import { AREAS, EXPERIENCES, JOB_TYPE_PREFERENCES, STARTS } from '@/domain/vocabulary';
 import { choice, flag, integer, line, record, set } from './fields';
+import { times, workloads } from './hours';
 import { latitude, longitude } from './place';
 import { published } from './published';
 import { skillId } from './skill';
@@ -25,6 +26,10 @@ const PROFILE_FIELDS = {
   placeLabel: line(LIMITS.placeLabel),
   radiusKm: integer(LIMITS.radiusKm).optional(),
   paused: flag().optional(),
+  workloads,
+  times,
+  start: choice(STARTS).notRequired(),
+  experience: choice(EXPERIENCES).notRequired(),
 };
 
 export const PROFILE_FIELD_NAMES = keysOf(PROFILE_FIELDS);

@@ -38,6 +38,8 @@ export function CardPreview({ form: { control } }: SectionProps): ReactElement {
     requiredSkills: job.requiredSkills ?? [],
     niceSkills: job.niceSkills ?? [],
     payText: job.payText?.trim() || null,
+    workloads: job.workloads ?? [],
+    times: job.times ?? [],
     hoursText: job.hoursText?.trim() || null,
     placeLabel: address ? (place?.label ?? address) : company.placeLabel,
   };

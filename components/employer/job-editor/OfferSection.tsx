@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { HoursChoices } from '@/components/jobs/HoursChoices';
 import { Fact } from '@/components/shared/content/Fact';
 import { Section } from '@/components/shared/content/Section';
 import { FormTextField } from '@/components/shared/forms/FormTextField';
@@ -24,6 +25,7 @@ export function OfferSection({ form: { control } }: SectionProps): ReactElement 
         />
         {!pay?.trim() && <Fact icon="bulb-outline" color="warning" text={t('payMissing')} />}
       </View>
+      <HoursChoices control={control} labelOf={(name) => t(`field.${name}`)} hint={t('hoursHint')} />
       <FormTextField
         {...shared}
         name="hoursText"

@@ -1,8 +1,10 @@
 import type { ReactElement } from 'react';
-import { useWatch } from 'react-hook-form';
+import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { Section } from '@/components/shared/content/Section';
 import { FormChoice } from '@/components/shared/forms/FormChoice';
+import { SwitchRow } from '@/components/shared/settings/SwitchRow';
 import { JOB_STATUSES } from '@/domain/vocabulary';
 import { jobState } from '@/lib/features/jobs/job-state';
 import type { SectionProps } from './job-form';
@@ -13,6 +15,7 @@ export function StatusSection({
 }: SectionProps & { wasPublished: boolean }): ReactElement {
   const { t } = useTranslation(['jobEditor', 'myJobs']);
   const status = useWatch({ control, name: 'status' });
+  const { field: isPublic } = useController({ control, name: 'isPublic' });
   return (
     <Section title={t('section.status')}>
       <FormChoice
@@ -23,6 +26,15 @@ export function StatusSection({
         options={JOB_STATUSES}
         labelOf={(option) => t(`myJobs:state.${jobState({ status: option, wasPublished })}`)}
       />
+      <View className="-mx-4 -mb-3 border-t border-hairline">
+        <SwitchRow
+          icon="globe-outline"
+          label={t('field.isPublic')}
+          hint={t(isPublic.value ? 'publicMeans' : 'privateMeans')}
+          value={isPublic.value === true}
+          onChange={isPublic.onChange}
+        />
+      </View>
     </Section>
   );
 }

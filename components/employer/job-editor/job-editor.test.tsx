@@ -79,7 +79,7 @@ describe('fields', () => {
     jobs[0].fromTomorrow = true;
     await open(`${NEW}?copyOf=job`);
     await save();
-    expect(jobs[1]).toEqual({ ...LIVE, id: jobs[1].id, clientId: jobs[1].id });
+    expect(jobs[1]).toEqual({ ...LIVE, id: jobs[1].id, clientId: jobs[1].id, reference: null });
   });
 
   test.each([

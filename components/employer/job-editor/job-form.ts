@@ -6,8 +6,10 @@ export interface SectionProps {
   form: UseFormReturn<JobInput>;
 }
 
-/** The fields that have a control, from the top of the form down. The address sets the point. */
-export const FIELD_ORDER = JOB_FIELD_NAMES.filter((name) => name !== 'lat' && name !== 'lng');
+/** The fields that have a control, from the top of the form down. The address sets the point, an upload the reference. */
+export const FIELD_ORDER = JOB_FIELD_NAMES.filter(
+  (name) => name !== 'lat' && name !== 'lng' && name !== 'reference',
+);
 
 export function useJobForm(options: UseFormProps<JobInput>): UseFormReturn<JobInput> {
   return useForm<JobInput>({

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { type UseFormReturn, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { HoursChoices } from '@/components/jobs/HoursChoices';
 import { Section } from '@/components/shared/content/Section';
 import { FormChoice } from '@/components/shared/forms/FormChoice';
 import { FormTextField } from '@/components/shared/forms/FormTextField';
@@ -11,9 +12,10 @@ import type { Place } from '@/domain/geo';
 import { LIMITS } from '@/domain/limits';
 import { RADIUS_STEPS_KM } from '@/domain/radius';
 import type { ProfileInput } from '@/domain/schemas/profile';
-import { AREAS, JOB_TYPE_PREFERENCES } from '@/domain/vocabulary';
+import { AREAS, EXPERIENCES, JOB_TYPE_PREFERENCES, STARTS } from '@/domain/vocabulary';
 import { useProfile } from '@/lib/features/profile/profile';
 import { useFormat } from '@/lib/translations/format';
+import { OptionalFact } from './OptionalFact';
 import { PlaceField } from './PlaceField';
 
 export function ProfileFields({
@@ -53,6 +55,18 @@ export function ProfileFields({
           getValue={() => getValues('skills')}
           max={LIMITS.seekerSkills.max}
         />
+        <OptionalFact
+          control={control}
+          name="experience"
+          options={EXPERIENCES}
+          labelOf={(option) => t(`common:experience.${option}`)}
+        />
+        <OptionalFact
+          control={control}
+          name="start"
+          options={STARTS}
+          labelOf={(option) => t(`common:start.${option}`)}
+        />
       </Section>
       <Section title={t('search')}>
         <FormChoice
@@ -70,6 +84,7 @@ export function ProfileFields({
           options={JOB_TYPE_PREFERENCES}
           labelOf={(jobType) => t(`common:jobType.${jobType}`)}
         />
+        <HoursChoices control={control} labelOf={(name) => t(`field.${name}`)} hint={t('hoursHint')} />
         <PlaceField placeLabel={placeLabel} onChange={setPlace} />
         <FormChoice
           control={control}

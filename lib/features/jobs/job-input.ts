@@ -10,5 +10,5 @@ export function jobInput(job: JobPosting): JobInput {
 }
 
 export function copyOf(job: JobPosting): JobInput {
-  return { ...jobInput(job), status: 'open' };
+  return { ...jobInput(job), status: 'open', reference: null };
 }

@@ -12,6 +12,7 @@ import {
 import type { JobType } from '@/domain/vocabulary';
 import { userReference } from './accounts';
 import { area, instant, jobStatus, jobType, swipeDirection } from './columns';
+import { hoursColumns } from './hours-columns';
 import { companies } from './profiles';
 
 /** A search by area reads one index range for each band of 1/4° of latitude. */
@@ -33,6 +34,7 @@ export const jobs = pgTable(
     id: uuid().primaryKey().defaultRandom(),
     companyId: uuid().references(() => companies.id, { onDelete: 'set null' }),
     clientId: text(),
+    reference: text(),
     title: text().notNull(),
     area: area().notNull(),
     jobType: jobType().$type<JobType>().notNull(),
@@ -46,6 +48,7 @@ export const jobs = pgTable(
     description: text().notNull(),
     payText: text(),
     hoursText: text(),
+    ...hoursColumns,
     address: text(),
     placeLabel: text().notNull(),
     lat: doublePrecision().notNull(),
@@ -54,6 +57,7 @@ export const jobs = pgTable(
       .notNull()
       .generatedAlwaysAs(latitudeBand(sql`lat`)),
     status: jobStatus().notNull(),
+    isPublic: boolean().notNull().default(false),
     /** It is or has been open. Such a job is paused while it is a draft. */
     wasPublished: boolean().notNull().default(true),
     /** Its employer is suspended. */
@@ -69,6 +73,7 @@ export const jobs = pgTable(
     const forScoring = [
       job.requiredCount,
       job.jobType,
+      job.hoursMask,
       job.createdAt,
       job.id,
       job.companyId,

@@ -1,8 +1,10 @@
 import { boolean, doublePrecision, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { OPEN_JOBS } from '@/domain/open-jobs';
 import { DEFAULT_RADIUS_KM } from '@/domain/radius';
+import { EXPERIENCES, STARTS } from '@/domain/vocabulary';
 import { users } from './accounts';
 import { area, bytes, instant, jobType, replySpeed } from './columns';
+import { hoursColumns } from './hours-columns';
 
 /** Gives each skill id a small number, which is what Discover's index carries. */
 export const skillCodes = pgTable('skill_codes', {
@@ -19,6 +21,9 @@ export const seekerProfiles = pgTable('seeker_profiles', {
   skillCodes: integer().array().notNull(),
   areas: area().array().notNull(),
   jobType: jobType().notNull(),
+  ...hoursColumns,
+  start: text({ enum: STARTS }),
+  experience: text({ enum: EXPERIENCES }),
   lat: doublePrecision().notNull(),
   lng: doublePrecision().notNull(),
   placeLabel: text().notNull(),

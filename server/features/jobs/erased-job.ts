@@ -13,16 +13,20 @@ type Impersonal =
   | 'createdAt'
   | 'deletedAt';
 
-/** The title goes with the last application, `companyId` with the company, and `latBand` with `lat`. */
-type ErasedElsewhere = 'title' | 'companyId' | 'latBand';
+/** The title goes with the last application, `companyId` with the company, and the rest is generated. */
+type ErasedElsewhere = 'title' | 'companyId' | 'latBand' | 'hoursMask';
 
 /** What a job is overwritten with when its employer is deleted. A new column must be named here, or excused above. */
 export const ERASED_JOB: Omit<JobRow, Impersonal | ErasedElsewhere> = {
   status: 'closed',
+  isPublic: false,
   clientId: null,
+  reference: null,
   description: '',
   payText: null,
   hoursText: null,
+  workloads: [],
+  times: [],
   address: null,
   placeLabel: '',
   lat: 0,

@@ -1,17 +1,22 @@
 import { isDeepStrictEqual } from 'node:util';
-import { eq } from 'drizzle-orm';
-import type { ProfileChange, ProfileInput } from '@/domain/schemas/profile';
+import { eq, getTableColumns } from 'drizzle-orm';
+import { pick } from '@/domain/objects';
+import { PROFILE_FIELD_NAMES, type ProfileChange, type ProfileInput } from '@/domain/schemas/profile';
 import type { SeekerProfile } from '@/domain/types/account';
 import { applications } from '@/server/db/schema/applications';
 import { seekerProfiles } from '@/server/db/schema/profiles';
-import { columnsExcept, only } from '@/server/db/sql';
+import { only } from '@/server/db/sql';
 import { Refusal } from '@/server/errors';
 import { refreshSkillFit } from '@/server/features/applications/skill-fit';
 import { screenPublished } from '@/server/features/safety/content-filter';
 import { encodeHeldSkills } from '@/server/features/skills/broader-skills';
 import type { Transaction } from '@/server/transaction';
 
-export const profileFields = columnsExcept(seekerProfiles, 'skillCodes');
+export const profileFields = pick(getTableColumns(seekerProfiles), [
+  'userId',
+  ...PROFILE_FIELD_NAMES,
+  'updatedAt',
+]);
 
 export async function saveProfile(
   tx: Transaction,
