@@ -1,4 +1,4 @@
-import type { Area } from '@/domain/vocabulary';
+import type { Area, Time, Workload } from '@/domain/vocabulary';
 
 /**
  * Phrases in plain spelling, separated by commas. A `*` stands for any letters, so "lager*" is also "Lagerarbeit".
@@ -6,7 +6,7 @@ import type { Area } from '@/domain/vocabulary';
 export type Phrases = string;
 
 /** How a language answers the dialogue's other questions. */
-export interface AnswerWords extends Record<`area.${Area}`, Phrases> {
+export interface AnswerWords extends Record<`area.${Area}` | Workload | Time, Phrases> {
   yes: Phrases;
   no: Phrases;
   /** The words of answers like "I don't know". */
@@ -24,8 +24,13 @@ export interface AnswerWords extends Record<`area.${Area}`, Phrases> {
   noName: Phrases;
   flexible: Phrases;
   permanent: Phrases;
-  fullTime: Phrases;
-  partTime: Phrases;
+  /** The hours after these words are a wish: "only". */
+  limiting: Phrases;
+  able: Phrases;
+  /** These tell of the past, or of what is possible too. */
+  notLimiting: Phrases;
+  clock: Phrases;
+  hoursAWeek: Phrases;
   beforePlace: Phrases;
   afterPlace: Phrases;
   kilometres: Phrases;

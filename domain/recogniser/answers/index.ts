@@ -2,10 +2,11 @@ import { AREAS, type Area, type JobTypePreference } from '@/domain/vocabulary';
 import { areasForSkills } from '../areas';
 import type { Language } from '../languages/language';
 import type { MentionFinder } from '../mentions';
-import { findStances } from '../stages/stances';
-import { type Token, tokeniser } from '../stages/tokens';
-import { answerPatterns, type AnswerWords } from './answer-words';
+import { tokeniser } from '../stages/tokens';
+import { answerPatterns } from './answer-words';
+import { choiceReader } from './choices';
 import { readFirstNames } from './first-name';
+import { type Hours, readHours, readWishedHours } from './hours';
 import { readRadiusKm } from './radius';
 import { SpokenWords } from './spoken-words';
 
@@ -16,46 +17,23 @@ export interface AnswerReaders {
   /** The areas after this answer, given those that were ticked. None if it names none. */
   readAreas: (text: string, ticked: Area[]) => Area[];
   readJobType: (text: string) => JobTypePreference | null;
+  /** The hours that a text offers. */
+  readHours: (text: string) => Hours;
+  readWishedHours: (text: string, wasAsked: boolean) => Hours;
   readPlaceQuery: (text: string) => string;
   readRadiusKm: (text: string) => number | null;
-}
-
-interface Choice<Option> {
-  option: Option;
-  words: Token[];
-  isRefused: boolean;
 }
 
 export function answerReaders(languages: Language[], findMentions: MentionFinder): AnswerReaders {
   const answerWords = languages.map(({ answers }) => answers);
   const patterns = answerPatterns(answerWords);
   const tokenise = tokeniser(languages);
-
-  /** Which options an answer names, and which of them it rules out. */
-  function readChoices<Option extends keyof AnswerWords>(
-    tokens: Token[],
-    options: Option[],
-  ): Choice<Option>[] {
-    const named = tokens.flatMap((_, at) => {
-      const rest = tokens
-        .slice(at, at + 3)
-        .map(({ text }) => text)
-        .join(' ');
-      return options.flatMap((option) => {
-        const found = patterns[option].exec(rest);
-        return found?.index === 0
-          ? [{ option, words: tokens.slice(at, at + found[0].split(' ').length) }]
-          : [];
-      });
-    });
-    const stanceOf = findStances(named, tokens);
-    return named.map((choice) => ({ ...choice, isRefused: stanceOf(choice) === 'denied' }));
-  }
+  const readChoices = choiceReader(patterns, tokenise);
 
   function readAreas(text: string, ticked: Area[]): Area[] {
     const tokens = tokenise(text);
     const choices = readChoices(
-      tokens,
+      text,
       AREAS.map((area) => `area.${area}` as const),
     );
     // An area's own name means that area alone, whatever jobs and skills share the word.
@@ -91,23 +69,21 @@ export function answerReaders(languages: Language[], findMentions: MentionFinder
   }
 
   function readJobType(text: string): JobTypePreference | null {
-    const choices = readChoices(tokenise(text.replace(/%/g, ' prozent ')), [
-      'flexible',
-      'permanent',
-      'fullTime',
-      'partTime',
-    ]);
+    const choices = readChoices(text, ['flexible', 'mini_job', 'permanent', 'apprenticeship']);
     const is = (isRefused: boolean, ...options: string[]): boolean =>
       choices.some((choice) => choice.isRefused === isRefused && options.includes(choice.option));
-    const wants = (...options: string[]): boolean => is(false, ...options);
-    const [refusesFlexible, refusesPermanent] = [is(true, 'flexible'), is(true, 'permanent')];
+    const [refusesFlexible, refusesPermanent] = [is(true, 'flexible', 'mini_job'), is(true, 'permanent')];
     if (refusesFlexible !== refusesPermanent) return refusesFlexible ? 'permanent' : 'flexible';
-    if (wants('flexible')) return wants('permanent', 'fullTime', 'partTime') ? 'both' : 'flexible';
+
+    const { workloads } = readHours(text, patterns, readChoices);
+    const wantsPermanent = is(false, 'permanent', 'apprenticeship');
+    const wantsMore = wantsPermanent || workloads.some((workload) => workload !== 'mini_job');
+    if (is(false, 'flexible', 'mini_job')) return wantsMore ? 'both' : 'flexible';
     if (SpokenWords.of(text).has(patterns.anything)) return 'both';
-    if (wants('permanent')) return 'permanent';
+    if (wantsPermanent) return 'permanent';
     // Part-time jobs are of both types.
-    if (wants('partTime') || is(true, 'fullTime')) return 'both';
-    return wants('fullTime') ? 'permanent' : null;
+    if (workloads.includes('part_time')) return 'both';
+    return wantsMore ? 'permanent' : null;
   }
 
   return {
@@ -119,10 +95,14 @@ export function answerReaders(languages: Language[], findMentions: MentionFinder
     readFirstNames: (text) => readFirstNames(text, patterns),
     readAreas,
     readJobType,
+    readHours: (text) => readHours(text, patterns, readChoices),
+    readWishedHours: (text, wasAsked) => readWishedHours(text, wasAsked, patterns, readChoices),
     readPlaceQuery: (text) =>
       SpokenWords.of(text)
         .without(patterns.greeting, patterns.beforePlace)
         .before(patterns.afterPlace)
+        .before(patterns.limiting)
+        .before(patterns.able)
         .words.join(' ')
         .replace(/[.,]$/, ''),
     readRadiusKm: (text) => readRadiusKm(text, patterns, answerWords),
