@@ -3,6 +3,14 @@ import type { Place, Point } from '@/domain/geo';
 import type { JobFields } from '@/domain/schemas/job';
 import type { Area, ReplySpeed } from '@/domain/vocabulary';
 
+/** A site of a company. A job that is posted there carries its name as `branch`, and moves with it. */
+export interface Branch extends Point {
+  id: string;
+  name: string;
+  address: string;
+  placeLabel: string;
+}
+
 export interface JobSummary extends JobFields<'card'> {
   id: string;
   placeLabel: string;

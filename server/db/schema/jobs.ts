@@ -49,6 +49,8 @@ export const jobs = pgTable(
     payText: text(),
     hoursText: text(),
     ...hoursColumns,
+    /** The name of the company's branch where the job is. */
+    branch: text(),
     address: text(),
     placeLabel: text().notNull(),
     lat: doublePrecision().notNull(),
@@ -65,6 +67,9 @@ export const jobs = pgTable(
     takenDown: boolean().notNull().default(false),
     /** When it was posted: a draft is dated anew as it is first published. */
     createdAt: instant().notNull(),
+    changedAt: instant(),
+    /** When its employer was asked whether it is still open. */
+    askedIfOpenAt: instant(),
     deletedAt: instant(),
   },
   (job) => {

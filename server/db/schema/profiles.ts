@@ -1,6 +1,7 @@
-import { boolean, doublePrecision, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { boolean, doublePrecision, integer, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { OPEN_JOBS } from '@/domain/open-jobs';
 import { DEFAULT_RADIUS_KM } from '@/domain/radius';
+import type { Branch } from '@/domain/types/job';
 import { EXPERIENCES, STARTS } from '@/domain/vocabulary';
 import { users } from './accounts';
 import { area, bytes, instant, jobType, replySpeed } from './columns';
@@ -45,6 +46,7 @@ export const companies = pgTable('companies', {
   placeLabel: text().notNull(),
   lat: doublePrecision().notNull(),
   lng: doublePrecision().notNull(),
+  branches: jsonb().$type<Branch[]>().notNull().default([]),
   replySpeed: replySpeed(),
   /** Only the operator changes it. */
   openJobLimit: integer().notNull().default(OPEN_JOBS.perCompany),

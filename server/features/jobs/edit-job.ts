@@ -77,7 +77,13 @@ export async function updateLockedJob(
   if (values.status === 'closed')
     await resolvePending(tx, eq(applications.jobId, jobId), { status: 'closed' });
   tx.emit([employerId], 'data:stale', { topic: 'jobs' });
-  return only(await tx.db.update(jobs).set(values).where(eq(jobs.id, jobId)).returning(postingFields));
+  return only(
+    await tx.db
+      .update(jobs)
+      .set({ ...values, changedAt: tx.now })
+      .where(eq(jobs.id, jobId))
+      .returning(postingFields),
+  );
 }
 
 export async function changeJob(

@@ -27,8 +27,11 @@ export const ERASED_JOB: Omit<JobRow, Impersonal | ErasedElsewhere> = {
   hoursText: null,
   workloads: [],
   times: [],
+  branch: null,
   address: null,
   placeLabel: '',
   lat: 0,
   lng: 0,
+  changedAt: null,
+  askedIfOpenAt: null,
 };
