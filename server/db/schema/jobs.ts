@@ -95,6 +95,9 @@ export const jobs = pgTable(
           .where(isListed),
       ),
       index('jobs_company').on(job.companyId, job.createdAt, job.id),
+      index('jobs_public')
+        .on(job.id)
+        .where(sql`${isListed} and ${job.isPublic}`),
       uniqueIndex('jobs_client')
         .on(job.companyId, job.clientId)
         .where(sql`${job.clientId} is not null`),

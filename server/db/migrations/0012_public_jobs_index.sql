@@ -1,0 +1,1 @@
+CREATE INDEX "jobs_public" ON "jobs" USING btree ("id") WHERE "jobs"."status" = 'open' and not "jobs"."suspended" and "jobs"."is_public";
