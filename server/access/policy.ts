@@ -4,6 +4,7 @@ import { users } from '@/server/db/schema/accounts';
 import { applications } from '@/server/db/schema/applications';
 import { conversations } from '@/server/db/schema/chat';
 import { jobs } from '@/server/db/schema/jobs';
+import { members } from '@/server/db/schema/members';
 import { companies } from '@/server/db/schema/profiles';
 import { blocks } from '@/server/db/schema/safety';
 import { subquery } from '@/server/db/sql';
@@ -19,10 +20,31 @@ export function orForbidden<Row>([row]: Row[]): Row {
   return row;
 }
 
-function companyOf(employerId: UserId): SQL {
-  return subquery(
-    sql`select ${companies.id} from ${companies} where ${companies.ownerUserId} = ${employerId}`,
-  );
+/** The company that an employer owns or is a member of. Both reach all of its jobs and applicants. */
+export function companyOf(employerId: UserId): SQL {
+  return subquery(sql`select own.id from ${companies} own where own.owner_user_id = ${employerId}
+    union all select joined.company_id from ${members} joined where joined.user_id = ${employerId} limit 1`);
+}
+
+export function worksForCompany(employerId: UserId): SQL {
+  return eq(companies.id, companyOf(employerId));
+}
+
+/** Only the owner edits a company, manages its members and hands it over. */
+export function ownsCompany(employerId: UserId): SQL {
+  return eq(companies.ownerUserId, employerId);
+}
+
+/** The ids of a company's owner and members. */
+export function teamOf(companyId: UserId): SQL<string[]> {
+  return subquery(sql`array(select own.owner_user_id from ${companies} own where own.id = ${companyId}
+    union all select joined.user_id from ${members} joined where joined.company_id = ${companyId})`);
+}
+
+/** In a block, the owner stands for the whole company. Anyone without a company stands for themselves. */
+export function blockPartyOf(userId: UserId): SQL<string> {
+  return subquery(sql`coalesce(
+    (select firm.owner_user_id from ${companies} firm where firm.id = ${companyOf(userId)}), ${userId})`);
 }
 
 export function ownsJob(employerId: UserId): SQL {
@@ -66,15 +88,22 @@ export function isPartyToApplication({ id, role }: { id: UserId; role: Role }): 
 
 export function isListedApplicantOf(employerId: UserId): SQL {
   return sql`(${applications.status} <> 'withdrawn' and ${applications.seekerId} <> all (array(
-    select ${blocks.seekerId} from ${blocks} where ${blocks.blockerId} = ${employerId})))`;
+    select ${blocks.seekerId} from ${blocks} where ${blocks.blockerId} = ${blockPartyOf(employerId)})))`;
 }
 
 /** An application shows its seeker's profile to the employer while it is pending or its chat is active. */
 export const applicationShowsProfile = sql<boolean>`(${applications.status} = 'pending' or coalesce(
   (select ${conversations.active} from ${conversations} where ${conversations.applicationId} = ${applications.id}), false))`;
 
+/** A chat has two parties. Colleagues, the owner among them, reach it only once it is handed to them. */
 export function isPartyToConversation({ id, role }: { id: UserId; role: Role }): SQL {
   return eq(role === 'seeker' ? conversations.seekerId : conversations.employerUserId, id);
+}
+
+/** The chats that end with a seeker or with a whole company. */
+export function isOnSideOfConversation(user: { id: UserId; role: Role }): SQL {
+  if (user.role === 'seeker') return isPartyToConversation(user);
+  return sql`${conversations.employerUserId} = any(${teamOf(companyOf(user.id))} || ${user.id}::uuid)`;
 }
 
 /** Whom a user may report or block: the other side of a chat, ended or not, or of an application that they can see. */
