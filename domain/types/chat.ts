@@ -4,6 +4,9 @@ import type { List } from './list';
 /** Messages never change, so a proposal is open exactly while no later message carries an interview step. */
 export type InterviewStep = InterviewProposal | (InterviewChoice & { place: string }) | OtherTimesRequest;
 
+/** What the server notes in a chat, in the name of whoever did it. */
+export type ChatEvent = 'hired' | 'handed_over';
+
 export interface Message {
   id: string;
   conversationId: string;
@@ -12,6 +15,7 @@ export interface Message {
   clientId: string;
   body: string;
   interview: InterviewStep | null;
+  event: ChatEvent | null;
   /** The sender has deleted their account. */
   erased: boolean;
   sentAt: string;

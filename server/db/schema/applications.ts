@@ -50,6 +50,12 @@ export const applications = pgTable(
       .on(application.seekerId)
       .where(sql`${application.hasNews}`),
     index('applications_company').on(application.companyId, application.createdAt),
+    index('applications_company_status').on(
+      application.companyId,
+      application.status,
+      application.createdAt,
+      application.id,
+    ),
     index('applications_unseen')
       .on(application.companyId)
       .where(sql`${application.status} = 'pending' and ${application.seenAt} is null`),

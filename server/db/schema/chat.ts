@@ -1,6 +1,6 @@
 import { sql } from 'drizzle-orm';
 import { boolean, index, integer, jsonb, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
-import type { InterviewStep } from '@/domain/types/chat';
+import type { ChatEvent, InterviewStep } from '@/domain/types/chat';
 import { userReference } from './accounts';
 import { applications } from './applications';
 import { instant } from './columns';
@@ -17,10 +17,18 @@ export const conversations = pgTable(
       .notNull()
       .references(() => jobs.id),
     seekerId: userReference(),
+    /** The owner or member who has the chat. */
     employerUserId: userReference(),
     active: boolean().notNull().default(true),
     /** The match ended while an agreed interview lay ahead. */
     interviewCancelled: boolean().notNull().default(false),
+    /** The agreed time, until it is cancelled or the employer has said how it went. */
+    interviewAt: instant(),
+    /** When the reminder of it is due, then the question how it went. */
+    interviewPromptAt: instant(),
+    hired: boolean().notNull().default(false),
+    /** Members who wrote here and have deleted their account. Devices erase their copies by it. */
+    erasedSenderIds: uuid().array().notNull().default([]),
     lastSeq: integer().notNull().default(0),
     /** The time of the match until there is a message. */
     lastMessageAt: instant().notNull(),
@@ -34,6 +42,9 @@ export const conversations = pgTable(
   (chat) => [
     index('conversations_seeker').on(chat.seekerId, chat.lastMessageAt, chat.id),
     index('conversations_employer').on(chat.employerUserId, chat.lastMessageAt, chat.id),
+    index('conversations_prompt')
+      .on(chat.interviewPromptAt)
+      .where(sql`${chat.interviewPromptAt} is not null`),
     index('conversations_seeker_unread')
       .on(chat.seekerId)
       .where(sql`${chat.seekerUnread} > 0`),
@@ -55,6 +66,7 @@ export const messages = pgTable(
     clientId: text().notNull(),
     body: text().notNull(),
     interview: jsonb().$type<InterviewStep>(),
+    event: text().$type<ChatEvent>(),
     erased: boolean().notNull().default(false),
     sentAt: instant().notNull(),
     readAt: instant(),

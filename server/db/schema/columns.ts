@@ -6,7 +6,6 @@ import {
   JOB_STATUSES,
   JOB_TYPE_PREFERENCES,
   LOCALES,
-  NOTICE_KINDS,
   PLATFORMS,
   REPLY_SPEEDS,
   REPORT_REASONS,
@@ -32,5 +31,4 @@ export const applicationStatus = pgEnum('application_status', APPLICATION_STATUS
 export const declineReason = pgEnum('decline_reason', DECLINE_REASONS);
 export const replySpeed = pgEnum('reply_speed', REPLY_SPEEDS);
 export const reportReason = pgEnum('report_reason', REPORT_REASONS);
-export const noticeKind = pgEnum('notice_kind', NOTICE_KINDS);
 export const platform = pgEnum('platform', PLATFORMS);

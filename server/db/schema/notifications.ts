@@ -1,6 +1,7 @@
 import { index, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import type { NoticeKind } from '@/domain/vocabulary';
 import { sessions, userReference } from './accounts';
-import { instant, noticeKind, platform } from './columns';
+import { instant, platform } from './columns';
 
 export const pushTokens = pgTable(
   'push_tokens',
@@ -21,7 +22,7 @@ export const notices = pgTable(
   'notices',
   {
     userId: userReference(),
-    kind: noticeKind().notNull(),
+    kind: text().$type<NoticeKind>().notNull(),
     /** The conversation for a message or an interview, the job for a reminder, else the application. */
     subjectId: uuid().notNull(),
     createdAt: instant().notNull(),

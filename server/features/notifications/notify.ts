@@ -30,7 +30,7 @@ const noteWanted = prepared((db) =>
     .with(
       db.$with('wanted', {}).as(sql`
         select due.*, ${users.notifyByEmail} as by_email
-        from json_to_recordset(${given('notices')}) as due(index int, "userId" uuid, "subjectId" uuid, kind notice_kind)
+        from json_to_recordset(${given('notices')}) as due(index int, "userId" uuid, "subjectId" uuid, kind text)
         cross join lateral (
           select * from ${users} where ${users.id} = due."userId" and ${wantsNotice(sql`due.kind`)} limit 1) ${users}`),
       db.$with('noted', {}).as(sql`
