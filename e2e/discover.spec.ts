@@ -145,7 +145,7 @@ test('on a laptop: arrow keys, undo, a double click, and "I can do this" beside 
   await deckButton(page, 'Apply').dblclick({ delay: 40 });
   await expectTopCard(page, 'Loader');
   await expect.poll(() => appliedTitles(seeker)).toEqual(['Packer']);
-  await page.clock.fastForward(400);
+  await page.clock.fastForward(600);
   await page.keyboard.press('ArrowRight');
   await expectTopCard(page, 'Stock clerk');
   await expect(topCard(page)).toContainText('65%');
@@ -187,7 +187,7 @@ test('the deck refills past its first 50 cards', async ({ server, open }) => {
 
   for (const title of titles) {
     await expectTopCard(page, title);
-    await page.clock.fastForward(400);
+    await page.clock.fastForward(600);
     await page.keyboard.press('ArrowLeft');
   }
   await expect(emptyState(page)).toBeVisible();
@@ -249,4 +249,25 @@ test("a double click applies to just the company's other job, and a blocked comp
   await expect(emptyState(page)).toBeVisible();
   await page.goto(`/seeker/job/${jobs[0].id}`);
   await expect(page.getByRole('heading', { name: 'This job is no longer available' })).toBeVisible();
+});
+
+test('two taps on Apply 350 ms apart apply once, on the deck and in Job Detail', async ({ server, open }) => {
+  const { seeker } = await newDeck(server, ['Packer', 'Loader', 'Sorter']);
+  const page = await open(DISCOVER, { as: seeker });
+  const tapTwice = (button) =>
+    button.evaluate(async (element) => {
+      const { x, y, width, height } = element.getBoundingClientRect();
+      for (const pauseMs of [350, 1000]) {
+        const target = document.elementFromPoint(x + width / 2, y + height / 2);
+        target.dispatchEvent(new MouseEvent('click', { bubbles: true }));
+        await new Promise((resolve) => setTimeout(resolve, pauseMs));
+      }
+    });
+
+  await tapTwice(deckButton(page, 'Apply'));
+  await expectTopCard(page, 'Loader');
+  await topCard(page).click();
+  await tapTwice(deckButton(page.getByRole('main', { name: 'Job Detail' }), 'Apply'));
+  await expectTopCard(page, 'Sorter');
+  await expect.poll(() => appliedTitles(seeker)).toEqual(['Packer', 'Loader']);
 });

@@ -43,10 +43,14 @@ test('a notification shows once for all tabs, opens its screen, and goes at sign
   await expect.poll(() => shown(page)).toEqual([]);
 });
 
-test("without permission, a toast tells in the app's language", async ({ server, open }) => {
+test("without permission, a toast tells in the app's language and opens the chat", async ({
+  server,
+  open,
+}) => {
   const { seeker, employer, conversationId } = await newMatch(server);
-  const page = await open('/seeker/settings', { as: seeker, locale: 'de-DE' });
+  const page = await open('/seeker/settings', { as: seeker, locale: 'de-DE', hasTouch: true });
   await registered(server);
   await say(employer, conversationId, 'Hallo');
-  await expect(page.getByText('Neue Nachricht: Warehouse worker').first()).toBeVisible();
+  await page.getByRole('link', { name: 'Neue Nachricht: Warehouse worker' }).tap();
+  await expect(page).toHaveURL(`/chat/${conversationId}`);
 });

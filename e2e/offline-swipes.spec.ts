@@ -81,3 +81,29 @@ test("two tabs do not disturb each other's queue", async ({ server, open }) => {
   await Promise.all([expectTopCard(first, 'Sorter'), expectTopCard(second, 'Sorter')]);
   expect(await swipeCount(server)).toBe(2);
 });
+
+test('applications made offline to jobs that close stay as not sent, until they are discarded', async ({
+  server,
+  open,
+}) => {
+  const { seeker, employer, jobs } = await newDeck(server, ['Packer', 'Loader', 'Sorter']);
+  const cable = createCable();
+  const page = await open(DISCOVER, { as: seeker, prepare: cable.prepare });
+  await expectStored(page, 'Sorter');
+
+  await cable.cut();
+  for (const { title } of jobs) {
+    await expectTopCard(page, title);
+    await dragCard(page, 'right');
+  }
+  await expect(topCard(page)).toBeHidden();
+  await page.getByRole('tab', { name: 'Applications' }).click();
+  for (const { id } of jobs.slice(1)) await employer.ok(`PATCH /jobs/${id}`, { status: 'closed' });
+  cable.restore();
+  await expect(page.getByRole('link', { name: /no longer open/ })).toContainText(['Loader', 'Sorter']);
+  await inspect(page, 'applications-refused');
+
+  await page.reload();
+  await page.getByRole('button', { name: 'Discard: Loader' }).click();
+  await expect(page.getByRole('article')).toHaveText([/Not sent.*Sorter/, /Pending.*Packer/]);
+});

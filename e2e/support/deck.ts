@@ -30,6 +30,8 @@ export async function pullCard(page, distance) {
 }
 
 export async function dragCard(page, direction) {
+  // The app takes no application for a card that has only just appeared.
+  await page.waitForTimeout(500);
   await pullCard(page, direction === 'right' ? 140 : -140);
   await page.mouse.up();
 }
