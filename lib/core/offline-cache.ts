@@ -19,6 +19,7 @@ import { PAGE_SIZE } from '@/domain/limits';
 import type { MessagePage } from '@/domain/types/chat';
 import { hasCode } from '@/lib/api/api-error';
 import { accountKey } from '@/stores/account-storage';
+import { withAddedFields } from './added-fields';
 import type { Pages } from './pages';
 
 // Android cannot read a stored value above 2 MB, and a character takes up to three bytes.
@@ -65,7 +66,9 @@ function serialize({ clientState, ...envelope }: PersistedClient): string {
 /** Version 1.0 stored the queries without the persister's envelope. */
 function deserialize(json: string): PersistedClient {
   const stored: PersistedClient | DehydratedState = JSON.parse(json);
-  return 'queries' in stored ? { timestamp: Date.now(), buster: '', clientState: stored } : stored;
+  return 'queries' in stored
+    ? { timestamp: Date.now(), buster: '', clientState: JSON.parse(json, withAddedFields) }
+    : stored;
 }
 
 interface OfflineCache {

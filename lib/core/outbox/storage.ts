@@ -1,4 +1,5 @@
 import type { AsyncStorageStatic } from '@react-native-async-storage/async-storage';
+import { withAddedFields } from '@/lib/core/added-fields';
 import type { OutboxEntry } from './items';
 
 export type KeyValueStorage = Pick<AsyncStorageStatic, 'getAllKeys' | 'multiGet' | 'setItem' | 'removeItem'>;
@@ -12,7 +13,7 @@ export interface OutboxStorage {
 /** A damaged entry must not hold up all the others. */
 function readable(json: string | null): OutboxEntry[] {
   try {
-    return json ? [JSON.parse(json)] : [];
+    return json ? [JSON.parse(json, withAddedFields)] : [];
   } catch {
     return [];
   }
