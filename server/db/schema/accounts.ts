@@ -27,6 +27,9 @@ export const users = pgTable(
     notifyMessages: boolean().notNull().default(true),
     notifyByEmail: boolean().notNull().default(true),
     lastDigestAt: instant(),
+    /** When a seeker asked to be told about new jobs. Null while that is off. */
+    jobAlertsSince: instant(),
+    lastJobAlertAt: instant(),
     createdAt: instant().notNull(),
     suspendedAt: instant(),
     deletedAt: instant(),

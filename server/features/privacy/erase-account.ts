@@ -29,6 +29,8 @@ async function eraseIdentity(tx: Transaction, { id, email }: LiveUser): Promise<
       notifyMessages: false,
       notifyByEmail: false,
       lastDigestAt: null,
+      jobAlertsSince: null,
+      lastJobAlertAt: null,
       suspendedAt: null,
       createdAt: now,
       deletedAt: now,

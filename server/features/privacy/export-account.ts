@@ -144,7 +144,12 @@ export async function exportAccount(db: Db, user: Actor): Promise<Readable> {
   const { profile, company, ...account } = await readAccount(db, user.id);
   const state = only(
     await db
-      .select({ lastNotificationMailAt: users.lastDigestAt, suspendedAt: users.suspendedAt })
+      .select({
+        lastNotificationMailAt: users.lastDigestAt,
+        jobAlertsSince: users.jobAlertsSince,
+        lastJobAlertAt: users.lastJobAlertAt,
+        suspendedAt: users.suspendedAt,
+      })
       .from(users)
       .where(eq(users.id, user.id)),
   );
