@@ -115,6 +115,7 @@ export const everyReply = {
   'GET /blocks': pageOf({ id: 'block', name: 'Robin', createdAt: NOW }),
   'GET /jobs/suggested': { items: [card('Loader')] },
   'GET /jobs/:id/detail': detail,
+  'GET /jobs/:id/public': detail,
   'GET /applications': pageOf(application),
   'GET /jobs': pageOf(JOB),
   'GET /jobs/:id': JOB,

@@ -4,6 +4,7 @@ import { ERROR_STATUS, type ErrorBody, type ErrorCode, type ErrorDetails } from 
 export type FailureCode = ErrorCode | 'offline' | 'timeout';
 
 const CODE_PATTERN = /^[a-z][a-z\d_]*$/;
+const RETRIED_STATUSES = [401, 408, 429];
 
 export class ApiError extends Error {
   readonly code: FailureCode;
@@ -19,6 +20,11 @@ export class ApiError extends Error {
       code === 'offline' || code === 'timeout' ? undefined : (ERROR_STATUS[code] ?? details?.status ?? 400);
     this.fields = details?.fields;
     this.retryAfterSeconds = details?.retryAfterSeconds;
+  }
+
+  /** Trying again would change nothing. */
+  get isFinal(): boolean {
+    return this.status !== undefined && this.status < 500 && !RETRIED_STATUSES.includes(this.status);
   }
 }
 

@@ -1,7 +1,9 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
 import { useFocusEffect } from 'expo-router';
 import { type ReactElement, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useOpenWantedJob } from '@/components/seeker/apply/use-open-wanted-job';
 import { Button } from '@/components/shared/controls/Button';
 import { IconButton } from '@/components/shared/controls/IconButton';
 import { Screen } from '@/components/shared/layout/Screen';
@@ -53,7 +55,7 @@ function UndoLastCard(): ReactElement | null {
 }
 
 function Suggestions(): ReactElement {
-  const deck = useDeck();
+  const deck = useDeck(useIsFocused());
   const [openedAt] = useState(Date.now);
   const fromCache = deck.dataUpdatedAt < openedAt;
   const { cards, hold } = useSteadyCards(deck.data?.cards, fromCache);
@@ -74,6 +76,7 @@ export function DiscoverScreen(): ReactElement {
   const { t } = useTranslation(['discover', 'common']);
   const { km } = useFormat();
   const { paused, radiusKm, placeLabel } = useProfile();
+  useOpenWantedJob();
   return (
     <Screen
       title={t('common:tab.discover')}

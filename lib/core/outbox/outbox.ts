@@ -38,16 +38,11 @@ interface OutboxParts {
   firstRetryMs?: number;
 }
 
-const RETRIED_STATUSES = [401, 408, 429];
 const FAILURES_UNTIL_STUCK = 4;
 const MAX_DOUBLINGS = 5;
 
-function isFinal({ status }: ApiError): boolean {
-  return status !== undefined && status < 500 && !RETRIED_STATUSES.includes(status);
-}
-
 function asRefusal(error: unknown): { refusal: ApiError } {
-  if (error instanceof ApiError && isFinal(error)) return { refusal: error };
+  if (error instanceof ApiError && error.isFinal) return { refusal: error };
   throw error;
 }
 

@@ -16,6 +16,8 @@ export interface Deck {
 }
 
 const REFILL_BELOW = 15;
+// No event tells of a new job, since it would have to go to every seeker around it.
+const LOOK_AGAIN_MS = { empty: 10_000, withCards: 60_000 };
 
 function afterItem(cards: JobCard[], item: OutboxItem): JobCard[] {
   if (item.kind === 'message') return cards;
@@ -35,11 +37,13 @@ const deckOptions = queryOptions({
   structuralSharing: false,
 });
 
-/** The cards as they stand once everything in the outbox has arrived. */
-export function useDeck(): UseQueryResult<Deck> {
+/** The cards as they stand once everything in the outbox has arrived. While it is `watched`, new jobs join by themselves. */
+export function useDeck(watched = false): UseQueryResult<Deck> {
   const entries = useOutbox((outbox) => outbox.entries);
   return useQuery({
     ...deckOptions,
+    refetchInterval: ({ state }) =>
+      watched && !state.error && LOOK_AGAIN_MS[state.data?.cards.length ? 'withCards' : 'empty'],
     select: useCallback(
       (deck: Deck) => ({ ...deck, cards: entries.filter(isWaiting).reduce(afterItem, deck.cards) }),
       [entries],

@@ -15,6 +15,7 @@ import { restoreLanguage } from '@/lib/features/account/language';
 import { wipeAccount } from '@/stores/account-storage';
 import { type Credentials, type SessionEnd, useAuth } from '@/stores/auth';
 import { restorePendingSignIn } from '@/stores/pending-sign-in';
+import { restoreWantedJob } from '@/stores/wanted-job';
 import { useWantedScreen } from '@/stores/wanted-screen';
 import { credentialsOf, loadCredentials } from './credentials';
 import { openSession } from './open-session';
@@ -108,7 +109,12 @@ export function createSessionManager(): SessionManager {
     });
 
   function start(): () => void {
-    void Promise.all([restoreLanguage(), restorePendingSignIn(), useWantedScreen.persist.rehydrate()])
+    void Promise.all([
+      restoreLanguage(),
+      restorePendingSignIn(),
+      restoreWantedJob(),
+      useWantedScreen.persist.rehydrate(),
+    ])
       .then(resumeStoredSession)
       .finally(() => {
         state.setState({ restored: true });
