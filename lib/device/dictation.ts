@@ -1,8 +1,9 @@
 import {
   type ExpoSpeechRecognitionErrorCode,
+  type ExpoSpeechRecognitionOptions,
   ExpoSpeechRecognitionModule as speech,
 } from 'expo-speech-recognition';
-import { AppState } from 'react-native';
+import { AppState, Platform } from 'react-native';
 import type { Locale } from '@/domain/vocabulary';
 import { askForSpeech, type SpeechPermission, speechPermission } from './speech-permission';
 
@@ -24,8 +25,8 @@ export async function dictationAccess(): Promise<SpeechPermission | 'unsupported
   return speech.isRecognitionAvailable() ? speechPermission() : 'unsupported';
 }
 
-/** Android fails if it is told to stay on the device while the language is not installed there. */
-async function worksOnDevice(lang: string): Promise<boolean> {
+/** iOS calls every language installed, so there only a try can tell. */
+async function mayWorkOnDevice(lang: string): Promise<boolean> {
   if (!speech.supportsOnDeviceRecognition()) return false;
   return speech.getSupportedLocales({}).then(
     ({ installedLocales }) => installedLocales.includes(lang),
@@ -41,14 +42,12 @@ interface Listening {
   signal: AbortSignal;
 }
 
-/** Listens until the speaker pauses or leaves the app. */
-export async function dictate({ locale, onTranscript, signal }: Listening): Promise<DictationOutcome> {
-  if (!(await askForSpeech())) return 'denied';
-  const lang = LANGUAGE_TAGS[locale];
-  const requiresOnDeviceRecognition = await worksOnDevice(lang);
-  if (signal.aborted) return 'done';
-
+function recognise(
+  options: ExpoSpeechRecognitionOptions,
+  { onTranscript, signal }: Omit<Listening, 'locale'>,
+): Promise<DictationOutcome> {
   return new Promise((resolve) => {
+    if (signal.aborted) return resolve('done');
     let outcome: DictationOutcome = 'done';
     const abort = (): void => speech.abort();
     const subscriptions = [
@@ -59,16 +58,57 @@ export async function dictate({ locale, onTranscript, signal }: Listening): Prom
       }),
       speech.addListener('error', ({ error }) => {
         outcome = OUTCOMES[error] ?? 'failed';
+        // iOS sends no end after a recogniser that it could not set up.
+        if (outcome === 'denied') end();
       }),
-      speech.addListener('end', () => {
-        subscriptions.forEach((subscription) => subscription.remove());
-        signal.removeEventListener('abort', abort);
-        resolve(outcome);
-      }),
+      speech.addListener('end', end),
     ];
+    function end(): void {
+      subscriptions.forEach((subscription) => subscription.remove());
+      signal.removeEventListener('abort', abort);
+      resolve(outcome);
+    }
     signal.addEventListener('abort', abort);
-    speech.start({ lang, interimResults: true, requiresOnDeviceRecognition });
+    speech.start({ ...options, interimResults: true });
   });
+}
+
+/** The library leaves iOS's audio session active, which keeps other apps' music silent. */
+function releaseAudioSession(): void {
+  if (Platform.OS !== 'ios') return;
+  try {
+    speech.setAudioSessionActiveIOS(false, { notifyOthersOnDeactivation: true });
+  } catch {
+    // iOS reports a session that was still busy, and ends it all the same.
+  }
+}
+
+/** Listens until the speaker pauses or leaves the app. The sound stays on the device if it can be recognised there. */
+export async function dictate({ locale, onTranscript, signal }: Listening): Promise<DictationOutcome> {
+  if (!(await askForSpeech())) return 'denied';
+  const lang = LANGUAGE_TAGS[locale];
+  let heardWords = false;
+  const listen = (requiresOnDeviceRecognition: boolean): Promise<DictationOutcome> =>
+    recognise(
+      { lang, requiresOnDeviceRecognition },
+      {
+        signal,
+        onTranscript: (transcript) => {
+          heardWords = true;
+          onTranscript(transcript);
+        },
+      },
+    );
+
+  try {
+    if (await mayWorkOnDevice(lang)) {
+      const outcome = await listen(true);
+      if (heardWords || (outcome !== 'unsupported' && outcome !== 'failed')) return outcome;
+    }
+    return await listen(false);
+  } finally {
+    releaseAudioSession();
+  }
 }
 
 /** Ends the listening, and still delivers the last words. */
