@@ -112,7 +112,10 @@ test("Android verifies the site's links to screens and job pages", () => {
   const [activity] = config._internal.modResults.android.manifest.manifest.application[0].activity;
   const verified = activity['intent-filter'].find(({ $ }) => $?.['android:autoVerify'] === 'true');
   expect(
-    verified.data.map(({ $ }) => `${$['android:scheme']}://${$['android:host']}${$['android:pathPrefix']}`),
+    verified.data.map(
+      ({ $ }) =>
+        `${$['android:scheme']}://${$['android:host']}${$['android:pathPrefix'] ?? $['android:pathPattern'].replace(/\.{36}$/, '')}`,
+    ),
   ).toEqual(
     ['chat', 'seeker', 'employer', 'account', 'j'].map((folder) => `https://kannwas.example/${folder}/`),
   );

@@ -35,6 +35,12 @@ const sentry = {
   url: process.env.SENTRY_URL,
 };
 
+const linkPaths = [
+  ...appLinks.screenPrefixes.map((pathPrefix) => ({ pathPrefix })),
+  // Just an id, since the poster below it belongs in the browser.
+  { pathPattern: appLinks.jobPagePrefix + '.'.repeat(36) },
+];
+
 /** expo-calendar ends the app at launch if one of these four is missing. Only iOS 16 and older ever shows the first. */
 function calendarPurposes(events: string, reminders: string): Record<string, string> {
   return {
@@ -104,7 +110,7 @@ const config: ExpoConfig = {
             action: 'VIEW',
             autoVerify: true,
             category: ['BROWSABLE', 'DEFAULT'],
-            data: appLinks.pathPrefixes.map((pathPrefix) => ({ scheme: 'https', host: domain, pathPrefix })),
+            data: linkPaths.map((path) => ({ scheme: 'https', host: domain, ...path })),
           },
         ]
       : undefined,

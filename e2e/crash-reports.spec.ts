@@ -1,8 +1,10 @@
 import { once } from 'node:events';
+import { readFileSync } from 'node:fs';
 import { createServer } from 'node:http';
+import { SourceMap } from 'node:module';
 import { text } from 'node:stream/consumers';
 import { newMatch, say } from '@/server/testing/people';
-import { SENTRY_DSN } from './support/build';
+import { BUILD_FOLDER, SENTRY_DSN } from './support/build';
 import { inspect } from './support/inspect';
 import { expect, test } from './support/test';
 
@@ -18,6 +20,18 @@ function breakRenderingOf(words) {
         throw new RangeError(`Cannot show "${value}"`);
       set.call(this, value);
     },
+  });
+}
+
+/** The source files of a report's frames, found as Sentry finds them: through each script's debug id. */
+function sourcesOf(report) {
+  const { exception, debug_meta } = JSON.parse(report.split('\n').at(-1));
+  return exception.values[0].stacktrace.frames.flatMap(({ filename, lineno, colno }) => {
+    const image = debug_meta.images.find(({ code_file }) => code_file === filename);
+    if (!image) return [];
+    const map = JSON.parse(readFileSync(`${BUILD_FOLDER}/source-maps/${filename.split('/js/')[1]}.map`));
+    expect(map.debugId).toBe(image.debug_id);
+    return new SourceMap(map).findEntry(lineno - 1, colno - 1).originalSource;
   });
 }
 
@@ -38,6 +52,7 @@ test('a crash in Chat is reported without personal data, and has a way back', as
   await inspect(page, 'crash');
 
   await expect.poll(() => reports.join()).toMatch(/"type":"RangeError".*"frames"/);
+  expect(sourcesOf(reports[0])).toContainEqual(expect.stringContaining('react-dom'));
   const personal = [WORDS, 'Mira', 'Auenlager', employer.email, employer.id, employer.token, conversationId];
   expect(personal.filter((trace) => reports.join().includes(trace))).toEqual([]);
 

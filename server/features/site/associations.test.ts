@@ -10,10 +10,13 @@ const server = testServer({
   ANDROID_CERT_SHA256: Array(32).fill('AB').join(':'),
 });
 
-test('iOS opens job pages and the links of mails in the app, but unsubscribing and legal pages in the browser', async () => {
+test('iOS opens job pages and the links of mails in the app, but posters, unsubscribing and legal pages in the browser', async () => {
   const { applinks } = await server.nobody.ok('GET /.well-known/apple-app-site-association');
   const [{ appIDs, components }] = applinks.details;
-  const opensApp = (path) => components.some((part) => path.startsWith(part['/'].replace(/\*$/, '')));
+  const opensApp = (path) =>
+    components.some((part) =>
+      new RegExp(`^${part['/'].replaceAll('?', '.').replace('*', '.*')}$`).test(path),
+    );
   expect(appIDs).toEqual([APPLE_APP_ID]);
 
   const { seeker, employer, job, conversationId } = await newMatch(server);
@@ -25,9 +28,11 @@ test('iOS opens job pages and the links of mails in the app, but unsubscribing a
     expect.arrayContaining([`/chat/${conversationId}`, `/employer/job/${other.id}/applicants`]),
   );
 
-  const inBrowser = [...links, `/j/${job.id}`, '/legal/privacy'].filter((path) => !opensApp(path));
+  const inBrowser = [...links, `/j/${job.id}`, `/j/${job.id}/poster`, '/legal/privacy'].filter(
+    (path) => !opensApp(path),
+  );
   expect(new Set(inBrowser.map((path) => path.split('?')[0]))).toEqual(
-    new Set(['/unsubscribe', '/legal/privacy']),
+    new Set(['/unsubscribe', `/j/${job.id}/poster`, '/legal/privacy']),
   );
 });
 

@@ -4,9 +4,15 @@ import { Refusal } from '@/server/errors';
 
 // By these two files, a phone lets the app use this site's passkeys and open its links.
 
+// A job's poster lies below its page, and stays in the browser.
+const UUID_LENGTH = 36;
+
 export function appleAssociation({ appleAppId }: Config): object {
   if (!appleAppId) throw new Refusal('not_found');
-  const components = appLinks.pathPrefixes.map((prefix) => ({ '/': `${prefix}*` }));
+  const components = [
+    ...appLinks.screenPrefixes.map((prefix) => `${prefix}*`),
+    appLinks.jobPagePrefix + '?'.repeat(UUID_LENGTH),
+  ].map((path) => ({ '/': path }));
   return {
     webcredentials: { apps: [appleAppId] },
     applinks: { details: [{ appIDs: [appleAppId], components }] },

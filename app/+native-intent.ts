@@ -1,0 +1,1 @@
+export { screenOfLink as redirectSystemPath } from '@/lib/device/links';
