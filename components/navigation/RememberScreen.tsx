@@ -1,3 +1,4 @@
+import { findFocusedRoute, useNavigationState } from '@react-navigation/native';
 import { usePathname } from 'expo-router';
 import { useEffect, useRef } from 'react';
 import { useOptionalSession } from '@/lib/core/session';
@@ -7,10 +8,17 @@ import { forgetWantedPath, rememberWantedPath } from '@/stores/wanted-screen';
 // While a guard shows no navigator, the router may name only the start of the path.
 const GUARDED_SCREEN = /^\/(seeker|employer|chat|account)\/./;
 
+/** When a link starts the app on Android, the pathname stays "/" until the link's own screen has rendered. */
+function useRequestedPath(): string {
+  const linked = useNavigationState((state) => findFocusedRoute(state)?.path);
+  const pathname = usePathname();
+  return pathname === '/' && linked ? linked.replace(/^\/?/, '/') : pathname;
+}
+
 /** Beside a guard: remembers the screen that it turns a user away from, unless they have just signed out. */
 export function RememberScreen(): null {
   const userId = useOptionalSession()?.userId;
-  const path = usePathname();
+  const path = useRequestedPath();
   const last = useRef({ path, userId });
 
   useEffect(() => {

@@ -54,6 +54,7 @@ jest.mock('expo-speech-recognition', () => ({
     requestPermissionsAsync: jest.fn(async () => ({ granted: true })),
     start: jest.fn(),
     abort: jest.fn(),
+    setAudioSessionActiveIOS: jest.fn(),
   }),
 }));
 jest.mock('expo-constants', () => {
