@@ -16,11 +16,17 @@ import { InterviewCard } from './InterviewCard';
 interface AgreedCardProps {
   stage: Stage;
   entry: ChatEntry;
+  counterpartName: string;
   /** The server adds the place. */
   agreed: { time: string; place?: string };
 }
 
-export function AgreedCard({ stage, entry, agreed: { time, place } }: AgreedCardProps): ReactElement {
+export function AgreedCard({
+  stage,
+  entry,
+  counterpartName,
+  agreed: { time, place },
+}: AgreedCardProps): ReactElement {
   const { t } = useTranslation('interview');
   const format = useFormat();
   const save = useSaveToCalendar();
@@ -55,7 +61,7 @@ export function AgreedCard({ stage, entry, agreed: { time, place } }: AgreedCard
           icon="calendar-outline"
           label={t('save')}
           busy={save.isPending}
-          onPress={() => save.mutate(id)}
+          onPress={() => save.mutate({ id, time, place, counterpartName })}
         />
       )}
       <ErrorNotice error={save.error} />

@@ -43,7 +43,7 @@ export const MessageRow = memo(function MessageRow({
   const content = (): ReactElement => {
     if (interview?.step === 'proposal') return <ProposalCard {...inChat} proposal={interview} />;
     if (interview?.step === 'choice' && delivery !== 'refused')
-      return <AgreedCard stage={stage} entry={entry} agreed={interview} />;
+      return <AgreedCard stage={stage} counterpartName={counterpartName} entry={entry} agreed={interview} />;
     return <Bubble entry={entry} />;
   };
 

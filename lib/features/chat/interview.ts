@@ -1,7 +1,10 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { addMinutes } from 'date-fns/addMinutes';
+import { INTERVIEW_MINUTES } from '@/domain/limits';
 import type { MessageInput } from '@/domain/schemas/chat';
 import { api } from '@/lib/api/client';
 import { useSession } from '@/lib/core/session';
+import { offerCalendarEvent } from '@/lib/device/calendar';
 import { saveFile } from '@/lib/device/save-file';
 import { i18n } from '@/lib/translations/i18n';
 import { sendMessage } from './sending';
@@ -21,10 +24,25 @@ export function useSendInterviewStep(conversationId: string): UseMutationResult<
   });
 }
 
-/** Takes the id of the message in which the time was agreed. */
-export function useSaveToCalendar(): UseMutationResult<void, Error, string> {
+interface AgreedInterview {
+  /** The message in which the time was agreed. */
+  id: string;
+  time: string;
+  place?: string;
+  counterpartName: string;
+}
+
+/** Through the system's dialog, or as a file where there is none. */
+export function useSaveToCalendar(): UseMutationResult<void, Error, AgreedInterview> {
   return useMutation({
-    mutationFn: async (id) => {
+    mutationFn: async ({ id, time, place = '', counterpartName }) => {
+      const offered = await offerCalendarEvent({
+        title: i18n.t('calendarTitle', { ns: 'interview', name: counterpartName }),
+        startDate: new Date(time),
+        endDate: addMinutes(time, INTERVIEW_MINUTES),
+        location: place,
+      });
+      if (offered) return;
       const content = await api('GET /messages/:id/calendar', { id });
       await saveFile({ name: 'interview.ics', type: 'text/calendar', content });
     },

@@ -27,6 +27,7 @@ export const interview = defineTexts({
     cancelled: 'Gespräch abgesagt',
     ownZone: 'In deiner Zeitzone',
     save: 'Im Kalender speichern',
+    calendarTitle: 'Vorstellungsgespräch: {{name}}',
   },
   en: {
     step: {
@@ -54,5 +55,6 @@ export const interview = defineTexts({
     cancelled: 'Interview cancelled',
     ownZone: 'In your time zone',
     save: 'Save to calendar',
+    calendarTitle: 'Interview: {{name}}',
   },
 });

@@ -2,6 +2,7 @@ import { addMinutes } from 'date-fns/addMinutes';
 import { eq, sql } from 'drizzle-orm';
 import { ICalCalendar, ICalEventStatus } from 'ical-generator';
 import { stageOfChat } from '@/domain/application-stage';
+import { INTERVIEW_MINUTES } from '@/domain/limits';
 import { chatPath } from '@/domain/screen-paths';
 import { orForbidden } from '@/server/access/policy';
 import type { Actor } from '@/server/access/sessions';
@@ -13,7 +14,6 @@ import { readConversation } from './conversations';
 import { agreedTime } from './interview';
 
 const TITLE = { de: 'Vorstellungsgespräch', en: 'Interview' };
-const INTERVIEW_MINUTES = 60;
 
 /** The iCalendar file of an agreed interview. It is in UTC, which every calendar shows in its own zone. */
 export async function interviewCalendar(

@@ -1,9 +1,14 @@
 import { pushTokenSchema, unsubscribeSchema } from '@/domain/schemas/account';
 import { type Route, route } from '@/server/http/route';
 import { transact } from '@/server/transaction';
+import { listUnseenEvents } from './unseen-events';
 import { unsubscribe } from './unsubscribe';
 
 export const notificationRoutes: Route[] = [
+  route('GET /me/unseen', { for: 'signed-in' }, async ({ ctx, user }) => ({
+    items: await listUnseenEvents(ctx.db, user),
+  })),
+
   route('PUT /push-tokens', { for: 'signed-in', body: pushTokenSchema }, ({ ctx, user, body }) =>
     ctx.push.register({
       ...body,
