@@ -1,9 +1,13 @@
 const { join, sep } = require('node:path');
+const { getSentryExpoConfig } = require('@sentry/react-native/metro');
 const { getConfig } = require('expo/config');
 const { getDefaultConfig } = require('expo/metro-config');
 const { withNativeWind } = require('nativewind/metro');
 
-const config = getDefaultConfig(__dirname);
+// Sentry's config gives each script the id by which a crash report finds its source map.
+const config = process.env.SENTRY_DSN
+  ? getSentryExpoConfig(__dirname, { injectReleaseForWeb: false, enableSourceContextInDevelopment: false })
+  : getDefaultConfig(__dirname);
 
 // The web build inlines the app's settings, and Metro's cache would keep those of an earlier build.
 config.cacheVersion = JSON.stringify(getConfig(__dirname, { skipPlugins: true }).exp.extra);

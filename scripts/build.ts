@@ -6,14 +6,16 @@ import { build } from 'esbuild';
 import { spawnExpo } from './expo-cli';
 import { precompress } from './web/precompress';
 import { buildServiceWorker } from './web/service-worker';
+import { setSourceMapsAside } from './web/source-maps';
 import { versionScripts } from './web/version-scripts';
 
 async function exportApp(platforms: string[], directory: string): Promise<void> {
   const targets = platforms.flatMap((platform) => ['--platform', platform]);
   // Hermes' compiler has no build for Linux on Arm.
   const bytecode = process.platform === 'linux' && process.arch === 'arm64' ? ['--no-bytecode'] : [];
+  const sourceMaps = process.env.SENTRY_DSN ? ['--source-maps', 'external'] : [];
   const [exitCode] = await once(
-    spawnExpo(['export', ...targets, ...bytecode, '--output-dir', directory]),
+    spawnExpo(['export', ...targets, ...bytecode, ...sourceMaps, '--output-dir', directory]),
     'exit',
   );
   if (exitCode !== 0) throw new Error(`The export for ${platforms.join(' and ')} failed.`);
@@ -39,6 +41,7 @@ const TARGETS: Record<string, (directory: string) => Promise<void>> = {
   web: async (directory) => {
     await exportApp(['web'], directory);
     await versionScripts(directory);
+    await setSourceMapsAside(directory);
     await buildServiceWorker(directory);
     await precompress(directory);
   },

@@ -1,8 +1,9 @@
 import { type ChildProcess, spawn, type SpawnOptions } from 'node:child_process';
 import { createRequire } from 'node:module';
 
-// With these, Expo's CLI needs neither the internet nor a display.
+// With these, Expo's CLI needs neither the internet nor a display, and leaves the phone release's .env unread.
 const SELF_CONTAINED = {
+  EXPO_NO_DOTENV: '1',
   EXPO_OFFLINE: '1',
   EXPO_NO_TELEMETRY: '1',
   EXPO_NO_DEPENDENCY_VALIDATION: '1',

@@ -18,25 +18,22 @@ export interface HeaderProps {
 
 function BackButton({ back }: Required<Pick<HeaderProps, 'back'>>): ReactElement {
   const { t } = useTranslation();
-  // Android's own button would leave the screen.
+  const leave = useCallback(() => (typeof back === 'function' ? back() : goBack(back)), [back]);
+  // Android's own button would skip a step of the screen, or close an app that a link has opened.
   useFocusEffect(
     useCallback(() => {
-      if (Platform.OS !== 'android' || typeof back !== 'function') return;
+      if (Platform.OS !== 'android') return;
       const listener = BackHandler.addEventListener('hardwareBackPress', () => {
-        back();
+        leave();
         return true;
       });
       return () => listener.remove();
-    }, [back]),
+    }, [leave]),
   );
 
   return (
     <View className="-mx-2.5">
-      <IconButton
-        icon="arrow-back"
-        label={t('back')}
-        onPress={typeof back === 'function' ? back : () => goBack(back)}
-      />
+      <IconButton icon="arrow-back" label={t('back')} onPress={leave} />
     </View>
   );
 }
