@@ -3,6 +3,7 @@ import type {
   PublicKeyCredentialRequestOptionsJSON,
 } from '@simplewebauthn/server';
 import type { Skill } from './catalogue/skills';
+import type { UnseenEvent } from './events';
 import type { Place, Point } from './geo';
 import type { PushTokenInput, SettingsChange, UnsubscribeLink } from './schemas/account';
 import type { ApplicantsQuery, DeclineInput, DeclineManyInput, SeenApplicants } from './schemas/application';
@@ -70,6 +71,7 @@ export interface Endpoints {
   'DELETE /me': { reply: void };
   'GET /me/export': { reply: ArrayBuffer };
   'GET /me/badges': { reply: Badges };
+  'GET /me/unseen': { reply: List<UnseenEvent> };
   'GET /me/opportunities': { reply: Opportunities };
   'GET /me/wider-searches': { reply: WiderSearches };
   'PUT /me/profile': { body: ProfileInput; reply: SeekerProfile };

@@ -12,6 +12,11 @@ export interface PushPayload {
   conversationId: string | null;
 }
 
+export interface UnseenEvent extends PushPayload {
+  /** When the newest of the messages or applications that it stands for came. */
+  at: string;
+}
+
 export interface ClientRequests {
   'message:send': { payload: MessageInput; reply: { message: Message } };
   'message:read': { payload: ReadMark; reply: { upTo: number } };

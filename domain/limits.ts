@@ -32,6 +32,9 @@ export const LOGO_LIMITS = { bytes: 5 * 1024 * 1024, pixels: 25_000_000 } as con
 /** A logo is stored at most this many pixels wide and high. */
 export const LOGO_SIDE = 384;
 
+/** How long an interview stands in a calendar. */
+export const INTERVIEW_MINUTES = 60;
+
 export const SIGN_IN_CODE = { digits: 6, validMinutes: 10, resendSeconds: 60 } as const;
 
 export const RETENTION_DAYS = { session: 180, skip: 30, deletedAddress: 30, reportEvidence: 30 } as const;

@@ -35,6 +35,7 @@ const FOR_ROLES = {
   'DELETE /me': ROLES,
   'GET /me/export': ROLES,
   'GET /me/badges': ROLES,
+  'GET /me/unseen': ROLES,
   'GET /me/passkeys': ROLES,
   'POST /me/passkeys/options': ROLES,
   'POST /me/passkeys': ROLES,
