@@ -1,0 +1,1 @@
+export { readAd } from './read-ad';
