@@ -1,7 +1,8 @@
 import { once } from 'node:events';
-import { readFileSync } from 'node:fs';
+import { readdirSync, readFileSync } from 'node:fs';
 import { createServer } from 'node:http';
 import { SourceMap } from 'node:module';
+import { basename } from 'node:path';
 import { text } from 'node:stream/consumers';
 import { newMatch, say } from '@/server/testing/people';
 import { BUILD_FOLDER, SENTRY_DSN } from './support/build';
@@ -26,10 +27,11 @@ function breakRenderingOf(words) {
 /** The source files of a report's frames, found as Sentry finds them: through each script's debug id. */
 function sourcesOf(report) {
   const { exception, debug_meta } = JSON.parse(report.split('\n').at(-1));
+  const [folder] = readdirSync(`${BUILD_FOLDER}/source-maps`);
   return exception.values[0].stacktrace.frames.flatMap(({ filename, lineno, colno }) => {
     const image = debug_meta.images.find(({ code_file }) => code_file === filename);
     if (!image) return [];
-    const map = JSON.parse(readFileSync(`${BUILD_FOLDER}/source-maps/${filename.split('/js/')[1]}.map`));
+    const map = JSON.parse(readFileSync(`${BUILD_FOLDER}/source-maps/${folder}/${basename(filename)}.map`));
     expect(map.debugId).toBe(image.debug_id);
     return new SourceMap(map).findEntry(lineno - 1, colno - 1).originalSource;
   });

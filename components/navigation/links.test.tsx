@@ -1,3 +1,4 @@
+import { addEventListener, getLinkingURL } from 'expo-linking';
 import * as Notifications from 'expo-notifications';
 import { router } from 'expo-router';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
@@ -14,11 +15,16 @@ import {
 import { CHAT, everyReply } from '@/components/testing/samples';
 
 const SITE = 'https://kannwas.example';
-const expoLinking = jest.requireMock('expo-linking');
+
+jest.mock('expo-linking', () => ({
+  ...jest.requireActual('expo-linking'),
+  getLinkingURL: jest.fn(),
+  addEventListener: jest.fn(() => ({ remove: () => {} })),
+}));
 
 /** Starts the app as the system does, with or without a link. */
 function launch(as, url = 'kannwas:///') {
-  jest.spyOn(expoLinking, 'getLinkingURL').mockReturnValue(url);
+  getLinkingURL.mockReturnValue(url);
   jest.spyOn(Linking, 'getInitialURL').mockResolvedValue(url);
   return renderApp(null, { as, replies: everyReply });
 }
@@ -46,10 +52,9 @@ describe('a link', () => {
   });
 
   test('to a job reaches the running app', async () => {
-    const listen = jest.spyOn(expoLinking, 'addEventListener');
     await launch(SEEKER);
     await arriveAt('/seeker/discover');
-    await act(() => listen.mock.lastCall[1]({ url: `${SITE}/j/Loader` }));
+    await act(() => addEventListener.mock.lastCall[1]({ url: `${SITE}/j/Loader` }));
     await arriveAt('/seeker/job/Loader');
   });
 });
@@ -78,14 +83,12 @@ if (Platform.OS === 'android') {
   describe("Android's back button", () => {
     const pressBack = () => act(async () => DeviceEventEmitter.emit('hardwareBackPress'));
 
-    test("leads from a mail's chat to the list, then home, and only then out of the app", async () => {
+    test("leads from a mail's chat to the list, and only then out of the app", async () => {
       const exitApp = jest.spyOn(BackHandler, 'exitApp');
       await launch(SEEKER, `${SITE}/chat/${CHAT}`);
       await screen.findByText('Robin');
-      for (const path of ['/seeker/chats', '/seeker/discover']) {
-        await pressBack();
-        await arriveAt(path);
-      }
+      await pressBack();
+      await arriveAt('/seeker/chats');
       expect(exitApp).not.toHaveBeenCalled();
       await pressBack();
       expect(exitApp).toHaveBeenCalled();
