@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { LegalLinks } from '@/components/legal/LegalLinks';
 import { SessionEndedNotice } from '@/components/navigation/SessionEndedNotice';
@@ -19,6 +19,10 @@ import { passkeysSupported } from '@/lib/device/passkeys';
 import { useSignInWithPasskey } from '@/lib/features/session/sign-in';
 import { DriftingCircles } from './DriftingCircles';
 import { RoleCards } from './RoleCards';
+import { SampleCard } from './SampleCard';
+
+// Below this height, the sample card would push the role cards out of view.
+const TALL = 760;
 
 const STEPS = [
   { name: 'say', icon: 'mic' },
@@ -30,8 +34,8 @@ function Pitch({ wide }: { wide: boolean }): ReactElement {
   const { t } = useTranslation('signIn');
   const align = wide ? '' : 'text-center';
   return (
-    <View className={wide ? 'flex-1 gap-8' : 'items-center gap-6'}>
-      <Wordmark height={wide ? 64 : 48} />
+    <View className={wide ? 'flex-1 gap-8' : 'items-center gap-3'}>
+      <Wordmark height={wide ? 64 : 40} />
       <View className="max-w-full gap-2">
         <Text variant="display" heading={1} className={align}>
           {t('claim')}
@@ -84,6 +88,7 @@ export function WelcomeScreen(): ReactElement {
   const { t } = useTranslation('signIn');
   const { top, bottom } = useSafeAreaInsets();
   const wide = useIsWide();
+  const sampleLeads = useWindowDimensions().height >= TALL || wide;
   return (
     <Screen bare width="full" title={t('welcome')}>
       <DriftingCircles />
@@ -92,13 +97,15 @@ export function WelcomeScreen(): ReactElement {
           <LanguageChoice />
         </View>
         <View
-          className={`w-full grow self-center px-5 py-4 ${wide ? 'max-w-5xl flex-row items-center gap-20' : 'max-w-md justify-center gap-10'}`}
+          className={`w-full grow self-center px-5 pb-4 ${wide ? 'max-w-5xl flex-row items-center gap-20' : 'max-w-md justify-center gap-6'}`}
         >
           <Pitch wide={wide} />
-          <View className={`gap-8 ${wide ? 'flex-1' : ''}`}>
+          <View className={`gap-6 ${wide ? 'flex-1' : ''}`}>
+            {sampleLeads && <SampleCard />}
             <SessionEndedNotice />
             <RoleCards onChoose={(role) => router.navigate({ pathname: '/sign-in', params: { role } })} />
             <ReturningUser />
+            {!sampleLeads && <SampleCard />}
           </View>
         </View>
         <LegalLinks pages={['privacy', 'terms', 'imprint']} />

@@ -12,7 +12,8 @@ import { useUnsubscribe } from '@/lib/features/legal/public-pages';
 /** It takes a tap, because mail filters open every link. */
 export function UnsubscribeScreen(): ReactElement {
   const { t } = useTranslation(['legal', 'navigation']);
-  const { token = '' } = useLocalSearchParams<{ token?: string }>();
+  const params = useLocalSearchParams<{ token?: string; only?: string }>();
+  const only = params.only === 'jobs' ? params.only : undefined;
   const { mutate, isPending, isSuccess, error } = useUnsubscribe();
   const badLink = hasCode(error, 'forbidden') || hasCode(error, 'invalid_input');
 
@@ -29,9 +30,13 @@ export function UnsubscribeScreen(): ReactElement {
         ) : (
           <EmptyState
             icon="mail-outline"
-            title={t('unsubscribe.question')}
-            text={t('unsubscribe.effect')}
-            action={{ label: t('unsubscribe.title'), busy: isPending, onPress: () => mutate(token) }}
+            title={t(only ? 'unsubscribe.jobsQuestion' : 'unsubscribe.question')}
+            text={t(only ? 'unsubscribe.jobsEffect' : 'unsubscribe.effect')}
+            action={{
+              label: t('unsubscribe.title'),
+              busy: isPending,
+              onPress: () => mutate({ token: params.token ?? '', only }),
+            }}
           >
             {badLink ? (
               <Notice kind="error" text={t('unsubscribe.badLink')} />

@@ -7,7 +7,7 @@ import { showFailure } from '@/lib/device/toast';
 import { useAccount, useChangeSettings } from '@/lib/features/account/account';
 import { useNotificationPermission } from '@/lib/features/notifications/permission';
 
-type Toggle = 'notifyApplications' | 'notifyMessages' | 'notifyByEmail';
+type Toggle = 'notifyApplications' | 'notifyMessages' | 'notifyByEmail' | 'notifyNewJobs';
 
 export function NotificationsCard(): ReactElement {
   const { t } = useTranslation('settings');
@@ -16,7 +16,7 @@ export function NotificationsCard(): ReactElement {
   const { status, request } = useNotificationPermission();
 
   const bind = (toggle: Toggle): { value: boolean; onChange: (on: boolean) => void } => ({
-    value: account[toggle],
+    value: Boolean(account[toggle]),
     onChange: (on) => change.mutate({ [toggle]: on }, { onError: showFailure }),
   });
 
@@ -34,6 +34,14 @@ export function NotificationsCard(): ReactElement {
         hint={t('notifyByEmailHint')}
         {...bind('notifyByEmail')}
       />
+      {account.role === 'seeker' && (
+        <SwitchRow
+          icon="briefcase-outline"
+          label={t('notifyNewJobs')}
+          hint={t('notifyNewJobsHint')}
+          {...bind('notifyNewJobs')}
+        />
+      )}
       {(status === 'undetermined' || status === 'denied') && (
         <SettingsRow
           icon="notifications-outline"

@@ -8,11 +8,15 @@ export const settingsSchema = record({
   notifyApplications: flag(),
   notifyMessages: flag(),
   notifyByEmail: flag(),
+  notifyNewJobs: flag(),
 }).partial();
 export type SettingsChange = InferType<typeof settingsSchema>;
 
 export const pushTokenSchema = record({ token: line(LIMITS.pushToken), platform: choice(PLATFORMS) });
 export type PushTokenInput = InferType<typeof pushTokenSchema>;
 
-export const unsubscribeSchema = record({ token: line({ min: 1, max: 500 }) });
+export const unsubscribeSchema = record({
+  token: line({ min: 1, max: 500 }),
+  only: choice(['jobs']).optional(),
+});
 export type UnsubscribeLink = InferType<typeof unsubscribeSchema>;

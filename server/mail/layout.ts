@@ -5,6 +5,8 @@ import type { Mail } from './mailer';
 
 interface Link {
   label: string;
+  /** A second, lighter line. */
+  detail?: string;
   url: string;
 }
 
@@ -28,16 +30,18 @@ const STYLE = {
   paragraph: 'margin:0 0 16px;white-space:pre-line',
   code: 'margin:0 0 16px;font-size:36px;font-weight:700;letter-spacing:6px',
   link: 'display:block;margin:0 0 16px;padding:12px 16px;border-radius:12px;background:rgb(219,234,254);color:rgb(29,78,216);font-weight:600;text-decoration:none',
+  detail: 'color:rgb(55,65,81);font-size:14px;font-weight:400',
   footer: 'color:rgb(75,85,99);font-size:13px',
 };
 
 function blockText(block: MailBlock): string {
   if (typeof block === 'string') return block;
-  return 'code' in block ? block.code : `${block.label}\n${block.url}`;
+  return 'code' in block ? block.code : [block.label, block.detail, block.url].filter(Boolean).join('\n');
 }
 
-function linkHtml({ label, url }: Link, style: string): string {
-  return `<a href="${escape(url)}" style="${style}">${escape(label)}</a>`;
+function linkHtml({ label, detail, url }: Link, style: string): string {
+  const secondLine = detail ? `<br><span style="${STYLE.detail}">${escape(detail)}</span>` : '';
+  return `<a href="${escape(url)}" style="${style}">${escape(label)}${secondLine}</a>`;
 }
 
 function blockHtml(block: MailBlock): string {

@@ -1,4 +1,5 @@
 import { useMutation, type UseMutationResult, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import type { UnsubscribeLink } from '@/domain/schemas/account';
 import type { Operator } from '@/domain/types/account';
 import { api } from '@/lib/api/client';
 
@@ -9,6 +10,6 @@ export function useOperator(): UseQueryResult<Operator> {
   return useQuery({ queryKey: ['operator'], queryFn: () => api('GET /operator') });
 }
 
-export function useUnsubscribe(): UseMutationResult<void, Error, string> {
-  return useMutation({ mutationFn: (token) => api('POST /mail/unsubscribe', { query: { token } }) });
+export function useUnsubscribe(): UseMutationResult<void, Error, UnsubscribeLink> {
+  return useMutation({ mutationFn: (query) => api('POST /mail/unsubscribe', { query }) });
 }

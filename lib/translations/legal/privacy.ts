@@ -41,7 +41,7 @@ export const privacy: LegalDocument = {
     {
       heading: 'Wer sonst Daten bekommt',
       paragraphs: [
-        'Unser Rechenzentrum und unser E-Mail-Anbieter arbeiten in unserem Auftrag. Unsere E-Mails enthalten nie den Text einer Nachricht.',
+        'Unser Rechenzentrum und unser E-Mail-Anbieter arbeiten in unserem Auftrag. Unsere E-Mails enthalten nie den Text einer Nachricht. E-Mails zu neuen Jobs bekommst du nur, wenn du sie einschaltest (Art. 6 Abs. 1 a DSGVO). Du kannst sie jederzeit abbestellen.',
         'Spracheingabe: Wenn du das Mikrofon antippst und erlaubst, erkennt dein Gerät oder Browser die Sprache. Wo es geht, passiert das auf dem Gerät. Sonst kann der Ton an Apple, Google oder den Hersteller des Browsers gehen. Wir bekommen ihn nie.',
         'Karte: Auf dem Handy kommt die Karte eines Jobs von Apple oder Google. Sie erfahren dabei deine IP-Adresse und den Kartenausschnitt. Im Browser zeichnen wir die Karte selbst. Orte suchen wir auf unserem eigenen Server.',
         'Absturzberichte: Stürzt die App ab, kann sie Sentry (Functional Software, Inc.) die Stelle im Programm, die Version und den Gerätetyp melden, ohne Namen, E-Mail-Adresse oder Nachrichten. Beim Senden sieht Sentry deine IP-Adresse.',
@@ -103,7 +103,7 @@ export const privacy: LegalDocument = {
     {
       heading: 'Who else receives data',
       paragraphs: [
-        'Our hosting and e-mail providers work on our behalf. Our e-mails never hold the text of a message.',
+        'Our hosting and e-mail providers work on our behalf. Our e-mails never hold the text of a message. You get e-mails about new jobs only if you turn them on (Art. 6(1)(a) GDPR), and you can turn them off at any time.',
         'Voice input: when you tap the microphone and allow it, your device or browser recognises your speech. Where it can, it does so on the device. Otherwise the audio may go to Apple, Google or the browser’s maker. We never receive it.',
         'Map: on a phone, a job’s map comes from Apple or Google, who learn your IP address and the part of the map shown. In a browser we draw the map ourselves. Places are looked up on our own server.',
         'Crash reports: when the app crashes, it may tell Sentry (Functional Software, Inc.) the place in the program, the version and the kind of device, without names, e-mail addresses or messages. Sentry sees your IP address as the report is sent.',

@@ -11,6 +11,9 @@ export const settings = defineTexts({
     notifyByEmail: 'Auch per E-Mail',
     notifyByEmailHint:
       'Wenn du etwas nach ein paar Minuten noch nicht gesehen hast. Nur so erreichen wir dich, wenn die App zu ist.',
+    notifyNewJobs: 'Sag mir Bescheid bei neuen Jobs',
+    notifyNewJobsHint: 'Höchstens eine E-Mail am Tag',
+    newJobsOn: 'Wir schreiben dir, wenn neue Jobs zu dir passen. Höchstens einmal am Tag.',
     allowNotifications: 'Auf diesem Gerät erlauben',
     notificationsDenied: 'Dein Gerät blockiert Mitteilungen. Du kannst das in seinen Einstellungen ändern.',
     account: 'Konto',
@@ -62,6 +65,9 @@ export const settings = defineTexts({
     notifyByEmail: 'By e-mail too',
     notifyByEmailHint:
       'When you have not seen something after a few minutes. This is how we reach you while the app is closed.',
+    notifyNewJobs: 'Tell me about new jobs',
+    notifyNewJobsHint: 'One e-mail a day at most',
+    newJobsOn: 'We will e-mail you when new jobs fit you, once a day at most.',
     allowNotifications: 'Allow on this device',
     notificationsDenied: 'Your device blocks notifications. You can change that in its settings.',
     account: 'Account',

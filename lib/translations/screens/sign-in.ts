@@ -10,6 +10,15 @@ export const signIn = defineTexts({
       swipe: 'Wische nach rechts, wenn dir ein Job gefällt.',
       hidden: 'Niemand sieht dich, bevor du dich bewirbst.',
     },
+    sample: {
+      description: 'Beispiel einer Job-Karte: Sie zeigt Lohn, Entfernung und was du davon schon kannst.',
+      company: 'Beispiel',
+      title: 'Mitarbeit im Lager',
+      pay: '16,50 € pro Stunde',
+      distance: '3 km',
+      firstSkill: 'Stapler fahren',
+      secondSkill: 'Verpacken',
+    },
     role: { seeker: 'Ich suche Arbeit', employer: 'Ich stelle ein' },
     roleHint: {
       seeker: 'Kostenlos, und in wenigen Minuten startklar',
@@ -56,6 +65,15 @@ export const signIn = defineTexts({
       say: 'Say what you can do, in your own words.',
       swipe: 'Swipe right when you like a job.',
       hidden: 'Nobody sees you until you apply.',
+    },
+    sample: {
+      description: 'Example of a job card: it shows the pay, the distance and what you can already do.',
+      company: 'Example',
+      title: 'Warehouse team member',
+      pay: '€16.50 an hour',
+      distance: '3 km',
+      firstSkill: 'Forklift driving',
+      secondSkill: 'Packing',
     },
     role: { seeker: "I'm looking for work", employer: "I'm hiring" },
     roleHint: {

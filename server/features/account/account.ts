@@ -1,4 +1,4 @@
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import type { SettingsChange } from '@/domain/schemas/account';
 import type { Account } from '@/domain/types/account';
 import type { Db } from '@/server/db/client';
@@ -23,6 +23,7 @@ export async function readAccount(db: Db, userId: string): Promise<Account> {
         notifyApplications: users.notifyApplications,
         notifyMessages: users.notifyMessages,
         notifyByEmail: users.notifyByEmail,
+        notifyNewJobs: sql<boolean>`${users.jobAlertsSince} is not null`,
         createdAt: users.createdAt,
         profile: profileFields,
         company: companyFields,
@@ -37,16 +38,21 @@ export async function readAccount(db: Db, userId: string): Promise<Account> {
 }
 
 export async function changeSettings(
-  { db, emit }: Transaction,
+  { db, now, emit }: Transaction,
   userId: string,
   change: SettingsChange,
-): Promise<Account> {
+): Promise<void> {
   if (Object.keys(change).length > 0) {
+    const { notifyNewJobs, ...columns } = change;
+    const jobAlertsSince = notifyNewJobs ? sql`coalesce(${users.jobAlertsSince}, ${now})` : null;
     await db
       .update(users)
-      .set({ ...change, ...(change.locale && { localeChosen: true }) })
+      .set({
+        ...columns,
+        ...(notifyNewJobs !== undefined && { jobAlertsSince }),
+        ...(change.locale && { localeChosen: true }),
+      })
       .where(eq(users.id, userId));
     emit([userId], 'data:stale', { topic: 'account' });
   }
-  return readAccount(db, userId);
 }

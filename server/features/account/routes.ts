@@ -8,7 +8,10 @@ export const accountRoutes: Route[] = [
   route('GET /me', { for: 'signed-in' }, ({ ctx, user }) => readAccount(ctx.db, user.id)),
 
   route('PATCH /me', { for: 'signed-in', body: settingsSchema }, ({ ctx, user, body }) =>
-    transact(ctx, (tx) => changeSettings(tx, user.id, body)),
+    transact(ctx, async (tx) => {
+      await changeSettings(tx, user.id, body);
+      return readAccount(tx.db, user.id);
+    }),
   ),
 
   route('GET /me/badges', { for: 'signed-in' }, ({ ctx, user }) => countBadges(ctx.db, user)),
