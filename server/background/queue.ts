@@ -12,6 +12,9 @@ export interface QueuedTasks {
   mail_report_receipt: { reportId: string };
   mail_report_outcome: { reportId: string };
   mail_measure: { actionId: string };
+  mail_job_alerts: { after: string };
+  retry_job_alert: { userId: string };
+  mail_still_open: { userId: string; jobIds: string[] };
   mail_new_passkey: { userId: string };
   log_erasure: { erasedUserId: string; erasedAt: string };
 }
