@@ -21,6 +21,6 @@ export const notificationRoutes: Route[] = [
   route('DELETE /push-tokens', { for: 'signed-in' }, ({ ctx, user }) => ctx.push.unregister(user.sessionId)),
 
   route('POST /mail/unsubscribe', { for: 'public', query: unsubscribeSchema }, ({ ctx, query }) =>
-    transact(ctx, (tx) => unsubscribe(tx, query.token)),
+    transact(ctx, (tx) => unsubscribe(tx, query)),
   ),
 ];
