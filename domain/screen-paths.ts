@@ -1,6 +1,7 @@
 import type { PushPayload } from './events';
 
 export const UNSUBSCRIBE_PATH = '/unsubscribe';
+export const MY_JOBS_PATH = '/employer/jobs';
 export const PASSKEYS_PATH = '/account/passkeys';
 
 export function chatPath(conversationId: string): string {

@@ -1,4 +1,6 @@
 import type { Context } from '@/server/context';
+import { mailJobAlerts, retryJobAlert } from '@/server/features/alerts/job-alerts';
+import { askIfStillOpen, mailStillOpen } from '@/server/features/alerts/still-open';
 import { rateReplySpeed, rateWaitingCompanies } from '@/server/features/companies/reply-speed';
 import { mailMeasure } from '@/server/features/moderation/measure-mail';
 import { mailNewPasskey } from '@/server/features/passkeys/passkey-mail';
@@ -20,12 +22,17 @@ export const QUEUED_TASKS: {
   mail_report_receipt: mailReportReceipt,
   mail_report_outcome: mailReportOutcome,
   mail_measure: mailMeasure,
+  mail_job_alerts: mailJobAlerts,
+  retry_job_alert: retryJobAlert,
+  mail_still_open: mailStillOpen,
   mail_new_passkey: mailNewPasskey,
   log_erasure: logErasure,
 };
 
 /** Times are UTC. Of several processes, one runs each turn. */
 export const SCHEDULED_TASKS: Record<string, { cron: string; task: (ctx: Context) => Promise<void> }> = {
+  start_job_alerts: { cron: '0 6 * * *', task: mailJobAlerts },
+  ask_if_still_open: { cron: '0 8 * * *', task: askIfStillOpen },
   purge_expired: { cron: '40 * * * *', task: purgeExpired },
   remind_employers: { cron: '0 7 * * *', task: remindEmployers },
   release_stuck_jobs: { cron: '*/5 * * * *', task: releaseStuckJobs },

@@ -2,6 +2,7 @@ import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useAddSkill } from '@/components/seeker/job/use-add-skill';
+import { JobAlertButton } from '@/components/settings/JobAlertButton';
 import { Headline } from '@/components/shared/content/Headline';
 import { Icon } from '@/components/shared/content/Icon';
 import { Button } from '@/components/shared/controls/Button';
@@ -63,6 +64,7 @@ export function NoJobs(): ReactElement {
         />
         <Button {...action} variant={hasRemedy ? 'tinted' : undefined} className="self-center" />
         <ErrorNotice error={change.error} />
+        <JobAlertButton />
       </View>
     </ScrollBody>
   );
