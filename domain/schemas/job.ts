@@ -2,6 +2,7 @@ import type { InferType, Schema } from 'yup';
 import { LIMITS } from '@/domain/limits';
 import { keysOf, pluck } from '@/domain/objects';
 import { AREAS, JOB_STATUSES, JOB_TYPES } from '@/domain/vocabulary';
+import { branchName } from './branch';
 import { choice, clientId, flag, line, optional, paragraphs, record, set } from './fields';
 import { times, workloads } from './hours';
 import { latitude, longitude } from './place';
@@ -56,6 +57,7 @@ export const JOB_FIELDS = {
   workloads: field({ rule: workloads, reach: 'card', initial: [] }),
   times: field({ rule: times, reach: 'card', initial: [] }),
   hoursText: field({ rule: optional(published(line(LIMITS.hoursText))), reach: 'card', initial: '' }),
+  branch: field({ rule: optional(branchName), reach: 'card', initial: null }),
   address: field({ rule: optional(published(line(LIMITS.address))), reach: 'employer', initial: null }),
   lat: field({ rule: latitude.optional(), reach: 'employer' }),
   lng: field({ rule: longitude.optional(), reach: 'employer' }),

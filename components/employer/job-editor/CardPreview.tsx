@@ -40,6 +40,7 @@ export function CardPreview({ form: { control } }: SectionProps): ReactElement {
     payText: job.payText?.trim() || null,
     workloads: job.workloads ?? [],
     times: job.times ?? [],
+    branch: job.branch ?? null,
     hoursText: job.hoursText?.trim() || null,
     placeLabel: address ? (place?.label ?? address) : company.placeLabel,
   };

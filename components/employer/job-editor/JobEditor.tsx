@@ -20,7 +20,7 @@ import type { JobPosting } from '@/domain/types/job';
 import { ApiError } from '@/lib/api/api-error';
 import { showFieldErrors } from '@/lib/api/field-errors';
 import { showToast } from '@/lib/device/toast';
-import { jobState } from '@/lib/features/jobs/job-state';
+import { jobState } from '@/domain/job-state';
 import { askForNotificationsOnce } from '@/lib/features/notifications/permission';
 import { CardPreview } from './CardPreview';
 import { FIELD_ORDER } from './job-form';

@@ -6,7 +6,7 @@ import { Section } from '@/components/shared/content/Section';
 import { FormChoice } from '@/components/shared/forms/FormChoice';
 import { SwitchRow } from '@/components/shared/settings/SwitchRow';
 import { JOB_STATUSES } from '@/domain/vocabulary';
-import { jobState } from '@/lib/features/jobs/job-state';
+import { jobState } from '@/domain/job-state';
 import type { SectionProps } from './job-form';
 
 export function StatusSection({

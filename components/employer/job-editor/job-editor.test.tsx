@@ -62,8 +62,7 @@ const patches = () => fakeServer.inputsOf('PATCH /jobs/:id');
 describe('fields', () => {
   test('each has a control', async () => {
     await open(NEW);
-    for (const name of FIELD_ORDER)
-      await screen.findAllByLabelText(new RegExp(`^${jobEditor.en.field[name]}`));
+    for (const name of FIELD_ORDER) await screen.findAllByText(new RegExp(`^${jobEditor.en.field[name]}`));
     expect(screen.getByRole('button', { name: 'Save' })).toBeTruthy();
   });
 

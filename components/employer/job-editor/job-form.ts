@@ -6,9 +6,9 @@ export interface SectionProps {
   form: UseFormReturn<JobInput>;
 }
 
-/** The fields that have a control, from the top of the form down. The address sets the point, an upload the reference. */
+/** The fields that have a control, from the top of the form down. The place sets point and branch, an upload the reference. */
 export const FIELD_ORDER = JOB_FIELD_NAMES.filter(
-  (name) => name !== 'lat' && name !== 'lng' && name !== 'reference',
+  (name) => name !== 'lat' && name !== 'lng' && name !== 'branch' && name !== 'reference',
 );
 
 export function useJobForm(options: UseFormProps<JobInput>): UseFormReturn<JobInput> {

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pill } from '@/components/shared/content/Pill';
 import type { JobPosting } from '@/domain/types/job';
-import { jobState } from '@/lib/features/jobs/job-state';
+import { jobState } from '@/domain/job-state';
 
 const LOOKS = {
   draft: { tone: 'warning', icon: 'pencil' },

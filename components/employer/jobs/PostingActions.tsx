@@ -5,7 +5,7 @@ import { ButtonRow } from '@/components/shared/controls/ButtonRow';
 import type { JobPosting } from '@/domain/types/job';
 import type { JobStatus } from '@/domain/vocabulary';
 import { showFailure, showToast } from '@/lib/device/toast';
-import { jobState } from '@/lib/features/jobs/job-state';
+import { jobState } from '@/domain/job-state';
 import { useChangeJob } from '@/lib/features/jobs/postings';
 import { askForNotificationsOnce } from '@/lib/features/notifications/permission';
 import { cardAction } from './card-action';

@@ -2,7 +2,7 @@ import { keysOf } from '@/domain/objects';
 import type { JobChange, JobFieldName } from '@/domain/schemas/job';
 import type { JobPosting } from '@/domain/types/job';
 
-const PLACE_FIELDS: JobFieldName[] = ['address', 'lat', 'lng'];
+const PLACE_FIELDS: JobFieldName[] = ['branch', 'address', 'lat', 'lng'];
 
 const comparable = (value: unknown): string =>
   JSON.stringify(typeof value === 'string' ? value.trim() || null : (value ?? null));

@@ -1,4 +1,5 @@
 import {
+  keepPreviousData,
   useInfiniteQuery,
   useMutation,
   type UseMutationResult,
@@ -6,7 +7,10 @@ import {
   useQueryClient,
   type UseQueryResult,
 } from '@tanstack/react-query';
+import { JOBS_AT_ONCE } from '@/domain/job-state';
+import { LIMITS } from '@/domain/limits';
 import type { JobChange, JobInput } from '@/domain/schemas/job';
+import type { JobsChange, JobsQuery } from '@/domain/schemas/job-list';
 import type { JobPosting } from '@/domain/types/job';
 import { hasCode } from '@/lib/api/api-error';
 import { api } from '@/lib/api/client';
@@ -26,10 +30,19 @@ export const POSTINGS_KEY = ['postings'];
 const LIST_KEY = [...POSTINGS_KEY, 'list'];
 const postingKey = (id: string): string[] => [...POSTINGS_KEY, 'one', id];
 
-const listOptions = pagedOptions(LIST_KEY, (cursor) => api('GET /jobs', { query: { cursor } }));
+export type JobFilter = Omit<JobsQuery, 'cursor'>;
 
-export function usePostings(): PagedQuery<JobPosting> {
-  return useInfiniteQuery(listOptions);
+/** The rows of the last filter stay in view while those of the next one load. */
+export function usePostings({ search, state, sort }: JobFilter = {}): PagedQuery<JobPosting> {
+  const filter = { search: search?.trim().slice(0, LIMITS.jobTitle.max) || undefined, state, sort };
+  const filtered = Object.values(filter).some(Boolean);
+  return useInfiniteQuery({
+    ...pagedOptions(filtered ? [...LIST_KEY, filter] : LIST_KEY, (cursor) =>
+      api('GET /jobs', { query: { ...filter, cursor } }),
+    ),
+    placeholderData: keepPreviousData,
+    ...(filtered && { gcTime: 0 }),
+  });
 }
 
 export function usePosting(id: string): UseQueryResult<JobPosting> {
@@ -67,6 +80,19 @@ export function useChangeJob(): UseMutationResult<JobPosting, Error, { id: strin
     onSuccess: (job) => {
       patchItem(client, LIST_KEY, job);
       client.setQueryData(postingKey(job.id), job);
+    },
+    onSettled: () => refresh(client, POSTINGS_KEY),
+  });
+}
+
+export function useChangeJobs(): UseMutationResult<void, Error, JobsChange> {
+  const client = useQueryClient();
+  return useMutation({
+    mutationFn: async ({ jobIds, status }) => {
+      for (let start = 0; start < jobIds.length; start += JOBS_AT_ONCE) {
+        const body = { jobIds: jobIds.slice(start, start + JOBS_AT_ONCE), status };
+        for (const job of (await api('PATCH /jobs', { body })).items) patchItem(client, LIST_KEY, job);
+      }
     },
     onSettled: () => refresh(client, POSTINGS_KEY),
   });

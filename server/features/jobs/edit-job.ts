@@ -1,8 +1,10 @@
 import { isDeepStrictEqual } from 'node:util';
 import { and, eq } from 'drizzle-orm';
 import { type JobChange, type JobInput, skillsOverlap } from '@/domain/schemas/job';
+import type { JobsChange } from '@/domain/schemas/job-list';
 import type { Company } from '@/domain/types/account';
 import type { JobPosting } from '@/domain/types/job';
+import type { List } from '@/domain/types/list';
 import { applications } from '@/server/db/schema/applications';
 import { jobs } from '@/server/db/schema/jobs';
 import { only } from '@/server/db/sql';
@@ -116,6 +118,16 @@ export async function changeJob(
   await followJobChange(tx, job, posting);
   if (posting.status === 'open') await screenPublished(tx, { id: employerId, role: 'employer' }, posting.id);
   return posting;
+}
+
+export async function changeJobs(
+  tx: Transaction,
+  employerId: string,
+  { jobIds, status }: JobsChange,
+): Promise<List<JobPosting>> {
+  const items = [];
+  for (const jobId of jobIds) items.push(await changeJob(tx, employerId, jobId, { status }));
+  return { items };
 }
 
 export async function deleteJob(tx: Transaction, employerId: string, jobId: string): Promise<JobPosting> {

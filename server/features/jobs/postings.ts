@@ -3,10 +3,8 @@ import type { LockStrength } from 'drizzle-orm/pg-core';
 import { pick } from '@/domain/objects';
 import { JOB_FIELD_NAMES, jobFieldsOn } from '@/domain/schemas/job';
 import type { JobPosting } from '@/domain/types/job';
-import type { Page } from '@/domain/types/list';
 import { orForbidden, ownsJob } from '@/server/access/policy';
 import type { Db } from '@/server/db/client';
-import { keyset, toPage } from '@/server/db/paging';
 import { applications } from '@/server/db/schema/applications';
 import { jobs } from '@/server/db/schema/jobs';
 import { subquery } from '@/server/db/sql';
@@ -42,21 +40,8 @@ export const postingFields = {
   newApplicants: countApplicants(isUnseenApplicant),
 };
 
-const newestFirst = keyset(jobs.createdAt, jobs.id);
-
 function isOwnJob(employerId: string, jobId: string): SQL | undefined {
   return and(eq(jobs.id, jobId), ownsJob(employerId));
-}
-
-export async function listPostings(db: Db, employerId: string, cursor?: string): Promise<Page<JobPosting>> {
-  return toPage(
-    await db
-      .select({ ...postingFields, cursor: newestFirst.cursor })
-      .from(jobs)
-      .where(and(ownsJob(employerId), newestFirst.after(cursor)))
-      .orderBy(...newestFirst.order)
-      .limit(newestFirst.limit),
-  );
 }
 
 export async function readPosting(db: Db, employerId: string, jobId: string): Promise<JobPosting> {

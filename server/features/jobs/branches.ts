@@ -1,0 +1,89 @@
+import { randomUUID } from 'node:crypto';
+import { and, eq, isNull } from 'drizzle-orm';
+import { type BranchInput, isNameTaken, MOST_BRANCHES } from '@/domain/schemas/branch';
+import type { Company } from '@/domain/types/account';
+import type { Branch } from '@/domain/types/job';
+import { orForbidden } from '@/server/access/policy';
+import { jobs } from '@/server/db/schema/jobs';
+import { companies } from '@/server/db/schema/profiles';
+import { reviseDistances } from '@/server/features/applications/job-changes';
+import { companyFields, lockCompany } from '@/server/features/companies/company';
+import { locate } from '@/server/features/places/locate';
+import { screenPublished } from '@/server/features/safety/content-filter';
+import type { Transaction } from '@/server/transaction';
+import { invalidInput } from '@/server/validate';
+
+function branchOf(company: Company, id: string, input: BranchInput): Branch {
+  const { name, address } = input;
+  if (isNameTaken(company.branches, name, id)) throw invalidInput({ name: 'taken' });
+  const { label, lat, lng } = locate(input);
+  return { id, name, address, placeLabel: label, lat, lng };
+}
+
+async function storeBranches(tx: Transaction, company: Company, unsorted: Branch[]): Promise<Company> {
+  const branches = unsorted.toSorted((a, b) => a.name.localeCompare(b.name, 'de', { numeric: true }));
+  await tx.db.update(companies).set({ branches }).where(eq(companies.id, company.id));
+  tx.emit([company.ownerUserId], 'data:stale', { topic: 'account' });
+  return { ...company, branches };
+}
+
+async function lockBranch(
+  { db }: Transaction,
+  ownerId: string,
+  id: string,
+): Promise<{ company: Company; branch: Branch; others: Branch[] }> {
+  const company = orForbidden(
+    await db
+      .select(companyFields)
+      .from(companies)
+      .where(eq(companies.ownerUserId, ownerId))
+      .for('no key update'),
+  );
+  const branch = orForbidden(company.branches.filter((each) => each.id === id));
+  return { company, branch, others: company.branches.filter((each) => each !== branch) };
+}
+
+export async function addBranch(tx: Transaction, ownerId: string, input: BranchInput): Promise<Company> {
+  const company = await lockCompany(tx, ownerId, 'no key update');
+  if (company.branches.length >= MOST_BRANCHES) throw invalidInput({ name: `too_many:${MOST_BRANCHES}` });
+  return storeBranches(tx, company, [...company.branches, branchOf(company, randomUUID(), input)]);
+}
+
+/** Its jobs take the new name and move with it. */
+export async function changeBranch(
+  tx: Transaction,
+  ownerId: string,
+  id: string,
+  input: BranchInput,
+): Promise<Company> {
+  const { company, branch, others } = await lockBranch(tx, ownerId, id);
+  const changed = branchOf(company, id, input);
+  const { name, address, placeLabel, lat, lng } = changed;
+  const moved = await tx.db
+    .update(jobs)
+    .set({ branch: name, address, placeLabel, lat, lng })
+    .where(
+      and(
+        eq(jobs.companyId, company.id),
+        eq(jobs.branch, branch.name),
+        eq(jobs.address, branch.address),
+        isNull(jobs.deletedAt),
+      ),
+    )
+    .returning({ id: jobs.id, status: jobs.status });
+  await reviseDistances(
+    tx,
+    moved.map((job) => job.id),
+    changed,
+  );
+  const shown = moved.find(({ status }) => status === 'open');
+  if (shown) await screenPublished(tx, { id: ownerId, role: 'employer' }, shown.id);
+  tx.emit([ownerId], 'data:stale', { topic: 'jobs' });
+  return storeBranches(tx, company, [...others, changed]);
+}
+
+/** Its jobs stay as they are. */
+export async function removeBranch(tx: Transaction, ownerId: string, id: string): Promise<Company> {
+  const { company, others } = await lockBranch(tx, ownerId, id);
+  return storeBranches(tx, company, others);
+}
