@@ -2,6 +2,7 @@ import type { Point } from '@/domain/geo';
 import type { SettingsChange } from '@/domain/schemas/account';
 import type { ProfileInput } from '@/domain/schemas/profile';
 import type { Role } from '@/domain/vocabulary';
+import type { Branch } from './job';
 
 export interface User extends Required<SettingsChange> {
   id: string;
@@ -27,6 +28,7 @@ export interface Company extends Point {
   logoUrl: string | null;
   address: string;
   placeLabel: string;
+  branches: Branch[];
 }
 
 export interface Account extends User {
