@@ -23,6 +23,7 @@ const PROBLEMS: Record<ProblemKind, string> = {
   place_not_found: 'No place fits this',
   place_ambiguous: 'Several places fit this',
   place_mismatch: 'The postcode and the town disagree',
+  taken: 'This is already in use',
   time_passed: 'This time has passed',
   too_short: 'Use at least # characters',
   too_long: 'Use at most # characters',

@@ -14,6 +14,7 @@ type PlainProblem =
   | 'place_not_found'
   | 'place_ambiguous'
   | 'place_mismatch'
+  | 'taken'
   | 'time_passed';
 
 type LimitProblem = 'too_short' | 'too_long' | 'too_many' | 'too_small' | 'too_big';

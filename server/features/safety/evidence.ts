@@ -43,6 +43,7 @@ export async function jobText(db: Db, jobId: string): Promise<string[]> {
         Job: jobs.title,
         Pay: jobs.payText,
         Hours: jobs.hoursText,
+        Branch: jobs.branch,
         Workplace: jobs.address,
         Description: jobs.description,
       })
