@@ -9,9 +9,11 @@ import type { PushTokenInput, SettingsChange, UnsubscribeLink } from './schemas/
 import type { ApplicantsQuery, DeclineInput, DeclineManyInput, SeenApplicants } from './schemas/application';
 import type { CodeAnswer, CodeRequest, Confirmation, SignOutEverywhere } from './schemas/auth';
 import type { MessagesQuery } from './schemas/chat';
+import type { BranchInput } from './schemas/branch';
 import type { CompanyInput } from './schemas/company';
 import type { AccountStatusInput, RevokeInput } from './schemas/device';
 import type { JobChange, JobInput } from './schemas/job';
+import type { JobsChange, JobsQuery } from './schemas/job-list';
 import type { PageQuery } from './schemas/paging';
 import type { NewPasskey, PasskeyAnswer } from './schemas/passkey';
 import type { PlaceQuery } from './schemas/place';
@@ -77,6 +79,9 @@ export interface Endpoints {
   'PUT /me/profile': { body: ProfileInput; reply: SeekerProfile };
   'PATCH /me/profile': { body: ProfileChange; reply: SeekerProfile };
   'PUT /me/company': { body: CompanyInput; reply: Company };
+  'POST /me/company/branches': { body: BranchInput; reply: Company };
+  'PUT /me/company/branches/:id': { body: BranchInput; reply: Company };
+  'DELETE /me/company/branches/:id': { reply: Company };
   'PUT /me/company/logo': { body: ArrayBuffer; reply: Company };
   'DELETE /me/company/logo': { reply: Company };
   'GET /me/passkeys': { reply: List<Passkey> };
@@ -94,7 +99,8 @@ export interface Endpoints {
   'POST /applications/seen': { reply: void };
   'POST /applications/:id/withdraw': { reply: Application };
 
-  'GET /jobs': { query: PageQuery; reply: Page<JobPosting> };
+  'GET /jobs': { query: JobsQuery; reply: Page<JobPosting> };
+  'PATCH /jobs': { body: JobsChange; reply: List<JobPosting> };
   'POST /jobs': { body: JobInput; reply: JobPosting };
   'GET /jobs/:id': { reply: JobPosting };
   'PATCH /jobs/:id': { body: JobChange; reply: JobPosting };

@@ -37,6 +37,20 @@ async function ofPending({ seeker, employer }) {
   return { id: await applyTo(seeker, await postJob(employer)) };
 }
 
+const aBranch = () => ({
+  name: `Site ${randomUUID().replace(/\d/g, 'x').slice(0, 30)}`,
+  address: '04109',
+  ...LEIPZIG,
+});
+
+async function ofBranch({ employer }) {
+  const { company } = await employer.ok('GET /me');
+  const [{ id }] = (
+    company.branches.length > 0 ? company : await employer.ok('POST /me/company/branches', aBranch())
+  ).branches;
+  return { id };
+}
+
 // Each takes a match, the `server`, and the side of the match that is the call's `owner`.
 const INPUTS = {
   'GET /logos/:id': async ({ employer }) => ({
@@ -67,6 +81,9 @@ const INPUTS = {
   'PUT /me/profile': () => ({ body: aProfile({ paused: false }) }),
   'PATCH /me/profile': () => ({ body: { skills: ['packing'], radiusKm: 15 } }),
   'PUT /me/company': () => ({ body: aCompany(LEIPZIG) }),
+  'POST /me/company/branches': () => ({ body: aBranch() }),
+  'PUT /me/company/branches/:id': async (match) => ({ ...(await ofBranch(match)), body: aBranch() }),
+  'DELETE /me/company/branches/:id': ofBranch,
   'PUT /me/company/logo': async () => ({ body: await aPicture().png().toBuffer() }),
   'POST /me/passkeys': async ({ owner }) => ({
     body: { ...createAuthenticator().create(await owner.ok('POST /me/passkeys/options')), name: 'Key' },
@@ -86,6 +103,7 @@ const INPUTS = {
       clientId: randomUUID(),
     }),
   }),
+  'PATCH /jobs': ({ job }) => ({ body: { jobIds: [job.id], status: 'open' } }),
   'GET /jobs/:id': ofJob,
   'PATCH /jobs/:id': ({ job }) => ({ id: job.id, body: aJob({ hoursText: 'Mornings', ...LEIPZIG }) }),
   'DELETE /jobs/:id': ofJob,
