@@ -64,6 +64,7 @@ const WAYS_TO_WRITE = {
   '7222 Mittellunden (CH)': ['7222 Lunden', 'Dorfstrasse 3, 7222 Lunden', 'Lunden 7222'],
   '04109 Leipzig': [
     '4109 Leipzig',
+    '4109, Deutschland',
     'Hotel Stadt Hamburg, 04109 Leipzig',
     'Hotel Stadt Hamburg, Markt 1, 04109',
   ],

@@ -49,7 +49,11 @@ export function findPostcodes(
           (isInCountry(countryOf(postcode), country) && (!mayBeHouseNumber || isConfirmed(postcode))),
       ),
       // Spreadsheets drop a leading zero.
-      ...postcodesWithCode(`0${text}`).filter((postcode) => liesByAny(postcode, mentioned)),
+      ...postcodesWithCode(`0${text}`).filter(
+        (postcode) =>
+          liesByAny(postcode, mentioned) ||
+          (tokens.length === 1 && (country === 'DE' || (!country && postcodesWithCode(text).length === 0))),
+      ),
     ];
   });
   const criteria: ((postcode: Postcode) => boolean)[] = [
