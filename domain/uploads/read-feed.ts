@@ -1,0 +1,39 @@
+import { XMLParser } from 'fast-xml-parser';
+
+type Element = Record<string, unknown>;
+
+interface Feed {
+  'workzag-jobs'?: { position?: Element[] };
+  source?: { job?: Element[] };
+}
+
+interface PersonioSections {
+  jobDescription?: { name?: string; value?: string }[];
+}
+
+const parser = new XMLParser({
+  parseTagValue: false,
+  htmlEntities: true,
+  isArray: (name) => ['position', 'job', 'jobDescription'].includes(name),
+});
+
+function textOf(node: unknown): string {
+  return typeof node === 'object' && node ? Object.values(node).map(textOf).join('\n') : String(node ?? '');
+}
+
+/** Personio splits a description into sections. */
+function withDescription({ jobDescriptions, ...position }: Element): Element {
+  const sections = (jobDescriptions as PersonioSections | undefined)?.jobDescription ?? [];
+  return {
+    ...position,
+    description: sections.map(({ name, value }) => `<h3>${textOf(name)}</h3>${textOf(value)}`).join(''),
+  };
+}
+
+/** Personio's or Indeed's XML as a header and a row for each job. It throws if the XML is broken. */
+export function readFeed(xml: string): string[][] {
+  const feed: Feed = parser.parse(xml, true);
+  const jobs = feed['workzag-jobs']?.position?.map(withDescription) ?? feed.source?.job ?? [];
+  const names = [...new Set(jobs.flatMap(Object.keys))];
+  return [names, ...jobs.map((job) => names.map((name) => textOf(job[name])))];
+}
