@@ -4,7 +4,7 @@ import type {
 } from '@simplewebauthn/server';
 import type { Skill } from './catalogue/skills';
 import type { UnseenEvent } from './events';
-import type { Place, Point } from './geo';
+import type { FoundPlaces, Place, Point } from './geo';
 import type { PushTokenInput, SettingsChange, UnsubscribeLink } from './schemas/account';
 import type { ApplicantsQuery, DeclineInput, DeclineManyInput, SeenApplicants } from './schemas/application';
 import type { CodeAnswer, CodeRequest, Confirmation, SignOutEverywhere } from './schemas/auth';
@@ -20,6 +20,7 @@ import type { PlaceQuery } from './schemas/place';
 import type { ProfileChange, ProfileInput } from './schemas/profile';
 import type { ReportInput, Subject } from './schemas/safety';
 import type { SwipeInput, UndoSkipInput } from './schemas/swipe';
+import type { GoneJobs, Upload, UploadAddresses } from './schemas/upload';
 import type {
   Account,
   Badges,
@@ -44,6 +45,7 @@ import type { Conversation, MessagePage } from './types/chat';
 import type { JobCard, JobDetail, JobPosting, Opportunities } from './types/job';
 import type { List, Page } from './types/list';
 import type { WiderSearches } from './types/wider-searches';
+import type { LocatedAddress, ReferencedJob, RefusedJob } from './types/upload';
 
 /** The HTTP contract. The server's routes and the app's client are both typed by it. */
 export interface Endpoints {
@@ -53,7 +55,7 @@ export interface Endpoints {
   'GET /logos/:id': { reply: ArrayBuffer };
   'GET /.well-known/apple-app-site-association': { reply: object };
   'GET /.well-known/assetlinks.json': { reply: object[] };
-  'POST /places/geocode': { body: PlaceQuery; reply: List<Place> };
+  'POST /places/geocode': { body: PlaceQuery; reply: FoundPlaces };
   'POST /places/nearest': { body: Point; reply: Place };
   'POST /mail/unsubscribe': { query: UnsubscribeLink; reply: void };
 
@@ -105,6 +107,10 @@ export interface Endpoints {
   'GET /jobs/:id': { reply: JobPosting };
   'PATCH /jobs/:id': { body: JobChange; reply: JobPosting };
   'DELETE /jobs/:id': { reply: JobPosting };
+  'GET /uploads/jobs': { reply: List<ReferencedJob> };
+  'POST /uploads/places': { body: UploadAddresses; reply: List<LocatedAddress> };
+  'POST /uploads/jobs': { body: Upload; reply: { refused: RefusedJob[] } };
+  'POST /uploads/close': { body: GoneJobs; reply: void };
   'GET /jobs/:id/applicants': { query: ApplicantsQuery; reply: Page<Applicant> };
   'GET /jobs/:id/applicants/totals': { reply: ApplicantTotals };
   'GET /me/waiting-jobs': { reply: WaitingJobs };

@@ -15,6 +15,7 @@ import { safetyRoutes } from './features/safety/routes';
 import { siteRoutes } from './features/site/routes';
 import { skillRoutes } from './features/skills/routes';
 import { swipeRoutes } from './features/swipes/routes';
+import { uploadRoutes } from './features/uploads/routes';
 import type { Route } from './http/route';
 import type { SocketEvent } from './realtime/socket-event';
 
@@ -25,6 +26,7 @@ export const ROUTES: Route[] = [
   ...chatRoutes,
   ...applicationRoutes,
   ...jobRoutes,
+  ...uploadRoutes,
   ...accountRoutes,
   ...profileRoutes,
   ...companyRoutes,

@@ -59,6 +59,10 @@ const FOR_ROLES = {
   'DELETE /me/company/logo': ['employer'],
   'GET /jobs': ['employer'],
   'POST /jobs': ['employer'],
+  'GET /uploads/jobs': ['employer'],
+  'POST /uploads/places': ['employer'],
+  'POST /uploads/jobs': ['employer'],
+  'POST /uploads/close': ['employer'],
   'GET /me/waiting-jobs': ['employer'],
 };
 

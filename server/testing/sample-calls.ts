@@ -107,6 +107,11 @@ const INPUTS = {
   'GET /jobs/:id': ofJob,
   'PATCH /jobs/:id': ({ job }) => ({ id: job.id, body: aJob({ hoursText: 'Mornings', ...LEIPZIG }) }),
   'DELETE /jobs/:id': ofJob,
+  'POST /uploads/places': () => ({ body: { addresses: ['04109 Leipzig'] } }),
+  'POST /uploads/jobs': () => ({
+    body: { jobs: [aJob({ title: 'Baker', reference: 'B-1', clientId: 'row' })] },
+  }),
+  'POST /uploads/close': () => ({ body: { references: ['B-1'] } }),
   'GET /jobs/:id/applicants': ofJob,
   'GET /jobs/:id/applicants/totals': ofJob,
   'POST /jobs/:id/applicants/seen': ({ job, applicationId }) => ({
