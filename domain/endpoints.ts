@@ -78,6 +78,7 @@ export interface Endpoints {
   'GET /me/unseen': { reply: List<UnseenEvent> };
   'GET /me/opportunities': { reply: Opportunities };
   'GET /me/wider-searches': { reply: WiderSearches };
+  'GET /me/hidden-by-hours': { reply: { jobs: number } };
   'PUT /me/profile': { body: ProfileInput; reply: SeekerProfile };
   'PATCH /me/profile': { body: ProfileChange; reply: SeekerProfile };
   'PUT /me/company': { body: CompanyInput; reply: Company };

@@ -1,4 +1,5 @@
 import type { Place } from '@/domain/geo';
+import type { Hours } from '@/domain/recogniser/answers/hours';
 import type { ProfileInput } from '@/domain/schemas/profile';
 import type { Area } from '@/domain/vocabulary';
 import { createDraftStore } from './account-storage';
@@ -6,16 +7,18 @@ import { createDraftStore } from './account-storage';
 export interface Answers
   extends
     Pick<ProfileInput, 'skills' | 'areas'>,
-    Partial<Pick<ProfileInput, 'firstName' | 'jobType' | 'radiusKm'>> {
+    Partial<Pick<ProfileInput, 'firstName' | 'jobType' | 'radiusKm'>>,
+    Partial<Hours> {
   place?: Place;
 }
 
-export type Step = keyof Answers;
+export type Step = Exclude<keyof Answers, keyof Hours>;
 
 export type Reply =
   | `${'name' | 'skills' | 'areas' | 'jobType' | 'radius'}Unclear`
   | `skills${'Stated' | 'OfJob' | 'Denied' | 'Typical' | 'Close' | 'TooMany'}`
   | 'nameChoice'
+  | 'onlyHours'
   | 'radiusOutOfRange'
   | `ask${'AboutHome' | 'AboutBasics' | 'ToBrowse'}`
   | `place${'NotFound' | 'Namesakes' | 'Elsewhere'}`
@@ -43,6 +46,8 @@ export interface Dialogue {
   /** The areas of the jobs that were named or wished for. */
   namedAreas: Area[];
   preselectedAreas: Area[];
+  /** The words that last named a wish for hours. */
+  saidOfHours?: string;
 }
 
 export const useOnboardingDraft = createDraftStore<{ dialogue: Dialogue | null; unsent: string }>(

@@ -21,16 +21,18 @@ export type MentionFinder = (text: string, kind: TextKind) => Mentions;
 
 const LONGEST_SMALL_TALK = 14;
 
-/** "Ich gehe zum Friseur" and "Anna Müller" name no job of one's own. */
-function isSomeoneElse({ words, namesPerson }: Title, text: Word[], titles: Title[]): boolean {
-  const isListedJob = (word: Word): boolean =>
-    titles.some((title) => title.namesPerson && title.words.includes(word));
-  const head = words.find(({ is }) => is.person);
-  if (!namesPerson || !head) return false;
-  const before = text[head.position - 1];
-  const followsName =
-    before?.role === 'content' && !before.is.adjective && !before.is.everyday && !before.is.aboutWork;
-  if (head.is.surname && followsName && words.length === 1 && !isListedJob(before)) return true;
+/** "Anna Müller" and "Frau Koch" name no trade, unlike "erfahrener Koch" and "Küchenhelfer Koch". */
+function isSurname({ words, isGuessed }: Title, text: Word[], titles: Title[]): boolean {
+  const surname = words.find(({ is }) => is.surname);
+  const before = surname && text[surname.position - 1];
+  if (before?.role !== 'content' || before.is.adjective || before.is.everyday || before.is.aboutWork)
+    return false;
+  if (before.is.beforeSomeone || before.isCorrected || isGuessed) return true;
+  return words.length === 1 && !titles.some((title) => title.namesPerson && title.words.includes(before));
+}
+
+/** "Beim Friseur" names at most a workplace. */
+function isSomeoneElse({ words }: Title, text: Word[]): boolean {
   return Boolean(text[(words[0]?.position ?? 0) - 1]?.is.beforeSomeone) && !isOwnJob(words, text);
 }
 
@@ -73,14 +75,8 @@ export function mentionFinder(vocabularies: Vocabulary[]): MentionFinder {
         (skill) => skill.words.length > words.length && words.every((word) => skill.words.includes(word)),
       );
     const titles = named
-      .filter((title) => !isPartOfSkill(title))
-      .flatMap((title) =>
-        !isSomeoneElse(title, text, named)
-          ? [title]
-          : title.words.some(({ is }) => is.surname)
-            ? []
-            : [{ ...title, namesPerson: false }],
-      );
+      .filter((title) => !isPartOfSkill(title) && !isSurname(title, text, named))
+      .map((title) => (isSomeoneElse(title, text) ? { ...title, namesPerson: false } : title));
 
     const isTerm =
       kind !== 'description' && isBareTerm(text) && !titles.some(({ namesPerson }) => namesPerson);

@@ -61,15 +61,16 @@ export function toRecognition({ skills, titles, isBareTerm }: Mentions): Recogni
   const ofTrade = withBroaderSkills(stated).filter((id) => !outlineOf(id)?.kind);
 
   const claimed = withStance(titles, 'claimed');
-  // Whoever cleaned in a restaurant was no waiter.
+  // Whoever cleaned in a restaurant was no waiter, and whoever was at the doctor's no doctor.
   const held = mostTelling(claimed)
     .filter(
-      ({ namesPerson, occupation }) =>
-        namesPerson || ofTrade.length === 0 || ofTrade.some((id) => occupation.core.includes(id)),
+      ({ namesPerson, occupation, words }) =>
+        namesPerson ||
+        (ofTrade.length === 0 && !words.some(({ is }) => is.person)) ||
+        ofTrade.some((id) => occupation.core.includes(id)),
     )
     .map(({ occupation }) => occupation);
-  const isField =
-    isBareTerm && titles.length === 0 && stated.length === 1 && !skills[0]?.words.some(({ is }) => is.verb);
+  const isField = isBareTerm && titles.length === 0 && stated.length === 1;
   const occupations = isField
     ? stated.flatMap(occupationOfField)
     : unique([...held, ...claimed.map(({ occupation }) => occupation)]);

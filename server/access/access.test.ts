@@ -47,6 +47,7 @@ const FOR_ROLES = {
   'PATCH /me/profile': ['seeker'],
   'GET /me/opportunities': ['seeker'],
   'GET /me/wider-searches': ['seeker'],
+  'GET /me/hidden-by-hours': ['seeker'],
   'GET /jobs/suggested': ['seeker'],
   'GET /jobs/:id/detail': ['seeker'],
   'POST /swipes': ['seeker'],

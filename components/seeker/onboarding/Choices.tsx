@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { Fact } from '@/components/shared/content/Fact';
 import { Button, type ButtonProps } from '@/components/shared/controls/Button';
 import { ChipRow } from '@/components/shared/controls/ChipRow';
@@ -11,6 +12,7 @@ import { AREAS, JOB_TYPE_PREFERENCES } from '@/domain/vocabulary';
 import type { Onboarding } from '@/lib/features/onboarding/use-onboarding';
 import { useFormat } from '@/lib/translations/format';
 import type { Step } from '@/stores/onboarding-draft';
+import { HoursChoices } from './HoursChoices';
 import { useAnswerTexts } from './use-wording';
 
 interface ChoicesProps {
@@ -100,11 +102,14 @@ export function Choices({ onboarding, step }: ChoicesProps): ReactElement {
       );
     case 'jobType':
       return (
-        <ChipRow>
-          {JOB_TYPE_PREFERENCES.map((jobType) => (
-            <Option key={jobType} label={t(`jobType.${jobType}`)} onPress={() => confirm({ jobType })} />
-          ))}
-        </ChipRow>
+        <View className="gap-3">
+          <HoursChoices onboarding={onboarding} />
+          <ChipRow>
+            {JOB_TYPE_PREFERENCES.map((jobType) => (
+              <Option key={jobType} label={t(`jobType.${jobType}`)} onPress={() => confirm({ jobType })} />
+            ))}
+          </ChipRow>
+        </View>
       );
     case 'place':
       return (

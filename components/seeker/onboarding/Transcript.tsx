@@ -28,6 +28,7 @@ export function Transcript({ onboarding }: { onboarding: Onboarding }): ReactEle
   const guideText = useGuideText(dialogue.answers);
   const lines = transcript(dialogue);
   const latest = lines.at(-1);
+  const turnStart = lines.at(lines.at(-2)?.kind === 'hoursNoted' ? -2 : -1);
 
   // Each turn scrolls to its question rather than to the end, where many chips would push it out of sight.
   const scroller = useRef<ScrollView>(null);
@@ -59,7 +60,7 @@ export function Transcript({ onboarding }: { onboarding: Onboarding }): ReactEle
         </View>
         {lines.map((line) => (
           <Fragment key={line.key}>
-            {line === latest && (
+            {line === turnStart && (
               <View onLayout={({ nativeEvent }) => setTurn({ top: nativeEvent.layout.y })} />
             )}
             {bubble(line)}

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import type { GuideLine } from '@/lib/features/onboarding/transcript';
 import { useSkillLabel } from '@/lib/features/skills/skill-label';
 import { useFormat } from '@/lib/translations/format';
+import { useHoursText } from '@/lib/translations/hours-text';
 import type { Answers, Step } from '@/stores/onboarding-draft';
 
 export function useAnswerTexts({
@@ -11,23 +12,33 @@ export function useAnswerTexts({
   jobType,
   place,
   radiusKm,
+  ...hours
 }: Answers): Record<Step, string> {
   const { t } = useTranslation();
   const skillLabel = useSkillLabel();
   const format = useFormat();
+  const hoursText = useHoursText();
   return {
     firstName: firstName ?? '',
     skills: skills.map(skillLabel).join(', '),
     areas: areas.map((area) => t(`area.${area}`)).join(', '),
-    jobType: jobType ? t(`jobType.${jobType}`) : '',
+    jobType: jobType ? [t(`jobType.${jobType}`), hoursText(hours)].filter(Boolean).join(', ') : '',
     place: place?.label ?? '',
     radiusKm: radiusKm ? format.km(radiusKm) : '',
   };
 }
 
-export function useGuideText({ firstName: name = '', place }: Answers): (line: GuideLine) => string {
+export function useGuideText({
+  firstName: name = '',
+  place,
+  ...hours
+}: Answers): (line: GuideLine) => string {
   const { t } = useTranslation('onboarding');
+  const hoursText = useHoursText();
   return (line) => {
+    if (line.kind === 'hoursNoted')
+      return t(hoursText(hours) ? 'hours.noted' : 'hours.none', { hours: hoursText(hours) });
+    if (line.kind === 'again') return t(`again.${line.step}`);
     if (line.kind === 'question') return t(`question.${line.step}`, { name, place: place?.label ?? '' });
     if (line.kind === 'correction') return t(`correction.${line.step}`);
     if (line.kind === 'reply') return t(`reply.${line.reply}`, { place: line.placeLabel ?? '' });

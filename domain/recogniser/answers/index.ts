@@ -2,7 +2,7 @@ import { AREAS, type Area, type JobTypePreference } from '@/domain/vocabulary';
 import { areasForSkills } from '../areas';
 import type { Language } from '../languages/language';
 import type { MentionFinder } from '../mentions';
-import { tokeniser } from '../stages/tokens';
+import { type Token, tokeniser } from '../stages/tokens';
 import { answerPatterns } from './answer-words';
 import { choiceReader } from './choices';
 import { readFirstNames } from './first-name';

@@ -34,14 +34,12 @@ function isChance(
   text: Word[],
 ): boolean {
   const [[word], [piece]] = [words, pieces];
-  if (words.every(({ role }) => role !== 'content')) return true;
+  const kind = SKILL_OUTLINES[phrase.meaning]?.kind;
+  if (words.every(({ role }) => role !== 'content') || (isPartial && kind === 'licence' && words.length > 1))
+    return true;
   if (!word || !piece || words.length > 1 || isVerbatim) return false;
   // An "italienisches Restaurant" says nothing of the language.
-  if (
-    word.is.everyday ||
-    (SKILL_OUTLINES[phrase.meaning]?.kind === 'language' && piece.reading.stems.length === 1)
-  )
-    return true;
+  if (word.is.everyday || (kind === 'language' && piece.reading.stems.length === 1)) return true;
   if (pieces.length > 1) return false;
   const { compoundJoint } = vocabulary.language;
   if (isPartial)

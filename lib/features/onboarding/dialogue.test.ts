@@ -33,6 +33,7 @@ test('words alone lead to a valid profile', () => {
     lng: 12.37,
     radiusKm: 10,
     paused: false,
+    workloads: ['full_time'],
   });
 });
 
@@ -201,5 +202,26 @@ describe('correcting', () => {
     const widened = after(correct(atPlace, 'skills'), 'Buchhaltung', 'fertig');
     expect(openStep(widened)).toBe('areas');
     expect(widened.answers.areas).toEqual(['logistics', 'office']);
+  });
+});
+
+describe('hours', () => {
+  test.each([NEW_DIALOGUE, atSkills, atAreas, atJobType, atPlace, atRadius])(
+    'are noted in place of answer %#, and the question stays open',
+    (before) => {
+      const dialogue = after(before, 'Kann nur vormittags 8 bis 13 Uhr');
+      expect(dialogue.answers).toEqual({ ...before.answers, times: ['morning'] });
+      expect(transcript(dialogue).slice(-2)).toMatchObject([
+        { kind: 'hoursNoted' },
+        { kind: 'again', step: openStep(before) },
+      ]);
+    },
+  );
+
+  test('are heard beside an answer, and saved', () => {
+    expect(finishedProfile(after(atRadius, '10 km, aber nur abends'))).toMatchObject({
+      radiusKm: 10,
+      times: ['evening'],
+    });
   });
 });

@@ -74,8 +74,8 @@ export function confirm(dialogue: Dialogue, recogniser: Recogniser, said?: strin
 }
 
 export function finishedProfile(dialogue: Dialogue): ProfileInput | undefined {
-  const { firstName, skills, areas, jobType, place, radiusKm } = dialogue.answers;
+  const { firstName, skills, areas, jobType, place, radiusKm, ...hours } = dialogue.answers;
   if (openStep(dialogue) || !firstName || !jobType || !place || !radiusKm) return undefined;
   const { lat, lng, label: placeLabel } = place;
-  return { firstName, skills, areas, jobType, lat, lng, placeLabel, radiusKm, paused: false };
+  return { firstName, skills, areas, jobType, lat, lng, placeLabel, radiusKm, paused: false, ...hours };
 }

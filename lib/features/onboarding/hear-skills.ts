@@ -5,7 +5,7 @@ import { readSkills } from '@/lib/features/skills/read-skills';
 import type { Dialogue, Reply } from '@/stores/onboarding-draft';
 import { choose, replyWith } from './dialogue';
 
-const MOST_OFFERS_OF_A_JOB = 8;
+const MOST_OFFERS_OF_A_JOB = 6;
 const GERMAN_LEVELS = ['german-basic', 'german', 'german-fluent'];
 const LANGUAGES = [...GERMAN_LEVELS, 'english'];
 
@@ -41,12 +41,13 @@ function askHelpfully(dialogue: Dialogue, said: string): Dialogue {
 /** Stated skills and a named job's core skills become chips, and denied ones lose theirs. All else is only offered. */
 export function hearSkills(dialogue: Dialogue, said: string, recogniser: Recogniser): Dialogue {
   if (recogniser.readSmallWords(said)) return askHelpfully(dialogue, said);
-  const { stated, denied, core, typical, close, jobAreas } = readSkills(said, recogniser);
+  const { stated, denied, core, typical, close, occupations, jobAreas } = readSkills(said, recogniser);
   const undenied = (ids: string[]): string[] => ids.filter((id) => !denied.includes(id));
   const skills = [...new Set([...undenied(dialogue.answers.skills), ...stated, ...core])];
   const isOfJob = (id: string): boolean => !skills.includes(id) && !LANGUAGES.includes(id);
   const offers =
     typical.length + denied.length > 0 ? typical.filter(isOfJob).slice(0, MOST_OFFERS_OF_A_JOB) : close;
+  if (occupations.length > 0) offers.push('completed-training');
 
   let reply: Reply = 'skillsUnclear';
   if (skills.length > LIMITS.seekerSkills.max) reply = 'skillsTooMany';

@@ -3,7 +3,7 @@ import { LIMITS } from '@/domain/limits';
 import type { Recogniser } from '@/domain/recogniser/recogniser';
 import { firstNameSchema } from '@/domain/schemas/profile';
 import type { NoPosition } from '@/lib/device/location';
-import type { Answers, Dialogue, Reply } from '@/stores/onboarding-draft';
+import type { Answers, Dialogue, Exchange, Reply } from '@/stores/onboarding-draft';
 import { choose, confirm, hasAnswer, openStep, replyWith } from './dialogue';
 import { hearSkills } from './hear-skills';
 
@@ -14,13 +14,7 @@ export function placeQueryIn(dialogue: Dialogue, said: string, recogniser: Recog
     : '';
 }
 
-/** Takes a typed or spoken answer to the open question. `places` are those that its `placeQueryIn` found. */
-export function hear(
-  dialogue: Dialogue,
-  said: string,
-  recogniser: Recogniser,
-  places: Place[] = [],
-): Dialogue {
+function hearAnswer(dialogue: Dialogue, said: string, recogniser: Recogniser, places: Place[]): Dialogue {
   const step = openStep(dialogue);
   if (!step) return dialogue;
   const accept = (answer: Partial<Answers>): Dialogue => confirm(choose(dialogue, answer), recogniser, said);
@@ -62,6 +56,27 @@ export function hear(
       return km < min || km > max ? askAgain('radiusOutOfRange') : accept({ radiusKm: km });
     }
   }
+}
+
+/** Takes a typed or spoken answer to the open question. `places` are those that its `placeQueryIn` found. */
+export function hear(
+  dialogue: Dialogue,
+  said: string,
+  recogniser: Recogniser,
+  places: Place[] = [],
+): Dialogue {
+  const next = hearAnswer(dialogue, said, recogniser, places);
+  const { workloads, times } = recogniser.readWishedHours(said, openStep(dialogue) === 'jobType');
+  if (workloads.length + times.length === 0) return next;
+
+  // People name their hours whenever they think of them, also in place of an answer.
+  const exchanges = next.exchanges.map((exchange): Exchange =>
+    exchange.said === said && /Unclear|NotFound/.test(exchange.reply)
+      ? { ...exchange, reply: 'onlyHours' }
+      : exchange,
+  );
+  const wishes = { ...(workloads.length > 0 && { workloads }), ...(times.length > 0 && { times }) };
+  return choose({ ...next, exchanges, saidOfHours: said }, wishes);
 }
 
 /** The device's position is only offered: its owner may be on a train. */

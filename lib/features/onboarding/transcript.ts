@@ -2,9 +2,9 @@ import type { Dialogue, Reply, Step } from '@/stores/onboarding-draft';
 import { openStep } from './dialogue';
 
 export type GuideLine = { key: string } & (
-  | { kind: 'question' | 'correction'; step: Step }
-  | { kind: 'reply'; reply: Reply; placeLabel?: string }
-  | { kind: 'closing' }
+  | { kind: 'question' | 'correction' | 'again'; step: Step }
+  | { kind: 'reply'; reply: Exclude<Reply, 'onlyHours'>; placeLabel?: string }
+  | { kind: 'hoursNoted' | 'closing' }
 );
 
 export type Line =
@@ -17,7 +17,10 @@ function linesOf({ exchanges, corrected }: Dialogue, step: Step): Line[] {
     .filter((exchange) => exchange.step === step)
     .flatMap(({ said, reply, placeLabel }, turn): Line[] => [
       ...(said ? [{ key: `${step}-said-${turn}`, kind: 'said' as const, said }] : []),
-      { key: `${step}-reply-${turn}`, kind: 'reply', reply, placeLabel },
+      {
+        key: `${step}-reply-${turn}`,
+        ...(reply === 'onlyHours' ? { kind: 'again', step } : { kind: 'reply', reply, placeLabel }),
+      },
     ]);
   const kind = corrected.includes(step) ? 'correction' : 'question';
   return [{ key: `${step}-${kind}`, kind, step }, ...turns];
@@ -30,5 +33,13 @@ export function transcript(dialogue: Dialogue): Line[] {
     ...linesOf(dialogue, step),
     { key: `${step}-answer`, kind: 'answer', step, said },
   ]);
-  return open ? [...past, ...linesOf(dialogue, open)] : [...past, { key: 'closing', kind: 'closing' }];
+  const lines: Line[] = [
+    ...past,
+    ...(open ? linesOf(dialogue, open) : [{ key: 'closing', kind: 'closing' } as const]),
+  ];
+  return lines.flatMap((line): Line[] =>
+    'said' in line && line.said && line.said === dialogue.saidOfHours
+      ? [line, { key: `${line.key}-hours`, kind: 'hoursNoted' }]
+      : [line],
+  );
 }

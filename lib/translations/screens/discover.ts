@@ -27,6 +27,11 @@ export const discover = defineTexts({
       text: 'Du bekommst keine neuen Vorschläge. Deine Chats laufen weiter.',
       resume: 'Weitersuchen',
     },
+    wishes: {
+      hidden_one: '{{count}} Job ausgeblendet',
+      hidden_other: '{{count}} Jobs ausgeblendet',
+      change: '{{wishes}} {{hidden}}. Zeiten ändern',
+    },
     opportunities: {
       title: 'So findest du mehr Jobs',
       searches: 'Geht auch das?',
@@ -64,6 +69,11 @@ export const discover = defineTexts({
       title: 'Your profile is paused',
       text: 'You get no new suggestions. Your chats continue.',
       resume: 'Resume',
+    },
+    wishes: {
+      hidden_one: '{{count}} job hidden',
+      hidden_other: '{{count}} jobs hidden',
+      change: '{{wishes}} {{hidden}}. Change hours',
     },
     opportunities: {
       title: 'Ways to find more jobs',

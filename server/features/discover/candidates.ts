@@ -2,6 +2,7 @@ import { type SQL, sql } from 'drizzle-orm';
 import { EARTH_RADIUS_KM } from '@/domain/geo';
 import { RETENTION_DAYS } from '@/domain/limits';
 import { jobIsOpenTo } from '@/server/access/policy';
+import { hoursFit } from '@/server/db/schema/hours-mask';
 import { codeAt, jobs, latitudeBand, swipes } from '@/server/db/schema/jobs';
 import { seekerProfiles as seeker } from '@/server/db/schema/profiles';
 import { given } from '@/server/db/sql';
@@ -20,6 +21,8 @@ export const isUnswiped = {
   few: sql`not exists (${swipedJobs} and ${swipes.jobId} = ${jobs.id} offset 0)`,
 };
 
+export const fitsHours = hoursFit(jobs.hoursMask, seeker.hoursMask);
+
 /** A candidate's match, whose costly parts are computed once. */
 export const CANDIDATE: Match = {
   ...MATCH,
@@ -30,16 +33,16 @@ export const CANDIDATE: Match = {
 };
 
 /**
- * A FROM and WHERE clause that pairs the seeker with each open job of their job type within their radius.
+ * A FROM and WHERE clause that pairs the seeker with each open job of their job type and hours within their radius.
  * `offset 0` keeps the planner from merging the inner query, so each of its runs is one index range.
  */
-function candidates(ranges: SQL, which: SQL): SQL {
+function candidates(ranges: SQL, which: SQL, hours: SQL = fitsHours): SQL {
   return sql`from ${seeker} ${ranges}
     cross join lateral (
       select id, area, created_at, required_codes, nice_codes, required_count, ${MATCH.km} as km,
         ${MATCH.requiredHeld} as required_held, ${MATCH.niceHeld} as nice_held, ${MATCH.niceCount} as nice_count
       from ${jobs}
-      where ${seeker.jobType} in ('both', ${jobs.jobType}) and ${which} and ${jobIsOpenTo(seekerId)}
+      where ${seeker.jobType} in ('both', ${jobs.jobType}) and ${hours} and ${which} and ${jobIsOpenTo(seekerId)}
       offset 0) ${jobs}
     where ${seeker.userId} = ${seekerId} and not ${seeker.paused} and ${isWithinRadius(CANDIDATE)}`;
 }
@@ -57,13 +60,14 @@ const isInReach = sql`${jobs.lat} between ${seeker.lat} - reach.lat and ${seeker
 // `is true` keeps this a filter. As an index condition, it would repeat the scan for each area.
 const isInOwnArea = sql`(${jobs.area} = any(${seeker.areas})) is true`;
 
-export function candidatesInAreas(areas: SQL, which: SQL): SQL {
+export function candidatesInAreas(areas: SQL, which: SQL, hours?: SQL): SQL {
   const [south, north] = [sql`${seeker.lat} - reach.lat`, sql`${seeker.lat} + reach.lat`].map(latitudeBand);
   // The planner takes a series for 1,000 rows and an array for 10. So wild a guess would make it plan each call anew.
   const bands = sql`unnest(array(select generate_series(${south}, ${north})))`;
   return candidates(
     sql`${reach} cross join lateral (select area, ${bands} as band from unnest(${areas}) area) wanted`,
     sql`${jobs.area} = wanted.area and ${jobs.latBand} = wanted.band and ${isInReach} and ${which}`,
+    hours,
   );
 }
 

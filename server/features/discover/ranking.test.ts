@@ -62,3 +62,14 @@ test("a job's detail lists the five best other jobs of its company that Discover
     );
   });
 });
+
+test('the jobs that wishes for hours hide are counted exactly', async () => {
+  const counts = [];
+  await inSituations(30, async (seeker) => {
+    const withoutWishes = { ...seeker, profile: { ...seeker.profile, workloads: [], times: [] } };
+    const jobs = bruteForce(market.jobs, withoutWishes).length - bruteForce(market.jobs, seeker).length;
+    counts.push(jobs);
+    expect(await market.seeker.ok('GET /me/hidden-by-hours')).toEqual({ jobs });
+  });
+  expect(counts.filter(Boolean).length).toBeGreaterThan(5);
+});

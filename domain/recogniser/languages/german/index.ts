@@ -38,6 +38,7 @@ export const german: Language = {
       'moechte',
     ],
     [/\b((?:moechte|will|wuerde) (?:\w+ ){0,3})(?:ausbildung|lehre|umschulung|praktikum)\b/g, '$1lehrstelle'],
+    [/\b(?:ausbildung|lehre) gesucht/g, 'moechte lehrstelle'],
     // What others do, the speaker's name, and their way to work.
     [
       new RegExp(

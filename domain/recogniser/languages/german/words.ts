@@ -74,7 +74,7 @@ export const LISTED_MARKS: Language['marks'] = {
   aboutWork: `kann konnte kenne kenn beherrsche spreche arbeite arbeiten gearbeitet jobbe gejobbt ausgeholfen
     taetig beschaeftigt angestellt zustaendig beruf beruflich job ausbildung lehre praktikum gelernt erfahrung
     gekuemmert kuemmere verantwortlich aufgaben kenntnisse jahr jahre jahren jahrelang monate frueher
-    teilzeit vollzeit minijob`,
+    teilzeit vollzeit minijob schule lehrstelle`,
   aboutTheDay: ABOUT_THE_DAY,
   trouble: 'problem probleme unfall unfaelle angst scheu schwierigkeiten aerger schaden schaeden stress',
   beforeOwnJob: 'als bin war beruf gelernte gelernter ausgebildete ausgebildeter ausbildung lehre umschulung',

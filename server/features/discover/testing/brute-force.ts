@@ -5,6 +5,8 @@ const DAY_MS = 86_400_000;
 const MICROMETRES_PER_KM = 1e9;
 
 const micrometres = (profile, job) => Math.round(distanceKm(profile, job) * MICROMETRES_PER_KM);
+const agree = (wishes, offers) =>
+  !wishes.length || !offers.length || wishes.some((one) => offers.includes(one));
 const descending = (a, b) => (a < b ? 1 : a > b ? -1 : 0);
 
 /** The score as an exact fraction, rounded half up. */
@@ -34,6 +36,8 @@ export function bruteForce(jobs, { profile, swipes, blockedCompanyIds }) {
         !job.suspended &&
         profile.areas.includes(job.area) &&
         ['both', job.jobType].includes(profile.jobType) &&
+        agree(profile.workloads, job.workloads) &&
+        agree(profile.times, job.times) &&
         micrometres(profile, job) <= profile.radiusKm * MICROMETRES_PER_KM &&
         !blockedCompanyIds.includes(job.companyId) &&
         !hidden.includes(job.id),

@@ -3,7 +3,7 @@ import { milliseconds } from 'date-fns/milliseconds';
 import fc from 'fast-check';
 import { beforeAll } from 'vitest';
 import { skillsInArea } from '@/domain/catalogue/skills';
-import { JOB_TYPE_PREFERENCES, JOB_TYPES } from '@/domain/vocabulary';
+import { JOB_TYPE_PREFERENCES, JOB_TYPES, TIMES, WORKLOADS } from '@/domain/vocabulary';
 import { jobs, swipes } from '@/server/db/schema/jobs';
 import { blocks } from '@/server/db/schema/safety';
 import { encodeSkills } from '@/server/features/skills/skill-codes';
@@ -22,6 +22,7 @@ const CENTRE = { lat: 51.25, lng: 12.375 };
 const mostly = (usual, rare) => fc.oneof({ arbitrary: usual, weight: 9 }, { arbitrary: rare, weight: 1 });
 const rarely = mostly(fc.constant(false), fc.constant(true));
 const someSkills = (minLength, maxLength) => fc.shuffledSubarray(SKILL_IDS, { minLength, maxLength });
+const someOf = (values, weight) => fc.oneof({ arbitrary: fc.constant([]), weight }, fc.subarray([...values]));
 const upTo = (limit) => fc.integer({ min: -limit, max: limit });
 
 // Whole kilometres along one meridian give tied scores, exact halves and jobs right on the radius.
@@ -39,6 +40,8 @@ const posting = fc.record({
   position,
   area: fc.constantFrom(...MARKET_AREAS),
   jobType: fc.constantFrom(...JOB_TYPES),
+  workloads: someOf(WORKLOADS, 1),
+  times: someOf(TIMES, 1),
   requiredSkills: fc.oneof(someSkills(1, 4), someSkills(1, 15)),
   wished: fc.oneof(someSkills(0, 1), someSkills(0, 8)),
   status: mostly(fc.constant('open'), fc.constantFrom('draft', 'closed')),
@@ -58,6 +61,8 @@ export const situations = fc.noBias(
       areas: fc.subarray(MARKET_AREAS, { minLength: 1 }),
       jobType: fc.constantFrom(...JOB_TYPE_PREFERENCES),
       radiusKm: fc.constantFrom(5, 10, 20, 25, 30, 50, 100),
+      workloads: someOf(WORKLOADS, 2),
+      times: someOf(TIMES, 2),
       paused: rarely,
     }),
     swiped: fc.array(
@@ -98,15 +103,13 @@ export function randomMarket(server) {
       for (const index of blocked) {
         const employerUserId = employers[index].id;
         const blockerId = index % 2 ? seekerId : employerUserId;
-        await db
-          .insert(blocks)
-          .values({
-            blockerId,
-            seekerId,
-            employerUserId,
-            name: 'Someone',
-            createdAt: server.now().toISOString(),
-          });
+        await db.insert(blocks).values({
+          blockerId,
+          seekerId,
+          employerUserId,
+          name: 'Someone',
+          createdAt: server.now().toISOString(),
+        });
       }
       return {
         profile: await market.seeker.ok('PUT /me/profile', aProfile({ ...position, ...wishes })),
