@@ -15,6 +15,7 @@ import { useUndoSkip } from '@/lib/features/discover/swipes';
 import { useProfile } from '@/lib/features/profile/profile';
 import { useFormat } from '@/lib/translations/format';
 import { useIsOffline } from '@/stores/connection';
+import { ActiveWishes } from './ActiveWishes';
 import { Deck } from './Deck';
 import { DeckSkeleton } from './DeckSkeleton';
 import { NoJobs } from './NoJobs';
@@ -84,6 +85,7 @@ export function DiscoverScreen(): ReactElement {
       actions={<IconButton icon="options-outline" label={t('editSearch')} href="/seeker/profile" />}
       width="wide"
     >
+      {!paused && <ActiveWishes />}
       {paused ? <Paused /> : <Suggestions />}
     </Screen>
   );
