@@ -48,6 +48,8 @@ export interface Dialogue {
   preselectedAreas: Area[];
   /** The words that last named a wish for hours. */
   saidOfHours?: string;
+  /** The job from whose public page they came. */
+  job?: { id: string; title: string; skills: string[]; place: Place };
 }
 
 export const useOnboardingDraft = createDraftStore<{ dialogue: Dialogue | null; unsent: string }>(

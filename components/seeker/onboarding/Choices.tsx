@@ -38,6 +38,7 @@ function QuickReplies({ onboarding, step, children }: ChoicesProps & { children?
 function PlaceChoices({ onboarding }: Pick<ChoicesProps, 'onboarding'>): ReactElement {
   const { t } = useTranslation(['onboarding', 'pickers']);
   const { dialogue, waitingFor, confirm, locate } = onboarding;
+  const { job } = dialogue;
   const positionOffered = dialogue.offeredPlaces.length === 1;
   const denied = dialogue.exchanges.some(({ reply }) => reply === 'positionDenied');
   if (waitingFor === 'place') return <Fact icon="search" text={t('pickers:place.searching')} />;
@@ -51,6 +52,13 @@ function PlaceChoices({ onboarding }: Pick<ChoicesProps, 'onboarding'>): ReactEl
           onPress={() => confirm({ place })}
         />
       ))}
+      {job && (
+        <Option
+          icon="briefcase-outline"
+          label={t('searchAround', { place: job.place.label })}
+          onPress={() => confirm({ place: job.place })}
+        />
+      )}
       {!positionOffered && !denied && (
         <Option
           icon="navigate"

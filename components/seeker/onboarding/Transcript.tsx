@@ -25,7 +25,7 @@ export function Transcript({ onboarding }: { onboarding: Onboarding }): ReactEle
   const { t } = useTranslation('onboarding');
   const { dialogue, step, waitingFor, correct } = onboarding;
   const answerTexts = useAnswerTexts(dialogue.answers);
-  const guideText = useGuideText(dialogue.answers);
+  const guideText = useGuideText(dialogue);
   const lines = transcript(dialogue);
   const latest = lines.at(-1);
   const turnStart = lines.at(lines.at(-2)?.kind === 'hoursNoted' ? -2 : -1);

@@ -3,7 +3,7 @@ import type { GuideLine } from '@/lib/features/onboarding/transcript';
 import { useSkillLabel } from '@/lib/features/skills/skill-label';
 import { useFormat } from '@/lib/translations/format';
 import { useHoursText } from '@/lib/translations/hours-text';
-import type { Answers, Step } from '@/stores/onboarding-draft';
+import type { Answers, Dialogue, Step } from '@/stores/onboarding-draft';
 
 export function useAnswerTexts({
   firstName,
@@ -28,17 +28,16 @@ export function useAnswerTexts({
   };
 }
 
-export function useGuideText({
-  firstName: name = '',
-  place,
-  ...hours
-}: Answers): (line: GuideLine) => string {
+export function useGuideText({ answers, job }: Dialogue): (line: GuideLine) => string {
+  const { firstName: name = '', place, ...hours } = answers;
   const { t } = useTranslation('onboarding');
   const hoursText = useHoursText();
   return (line) => {
     if (line.kind === 'hoursNoted')
       return t(hoursText(hours) ? 'hours.noted' : 'hours.none', { hours: hoursText(hours) });
     if (line.kind === 'again') return t(`again.${line.step}`);
+    if (line.kind === 'question' && line.step === 'skills' && job)
+      return t('question.skillsOfJob', { name, title: job.title });
     if (line.kind === 'question') return t(`question.${line.step}`, { name, place: place?.label ?? '' });
     if (line.kind === 'correction') return t(`correction.${line.step}`);
     if (line.kind === 'reply') return t(`reply.${line.reply}`, { place: line.placeLabel ?? '' });

@@ -28,7 +28,9 @@ function offer(dialogue: Dialogue, offers: string[]): Dialogue {
   const languages = exchanges.some(({ step }) => step === 'skills')
     ? []
     : LANGUAGES.filter((id) => !(knowsGerman && GERMAN_LEVELS.includes(id)));
-  const offeredSkills = [...new Set([...offers, WILLING_TO_LEARN, ...languages])];
+  const offeredSkills = [
+    ...new Set([...(dialogue.job?.skills ?? []), ...offers, WILLING_TO_LEARN, ...languages]),
+  ];
   return { ...dialogue, offeredSkills: offeredSkills.filter((id) => !answers.skills.includes(id)) };
 }
 

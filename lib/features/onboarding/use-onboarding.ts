@@ -14,8 +14,10 @@ import {
   type Step,
   useOnboardingDraft,
 } from '@/stores/onboarding-draft';
+import { useWantedJob } from '@/stores/wanted-job';
 import { choose, confirm, correct, finishedProfile, NEW_DIALOGUE, openStep } from './dialogue';
 import { hear, offerPosition, placeQueryIn } from './hear';
+import { startFromJob } from './wanted-job';
 
 export interface Onboarding {
   dialogue: Dialogue;
@@ -97,6 +99,11 @@ export function useOnboarding(): Onboarding {
       }),
     [findPosition],
   );
+
+  const wantedJob = useWantedJob();
+  useEffect(() => {
+    if (wantedJob) useOnboardingDraft.setState({ dialogue: startFromJob(latest(), wantedJob) });
+  }, [wantedJob]);
 
   const placeIsNew =
     step === 'place' && !dialogue.answers.place && !dialogue.exchanges.some((turn) => turn.step === 'place');

@@ -14,6 +14,8 @@ export const onboarding = defineTexts({
       firstName: 'Hallo! Wie heißt du? Dein Vorname reicht.',
       skills:
         'Schön, dass du da bist, {{name}}! Was hast du schon gemacht, bezahlt oder nicht? Nenne einen Beruf oder sag, was du kannst.',
+      skillsOfJob:
+        'Schön, dass du da bist, {{name}}! Das braucht der Job „{{title}}“. Tippe an, was du kannst, oder erzähl mir mehr.',
       areas: 'In welchen Bereichen möchtest du arbeiten? Was zu dir passt, habe ich schon gewählt.',
       jobType: 'Suchst du einen flexiblen Job, zum Beispiel einen Minijob, oder eine Festanstellung?',
       place: 'Wo suchst du Arbeit? Firmen sehen nie deinen Ort, nur die ungefähre Entfernung.',
@@ -83,6 +85,7 @@ export const onboarding = defineTexts({
     send: 'Senden',
     correct: '{{label}} ändern',
     keep: 'Bei „{{answer}}“ bleiben',
+    searchAround: 'Rund um {{place}}',
     searchHere: 'Ja, dort suchen',
     finish: 'Passende Jobs zeigen',
     soFar: 'Deine Antworten',
@@ -97,6 +100,8 @@ export const onboarding = defineTexts({
       firstName: 'Hello! What is your name? Your first name is enough.',
       skills:
         'Good to have you here, {{name}}! What have you done before, paid or not? Name a job, or say what you can do.',
+      skillsOfJob:
+        'Good to have you here, {{name}}! This is what the job “{{title}}” needs. Tap what you can do, or tell me more.',
       areas: 'Which areas would you like to work in? I have ticked what suits you.',
       jobType: 'Are you looking for a flexible job, such as a side job, or a permanent one?',
       place: 'Where are you looking for work? Companies never see your location, only the rough distance.',
@@ -165,6 +170,7 @@ export const onboarding = defineTexts({
     send: 'Send',
     correct: 'Change: {{label}}',
     keep: 'Keep “{{answer}}”',
+    searchAround: 'Around {{place}}',
     searchHere: 'Yes, search there',
     finish: 'Show my jobs',
     soFar: 'Your answers',

@@ -41,6 +41,8 @@ test("a card holds the job's texts as written, and splits its skills into matche
       jobType: 'permanent',
       requiredSkills: job.requiredSkills,
       niceSkills: job.niceSkills,
+      workloads: [],
+      times: [],
       matchedSkills: ['order-picking', 'forklift', 'packing'],
       missingSkills: ['hand-scanner', 'shift-work'],
       payText: '15 € pro Stunde',
