@@ -67,7 +67,10 @@ export function mentionFinder(vocabularies: Vocabulary[]): MentionFinder {
     const text = readWords(tokenise(typed), kind !== 'description');
     const matches = findMatches(text, vocabularies);
     const named = findTitles(matches, text, kind === 'title');
-    const skills = findSkills(matches, named, text);
+    const surnames = named.filter((title) => isSurname(title, text, named));
+    const skills = findSkills(matches, named, text).filter(
+      (skill) => !surnames.some(({ words }) => skill.words.every((word) => words.includes(word))),
+    );
     // In "Büros putzen" the office is what gets cleaned, not the job.
     const isPartOfSkill = ({ words, namesPerson }: Title): boolean =>
       !(namesPerson && (kind === 'title' || isOwnJob(words, text))) &&
@@ -75,7 +78,7 @@ export function mentionFinder(vocabularies: Vocabulary[]): MentionFinder {
         (skill) => skill.words.length > words.length && words.every((word) => skill.words.includes(word)),
       );
     const titles = named
-      .filter((title) => !isPartOfSkill(title) && !isSurname(title, text, named))
+      .filter((title) => !isPartOfSkill(title) && !surnames.includes(title))
       .map((title) => (isSomeoneElse(title, text) ? { ...title, namesPerson: false } : title));
 
     const isTerm =

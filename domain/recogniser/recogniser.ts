@@ -1,12 +1,14 @@
 import germanWords from '@/domain/catalogue/compiled/words.de.json';
 import englishWords from '@/domain/catalogue/compiled/words.en.json';
-import { commonSkillsInArea } from '@/domain/catalogue/outline';
+import { commonSkillsInArea, type Occupation, OCCUPATION_OUTLINES } from '@/domain/catalogue/outline';
+import type { PackWords } from '@/domain/languages/pack';
 import { adPatterns } from './ads/passages';
-import { type JobSuggestions, suggestForJob } from './ads/suggest-for-job';
+import { type JobSuggestions, occupationsIn, suggestForJob } from './ads/suggest-for-job';
 import { type AnswerReaders, answerReaders } from './answers';
 import { areasForSkills } from './areas';
 import { english } from './languages/english';
 import { german } from './languages/german';
+import { spelledPlainly } from './languages/spelled-plainly';
 import { mentionFinder } from './mentions';
 import { type Recognition, toRecognition } from './recognise';
 import { searchSkills } from './search';
@@ -16,21 +18,39 @@ import { Vocabulary } from './vocabulary/vocabulary';
 export interface Recogniser extends AnswerReaders {
   recognise: (text: string) => Recognition;
   suggestForJob: (title: string, description: string) => JobSuggestions;
+  occupationOf: (jobTitle: string) => Occupation | undefined;
+  occupations: Occupation[];
   searchSkills: (query: string) => string[];
   areasForSkills: typeof areasForSkills;
   commonSkillsInArea: typeof commonSkillsInArea;
 }
 
-const vocabularies = [new Vocabulary(german, germanWords), new Vocabulary(english, englishWords)];
-const languages = vocabularies.map(({ language }) => language);
-const findMentions = mentionFinder(vocabularies);
-const inAds = adPatterns(languages.flatMap(({ ads }) => ads ?? []));
+const GERMAN = new Vocabulary(german, germanWords);
+const BUILT_IN = [GERMAN, new Vocabulary(english, englishWords)];
 
-export const recogniser: Recogniser = {
-  ...answerReaders(languages, findMentions),
-  recognise: (text) => toRecognition(findMentions(text, 'answer')),
-  suggestForJob: (title, description) => suggestForJob(title, description, findMentions, inAds),
-  searchSkills: (query) => searchSkills(query, vocabularies),
-  areasForSkills,
-  commonSkillsInArea,
-};
+// Ads are German or English, whoever reads them.
+const findInAd = mentionFinder(BUILT_IN);
+const inAds = adPatterns(BUILT_IN.flatMap(({ language }) => language.ads ?? []));
+
+function recogniserOf(vocabularies: Vocabulary[]): Recogniser {
+  const languages = vocabularies.map(({ language }) => language);
+  const findMentions = mentionFinder(vocabularies);
+  return {
+    ...answerReaders(languages, findMentions),
+    recognise: (text) => toRecognition(findMentions(text, 'answer')),
+    searchSkills: (query) => searchSkills(query, vocabularies),
+    suggestForJob: (title, description) => suggestForJob(title, description, findInAd, inAds),
+    occupationOf: (title) => occupationsIn(findInAd(title, 'title'))[0],
+    occupations: OCCUPATION_OUTLINES,
+    areasForSkills,
+    commonSkillsInArea,
+  };
+}
+
+/** Reads German and English. */
+export const recogniser = recogniserOf(BUILT_IN);
+
+/** Reads a seeker's own language mixed with German. */
+export function recogniserWith({ language, words }: PackWords): Recogniser {
+  return recogniserOf([new Vocabulary(spelledPlainly(language), words), GERMAN]);
+}

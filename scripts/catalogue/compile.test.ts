@@ -1,11 +1,10 @@
 import { readFileSync } from 'node:fs';
 import { expect, test } from 'vitest';
-import { compileCatalogue, COMPILED_FOLDER } from './compile';
+import { compileCatalogue } from './compile';
 
-test('the compiled catalogue is current (if not, run `npm run catalogue:build`)', () => {
-  const stale = Object.entries(compileCatalogue()).filter(
-    ([name, content]) =>
-      readFileSync(`${COMPILED_FOLDER}/${name}`, 'utf8').trim() !== JSON.stringify(content),
+test('the compiled catalogue is current (if not, run `npm run catalogue:build`)', async () => {
+  const stale = [...(await compileCatalogue())].filter(
+    ([path, content]) => readFileSync(path, 'utf8') !== content,
   );
-  expect(stale.map(([name]) => name)).toEqual([]);
-});
+  expect(stale.map(([path]) => path)).toEqual([]);
+}, 90_000);

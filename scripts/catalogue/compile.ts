@@ -4,22 +4,23 @@ import { SKILL_ENTRIES } from '@/domain/catalogue/skill-entries';
 import { english } from '@/domain/recogniser/languages/english';
 import { german } from '@/domain/recogniser/languages/german';
 import { AREAS } from '@/domain/vocabulary';
+import { compilePacks } from './compile-packs';
 import { compileWords } from './compile-words';
 
-export const COMPILED_FOLDER = 'domain/catalogue/compiled';
+const FOLDER = 'domain/catalogue/compiled';
 
 const LANGUAGES = [
   { language: german, code: 'de', suffix: 'De' },
   { language: english, code: 'en', suffix: 'En' },
 ] as const;
 
-/** What the app loads of the catalogue, by file name. */
-export function compileCatalogue(): Record<string, unknown> {
+/** What the app loads of the catalogue, by path. */
+export async function compileCatalogue(): Promise<Map<string, string>> {
   const skills = AREAS.flatMap((area) => SKILL_ENTRIES[area].map((entry) => ({ ...entry, area })));
   const ids = skills.map(({ id }) => id);
   const files: Record<string, unknown> = {
-    'implications.json': Object.fromEntries(skills.map(({ id, implies }) => [id, implies])),
-    'outline.json': {
+    [`${FOLDER}/implications.json`]: Object.fromEntries(skills.map(({ id, implies }) => [id, implies])),
+    [`${FOLDER}/outline.json`]: {
       skills: skills.map(({ id, area, kind }) => ({ id, area, kind })),
       occupations: OCCUPATIONS.map(({ id, areas, required, core, skills: typical }) => ({
         id,
@@ -31,10 +32,10 @@ export function compileCatalogue(): Record<string, unknown> {
     },
   };
   for (const { language, code, suffix } of LANGUAGES) {
-    files[`labels.${code}.json`] = Object.fromEntries(
+    files[`${FOLDER}/labels.${code}.json`] = Object.fromEntries(
       skills.map((skill) => [skill.id, skill[`label${suffix}`]]),
     );
-    files[`words.${code}.json`] = compileWords(language, {
+    files[`${FOLDER}/words.${code}.json`] = compileWords(language, {
       skills: skills.map((skill) => [skill[`label${suffix}`], ...skill[`synonyms${suffix}`]]),
       titles: OCCUPATIONS.map((occupation) => occupation[`titles${suffix}`]),
       activities: ACTIVITIES.flatMap((activity) =>
@@ -42,5 +43,17 @@ export function compileCatalogue(): Record<string, unknown> {
       ),
     });
   }
-  return files;
+  Object.assign(
+    files,
+    await compilePacks(
+      ids,
+      OCCUPATIONS.map(({ id }) => id),
+    ),
+  );
+  return new Map(
+    Object.entries(files).map(([path, content]) => [
+      path,
+      typeof content === 'string' ? content : `${JSON.stringify(content)}\n`,
+    ]),
+  );
 }

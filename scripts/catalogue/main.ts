@@ -1,6 +1,10 @@
-import { writeFileSync } from 'node:fs';
-import { join } from 'node:path';
-import { compileCatalogue, COMPILED_FOLDER } from './compile';
+import { mkdirSync, writeFileSync } from 'node:fs';
+import { dirname } from 'node:path';
+import { compileCatalogue } from './compile';
 
-for (const [name, content] of Object.entries(compileCatalogue()))
-  writeFileSync(join(COMPILED_FOLDER, name), `${JSON.stringify(content)}\n`);
+void compileCatalogue().then((files) =>
+  files.forEach((content, path) => {
+    mkdirSync(dirname(path), { recursive: true });
+    writeFileSync(path, content);
+  }),
+);

@@ -17,7 +17,7 @@ export interface JobSuggestions {
   offers: string[];
 }
 
-/** With more, someone who has just one of them would never see the job. */
+/** With more, someone who has just one of them would seldom see the job. */
 const MOST_REQUIRED = 4;
 const MOST_OF_THE_TRADE = 3;
 const MOST_NICE = 3;
@@ -30,7 +30,7 @@ function affirmedSkills({ skills }: Mentions): string[] {
   return skills.filter(({ stance }) => stance === 'claimed' || stance === 'wished').map(({ id }) => id);
 }
 
-function occupationsIn({ titles }: Mentions): Occupation[] {
+export function occupationsIn({ titles }: Mentions): Occupation[] {
   return [
     ...new Set(
       mostTelling(titles.filter(({ stance }) => stance !== 'denied')).map(({ occupation }) => occupation),
