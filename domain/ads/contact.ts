@@ -16,7 +16,7 @@ const HOW_TO_APPLY = new RegExp(
   'iu',
 );
 const OPENS_CONTACT =
-  /^(?:(?:ihre?|deine?|unser|your) )?(?:kontakt(?:daten|person|informationen)?|ansprech(?:partner|person)\S*|contact|interessiert|interesse geweckt|noch fragen)[:?]?$|interesse geweckt\?$/iu;
+  /^(?:(?:ihre?|deine?|unser|your) )?(?:kontakt(?:daten|person|informationen)?|ansprech(?:partner|person)\S*|contact|interessiert|interesse geweckt|noch fragen)[:?]?$|(?:interesse(?: geweckt)?|interessant|neugierig geworden)\?$/iu;
 /** A line that belongs to the job even among contact details. */
 const ABOUT_THE_JOB =
   /€|\b(?:eur|euro|chf)\b|arbeitszeit|vollzeit|teilzeit|arbeitsort|wir bieten|aufgaben|profil|benefits|anforderung|eintritt/i;
@@ -59,7 +59,8 @@ export function withoutContact(ad: string): { text: string; leftOut: LeftOut[] }
     const opensSection = isHeading(line) && (line.endsWith(':') || all[at + 1]?.startsWith(BULLET));
     const isAddressLine =
       line.length <= LONGEST_ADDRESS_LINE &&
-      !line.startsWith(BULLET) &&
+      line.startsWith(BULLET) === passage?.text.startsWith(BULLET) &&
+      (!line.startsWith(BULLET) || /:$/m.test(passage.text)) &&
       !opensSection &&
       !ABOUT_THE_JOB.test(line) &&
       !/\p{Ll}{4}[.!]$/u.test(line);

@@ -13,7 +13,7 @@ const DAY = String.raw`(?:(?:mon|diens|donners|frei|sams|sonn)tags?|mittwochs?|(
 const WORKLOAD =
   /\b(?:voll|teil)(?:zeit|(?=-? ?(?:oder|und|bis|\/|o\.|u\.) ?(?:voll|teil)zeit))|\bmini-?job|\bgeringfügig|\b(?:full|part)[- ]time/gi;
 const WEEKLY = new RegExp(
-  String.raw`(?:\b(?:ab|bis zu|mind\.|max\.) )?(?<![\d.,])${COUNT}(?:${TO}${COUNT})?[ -]?(?:wochenst(?:unden|d)|wstd|(?:stunden|std\.?|h|hours) ?(?:[/-]|pro|in der|die|je|per|a)? ?(?:woche|wo\b|wöchentlich|week)|(?<=zeit\b.{0,25}\d\d(?:,\d)? ?)(?:stunden|std\b|h\b)(?!.{0,8}(?:monat|tag)))`,
+  String.raw`(?:\b(?:ab|bis zu|mind\.|max\.) )?(?<![\d.,])${COUNT}(?:h?(?:${TO}| oder | und )${COUNT})?[ -]?(?:wochenst(?:unden|d)|wstd|(?:stunden|std\.?|h|hours) ?(?:[/-]|pro|in der|die|je|per|a)? ?(?:woche|wo\b|wöchentlich|week)|(?<=(?:zeit.{0,25}\d|\b[34])\d(?:,\d)? ?)(?:stunden|std\b|h\b)(?!.{0,8}(?:monat|tag)))`,
   'i',
 );
 const PERCENT = new RegExp(String.raw`\b(?:[1-9][05](?: ?%)?${TO})?(?:[1-9][05]|100) ?%`);
@@ -22,11 +22,12 @@ const CLOCK_RANGE = new RegExp(
   String.raw`(?<![\d:.])(?:${CLOCK}(?: ?uhr)?${TO}(?:ca\. )?|zwischen ${CLOCK}(?: ?uhr)? (?:und|&) )${CLOCK} ?uhr|\b\d\d?:\d\d${TO}\d\d?:\d\d`,
   'gi',
 );
-const ABOUT_SHIFTS =
-  /arbeitszeit|dienstzeit|einsatzzeit|schicht|dienste?\b|bereit|arbeiten|wochenendarbeit|shift/i;
+const ABOUT_SHIFTS = /arbeitszeit|dienstzeit|schicht|dienste?\b|arbeitest|shift/i;
+/** A shift that comes on top of the usual hours is not on offer by itself. */
+const ON_TOP = /bereit|\bauch\b|gelegentlich|wochenend|inkl|flexib/i;
 /** Hours that are not the job's: the basis of its pay, when the office answers, what is free or earns a bonus. */
 const OTHER_HOURS =
-  /brutto|entgelt|entlohnung|basis|erreichbar|öffnungszeit|geöffnet|zuschl[aä]g|zulage|ruhetag|\bfreie?[sn]?\b|\bkeine?n?\b|\bohne\b|rabatt|home-?office/i;
+  /brutto|entgelt|entlohnung|basis|erreichbar|öffnungszeit|geöffnet|zuschl[aä]g|zulage|ruhetag|\bfreie?[sn]?\b|\bkeine?n?\b|\bohne\b|aussicht|rabatt|home-?office/i;
 const APPRENTICESHIP =
   /azubi|auszubildende|lehrling|lehrstelle|lernende|^(?:ausbildung|lehre)|(?:ausbildung|lehre) (?:zu[mr]|als|20)|apprentice/i;
 const FLEXIBLE =
@@ -56,7 +57,7 @@ export function findHours(title: string, ad: string, { readHours }: Recogniser):
           sentence,
         ),
     )
-    .flatMap((sentence) => sentence.split(/[,;|] | [-–] (?=\D{12})/))
+    .flatMap((sentence) => sentence.split(/[,;|] | [-–] (?=\D{12})|(?<=tto) [-–]/))
     .filter(
       (clause) => !OTHER_HOURS.test(clause.replace(/(?:minijob|geringfügiger|teilzeit)[- ]?basis/i, '')),
     );
@@ -80,10 +81,11 @@ export function findHours(title: string, ad: string, { readHours }: Recogniser):
   const fits = stated.length <= LIMITS.hoursText.max && !stated.endsWith(':');
   const saysAll = fits && parts.every((part) => !part || stated.includes(part));
 
-  const shifts = [
-    title,
-    ...clauses.filter((clause) => ABOUT_SHIFTS.test(clause) || (clause && stated.includes(clause))),
-  ];
+  const shifts = clauses.filter(
+    (clause) =>
+      (stated && (stated.includes(clause) || clause.includes(stated))) ||
+      (ABOUT_SHIFTS.test(clause) && !ON_TOP.test(clause)),
+  );
   return {
     hoursText: (saysAll && stated) || summary || undefined,
     workloads: APPRENTICESHIP.test(title)
@@ -91,7 +93,7 @@ export function findHours(title: string, ad: string, { readHours }: Recogniser):
       : readHours(
           workloads || (amount ?? '').replace(/\D+$/, (unit) => (unit.includes('%') ? unit : ' Stunden')),
         ).workloads,
-    times: readHours([...shifts, ...clocks].join('\n')).times,
+    times: readHours([title, ...shifts, ...clocks].join('\n')).times,
   };
 }
 

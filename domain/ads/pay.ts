@@ -15,7 +15,7 @@ const LABELS = 'gehalt|lohn|stundenlohn|vergütung|bezahlung|entlohnung|verdiens
 const ABOUT_PAY =
   /gehalt|lohn|entgelt|vergüt|bezahl|verdien|salär|einkommen|entschädigung|brutto|netto|salary|wage|\bpay\b/i;
 const EXTRA =
-  /zuschu|zuschl|zulage|prämie|bonus|gutschein|rabatt|vorsorge|ticket|umsatz|kosten|erstatt|essen|verpflegung|unterkunft|miete|sachbezug|guthaben|budget|wert von|(?:urlaubs|weihnachts|trink)geld|million|milliard|\bmio|\bmrd|card|karte|empfehl|voucher|allowance/i;
+  /zuschu|zuschl|zulage|prämie|bonus|gutschein|rabatt|vorsorge|ticket|umsatz|kosten|erstatt|essen|verpflegung|unterkunft|miete|sachbezug|guthaben|budget|wert von|\bnur\b|eigenanteil|(?:urlaubs|weihnachts|trink)geld|million|milliard|\bmio|\bmrd|card|karte|empfehl|voucher|allowance/i;
 const PERIODS: [RegExp, string][] = [
   [/(?:pro|je|die|\/|in der) ?(?:stunde|std|h)\b|stunden(?:lohn|satz)|stündlich/i, '/Stunde'],
   [/monat|\bmtl|\bp\. ?m\./i, '/Monat'],
@@ -99,7 +99,8 @@ export function findPay(ad: string): string | undefined {
         }))
         .filter((offer) => isPay(offer, all[at - 1] ?? '')),
     );
-  const offer = offers.find(periodOf) ?? offers[0];
+  const named = offers.filter(({ before, after }) => ABOUT_PAY.test(before + after));
+  const offer = named.find(periodOf) ?? named[0] ?? offers[0];
   const inWords = labelled(ad, LABELS);
   const text = offer
     ? describe(offer, ad)

@@ -9,6 +9,9 @@ const ANY_BULLET =
   /^(?:[•·▪■●○◦►▶➢➤✓✔\ue000-\uf8ff]\ufe0f?|[-–—*+>](?=\s|$)|[-*](?=\p{L}[^*]*$)|[o§Øü](?=\t))\s*/u;
 const TAG = /<\/?[a-z][a-z\d:]*(?:\s[^<>]*)?\/?>/i;
 
+/** Pairing marks up takes quadratic time, so any further ones stay as they are. */
+const MOST_MARKS = 300;
+
 const htmlToText = compile({
   wordwrap: false,
   whitespaceCharacters: ' \n',
@@ -41,7 +44,10 @@ function withoutMarkdown(text: string): string {
     // Not Markdown: the star of "Kolleg*innen", and "3. Oktober", which a list would renumber.
     .replace(/(?<=[\p{L}\d])\*(?=[\p{L}\d])|(?<=^\d{1,9})[.)]|[<~]/gmu, '\\$&');
   // Editors leave spaces inside bold marks, where Markdown no longer reads them.
-  return htmlToText(marked.parse(markdown.replace(/\*{2,}/g, ''), { async: false, breaks: true }));
+  const unbold = markdown.replace(/\*{2,}/g, '');
+  let marks = 0;
+  const bounded = unbold.replace(/(?<!\\)[*_>]/g, (mark) => (++marks > MOST_MARKS ? `\\${mark}` : mark));
+  return htmlToText(marked.parse(bounded, { async: false, breaks: true }));
 }
 
 /** Text as a description holds it: plain lines, one kind of bullet, and at most one empty line in a row. */

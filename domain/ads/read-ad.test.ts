@@ -9,7 +9,7 @@ const cook = (body) => read(`Koch (m/w/d)\n${body}`);
 
 test('a whole ad becomes a job that can be published', () => {
   const { fields, leftOut } = read(
-    `Koch/Köchin<br>Wir suchen Verstärkung in Vollzeit.<p>Deine Aufgaben</p><ul><li>Speisen zubereiten</li></ul>
+    `Koch/Köchin<br>Wir suchen Verstärkung in Vollzeit, mitten in Sigharting.<p>Deine Aufgaben</p><ul><li>Speisen zubereiten</li></ul>
 Bewirb dich bei:<br>Frau Muster<br>Hofmark 4<br>4771 Sigharting<br>Tel. 0660/1234567
 Mindestens 2.100,00 EUR brutto monatlich bei Vollzeit, Überzahlung möglich`,
   );
@@ -123,6 +123,11 @@ test.each([
   expect(cook(body).fields).toMatchObject(hours);
 });
 
+test('shifts that come on top of the usual hours are not on offer', () => {
+  expect(cook('Bereitschaft zu Nacht- und Wochenenddiensten').fields.times).toBeUndefined();
+  expect(cook('Du arbeitest in der Nachtschicht.').fields.times).toEqual(['night']);
+});
+
 test('only a title makes a job an apprenticeship', () => {
   expect(read('Ausbildung zum Koch').fields.workloads).toEqual(['apprenticeship']);
   expect(cook('Du hast eine Ausbildung und arbeitest in Vollzeit.').fields.workloads).toEqual(['full_time']);
@@ -132,6 +137,8 @@ test.each([
   ['Arbeitsort: Bad Tölz\nZentrale: Ring 1, 80331 München', 'Bad Tölz'],
   ['Unser Lokal in 2630 Pottschach wächst.', '2630 Pottschach'],
   ['Häuser in 10115 Berlin und in 50667 Köln', undefined],
+  ['Für unser Restaurant in Köln suchen wir dich.', 'Köln'],
+  ['Du kochst.\nDu backst.\nDu planst.\nKontakt:\nRing 1, 28329 Bremen', undefined],
   ['Start in 2027 Anfang Mai', undefined],
 ])('the place in %j is %j', (body, address) => {
   expect(cook(body).fields.address).toBe(address);

@@ -17,19 +17,21 @@ export interface AdReading {
   leftOut: LeftOut[];
 }
 
-/** Ten descriptions long, which leaves room for markup. */
-const LONGEST_AD = 30_000;
+const LONGEST_WITH_MARKUP = 50_000;
+const LONGEST_AD = 10_000;
+const LONGEST_SENTENCE = 300;
 const DESCRIPTION_BREAKS = [/(?<=[.!?]|^•.*)\n/gm, /(?<=[.!?]) /g, /\s/g];
 
 function cutOff(whole: string, kept: string): LeftOut[] {
-  const text = (whole.startsWith(kept) ? whole.slice(kept.length) : whole).trim();
+  const text = (whole.startsWith(kept) ? whole.slice(kept.length) : whole).replace(/^[\s,;:]+/, '');
   return text ? [{ reason: 'too_long', text }] : [];
 }
 
 /** Fills a job's fields from a whole ad, or from a bare title. `known` is what the employer has given apart from it. */
 export function readAd(pasted: string, recogniser: Recogniser, known: { title?: string } = {}): AdReading {
-  const read = shorten(pasted, LONGEST_AD, [/\s/g]);
-  const ad = toPlainText(read);
+  const read = shorten(pasted, LONGEST_WITH_MARKUP, [/\s/g]);
+  const plain = toPlainText(read);
+  const ad = shorten(plain, LONGEST_AD, [/\s/g]);
   const heading = known.title
     ? toPlainText(known.title.slice(0, LONGEST_AD)).replace(/\s+/g, ' ')
     : (findTitle(ad, (line) => recogniser.suggestForJob(line, '').required.length > 0) ?? '');
@@ -40,8 +42,10 @@ export function readAd(pasted: string, recogniser: Recogniser, known: { title?: 
   const shortTitle = fitTitle(title.text.trim());
   const description = shorten(body.text, LIMITS.jobDescription.max, DESCRIPTION_BREAKS);
   const { area, required, nice } = recogniser.suggestForJob(
-    shorten(title.text, 3 * LIMITS.jobTitle.max),
-    body.text,
+    shorten(title.text, LONGEST_SENTENCE),
+    sentencesOf(body.text)
+      .map((sentence) => shorten(sentence, LONGEST_SENTENCE))
+      .join('\n'),
   );
   const hours = findHours(title.text, body.text, recogniser);
   const fields: Partial<JobInput> = {
@@ -53,7 +57,7 @@ export function readAd(pasted: string, recogniser: Recogniser, known: { title?: 
     niceSkills: nice,
     payText: findPay(`${body.text}\n${title.text}`),
     ...hours,
-    address: findPlace(withoutContactDetails(ad).text),
+    address: findPlace(title.text, withoutContactDetails(ad).text),
   };
   return {
     fields: Object.fromEntries(Object.entries(fields).filter(([, value]) => String(value ?? '') !== '')),
@@ -62,6 +66,7 @@ export function readAd(pasted: string, recogniser: Recogniser, known: { title?: 
       ...cutOff(title.text, shortTitle),
       ...body.leftOut,
       ...cutOff(body.text, description),
+      ...cutOff(plain, ad),
       ...cutOff(pasted, read),
     ],
   };

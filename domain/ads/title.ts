@@ -2,10 +2,10 @@ import { LIMITS } from '@/domain/limits';
 import { labelled, shorten, withoutBullet } from './text';
 
 const LABELS = 'stellentitel|stellenbezeichnung|jobtitel|titel|position|job title';
-const GENDER_MARKER = /\((?:[mwfdx](?: ?[/|,] ?[mwfdxa]){1,2}|a|gn|all genders)\)/i;
+const GENDER_MARKER = /\((?:[mwfdx]\.?(?: ?[/|,_] ?[mwfdxa]\.?){1,2}|a|gn|all genders)\)/i;
 const SEEKING = /\b(?:such(?:en|t|e)|looking for|hiring)\b/i;
 /** In "Wir suchen ab sofort einen Koch (m/w/d) für unser Haus", the title starts after one of these. */
-const BEFORE_TITLE = /(?:^| )(?:eine?\S{0,4}|als|\d|such(?:en|t|e)|wir|sofort|an?|hiring):? /giu;
+const BEFORE_TITLE = /(?:^| )(?:eine?\S{0,4}|als|\d|such(?:en|t|e)|wir|sofort|dich!?|sie!?|an?|hiring):? /giu;
 const AFTER_TITLE = / (?:für|zur|zum|ab|in|mit|to|for) |[,.!](?: |$)/;
 const ANNOUNCEMENT = /^(?:stellenangebot|stellenanzeige|stellenausschreibung|job)(?::| [-–]) /i;
 const LINES_TO_TRY = 12;
@@ -26,10 +26,9 @@ function titlesInSentence(line: string): string[] {
   });
 }
 
-function isSentence(line: string): boolean {
+function isProse(line: string): boolean {
   return (
     line.length > LONGEST_TITLE_LINE ||
-    SEEKING.test(line) ||
     (/\p{Ll}{3}\.(?: |$)/u.test(line) && !GENDER_MARKER.test(line) && line.endsWith('.'))
   );
 }
@@ -38,9 +37,11 @@ function isSentence(line: string): boolean {
 export function findTitle(ad: string, namesJob: (title: string) => boolean): string | undefined {
   const lines = ad.split('\n').filter(Boolean).slice(0, LINES_TO_TRY).map(withoutBullet);
   const titlesIn = (line = ''): string[] =>
-    isSentence(line)
-      ? titlesInSentence(line).filter(() => SEEKING.test(line))
-      : [labelled(line, LABELS) ?? line.replace(ANNOUNCEMENT, '')];
+    SEEKING.test(line)
+      ? titlesInSentence(line)
+      : isProse(line)
+        ? []
+        : [labelled(line, LABELS) ?? line.replace(ANNOUNCEMENT, '')];
   const [first, all] = [titlesIn(lines[0]), lines.flatMap(titlesIn)];
   const marked = all.filter((title) => GENDER_MARKER.test(title));
   const isFirm = /\b(?:gmbh|ag|kg)\b|^(?:hotel|restaurant|gasth\S+|café|bäckerei|praxis) /i.test(
@@ -53,10 +54,10 @@ export function findTitle(ad: string, namesJob: (title: string) => boolean): str
     marked,
     lines
       .slice(1)
-      .filter((line, at) => at < 2 || SEEKING.test(line))
+      .filter((line, at) => (at < 2 && !/erfahrung|:/i.test(line)) || SEEKING.test(line))
       .flatMap(titlesIn),
   ].flat();
-  return candidates.find(namesJob) ?? marked[0] ?? (isSentence(lines[0] ?? '') ? undefined : first[0]);
+  return candidates.find(namesJob) ?? marked[0] ?? (isProse(lines[0] ?? '') ? undefined : lines[0]);
 }
 
 /** Keeps the gender marker, which the law asks for, when the end has to go. */
