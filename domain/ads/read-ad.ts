@@ -6,7 +6,7 @@ import { findHours, findJobType } from './hours';
 import { findPay } from './pay';
 import { findPlace } from './place';
 import { toPlainText } from './plain-text';
-import { type LeftOut, shorten } from './text';
+import { type LeftOut, sentencesOf, shorten } from './text';
 import { findTitle, fitTitle } from './title';
 
 export type { LeftOut };
