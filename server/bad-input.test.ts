@@ -57,7 +57,8 @@ function badBodies(name, body = {}) {
 }
 
 function badQueries(schema) {
-  if (!schema) return [];
+  // A page ignores the parameters that a shared link has picked up.
+  if (!schema?.fields) return [];
   return [
     ...BAD_KEYS.map((key) => `?${key}=1`),
     ...Object.keys(schema.fields).flatMap((key) => [

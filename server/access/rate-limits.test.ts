@@ -19,8 +19,8 @@ test.each(PUBLIC_ENDPOINTS)('%s refuses a network that has used it up, and no ot
   expect((await call(network)).status).not.toBe(429);
   await server.rows('update rate_limits set points = 1000000');
 
-  const { code, headers } = await call(network);
-  expect(code).toBe('rate_limited');
+  const { status, headers } = await call(network);
+  expect(status).toBe(429);
   expect(Number(headers.get('retry-after'))).toBeGreaterThan(0);
   expect((await call(fromOwnNetwork())).status).not.toBe(429);
 });

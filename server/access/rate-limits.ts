@@ -16,12 +16,15 @@ export interface RateLimits {
   /** Each route counts by itself, so that a classroom's logos do not use up its search for places. */
   requestsOfIp: (ip: string, endpoint?: string) => Promise<void>;
   codesOfIp: Spend;
+  reportsOfIp: Spend;
+  sitemapsOfIp: Spend;
   signInsOfIp: Spend;
 }
 
 const CODES_PER_HOUR = 100;
 const SIGN_IN_TRIES_PER_MINUTE = 600;
 const REPORTS_PER_HOUR = 30;
+const SITEMAPS_PER_MINUTE = 60;
 const LOGOS_PER_HOUR = 60;
 const EXPORTS_PER_HOUR = 5;
 
@@ -60,6 +63,8 @@ export function createRateLimits(pool: pg.Pool, keys: Keys, requestsPerMinute: n
     logosOfUser: limit('logos', LOGOS_PER_HOUR, 3600),
     exportsOfUser: limit('exports', EXPORTS_PER_HOUR, 3600),
     requestsOfIp: byIp(limit('public', requestsPerMinute, 60)),
+    reportsOfIp: byIp(limit('visitor-reports', REPORTS_PER_HOUR, 3600)),
+    sitemapsOfIp: byIp(limit('sitemaps', Math.min(SITEMAPS_PER_MINUTE, requestsPerMinute), 60)),
     codesOfIp: byIp(limit('codes', CODES_PER_HOUR, 3600)),
     signInsOfIp: byIp(limit('sign-ins', SIGN_IN_TRIES_PER_MINUTE, 60)),
   };

@@ -1,5 +1,5 @@
-import type { ErrorRequestHandler } from 'express';
-import { ERROR_STATUS, type ErrorBody } from '@/domain/errors';
+import type { ErrorRequestHandler, Response } from 'express';
+import { ERROR_STATUS, type ErrorBody, type ErrorDetails } from '@/domain/errors';
 import { explain, Refusal } from '@/server/errors';
 import type { Logger } from '@/server/log';
 
@@ -13,12 +13,18 @@ function asRefusal(error: unknown): unknown {
   return error;
 }
 
+/** Also tells the caller when to try again. */
+export function describeFailure(thrown: unknown, response: Response, log: Logger): ErrorDetails {
+  const error = explain(asRefusal(thrown), log);
+  if (error.retryAfterSeconds) response.set('Retry-After', String(error.retryAfterSeconds));
+  return error;
+}
+
 export function answerErrors(log: Logger): ErrorRequestHandler {
   return (thrown, _request, response, _next) => {
-    const error = explain(asRefusal(thrown), log);
+    const error = describeFailure(thrown, response, log);
     // A download that broke off, at either end.
     if (response.destroyed) return;
-    if (error.retryAfterSeconds) response.set('Retry-After', String(error.retryAfterSeconds));
     response.status(ERROR_STATUS[error.code]).json({ error } satisfies ErrorBody);
   };
 }

@@ -1,6 +1,7 @@
 import type { Readable } from 'node:stream';
 import type { BodyOf, Endpoint, QueryOf, ReplyOf } from '@/domain/endpoints';
-import type { Role } from '@/domain/vocabulary';
+import type { ErrorCode } from '@/domain/errors';
+import type { Locale, Role } from '@/domain/vocabulary';
 import type { RateLimits } from '@/server/access/rate-limits';
 import type { SessionUser } from '@/server/access/sessions';
 import type { Context } from '@/server/context';
@@ -11,7 +12,7 @@ export type Audience = 'public' | 'signed-in' | Role;
 export class FileReply {
   constructor(
     readonly content: Buffer | string | Readable,
-    readonly options: { type: string; downloadAs?: string; cacheControl?: string },
+    readonly options: { type: string; downloadAs?: string; cacheControl?: string; status?: number },
   ) {}
 }
 
@@ -29,6 +30,8 @@ interface Call<E extends Endpoint, A extends Audience> {
   body: BodyOf<E> extends ArrayBuffer ? Buffer : BodyOf<E>;
   query: QueryOf<E>;
   ip: string;
+  /** The browser's language. */
+  locale: Locale;
 }
 
 type Schemas<E extends Endpoint> = (BodyOf<E> extends undefined
@@ -46,6 +49,8 @@ export interface Route {
    * place of those that it has on any other public route.
    */
   limit?: keyof RateLimits;
+  /** Makes the route a web page: it takes a form, and answers a browser's failure with this. */
+  errorPage?: (visit: { ctx: Context; locale: Locale }, code: ErrorCode) => FileReply;
   body?: Validator<unknown> | 'image';
   query?: Validator<unknown>;
   handle(call: Record<keyof Call<Endpoint, Audience>, unknown>): unknown;
@@ -54,7 +59,7 @@ export interface Route {
 /** The types make a route name its audience and bring a schema for each input of its endpoint. */
 export function route<E extends Endpoint, A extends Audience>(
   endpoint: E,
-  rules: { for: A; limit?: Route['limit'] } & Schemas<E>,
+  rules: { for: A } & Pick<Route, 'limit' | 'errorPage'> & Schemas<E>,
   handle: (call: Call<E, A>) => Reply<E> | Promise<Reply<E>>,
 ): Route {
   return { endpoint, ...rules, handle };

@@ -26,7 +26,7 @@ export async function sendReply(response: Response, reply: unknown): Promise<voi
   const { content, options } = reply instanceof FileReply ? reply : new JsonReply(JSON.stringify(reply));
   if (options.downloadAs) response.attachment(options.downloadAs);
   if (options.cacheControl) response.set('Cache-Control', options.cacheControl);
-  response.type(options.type);
+  response.status(options.status ?? 200).type(options.type);
   if (content instanceof Readable) await pipeline(content, response);
   else sendContent(response, content);
 }

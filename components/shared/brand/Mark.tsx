@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import Svg, { Circle, Path, Rect } from 'react-native-svg';
 import { colors } from '@/components/shared/theme/colors';
-import { MARK } from './shapes';
+import { MARK } from '@/domain/look/shapes';
 
 export function Mark({ size }: { size: number }): ReactElement {
   return (

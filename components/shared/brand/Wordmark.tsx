@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { colors } from '@/components/shared/theme/colors';
 import { Mark } from './Mark';
-import { LETTERING } from './shapes';
+import { LETTERING } from '@/domain/look/shapes';
 
 export function Wordmark({ height }: { height: number }): ReactElement {
   const { t } = useTranslation();

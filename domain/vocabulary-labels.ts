@@ -1,0 +1,91 @@
+/** The words that the app and the server's pages both use. */
+export const VOCABULARY_LABELS = {
+  de: {
+    area: {
+      logistics: 'Lager & Logistik',
+      manufacturing: 'Produktion',
+      trades: 'Handwerk',
+      hospitality: 'Gastronomie & Hotel',
+      retail: 'Verkauf',
+      office: 'Büro & Verwaltung',
+      service: 'Pflege, Kinder, Reinigung & Service',
+      other: 'Sonstiges',
+    },
+    workload: {
+      full_time: 'Vollzeit',
+      part_time: 'Teilzeit',
+      mini_job: 'Minijob',
+      apprenticeship: 'Ausbildung',
+    },
+    time: {
+      morning: 'Vormittags',
+      day: 'Tagsüber',
+      afternoon: 'Nachmittags',
+      evening: 'Abends',
+      night: 'Nachts',
+      weekend: 'Wochenende',
+      rotating: 'Wechselschicht',
+    },
+    jobType: {
+      flexible: 'Flexibel',
+      permanent: 'Festanstellung',
+      both: 'Beides',
+    },
+    replySpeed: {
+      day: 'Antwortet meist innerhalb eines Tages',
+      three_days: 'Antwortet meist innerhalb von 3 Tagen',
+      week: 'Antwortet meist innerhalb einer Woche',
+      slow: 'Antwortet meist nach mehr als einer Woche',
+    },
+    reportReason: {
+      spam: 'Spam oder Werbung',
+      abuse: 'Beleidigung oder Belästigung',
+      fake: 'Fälschung oder Betrug',
+      other: 'Etwas anderes',
+    },
+  },
+  en: {
+    area: {
+      logistics: 'Warehouse & logistics',
+      manufacturing: 'Manufacturing',
+      trades: 'Skilled trades',
+      hospitality: 'Hospitality',
+      retail: 'Retail',
+      office: 'Office & administration',
+      service: 'Care, childcare, cleaning & service',
+      other: 'Other',
+    },
+    workload: {
+      full_time: 'Full-time',
+      part_time: 'Part-time',
+      mini_job: 'Mini-job',
+      apprenticeship: 'Apprenticeship',
+    },
+    time: {
+      morning: 'Mornings',
+      day: 'Daytime',
+      afternoon: 'Afternoons',
+      evening: 'Evenings',
+      night: 'Nights',
+      weekend: 'Weekends',
+      rotating: 'Rotating shifts',
+    },
+    jobType: {
+      flexible: 'Flexible',
+      permanent: 'Permanent',
+      both: 'Both',
+    },
+    replySpeed: {
+      day: 'Usually replies within a day',
+      three_days: 'Usually replies within 3 days',
+      week: 'Usually replies within a week',
+      slow: 'Usually takes more than a week to reply',
+    },
+    reportReason: {
+      spam: 'Spam or advertising',
+      abuse: 'Abuse or harassment',
+      fake: 'Fake or fraud',
+      other: 'Other',
+    },
+  },
+};

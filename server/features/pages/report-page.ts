@@ -1,0 +1,46 @@
+import { LIMITS } from '@/domain/limits';
+import { jobPagePath } from '@/domain/page-paths';
+import type { VisitorReport } from '@/domain/schemas/pages';
+import { REPORT_REASONS } from '@/domain/vocabulary';
+import { fileVisitorReport } from '@/server/features/safety/visitor-reports';
+import type { FileReply } from '@/server/http/route';
+import { transact } from '@/server/transaction';
+import { html } from './html';
+import { dotted } from './job-words';
+import { noticePage, page, type Visit } from './layout';
+import { readPublicJob } from './public-jobs';
+import { TEXTS } from './texts';
+
+export async function reportForm(visit: Visit & { id: string }): Promise<FileReply> {
+  const { ctx, locale, id } = visit;
+  const { report: t, reportReason } = TEXTS[locale];
+  const job = await readPublicJob(ctx.db, id);
+  const reasons = REPORT_REASONS.map(
+    (reason) =>
+      html`<label class="row">
+        <input type="radio" name="reason" value="${reason}" required /> ${reportReason[reason]}
+      </label>`,
+  );
+  const content = html`<form class="card stack" method="post">
+      <h1>${t.title}</h1>
+      <p class="muted">${dotted(job.title, job.companyName)}</p>
+      <fieldset class="list">
+        <legend>${t.why}</legend>
+        ${reasons}
+      </fieldset>
+      <label for="note">${t.note}</label>
+      <textarea id="note" name="note" rows="3" maxlength="${LIMITS.reportNote.max}"></textarea>
+      <p class="muted">${t.discreet(ctx.config.operator.email)}</p>
+      <button class="button">${t.send}</button>
+    </form>
+    <a class="link" href="${jobPagePath(id)}">${t.back}</a>`;
+  return page(visit, { title: t.title, content });
+}
+
+export async function receiveReport(visit: Visit & { id: string; body: VisitorReport }): Promise<FileReply> {
+  const { ctx, locale, id, body } = visit;
+  const t = TEXTS[locale].report;
+  await readPublicJob(ctx.db, id);
+  await transact(ctx, (tx) => fileVisitorReport(tx, id, body));
+  return noticePage(visit, { title: t.thanks, text: t.next }, { label: t.back, href: jobPagePath(id) });
+}
