@@ -6,7 +6,7 @@ import { Text } from '@/components/shared/content/Text';
 import { colors, hues } from '@/components/shared/theme/colors';
 import type { JobCard } from '@/domain/types/job';
 import type { Area } from '@/domain/vocabulary';
-import { AREA_SCENES, SCENE } from './area-scenes';
+import { AREA_SCENES, SCENE } from '@/domain/look/area-scenes';
 import type { CardSize } from './card-size';
 import { ScorePill } from './ScorePill';
 
