@@ -1,6 +1,6 @@
 import { writeFile } from 'node:fs/promises';
 import sharp from 'sharp';
-import { MARK } from '@/components/shared/brand/shapes';
+import { MARK } from '@/domain/look/shapes';
 import { colors } from '@/components/shared/theme/colors';
 
 interface Artwork {
