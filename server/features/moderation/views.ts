@@ -4,6 +4,7 @@ import { users } from '@/server/db/schema/accounts';
 import { moderationActions, reports } from '@/server/db/schema/safety';
 import { only } from '@/server/db/sql';
 import { erasedAt } from '@/server/features/safety/retention';
+import { anonymousReporter } from '@/server/features/safety/visitor-reports';
 
 function lines(rows: (string | null)[][], whenEmpty: string): string {
   return rows.map((cells) => cells.filter(Boolean).join('  ')).join('\n') || whenEmpty;
@@ -21,7 +22,17 @@ async function describeUser(db: Db, id: string): Promise<string> {
 export async function showReports(db: Db, resolvedToo: boolean): Promise<string> {
   const { id, createdAt, outcome, reason, reporterId, targetUserId, jobId } = reports;
   const found = await db
-    .select({ id, createdAt, outcome, reason, reporterId, targetUserId, jobId, erasedAt })
+    .select({
+      id,
+      createdAt,
+      outcome,
+      reason,
+      reporterId,
+      targetUserId,
+      jobId,
+      erasedAt,
+      clientId: reports.clientId,
+    })
     .from(reports)
     .where(resolvedToo ? undefined : isNull(outcome))
     .orderBy(createdAt);
@@ -33,7 +44,7 @@ export async function showReports(db: Db, resolvedToo: boolean): Promise<string>
       report.reason.padEnd(5),
       report.jobId && `job ${report.jobId}`,
       `user ${report.targetUserId}`,
-      report.reporterId ? null : 'by the filter',
+      report.reporterId ? null : `by ${anonymousReporter(report)}`,
       report.erasedAt && `goes on ${report.erasedAt.slice(0, 10)}`,
     ]),
     'No reports.',
@@ -48,7 +59,7 @@ export async function showReport(db: Db, id: string): Promise<string> {
     `Made      ${report.createdAt}`,
     `Status    ${report.outcome ?? 'open'}`,
     `Reason    ${report.reason}`,
-    `Reporter  ${report.reporterId ? await describeUser(db, report.reporterId) : 'the content filter'}`,
+    `Reporter  ${report.reporterId ? await describeUser(db, report.reporterId) : anonymousReporter(report)}`,
     `Reported  ${await describeUser(db, report.targetUserId)}`,
     `Reports   ${await db.$count(reports, eq(reports.targetUserId, report.targetUserId))} about this user`,
     ...(report.jobId ? [`Job       ${report.jobId}`] : []),

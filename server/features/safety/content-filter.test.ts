@@ -18,7 +18,9 @@ test('a scam is published all the same, and only the operator hears of it', asyn
   const [report, ...others] = await reportsAbout(employer);
   expect(others).toEqual([]);
   expect(report).toMatchObject({ reporter_id: null, reason: 'fake', job_id: job.id });
-  expect(await admin(server, 'reports')).toContain(`job ${job.id}  user ${employer.id}  by the filter`);
+  expect(await admin(server, 'reports')).toContain(
+    `job ${job.id}  user ${employer.id}  by the content filter`,
+  );
   expect(await admin(server, 'report', report.id)).toMatch(
     /the content filter.*forwarding parcels.*Du nimmst Pakete/s,
   );

@@ -1,5 +1,5 @@
 import { hash } from 'node:crypto';
-import { and, eq, isNull } from 'drizzle-orm';
+import { and, eq, isNotNull, isNull } from 'drizzle-orm';
 import { enqueue } from '@/server/background/queue';
 import { reports } from '@/server/db/schema/safety';
 import { only } from '@/server/db/sql';
@@ -25,7 +25,7 @@ export async function screenPublished(tx: Transaction, author: Author, jobId?: s
   const earlier = await db
     .select({ clientId: reports.clientId, outcome: reports.outcome })
     .from(reports)
-    .where(and(eq(reports.targetUserId, author.id), isNull(reports.reporterId)));
+    .where(and(eq(reports.targetUserId, author.id), isNull(reports.reporterId), isNotNull(reports.clientId)));
   if (earlier.some((report) => report.clientId === clientId && report.outcome !== 'upheld')) return;
   if (earlier.filter(({ outcome }) => !outcome).length >= MAX_OPEN_REPORTS_PER_USER) return;
 

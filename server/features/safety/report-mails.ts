@@ -5,6 +5,7 @@ import { reports } from '@/server/db/schema/safety';
 import { layOut } from '@/server/mail/layout';
 import { mailUser } from '@/server/mail/mail-user';
 import { sendQueuedMail } from '@/server/mail/send-queued-mail';
+import { anonymousReporter } from './visitor-reports';
 
 interface AboutReport {
   reportId: string;
@@ -87,7 +88,7 @@ export async function mailReportAlert(ctx: Context, { reportId }: AboutReport): 
   const { operator } = ctx.config;
   const subject = `New report: ${report.reason}`;
   const blocks = [
-    `${report.reporterId ? 'A user' : 'The content filter'} has reported something as "${report.reason}". Read the report on the server:`,
+    `Something was reported as "${report.reason}" by ${report.reporterId ? 'a user' : anonymousReporter(report)}. Read the report on the server:`,
     `npm run admin -- report ${report.id}`,
   ];
   await sendQueuedMail(ctx, { to: operator.email, ...layOut({ locale: 'en', subject, blocks }, operator) });
