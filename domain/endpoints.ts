@@ -14,6 +14,7 @@ import type { CompanyInput } from './schemas/company';
 import type { AccountStatusInput, RevokeInput } from './schemas/device';
 import type { JobChange, JobInput } from './schemas/job';
 import type { JobsChange, JobsQuery } from './schemas/job-list';
+import type { SitemapQuery, VisitorReport } from './schemas/pages';
 import type { PageQuery } from './schemas/paging';
 import type { NewPasskey, PasskeyAnswer } from './schemas/passkey';
 import type { PlaceQuery } from './schemas/place';
@@ -44,6 +45,7 @@ import type {
 import type { Conversation, MessagePage } from './types/chat';
 import type { JobCard, JobDetail, JobPosting, Opportunities } from './types/job';
 import type { List, Page } from './types/list';
+import type { PublicJob } from './types/public-job';
 import type { WiderSearches } from './types/wider-searches';
 import type { LocatedAddress, ReferencedJob, RefusedJob } from './types/upload';
 
@@ -61,6 +63,17 @@ export interface Endpoints {
 
   'POST /auth/revoke': { body: RevokeInput; reply: void };
   'POST /auth/account-status': { body: AccountStatusInput; reply: { deleted: boolean } };
+  'GET /jobs/:id/public': { reply: PublicJob };
+  'GET /j/:id': { reply: ArrayBuffer };
+  'GET /j/:id/preview.png': { reply: ArrayBuffer };
+  'GET /j/:id/poster': { reply: ArrayBuffer };
+  'GET /j/:id/report': { reply: ArrayBuffer };
+  'POST /j/:id/report': { body: VisitorReport; reply: ArrayBuffer };
+  'GET /c/:id': { query: PageQuery; reply: ArrayBuffer };
+  'GET /c/:id/preview.png': { reply: ArrayBuffer };
+  'GET /sitemap.xml': { query: SitemapQuery; reply: ArrayBuffer };
+  'GET /robots.txt': { reply: ArrayBuffer };
+
   'POST /auth/code': { body: CodeRequest; reply: void };
   'POST /auth/verify': { body: CodeAnswer; reply: SignedIn };
   'POST /auth/passkey/options': { reply: PasskeyChallenge<PublicKeyCredentialRequestOptionsJSON> };

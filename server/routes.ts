@@ -7,6 +7,7 @@ import { deviceRoutes } from './features/devices/routes';
 import { discoverRoutes } from './features/discover/routes';
 import { jobRoutes } from './features/jobs/routes';
 import { notificationRoutes } from './features/notifications/routes';
+import { pageRoutes } from './features/pages/routes';
 import { passkeyRoutes } from './features/passkeys/routes';
 import { placeRoutes } from './features/places/routes';
 import { privacyRoutes } from './features/privacy/routes';
@@ -39,6 +40,7 @@ export const ROUTES: Route[] = [
   ...placeRoutes,
   ...skillRoutes,
   ...siteRoutes,
+  ...pageRoutes,
 ];
 
 export const SOCKET_EVENTS: SocketEvent[] = chatEvents;

@@ -51,11 +51,30 @@ async function ofBranch({ employer }) {
   return { id };
 }
 
+async function ofPublicJob({ employer }) {
+  return { id: (await postJob(employer, { isPublic: true })).id };
+}
+
+async function ofPublicCompany({ employer }) {
+  return { id: (await postJob(employer, { isPublic: true })).companyId };
+}
+
 // Each takes a match, the `server`, and the side of the match that is the call's `owner`.
 const INPUTS = {
   'GET /logos/:id': async ({ employer }) => ({
     id: (await uploadLogo(employer)).body.logoUrl.split('/').at(-1),
   }),
+  'GET /jobs/:id/public': ofPublicJob,
+  'GET /j/:id': ofPublicJob,
+  'GET /j/:id/preview.png': ofPublicJob,
+  'GET /j/:id/poster': ofPublicJob,
+  'GET /j/:id/report': ofPublicJob,
+  'POST /j/:id/report': async (match) => ({
+    ...(await ofPublicJob(match)),
+    body: { reason: 'fake', note: 'A scam' },
+  }),
+  'GET /c/:id': ofPublicCompany,
+  'GET /c/:id/preview.png': ofPublicCompany,
   'POST /places/geocode': () => ({ body: { query: 'Leipzig' } }),
   'POST /places/nearest': () => ({ body: LEIPZIG }),
   'POST /mail/unsubscribe': ({ server, owner }) => ({
@@ -163,7 +182,11 @@ export const validInput = async (name, scene) => (await INPUTS[name]?.(scene)) ?
 
 /** Calls a route or emits an event, and gives either answer as `{status, code, body}`. */
 export async function attempt(client, name, { id = '', query = '', body = undefined }) {
-  if (!isEvent(name)) return client.call(name.replace(':id', () => id) + query, body, fromOwnNetwork());
+  if (!isEvent(name))
+    return client.call(name.replace(':id', () => id) + query, body, {
+      accept: 'application/json',
+      ...fromOwnNetwork(),
+    });
   const ack = await client.emit(name, body).catch((error) => error.data ?? Promise.reject(error));
   return { status: ERROR_STATUS[ack.error?.code] ?? 200, code: ack.error?.code, body: ack };
 }

@@ -1,3 +1,4 @@
+import { VOCABULARY_LABELS } from '@/domain/vocabulary-labels';
 import { defineTexts } from '@/lib/translations/define-texts';
 
 export const common = defineTexts({
@@ -52,42 +53,13 @@ export const common = defineTexts({
       jobs: 'Meine Jobs',
       applicants: 'Bewerber',
     },
-    area: {
-      logistics: 'Lager & Logistik',
-      manufacturing: 'Produktion',
-      trades: 'Handwerk',
-      hospitality: 'Gastronomie & Hotel',
-      retail: 'Verkauf',
-      office: 'Büro & Verwaltung',
-      service: 'Pflege, Kinder, Reinigung & Service',
-      other: 'Sonstiges',
-    },
-    workload: {
-      full_time: 'Vollzeit',
-      part_time: 'Teilzeit',
-      mini_job: 'Minijob',
-      apprenticeship: 'Ausbildung',
-    },
-    time: {
-      morning: 'Vormittags',
-      day: 'Tagsüber',
-      afternoon: 'Nachmittags',
-      evening: 'Abends',
-      night: 'Nachts',
-      weekend: 'Wochenende',
-      rotating: 'Wechselschicht',
-    },
+    ...VOCABULARY_LABELS.de,
     start: { now: 'Sofort', within_month: 'In 1 Monat', later: 'Später' },
     experience: {
       beginner: 'Noch keine',
       under_2_years: 'Bis 2 Jahre',
       '2_to_5_years': '2 bis 5 Jahre',
       over_5_years: 'Über 5 Jahre',
-    },
-    jobType: {
-      flexible: 'Flexibel',
-      permanent: 'Festanstellung',
-      both: 'Beides',
     },
     applicationStatus: {
       pending: 'Ausstehend',
@@ -101,12 +73,6 @@ export const common = defineTexts({
       skills_missing: 'Für diesen Job fehlen noch Fähigkeiten',
       too_far: 'Der Weg ist zu weit',
       others_fit_better: 'Andere passen diesmal besser',
-    },
-    replySpeed: {
-      day: 'Antwortet meist innerhalb eines Tages',
-      three_days: 'Antwortet meist innerhalb von 3 Tagen',
-      week: 'Antwortet meist innerhalb einer Woche',
-      slow: 'Antwortet meist nach mehr als einer Woche',
     },
   },
   en: {
@@ -160,42 +126,13 @@ export const common = defineTexts({
       jobs: 'My Jobs',
       applicants: 'Applicants',
     },
-    area: {
-      logistics: 'Warehouse & logistics',
-      manufacturing: 'Manufacturing',
-      trades: 'Skilled trades',
-      hospitality: 'Hospitality',
-      retail: 'Retail',
-      office: 'Office & administration',
-      service: 'Care, childcare, cleaning & service',
-      other: 'Other',
-    },
-    workload: {
-      full_time: 'Full-time',
-      part_time: 'Part-time',
-      mini_job: 'Mini-job',
-      apprenticeship: 'Apprenticeship',
-    },
-    time: {
-      morning: 'Mornings',
-      day: 'Daytime',
-      afternoon: 'Afternoons',
-      evening: 'Evenings',
-      night: 'Nights',
-      weekend: 'Weekends',
-      rotating: 'Rotating shifts',
-    },
+    ...VOCABULARY_LABELS.en,
     start: { now: 'Right away', within_month: 'In a month', later: 'Later' },
     experience: {
       beginner: 'None yet',
       under_2_years: 'Up to 2 years',
       '2_to_5_years': '2 to 5 years',
       over_5_years: 'Over 5 years',
-    },
-    jobType: {
-      flexible: 'Flexible',
-      permanent: 'Permanent',
-      both: 'Both',
     },
     applicationStatus: {
       pending: 'Pending',
@@ -209,12 +146,6 @@ export const common = defineTexts({
       skills_missing: 'Some skills for this job are missing',
       too_far: 'The distance is too great',
       others_fit_better: 'Others fit better this time',
-    },
-    replySpeed: {
-      day: 'Usually replies within a day',
-      three_days: 'Usually replies within 3 days',
-      week: 'Usually replies within a week',
-      slow: 'Usually takes more than a week to reply',
     },
   },
 });
