@@ -1,3 +1,4 @@
+import { VOCABULARY_LABELS } from '@/domain/vocabulary-labels';
 import { defineTexts } from '@/lib/translations/define-texts';
 
 export const safety = defineTexts({
@@ -13,12 +14,7 @@ export const safety = defineTexts({
       discardTitle: 'Meldung verwerfen?',
       discardText: 'Sie ist noch nicht gesendet. Dein Text geht verloren.',
     },
-    reason: {
-      spam: 'Spam oder Werbung',
-      abuse: 'Beleidigung oder Belästigung',
-      fake: 'Fälschung oder Betrug',
-      other: 'Etwas anderes',
-    },
+    reason: VOCABULARY_LABELS.de.reportReason,
     block: {
       title: '{{name}} blockieren?',
       seeker:
@@ -51,12 +47,7 @@ export const safety = defineTexts({
       discardTitle: 'Discard the report?',
       discardText: 'It has not been sent. Your text will be lost.',
     },
-    reason: {
-      spam: 'Spam or advertising',
-      abuse: 'Abuse or harassment',
-      fake: 'Fake or fraud',
-      other: 'Other',
-    },
+    reason: VOCABULARY_LABELS.en.reportReason,
     block: {
       title: 'Block {{name}}?',
       seeker:
