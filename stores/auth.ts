@@ -18,14 +18,14 @@ interface AuthState {
   /** The last session that the server answered with a 401. */
   deadSessionId: string | null;
   lastSessionEnded: SessionEnd | null;
-  offersPasskey: boolean;
+  signedInWithCode: boolean;
 }
 
 export const useAuth = create<AuthState>(() => ({
   credentials: null,
   deadSessionId: null,
   lastSessionEnded: null,
-  offersPasskey: false,
+  signedInWithCode: false,
 }));
 
 export function reportDeadSession(deadSessionId: string): void {

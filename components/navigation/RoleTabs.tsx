@@ -3,8 +3,8 @@ import { type ReactElement, type ReactNode, useContext } from 'react';
 import { PasskeyOffer } from '@/components/settings/PasskeyOffer';
 import { ScreenBannerContext } from '@/components/shared/layout/Screen';
 import { TabLayout } from '@/components/shared/layout/TabLayout';
+import { usePasskeyOfferIsDue } from '@/lib/features/account/passkey-offer';
 import { useRecentChats } from '@/lib/features/chat/recent-chats';
-import { useAuth } from '@/stores/auth';
 import { InstallOffer } from './lazy-parts';
 import { useRoleTabs } from './use-role-tabs';
 
@@ -15,7 +15,7 @@ function InstallOfferOverOwnList(): ReactNode {
 export function RoleTabs(): ReactElement {
   const tabs = useRoleTabs();
   const banner = useContext(ScreenBannerContext);
-  const offersPasskey = useAuth((state) => state.offersPasskey);
+  const offersPasskey = usePasskeyOfferIsDue();
   useRecentChats();
 
   const banners = (

@@ -23,6 +23,8 @@ const ROUTES = {
   '(signed-in)/account/passkeys': [EMPLOYER, 'Pixel 9'],
   '(signed-in)/chat/[id]': [SEEKER, greeting.body],
   'seeker/onboarding': [{ ...SEEKER, profile: null }, SEEKER.email],
+  'seeker/list': [SEEKER, 'Loader'],
+  'seeker/saved': [SEEKER, 'Nothing saved yet'],
   'seeker/profile': [SEEKER, 'Order picking'],
   'seeker/job/[id]': [SEEKER, /You load lorries/],
   'seeker/(tabs)/discover': [SEEKER, 'Loader'],

@@ -86,6 +86,7 @@ export async function renderApp(path, { as, replies } = {}) {
       'GET /me/badges': { unreadMessages: 0, applications: 0 },
       'GET /conversations': pageOf(),
       'GET /applications': pageOf(),
+      'GET /saved-jobs': pageOf(),
       'PUT /push-tokens': undefined,
       'POST /auth/revoke': undefined,
       'POST /auth/account-status': { deleted: false },

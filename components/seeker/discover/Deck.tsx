@@ -44,14 +44,16 @@ export const Deck = memo(function Deck({ top, second, third, hold }: Props): Rea
   const deferredTop = useDeferredValue(top);
 
   const choose = useCallback(
-    (direction: SwipeDirection) => {
+    (choice: SwipeDirection | 'save') => {
       if (performance.now() - lastPress.current < DOUBLE_TAP_MS) return;
-      if (direction === 'right' && isTooSoonToApply(session)) return;
+      if (choice === 'right' && isTooSoonToApply(session)) return;
       lastPress.current = performance.now();
-      topCard.current?.fling(direction);
+      if (choice === 'save') topCard.current?.save();
+      else topCard.current?.fling(choice);
     },
     [session],
   );
+  const save = useCallback(() => choose('save'), [choose]);
   const open = useCallback(() => topCard.current?.open(), []);
   useArrowKeys(choose);
 
@@ -67,7 +69,7 @@ export const Deck = memo(function Deck({ top, second, third, hold }: Props): Rea
               </StackLayer>
             ),
         )}
-        buttons={<DeckButtons roomy={roomy} onChoose={choose} onOpen={open} />}
+        buttons={<DeckButtons roomy={roomy} onChoose={choose} onSave={save} onOpen={open} />}
         details={<DetailsPane jobId={deferredTop.id} />}
       />
     </>

@@ -6,7 +6,7 @@ import { Text } from '@/components/shared/content/Text';
 import { Touchable, type TouchableProps } from '@/components/shared/controls/Touchable';
 import { shadows } from '@/components/shared/theme/shadows';
 import type { SwipeDirection } from '@/domain/vocabulary';
-import { useUndoSkip } from '@/lib/features/discover/swipes';
+import { useUndo } from '@/lib/features/discover/swipes';
 import { CHOICES } from './choices';
 
 interface RoundButtonProps extends Pick<TouchableProps, 'onPress' | 'disabled'> {
@@ -20,7 +20,7 @@ function RoundButton({ label, icon, size = 44, primary, ...props }: RoundButtonP
   return (
     <Touchable
       aria-label={label}
-      className="max-w-[88px] flex-1 items-center gap-[3px] rounded-xl"
+      className="max-w-[4.875rem] shrink grow items-center gap-[3px] rounded-xl"
       {...props}
     >
       <View
@@ -38,23 +38,30 @@ function RoundButton({ label, icon, size = 44, primary, ...props }: RoundButtonP
 
 function UndoButton(): ReactElement {
   const { t } = useTranslation('discover');
-  const undoSkip = useUndoSkip();
-  return <RoundButton label={t('undo')} icon="arrow-undo-outline" disabled={!undoSkip} onPress={undoSkip} />;
+  const undo = useUndo();
+  return <RoundButton label={t('undo')} icon="arrow-undo-outline" disabled={!undo} onPress={undo} />;
 }
 
 interface Props {
   roomy: boolean;
   onChoose: (direction: SwipeDirection) => void;
+  onSave: () => void;
   onOpen: () => void;
 }
 
-export const DeckButtons = memo(function DeckButtons({ roomy, onChoose, onOpen }: Props): ReactElement {
-  const { t } = useTranslation('discover');
+export const DeckButtons = memo(function DeckButtons({
+  roomy,
+  onChoose,
+  onSave,
+  onOpen,
+}: Props): ReactElement {
+  const { t } = useTranslation(['discover', 'jobLists']);
   const size = roomy ? 64 : 48;
   return (
     <View className={`flex-row items-end justify-center ${roomy ? 'pb-3 pt-1' : 'pb-1.5'}`}>
       <UndoButton />
       <RoundButton label={t('skip')} icon={CHOICES.left.icon} size={size} onPress={() => onChoose('left')} />
+      <RoundButton label={t('jobLists:save')} icon="bookmark-outline" onPress={onSave} />
       <RoundButton
         label={t('apply')}
         icon={CHOICES.right.icon}

@@ -4,6 +4,7 @@ import { useFocusEffect } from 'expo-router';
 import { type ReactElement, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useOpenWantedJob } from '@/components/seeker/apply/use-open-wanted-job';
+import { ListLinks } from '@/components/seeker/job-lists/ListLinks';
 import { Button } from '@/components/shared/controls/Button';
 import { IconButton } from '@/components/shared/controls/IconButton';
 import { Screen } from '@/components/shared/layout/Screen';
@@ -11,7 +12,7 @@ import { ErrorState } from '@/components/shared/states/ErrorState';
 import { ApiError } from '@/lib/api/api-error';
 import { reloadDeckIfDue, useDeck } from '@/lib/features/discover/deck';
 import { useSteadyCards } from '@/lib/features/discover/steady-cards';
-import { useUndoSkip } from '@/lib/features/discover/swipes';
+import { useUndo } from '@/lib/features/discover/swipes';
 import { useProfile } from '@/lib/features/profile/profile';
 import { useFormat } from '@/lib/translations/format';
 import { useIsOffline } from '@/stores/connection';
@@ -41,8 +42,8 @@ function WithoutCards({
 
 function UndoLastCard(): ReactElement | null {
   const { t } = useTranslation('discover');
-  const undoSkip = useUndoSkip();
-  if (!undoSkip) return null;
+  const undo = useUndo();
+  if (!undo) return null;
   return (
     <Button
       compact
@@ -50,7 +51,7 @@ function UndoLastCard(): ReactElement | null {
       icon="arrow-undo-outline"
       className="my-1 self-center"
       label={t('undo')}
-      onPress={undoSkip}
+      onPress={undo}
     />
   );
 }
@@ -82,7 +83,12 @@ export function DiscoverScreen(): ReactElement {
     <Screen
       title={t('common:tab.discover')}
       subtitle={t('searchArea', { radius: km(radiusKm), place: placeLabel })}
-      actions={<IconButton icon="options-outline" label={t('editSearch')} href="/seeker/profile" />}
+      actions={
+        <>
+          <ListLinks />
+          <IconButton icon="options-outline" label={t('editSearch')} href="/seeker/profile" />
+        </>
+      }
       width="wide"
     >
       {!paused && <ActiveWishes />}

@@ -5,6 +5,7 @@ import { Animated, Platform } from 'react-native';
 import Swiper from 'react-native-deck-swiper';
 import { JobCardView } from '@/components/jobs/JobCardView';
 import { useDecide } from '@/components/seeker/job/use-decide';
+import { useSave } from '@/components/seeker/job-lists/use-save';
 import { useReducedMotion } from '@/components/shared/theme/use-reduced-motion';
 import { jobPath } from '@/domain/screen-paths';
 import type { JobCard } from '@/domain/types/job';
@@ -19,6 +20,7 @@ import { Teaser } from './Teaser';
 
 export interface SwipeCardHandle {
   fling: (direction: SwipeDirection) => void;
+  save: () => void;
   open: () => void;
 }
 
@@ -37,6 +39,7 @@ const FILL = { top: 0, left: 0, width: '100%', height: '100%' };
 /** Each job has a swiper of its own, since one whose list of cards changes loses its place in it. */
 export const SwipeCard = memo(function SwipeCard({ card, roomy, hold, ref }: Props): ReactElement {
   const decide = useDecide();
+  const save = useSave();
   const still = useReducedMotion();
   const swiper = useRef<Swiper<{ card: JobCard; roomy: boolean }>>(null);
   const phase = useRef<'resting' | 'dragged' | 'pastThreshold' | 'flung' | 'decided'>('resting');
@@ -72,6 +75,9 @@ export const SwipeCard = memo(function SwipeCard({ card, roomy, hold, ref }: Pro
 
   useImperativeHandle(ref, () => ({
     open,
+    save: () => {
+      if (phase.current === 'resting') void save(card, 'save');
+    },
     fling: (direction) => {
       if (phase.current !== 'resting') return;
       phase.current = 'flung';

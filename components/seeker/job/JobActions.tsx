@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { StatusPill } from '@/components/seeker/applications/StatusPill';
 import { useChatButton } from '@/components/seeker/applications/use-chat-button';
+import { SaveButton } from '@/components/seeker/job-lists/SaveButton';
 import { Text } from '@/components/shared/content/Text';
 import { Button } from '@/components/shared/controls/Button';
 import { ButtonRow } from '@/components/shared/controls/ButtonRow';
@@ -14,6 +15,7 @@ import { isWaiting } from '@/lib/core/outbox/items';
 import { itemsOf } from '@/lib/core/pages';
 import { showToast } from '@/lib/device/toast';
 import { useOwnApplications, useQueuedApplications } from '@/lib/features/applications/own-applications';
+import { useIsSaved } from '@/lib/features/discover/saved-jobs';
 import { noteNextJobUncovered } from '@/lib/features/discover/swipes';
 import { DOUBLE_TAP_MS, useDecide } from './use-decide';
 
@@ -25,6 +27,7 @@ interface Props {
 /** Apply and Skip, or where the application stands. */
 export function JobActions({ job, onDecided }: Props): ReactElement {
   const { t } = useTranslation(['jobDetail', 'discover', 'errors']);
+  const saved = useIsSaved(job.id);
   const decide = useDecide();
   const [choice, setChoice] = useState<{ direction: SwipeDirection; stored: boolean }>();
   const queued = useQueuedApplications().some((swipe) => swipe.card.id === job.id && isWaiting(swipe));
@@ -64,18 +67,23 @@ export function JobActions({ job, onDecided }: Props): ReactElement {
   }
   if (job.open === false) return <Notice kind="warning" icon="lock-closed" text={t('errors:job_not_open')} />;
   return (
-    <ButtonRow>
-      <Button
-        variant="secondary"
-        label={t('discover:skip')}
-        busy={choice?.direction === 'left'}
-        onPress={() => void choose('left')}
-      />
-      <Button
-        label={t('discover:apply')}
-        busy={choice?.direction === 'right'}
-        onPress={() => void choose('right')}
-      />
-    </ButtonRow>
+    <View className="flex-row items-center gap-2">
+      <SaveButton card={job} saved={saved} />
+      <View className="flex-1">
+        <ButtonRow>
+          <Button
+            variant="secondary"
+            label={t('discover:skip')}
+            busy={choice?.direction === 'left'}
+            onPress={() => void choose('left')}
+          />
+          <Button
+            label={t('discover:apply')}
+            busy={choice?.direction === 'right'}
+            onPress={() => void choose('right')}
+          />
+        </ButtonRow>
+      </View>
+    </View>
   );
 }

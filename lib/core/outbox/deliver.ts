@@ -10,6 +10,11 @@ export interface Receipt {
   message?: Message;
 }
 
+function emptyReceipt(answer: unknown): Receipt {
+  if (answer !== undefined) throw new ApiError('offline');
+  return {};
+}
+
 export async function deliver(item: OutboxItem, client: Client, socket: AppSocket): Promise<Receipt> {
   const { clientId } = item;
   switch (item.kind) {
@@ -21,11 +26,12 @@ export async function deliver(item: OutboxItem, client: Client, socket: AppSocke
       if (swipe?.clientId !== clientId) throw new ApiError('offline');
       return { swipe };
     }
-    case 'undo': {
-      const answer = await client('POST /swipes/undo', { body: { swipeClientId: item.swipeClientId } });
-      if (answer !== undefined) throw new ApiError('offline');
-      return {};
-    }
+    case 'undo':
+      return emptyReceipt(await client('POST /swipes/undo', { body: { swipeClientId: item.swipeClientId } }));
+    case 'save':
+      return emptyReceipt(await client('PUT /saved-jobs/:id', { id: item.card.id }));
+    case 'unsave':
+      return emptyReceipt(await client('DELETE /saved-jobs/:id', { id: item.card.id }));
     case 'message': {
       const { conversationId, body, interview } = item;
       return request(socket, 'message:send', { conversationId, body, clientId, interview });

@@ -8,6 +8,7 @@ import type { FailureCode } from '@/lib/api/api-error';
 export type OutboxItem =
   | { kind: 'swipe'; clientId: string; direction: SwipeDirection; card: JobCard }
   | { kind: 'undo'; clientId: string; swipeClientId: string; card: JobCard }
+  | { kind: 'save' | 'unsave'; clientId: string; card: JobCard }
   | ({ kind: 'message' } & MessageInput);
 
 export type OutboxEntry = OutboxItem & {
@@ -26,4 +27,9 @@ export function isWaiting(entry: OutboxEntry): boolean {
 
 export function isApplication(entry: OutboxEntry): entry is QueuedSwipe & { direction: 'right' } {
   return entry.kind === 'swipe' && entry.direction === 'right';
+}
+
+/** Every other item with a card takes that card out of the deck. */
+export function bringsCardBack({ kind }: OutboxItem): boolean {
+  return kind === 'undo' || kind === 'unsave';
 }

@@ -3,7 +3,7 @@ import { useCallback } from 'react';
 import { DECK_SIZE } from '@/domain/limits';
 import type { JobCard } from '@/domain/types/job';
 import { api } from '@/lib/api/client';
-import { isWaiting, type OutboxItem } from '@/lib/core/outbox/items';
+import { bringsCardBack, isWaiting, type OutboxItem } from '@/lib/core/outbox/items';
 import { refresh } from '@/lib/core/query-client';
 import { useOutbox } from '@/lib/core/session';
 import { DECK_KEY, OPPORTUNITIES_KEY } from './keys';
@@ -22,7 +22,7 @@ const LOOK_AGAIN_MS = { empty: 10_000, withCards: 60_000 };
 function afterItem(cards: JobCard[], item: OutboxItem): JobCard[] {
   if (item.kind === 'message') return cards;
   const others = cards.filter(({ id }) => id !== item.card.id);
-  return item.kind === 'undo' ? [item.card, ...others] : others;
+  return bringsCardBack(item) ? [item.card, ...others] : others;
 }
 
 async function loadDeck(): Promise<Deck> {
@@ -74,7 +74,7 @@ function changeCards(client: QueryClient, change: (cards: JobCard[]) => JobCard[
 
 export function applyToDeck(client: QueryClient, item: OutboxItem): void {
   changeCards(client, (cards) => afterItem(cards, item));
-  if (item.kind === 'undo') refresh(client, DECK_KEY, OPPORTUNITIES_KEY);
+  if (bringsCardBack(item)) refresh(client, DECK_KEY, OPPORTUNITIES_KEY);
 }
 
 export function removeFromDeck(client: QueryClient, jobId: string): void {

@@ -3,17 +3,19 @@ import { useShallow } from 'zustand/react/shallow';
 import type { JobCard, JobDetail, Opportunities } from '@/domain/types/job';
 import { hasCode } from '@/lib/api/api-error';
 import { api } from '@/lib/api/client';
-import type { OutboxItem } from '@/lib/core/outbox/items';
+import { bringsCardBack, type OutboxItem } from '@/lib/core/outbox/items';
 import { refresh } from '@/lib/core/query-client';
 import { useOutbox } from '@/lib/core/session';
 import { type Deck, removeFromDeck } from './deck';
 import { DECK_KEY, JOB_DETAILS_KEY, jobDetailKey, OPPORTUNITIES_KEY } from './keys';
 import { withOvertakingSwipes } from './overtaking';
+import { cachedSavedJobs } from './saved-jobs';
 
 function withoutSwiped(cards: JobCard[], items: OutboxItem[]): JobCard[] {
-  return cards.filter(
-    ({ id }) => items.findLast((item) => 'card' in item && item.card.id === id)?.kind !== 'swipe',
-  );
+  return cards.filter(({ id }) => {
+    const last = items.findLast((item) => 'card' in item && item.card.id === id);
+    return !last || bringsCardBack(last);
+  });
 }
 
 async function loadJobDetail(client: QueryClient, id: string): Promise<JobDetail> {
@@ -39,18 +41,20 @@ export function useOtherJobs({ otherJobs }: JobDetail): JobCard[] {
 }
 
 export function applyToOtherJobs(client: QueryClient, item: OutboxItem): void {
-  if (item.kind === 'undo') return refresh(client, JOB_DETAILS_KEY);
+  if (bringsCardBack(item)) return refresh(client, JOB_DETAILS_KEY);
   client.setQueriesData<JobDetail>({ queryKey: JOB_DETAILS_KEY }, (job) => {
     const otherJobs = withoutSwiped(job?.otherJobs ?? [], [item]);
     return job && otherJobs.length < job.otherJobs.length ? { ...job, otherJobs } : undefined;
   });
 }
 
-/** What the device knows of a job whose details have not come: its card in the deck, or among a company's other jobs. */
+/** What the device knows of a job whose details have not come: its card in any list. */
 export function cachedCard(client: QueryClient, jobId: string): JobCard | undefined {
   const inDeck = client.getQueryData<Deck>(DECK_KEY)?.cards ?? [];
   const details = client.getQueriesData<JobDetail>({ queryKey: JOB_DETAILS_KEY });
-  return [...inDeck, ...details.flatMap(([, job]) => job?.otherJobs ?? [])].find(({ id }) => id === jobId);
+  return [...inDeck, ...cachedSavedJobs(client), ...details.flatMap(([, job]) => job?.otherJobs ?? [])].find(
+    ({ id }) => id === jobId,
+  );
 }
 
 /** So that a card opens at once, and in a tunnel too. */

@@ -1,7 +1,7 @@
 import { create } from 'zustand';
 import type { JobCard } from '@/domain/types/job';
 import type { SwipeDirection } from '@/domain/vocabulary';
-import { isApplication } from '@/lib/core/outbox/items';
+import { isApplication, type OutboxItem } from '@/lib/core/outbox/items';
 import { randomId } from '@/lib/core/random-id';
 import { type Session, useSession } from '@/lib/core/session';
 import { showToast } from '@/lib/device/toast';
@@ -9,7 +9,8 @@ import { i18n } from '@/lib/translations/i18n';
 
 interface LastSwipe {
   sessionId?: string;
-  skip?: { card: JobCard; swipeClientId: string };
+  /** What would take it back. */
+  undo?: OutboxItem;
   /** When the swiped job gave way to the next. */
   uncoveredAt: number;
 }
@@ -38,7 +39,10 @@ export async function swipeJob(
   await outbox.add({ kind: 'swipe', clientId, direction, card });
   useLastSwipe.setState({
     sessionId: id,
-    skip: direction === 'left' ? { card, swipeClientId: clientId } : undefined,
+    undo:
+      direction === 'left'
+        ? { kind: 'undo', clientId: randomId(), card, swipeClientId: clientId }
+        : undefined,
   });
   noteNextJobUncovered();
 
@@ -48,21 +52,35 @@ export async function swipeJob(
   if (refusedBefore) void outbox.discard(refusedBefore.clientId);
 }
 
-async function undoSkip({ outbox }: Session): Promise<void> {
-  const { skip } = useLastSwipe.getState();
-  if (!skip) return;
-  useLastSwipe.setState({ skip: undefined });
+/** Stored on the device first, like a swipe. */
+export async function changeSaved(
+  { id, outbox }: Session,
+  card: JobCard,
+  kind: 'save' | 'unsave',
+): Promise<void> {
+  await outbox.add({ kind, clientId: randomId(), card });
+  useLastSwipe.setState({
+    sessionId: id,
+    undo: kind === 'save' ? { kind: 'unsave', clientId: randomId(), card } : undefined,
+  });
+  noteNextJobUncovered();
+}
+
+async function undoLast({ outbox }: Session): Promise<void> {
+  const { undo } = useLastSwipe.getState();
+  if (!undo) return;
+  useLastSwipe.setState({ undo: undefined });
   try {
-    await outbox.add({ kind: 'undo', clientId: randomId(), ...skip });
+    await outbox.add(undo);
   } catch {
-    useLastSwipe.setState({ skip });
+    useLastSwipe.setState({ undo });
     showToast('error', i18n.t('discover:notStored'));
   }
 }
 
-/** Undefined unless the last swipe was a skip. */
-export function useUndoSkip(): (() => void) | undefined {
+/** Undefined unless the last choice was to skip or to save a job. */
+export function useUndo(): (() => void) | undefined {
   const session = useSession();
-  const canUndo = useLastSwipe(({ skip, sessionId }) => skip !== undefined && sessionId === session.id);
-  return canUndo ? () => void undoSkip(session) : undefined;
+  const canUndo = useLastSwipe(({ undo, sessionId }) => undo !== undefined && sessionId === session.id);
+  return canUndo ? () => void undoLast(session) : undefined;
 }

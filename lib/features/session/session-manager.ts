@@ -56,7 +56,7 @@ export function createSessionManager(): SessionManager {
   function close(): void {
     state.getState().session?.close();
     state.setState({ session: null });
-    useAuth.setState({ credentials: null, offersPasskey: false });
+    useAuth.setState({ credentials: null, signedInWithCode: false });
   }
 
   /** A user who did not sign out here finds their outbox and drafts again at the next sign-in. */

@@ -11,6 +11,7 @@ import { applyToDeck } from '@/lib/features/discover/deck';
 import { applyToOtherJobs } from '@/lib/features/discover/job-detail';
 import { jobDetailKey } from '@/lib/features/discover/keys';
 import { noteDelivered } from '@/lib/features/discover/overtaking';
+import { applyToSavedJobs } from '@/lib/features/discover/saved-jobs';
 import { errorText } from '@/lib/translations/error-text';
 
 /** Moves what an outbox entry stood for into the cache, as the entry leaves the queue. */
@@ -33,8 +34,9 @@ export function followOutbox(client: QueryClient, { entry, refusal, swipe, messa
   noteDelivered(entry);
   applyToDeck(client, entry);
   applyToOtherJobs(client, entry);
+  applyToSavedJobs(client, refusal ? { ...entry, kind: 'unsave' } : entry);
   if (swipe) listNewApplication(client, entry.card, swipe);
-  if (entry.kind === 'undo') return;
+  if (entry.kind !== 'swipe') return;
   const queryKey = jobDetailKey(entry.card.id);
   if (entry.direction === 'right') refresh(client, OWN_APPLICATIONS_KEY, queryKey);
   // The details of skipped jobs would crowd the chats out of the offline cache.

@@ -1,0 +1,48 @@
+import { memo, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { CompanyLine } from '@/components/jobs/CompanyLine';
+import { JobFacts } from '@/components/jobs/JobFacts';
+import { ScorePill } from '@/components/jobs/ScorePill';
+import { Card } from '@/components/shared/content/Card';
+import { Text } from '@/components/shared/content/Text';
+import { Touchable } from '@/components/shared/controls/Touchable';
+import { jobPath } from '@/domain/screen-paths';
+import type { JobCard } from '@/domain/types/job';
+import { useFormat } from '@/lib/translations/format';
+import { SaveButton } from './SaveButton';
+
+/** The facts by which jobs are compared, always in the same place. */
+export const JobListItem = memo(function JobListItem({
+  card,
+  saved,
+}: {
+  card: JobCard;
+  saved: boolean;
+}): ReactElement {
+  const { distance } = useFormat();
+  return (
+    <Card flush role="article" aria-label={card.title} className="grow">
+      <Touchable href={jobPath(card.id)} className="grow gap-2 bg-surface p-4 web:-outline-offset-2">
+        <View className="flex-row items-center gap-2">
+          <View className="flex-1">
+            <CompanyLine card={card} />
+          </View>
+          <ScorePill score={card.score} />
+        </View>
+        <Text variant="cardTitle" heading={2}>
+          {card.title}
+        </Text>
+        <View className="pr-12">
+          <JobFacts
+            pay={card.payText}
+            place={`${distance(card.distanceKm)} · ${card.placeLabel}`}
+            hours={card.hoursText}
+          />
+        </View>
+      </Touchable>
+      <View className="absolute bottom-3 right-3">
+        <SaveButton card={card} saved={saved} />
+      </View>
+    </Card>
+  );
+});

@@ -1,0 +1,48 @@
+import { and, eq, isNull } from 'drizzle-orm';
+import type { JobCard } from '@/domain/types/job';
+import type { Page } from '@/domain/types/list';
+import { jobIsOpenTo } from '@/server/access/policy';
+import type { Db } from '@/server/db/client';
+import { keyset, toPage } from '@/server/db/paging';
+import { applications } from '@/server/db/schema/applications';
+import { jobs } from '@/server/db/schema/jobs';
+import { companies, seekerProfiles } from '@/server/db/schema/profiles';
+import { savedJobs } from '@/server/db/schema/saved-jobs';
+import { Refusal } from '@/server/errors';
+import { cardFields } from '@/server/features/discover/cards';
+import type { Transaction } from '@/server/transaction';
+
+const latestFirst = keyset(savedJobs.createdAt, savedJobs.jobId);
+
+export async function saveJob({ db, now }: Transaction, seekerId: string, jobId: string): Promise<void> {
+  const open = await db.$count(jobs, and(eq(jobs.id, jobId), jobIsOpenTo(seekerId)));
+  if (!open) throw new Refusal('job_not_open');
+  await db.insert(savedJobs).values({ seekerId, jobId, createdAt: now }).onConflictDoNothing();
+}
+
+export async function unsaveJob(db: Db, seekerId: string, jobId: string): Promise<void> {
+  await db.delete(savedJobs).where(and(eq(savedJobs.seekerId, seekerId), eq(savedJobs.jobId, jobId)));
+}
+
+/** Only those that the seeker can still apply to. A paused job is back once it is open again. */
+export async function listSavedJobs(db: Db, seekerId: string, cursor?: string): Promise<Page<JobCard>> {
+  return toPage(
+    await db
+      .select({ ...cardFields(seekerId), cursor: latestFirst.cursor })
+      .from(savedJobs)
+      .innerJoin(jobs, eq(jobs.id, savedJobs.jobId))
+      .innerJoin(companies, eq(companies.id, jobs.companyId))
+      .innerJoin(seekerProfiles, eq(seekerProfiles.userId, seekerId))
+      .leftJoin(applications, and(eq(applications.jobId, jobs.id), eq(applications.seekerId, seekerId)))
+      .where(
+        and(
+          eq(savedJobs.seekerId, seekerId),
+          jobIsOpenTo(seekerId),
+          isNull(applications.id),
+          latestFirst.after(cursor),
+        ),
+      )
+      .orderBy(...latestFirst.order)
+      .limit(latestFirst.limit),
+  );
+}
