@@ -75,7 +75,10 @@ test('a link opened while signed out is taken up after the sign-in', async ({ se
   await expect(page.getByText('This address already has an employer account.').first()).toBeVisible();
 });
 
-test('a passkey is offered, signs in, and stops working once removed', async ({ server, open }) => {
+test('a passkey is offered on the next visit, signs in, and stops working once removed', async ({
+  server,
+  open,
+}) => {
   const { email } = await newSeeker(server);
   const page = await open('/sign-in');
   const devtools = await page.context().newCDPSession(page);
@@ -97,6 +100,9 @@ test('a passkey is offered, signs in, and stops working once removed', async ({ 
   };
 
   await enterAddressAndCode(page, server, email);
+  await expect.poll(() => page.evaluate(() => JSON.stringify(localStorage))).toMatch(/due\W+true/);
+  await expect(page.getByText('Skip the code next time?')).toBeHidden();
+  await page.reload();
   await expect(page.getByText('Skip the code next time?')).toBeVisible();
   await inspect(page, 'passkey-offer');
   await page.getByRole('button', { name: 'Add a passkey' }).click();

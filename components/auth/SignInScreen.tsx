@@ -1,6 +1,7 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { WantedJobCard } from '@/components/seeker/apply/WantedJobCard';
 import { Screen } from '@/components/shared/layout/Screen';
 import { ROLES } from '@/domain/vocabulary';
 import { forgetPendingSignIn, type SentCode, usePendingSignIn } from '@/stores/pending-sign-in';
@@ -31,6 +32,7 @@ export function SignInScreen(): ReactElement {
         <CodeStep sent={pending} role={role} onResent={awaitCode} />
       ) : (
         <EmailStep email={email} onSent={awaitCode}>
+          {role === 'seeker' && <WantedJobCard />}
           {role && <ChosenRole role={role} onChange={(other) => router.setParams({ role: other })} />}
         </EmailStep>
       )}

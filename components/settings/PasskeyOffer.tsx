@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { OfferBanner } from '@/components/shared/states/OfferBanner';
 import { PASSKEYS_PATH } from '@/domain/screen-paths';
 import { passkeysSupported } from '@/lib/device/passkeys';
+import { closePasskeyOffer } from '@/lib/features/account/passkey-offer';
 import { useAddPasskey, usePasskeys } from '@/lib/features/account/passkeys';
-import { useAuth } from '@/stores/auth';
 
 export function PasskeyOffer(): ReactElement | null {
   const { t } = useTranslation('passkeys');
@@ -16,7 +16,7 @@ export function PasskeyOffer(): ReactElement | null {
     <OfferBanner
       text={t('offer')}
       accept={{ label: t('add'), busy: add.isPending, onPress: add.mutate }}
-      decline={{ label: t('notNow'), onPress: () => useAuth.setState({ offersPasskey: false }) }}
+      decline={{ label: t('notNow'), onPress: closePasskeyOffer }}
     />
   );
 }

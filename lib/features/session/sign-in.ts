@@ -67,7 +67,7 @@ export function useSignInWithCode(): UseMutationResult<void, Error, CodeAnswer> 
       const signedIn = await verify(body);
       await beginSession(signedIn);
       forgetPendingSignIn();
-      useAuth.setState({ offersPasskey: true });
+      useAuth.setState({ signedInWithCode: true });
       const { role } = signedIn.user;
       if (body.role && body.role !== role) showToast('info', i18n.t(`signIn:hasOtherRole.${role}`));
     },
