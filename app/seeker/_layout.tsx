@@ -7,7 +7,7 @@ export default function SeekerLayout(): ReactElement {
   const session = useOptionalSession();
   return (
     <>
-      <RoleStack role="seeker" pages={['job/[id]', 'profile']} />
+      <RoleStack role="seeker" pages={['job/[id]', 'list', 'saved', 'profile']} />
       {session?.role === 'seeker' && <MatchCelebration key={session.id} />}
     </>
   );

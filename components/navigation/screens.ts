@@ -18,6 +18,8 @@ export { ReportSheet } from '@/components/safety/ReportSheet';
 export { ApplicationsScreen } from '@/components/seeker/applications/ApplicationsScreen';
 export { DetailsPane } from '@/components/seeker/discover/DetailsPane';
 export { JobDetailScreen } from '@/components/seeker/job/JobDetailScreen';
+export { DeckListScreen } from '@/components/seeker/job-lists/DeckListScreen';
+export { SavedJobsScreen } from '@/components/seeker/job-lists/SavedJobsScreen';
 export { OnboardingScreen } from '@/components/seeker/onboarding/OnboardingScreen';
 export { ProfileScreen } from '@/components/seeker/profile/ProfileScreen';
 export { PasskeysScreen } from '@/components/settings/PasskeysScreen';

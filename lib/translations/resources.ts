@@ -9,6 +9,7 @@ import { myJobs } from './screens/my-jobs';
 import { errors } from './screens/errors';
 import { applications } from './screens/applications';
 import { jobDetail } from './screens/job-detail';
+import { jobLists } from './screens/job-lists';
 import { discover } from './screens/discover';
 import { jobCard } from './screens/job-card';
 import { notifications } from './screens/notifications';
@@ -18,6 +19,7 @@ import { pickers } from './screens/pickers';
 import { profile } from './screens/profile';
 import { passkeys } from './screens/passkeys';
 import { problems } from './screens/problems';
+import { sentences } from './screens/sentences';
 import { settings } from './screens/settings';
 import { signIn } from './screens/sign-in';
 import { legal } from './screens/legal';
@@ -32,6 +34,7 @@ export const namespaces = {
   errors,
   applications,
   jobDetail,
+  jobLists,
   discover,
   jobCard,
   problems,
@@ -46,6 +49,7 @@ export const namespaces = {
   notifications,
   safety,
   chat,
+  sentences,
   interview,
   install,
 };
