@@ -109,6 +109,9 @@ export interface Endpoints {
 
   'GET /jobs/suggested': { reply: List<JobCard> };
   'GET /jobs/:id/detail': { reply: JobDetail };
+  'GET /saved-jobs': { query: PageQuery; reply: Page<JobCard> };
+  'PUT /saved-jobs/:id': { reply: void };
+  'DELETE /saved-jobs/:id': { reply: void };
   'POST /swipes': { body: SwipeInput; reply: Swipe };
   'POST /swipes/undo': { body: UndoSkipInput; reply: void };
   'GET /applications': { query: PageQuery; reply: Page<OwnApplication> };

@@ -13,6 +13,7 @@ import { placeRoutes } from './features/places/routes';
 import { privacyRoutes } from './features/privacy/routes';
 import { profileRoutes } from './features/profiles/routes';
 import { safetyRoutes } from './features/safety/routes';
+import { savedJobRoutes } from './features/saved-jobs/routes';
 import { siteRoutes } from './features/site/routes';
 import { skillRoutes } from './features/skills/routes';
 import { swipeRoutes } from './features/swipes/routes';
@@ -24,6 +25,7 @@ export const ROUTES: Route[] = [
   // Before the job routes, whose /jobs/:id would take /jobs/suggested.
   ...discoverRoutes,
   ...swipeRoutes,
+  ...savedJobRoutes,
   ...chatRoutes,
   ...applicationRoutes,
   ...jobRoutes,

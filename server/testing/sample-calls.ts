@@ -110,6 +110,8 @@ const INPUTS = {
   'DELETE /me/passkeys/:id': async ({ owner }) => ({ id: (await addPasskey(owner)).body.id }),
   'PUT /push-tokens': () => ({ body: { token: randomUUID(), platform: 'ios' } }),
   'GET /jobs/:id/detail': ofJob,
+  'PUT /saved-jobs/:id': ofJob,
+  'DELETE /saved-jobs/:id': ofJob,
   'POST /swipes': ({ job }) => ({ body: { jobId: job.id, direction: 'left', clientId: randomUUID() } }),
   'POST /swipes/undo': () => ({ body: { swipeClientId: randomUUID() } }),
   'POST /applications/:id/withdraw': ofPending,

@@ -5,6 +5,7 @@ import { jobIsOpenTo } from '@/server/access/policy';
 import { hoursFit } from '@/server/db/schema/hours-mask';
 import { codeAt, jobs, latitudeBand, swipes } from '@/server/db/schema/jobs';
 import { seekerProfiles as seeker } from '@/server/db/schema/profiles';
+import { savedJobs } from '@/server/db/schema/saved-jobs';
 import { given } from '@/server/db/sql';
 import { isWithinRadius, MATCH, type Match } from './score';
 
@@ -15,10 +16,12 @@ const oldestSkip = sql`(select ${given('now')}::timestamptz - ${sql.raw(`interva
 const swipedJobs = sql`select ${swipes.jobId} from ${swipes} where ${swipes.seekerId} = ${seekerId}
   and not ${swipes.undone} and (${swipes.createdAt} > ${oldestSkip} or ${swipes.direction} = 'right')`;
 
-/** The same test twice: for many jobs, hashing all the seeker's swipes is faster, and for few, looking each up. */
+const jobsSaved = sql`select ${savedJobs.jobId} from ${savedJobs} where ${savedJobs.seekerId} = ${seekerId}`;
+
+/** Nor saved. The same test twice: for many jobs, hashing all the seeker's swipes is faster, and for few, looking each up. */
 export const isUnswiped = {
-  many: sql`${jobs.id} not in (${swipedJobs})`,
-  few: sql`not exists (${swipedJobs} and ${swipes.jobId} = ${jobs.id} offset 0)`,
+  many: sql`${jobs.id} not in (${swipedJobs} union all ${jobsSaved})`,
+  few: sql`not exists (${swipedJobs} and ${swipes.jobId} = ${jobs.id} offset 0) and ${jobs.id} not in (${jobsSaved})`,
 };
 
 export const fitsHours = hoursFit(jobs.hoursMask, seeker.hoursMask);
