@@ -9,6 +9,7 @@ import { seekerProfiles } from '@/server/db/schema/profiles';
 import { columnsExcept, only, subquery } from '@/server/db/sql';
 import { Refusal } from '@/server/errors';
 import { apply } from '@/server/features/applications/apply';
+import { unsaveJob } from '@/server/features/saved-jobs/saved-jobs';
 import type { Transaction } from '@/server/transaction';
 
 const swipeFields = {
@@ -35,6 +36,7 @@ export async function swipe(tx: Transaction, seekerId: string, input: SwipeInput
 
   if (input.direction === 'right') await apply(tx, { seekerId, home, jobId: input.jobId });
   else orForbidden(await db.select({ id: jobs.id }).from(jobs).where(eq(jobs.id, input.jobId)));
+  await unsaveJob(db, seekerId, input.jobId);
   return only(
     await db
       .insert(swipes)
