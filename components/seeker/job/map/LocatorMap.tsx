@@ -7,10 +7,8 @@ import { Text } from '@/components/shared/content/Text';
 import { colors } from '@/components/shared/theme/colors';
 import type { ColorName } from '@/components/shared/theme/tones';
 import { useFormat } from '@/lib/translations/format';
-import { type Box, layOutMap, LEGEND_HEIGHT, PIN_SIZE } from './lay-out-map';
+import { type Box, HOME_SIZE, layOutMap, LEGEND_HEIGHT, PIN_SIZE } from './lay-out-map';
 import { MAP_HEIGHT, type MapProps } from './map-props';
-
-const HOME_SIZE = 16;
 
 function Label({ text, box, color = 'muted' }: { text: string; box?: Box; color?: ColorName }): ReactElement {
   return (

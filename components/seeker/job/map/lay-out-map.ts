@@ -21,9 +21,11 @@ interface MapLayout {
 }
 
 export const PIN_SIZE = 28;
+export const HOME_SIZE = 16;
 export const LEGEND_HEIGHT = 24;
 
 const MARGIN = 56;
+const MIN_PIN_GAP = (PIN_SIZE + HOME_SIZE) / 2 + 4;
 const MAX_POINTS_PER_KM = 14;
 const SCALE_STEPS_KM = [500, 200, 100, 50, 20, 10, 5, 2];
 const MAX_SCALE_WIDTH = 50;
@@ -54,6 +56,13 @@ function within(mapWidth: number, box: Box): Box {
   return { ...box, width, left: Math.max(0, Math.min(box.left, mapWidth - width)) };
 }
 
+/** A job's point is only approximate, so its pin gives way to the home's. */
+function clearOf(home: Spot, job: Spot): Spot {
+  if (Math.hypot(job.x - home.x, job.y - home.y) >= MIN_PIN_GAP) return job;
+  const angle = Math.atan2(job.y - home.y, job.x - home.x);
+  return { x: home.x + MIN_PIN_GAP * Math.cos(angle), y: home.y + MIN_PIN_GAP * Math.sin(angle) };
+}
+
 /** Fits the job and the seeker's home in, and adds the towns, in their order, whose names find a free place. */
 export function layOutMap(places: MapProps, width: number, homeLabel: string): MapLayout {
   const height = MAP_HEIGHT - LEGEND_HEIGHT;
@@ -70,12 +79,14 @@ export function layOutMap(places: MapProps, width: number, homeLabel: string): M
     y: height / 2 - north(point) * pointsPerKm,
   });
 
-  const job = { ...project(places.job), radius: Math.max(PIN_SIZE * 0.8, AREA_RADIUS_KM * pointsPerKm) };
   const home = project(places.home);
+  const job = {
+    ...clearOf(home, project(places.job)),
+    radius: Math.max(PIN_SIZE * 0.8, AREA_RADIUS_KM * pointsPerKm),
+  };
   // The two labels point away from each other, and the job's always shows.
   const [homeSide, jobSide] = home.y < job.y ? (['above', 'below'] as const) : (['below', 'above'] as const);
-  const underPin = overlap(square(home, 16), square(job, PIN_SIZE / 2));
-  const homeBox = labelBoxes(home, homeLabel, underPin ? PIN_SIZE / 2 + 1 : 9)[homeSide];
+  const homeBox = labelBoxes(home, homeLabel, 9)[homeSide];
   const jobBox = within(width, labelBoxes(job, places.job.label, job.radius + 1)[jobSide]);
 
   const taken = [square(job, job.radius), square(home, 9), homeBox, jobBox];
