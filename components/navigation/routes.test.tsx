@@ -16,6 +16,7 @@ const ROUTES = {
   '+not-found': [undefined, /page/],
   unsubscribe: [undefined, 'Turn off e-mails'],
   'mail/unsubscribe': [undefined, 'Turn off e-mails'],
+  'apply/[id]': [EMPLOYER, 'You are signed in as a company'],
   'legal/[page]': [undefined, 'post@example.org'],
   '(auth)/welcome': [undefined, /looking for work/],
   '(auth)/sign-in': [undefined, 'Send code'],
