@@ -14,6 +14,7 @@ export { MyJobsScreen } from '@/components/employer/jobs/MyJobsScreen';
 export { LegalScreen } from '@/components/legal/LegalScreen';
 export { UnsubscribeScreen } from '@/components/legal/UnsubscribeScreen';
 export { BlocksScreen } from '@/components/safety/BlocksScreen';
+export { ApplyScreen } from '@/components/seeker/apply/ApplyScreen';
 export { ReportSheet } from '@/components/safety/ReportSheet';
 export { ApplicationsScreen } from '@/components/seeker/applications/ApplicationsScreen';
 export { DetailsPane } from '@/components/seeker/discover/DetailsPane';
