@@ -1,4 +1,3 @@
-import { on } from './ablate';
 import { findMatches } from './stages/matches';
 import { findSkills, type NamedSkill, skillInTitle } from './stages/skills';
 import { findStances, type Stance } from './stages/stances';
@@ -37,23 +36,15 @@ function isSomeoneElse({ words }: Title, text: Word[]): boolean {
 }
 
 /** Tells "Computer und Kasse" from "mein Computer ist kaputt". */
-function isAboutWork(
-  text: Word[],
-  skills: NamedSkill[],
-  titles: Title[],
-  vocabularies: Vocabulary[],
-): boolean {
+function isAboutWork(text: Word[], skills: NamedSkill[], titles: Title[]): boolean {
   const findings = [...skills, ...titles];
-  if (new Set(findings.map(({ words }) => words.at(-1))).size > 1 && on('two')) return true;
+  if (new Set(findings.map(({ words }) => words.at(-1))).size > 1) return true;
   const isShort = text.length <= LONGEST_SMALL_TALK;
-  const line = text.map((word) => word.text).join(' ');
-  if (isShort && on('smalltalk') && vocabularies.some(({ language }) => language.smallTalk?.test(line)))
-    return false;
   if (text.some(({ is }) => is.aboutWork)) return true;
   const rest = text.filter(
     (word) => word.role === 'content' && !findings.some(({ words }) => words.includes(word)),
   );
-  if (isShort && on('day') && rest.some(({ is }) => is.aboutTheDay)) return false;
+  if (isShort && rest.some(({ is }) => is.aboutTheDay)) return false;
   const isSureTitle = (title: Title): boolean => title.namesPerson || text.some(({ is }) => is.beforeOwnJob);
   return rest.length === 0 || skills.some(({ isSure }) => isSure) || titles.some(isSureTitle);
 }
@@ -85,7 +76,7 @@ export function mentionFinder(vocabularies: Vocabulary[]): MentionFinder {
       kind !== 'description' && isBareTerm(text) && !titles.some(({ namesPerson }) => namesPerson);
     const guessed = isTerm && skills.length + titles.length === 0 && skillOfTerm(text);
     if (guessed) skills.push({ id: guessed, words: text, isSure: false });
-    if (kind === 'answer' && !isTerm && !isAboutWork(text, skills, titles, vocabularies))
+    if (kind === 'answer' && !isTerm && !isAboutWork(text, skills, titles))
       return { skills: [], titles: [], isBareTerm: false };
 
     const stanceOf = findStances<NamedSkill | Title>([...skills, ...titles], text);

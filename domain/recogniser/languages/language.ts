@@ -39,8 +39,6 @@ export type Mark =
   | 'everyday'
   /** Names a skill only in a text about work, or all alone. */
   | 'ambiguous'
-  /** Stands for selling them only in a text that names nothing else: "shoes", not "packed shoes". */
-  | 'goods'
   | 'aboutWork'
   | 'aboutTheDay'
   /** Denying it affirms the rest: "never an accident with the forklift". */
@@ -50,9 +48,7 @@ export type Mark =
   /** Another person follows: "to the". */
   | 'beforeSomeone'
   /** A trade that is a common surname too. */
-  | 'surname'
-  /** What follows is no further object of the verb: "for". */
-  | 'endsObjects';
+  | 'surname';
 
 /** What a stem is, also inside a compound. */
 export type StemKind =
@@ -64,10 +60,8 @@ export type StemKind =
   | 'anyWorker'
   /** A job that any other in the text describes better: "mechanic". */
   | 'vagueJob'
-  /** Means something else with an object that the catalogue does not list: "Kontakte pflegen". */
+  /** Names no skill of its own where it has an object: "Gemüse geschnitten und gewaschen". */
   | 'figurative'
-  /** Names a skill, unless its object names one. */
-  | 'broad'
   /** Never cut, and a part of compounds however short it is. */
   | 'whole';
 
@@ -92,8 +86,6 @@ export interface Language {
   particles?: string;
   /** Replaces idioms by plain words, and cuts what says nothing of the speaker's skills. */
   rewrites: [RegExp, string][];
-  /** A short line that is no answer, whatever skill it names. */
-  smallTalk?: RegExp;
   roles: Partial<Record<Role, string>>;
   marks: Partial<Record<Mark, string | RegExp>>;
   stemKinds: Partial<Record<StemKind, string>>;

@@ -1,4 +1,3 @@
-import { on } from '../ablate';
 import type { Stem } from '../vocabulary/lexicon';
 import { AND, type Phrase, type Vocabulary } from '../vocabulary/vocabulary';
 import { joinsItems } from './tokens';
@@ -39,6 +38,7 @@ const PENALTY = {
   partial: 0.35,
   pair: 0.03,
 };
+const CLAUSE_OPENERS = ['subject', 'auxiliary', 'wish'];
 const BONUS = { verbatim: 0.2, word: 0.05 };
 
 function precedes(a: Piece, b: Piece): boolean {
@@ -94,7 +94,7 @@ function breaksCompound({ parts }: Phrase, pieces: Piece[], text: Word[]): boole
 
 /** Scores one placement of a phrase, unless it strays too far from the phrase. */
 function toMatch(phrase: Phrase, vocabulary: Vocabulary, pieces: Piece[], text: Word[]): Match[] {
-  if (!coversHeads(pieces) || (on('breaks') && breaksCompound(phrase, pieces, text))) return [];
+  if (!coversHeads(pieces) || breaksCompound(phrase, pieces, text)) return [];
   const words = [...new Set(pieces.map(({ word }) => word))].sort((a, b) => a.position - b.position);
   const between = text
     .slice(words[0]?.position, words.at(-1)?.position)
@@ -106,8 +106,7 @@ function toMatch(phrase: Phrase, vocabulary: Vocabulary, pieces: Piece[], text: 
   ).length;
   if (content > MOST_CONTENT_BETWEEN || (related > 0 && pieces.length === 1)) return [];
   // The end of a compound is weak proof, and takes no second doubt: "Abendbrot gemacht" bakes no bread.
-  if (partial > 1 || (on('partialdoubt') && partial > 0 && words.length > 1 && related + content > 0))
-    return [];
+  if (partial > 1 || (partial > 0 && words.length > 1 && related + content > 0)) return [];
 
   const isVerbatim = words.map((word) => word.text).join('') === phrase.words.join('').replaceAll(AND, '');
   const isReordered = pieces.some((piece, at) => precedes(piece, pieces[at - 1] ?? piece));
@@ -125,6 +124,7 @@ function toMatch(phrase: Phrase, vocabulary: Vocabulary, pieces: Piece[], text: 
   const spansList =
     !(phrase.words.includes(AND) && content === 0) &&
     between.some((word) => joinsItems(word) && word.text !== '(');
+  if (spansList && between.some(({ role }) => CLAUSE_OPENERS.includes(role))) return [];
   return [
     { phrase, vocabulary, pieces, words, between, score, isVerbatim, isPartial: partial > 0, spansList },
   ];

@@ -1,10 +1,8 @@
 import { withBroaderSkills } from '@/domain/catalogue/broader-skills';
 import { occupationsUsing, SKILL_OUTLINES } from '@/domain/catalogue/outline';
-import { on } from '../ablate';
 import { isGeneral } from '../vocabulary/lexicon';
-import { findMatches, isPlace, type Match } from './matches';
+import { findMatches, type Match } from './matches';
 import type { Title } from './titles';
-import { joinsItems } from './tokens';
 import { activityReadings, hasShape, type Word } from './words';
 
 export interface NamedSkill {
@@ -19,7 +17,6 @@ const SHORTEST_SURE_CORRECTION = 9;
 const RIVAL_MARGIN = 0.3;
 
 const idOf = ({ phrase }: Match): string => SKILL_OUTLINES[phrase.meaning]?.id ?? '';
-const isGoods = ({ words }: Match): boolean => words.every(({ is }) => is.goods);
 
 function standsAsVerb({ position }: Word, text: Word[]): boolean {
   const before = text[position - 1];
@@ -45,7 +42,7 @@ function isChance(
   if (isPartial)
     return !compoundJoint || word.is.past || piece.text.length < SHORTEST_HEAD || isGeneral(piece);
   const namesAction = hasShape(phrase.words.join(''), 'action', vocabulary);
-  return on('nounverb') && namesAction && !word.is.action && !standsAsVerb(word, text);
+  return namesAction && !word.is.action && !standsAsVerb(word, text);
 }
 
 /** A thing of a trade names its skill only if it is called by its own name and something is done with it. */
@@ -56,44 +53,6 @@ function isIdleThing({ phrase, pieces, words, isPartial }: Match, text: Word[]):
     pieces.every((piece, at) => piece.text === phrase.parts[at]?.text) &&
     words.length <= phrase.words.length;
   return !isNamed || !text.some((word) => !words.includes(word) && (word.is.verb || word.role === 'subject'));
-}
-
-/** "Karten abgerissen und Popcorn verkauft" sells no tickets, while "Karten und Popcorn verkauft" does. */
-function mixesStatements({ spansList, words, between, vocabulary }: Match, text: Word[]): boolean {
-  const hasOwnPartner = (word: Word): boolean => {
-    const neighbours = [text[word.position - 1], text[word.position + 1]].filter(
-      (other): other is Word => other?.role === 'content' && !words.includes(other),
-    );
-    return neighbours.length > 0 && [word, ...neighbours].some(({ is }) => is.verb);
-  };
-  if (
-    on('jumps') &&
-    vocabulary.language.putsVerbLast &&
-    !words.at(-1)?.is.verb &&
-    between.some(({ is }) => is.past)
-  )
-    return true;
-  if (!spansList) return false;
-  return (
-    (on('crosses') &&
-      between.some(({ role }) => role === 'subject' || role === 'auxiliary' || role === 'wish')) ||
-    (on('partner') && words.every(hasOwnPartner))
-  );
-}
-
-/** In "Sanitärobjekte montieren" the verb adds no second skill, and "Kontakte pflegen" is no care work. */
-function isRuledByObject({ pieces: [verb, ...more] }: Match, chosen: Match[], text: Word[]): boolean {
-  if (!verb || more.length > 0) return false;
-  const { position, is } = verb.word;
-  const before = text[position - 1];
-  const object = before?.role === 'subject' ? text[position + 1] : is.verb ? before : undefined;
-  if (object?.role !== 'content' || (is.past ? object.is.past : object.is.verb)) return false;
-  const naming = chosen.find((other) => other.words.includes(object) && !isGoods(other));
-  if (naming && before?.role === 'subject' && !naming.isVerbatim) return false;
-  return (
-    (on('figurative') && verb.kinds.includes('figurative')) ||
-    (on('broad') && verb.kinds.includes('broad') && Boolean(naming))
-  );
 }
 
 /** "Gemüse geschnitten und gewaschen" ends in no laundry. */
@@ -111,8 +70,8 @@ function isOnlyPartOfTitle(match: Match, titles: Title[]): boolean {
 }
 
 /**
- * Settles overlaps, best match first. In a second round a match may share words, as long as it explains one more:
- * "putze" serves twice in "ich putze Büros und Fenster". A place is no further object: "in der Küche Gemüse geputzt".
+ * Resolves overlaps, best match first. In a second round a match may share words, as long as it explains one more:
+ * "putze" serves twice in "ich putze Büros und Fenster".
  */
 function withoutOverlaps(matches: Match[], text: Word[]): Match[] {
   const taken = new Set<Word>();
@@ -124,16 +83,12 @@ function withoutOverlaps(matches: Match[], text: Word[]): Match[] {
   };
   for (const match of matches) if (!match.spansList && match.words.every(isFree)) take(match);
   for (const match of matches) {
-    const { pieces, words, between, isVerbatim, spansList, vocabulary } = match;
+    const { pieces, words, isVerbatim, spansList, vocabulary } = match;
     if (!pieces.some((piece) => isFree(piece.word) && piece.word.role === 'content' && !isGeneral(piece)))
       continue;
-    const isFurtherObject =
-      !(on('endsObjects') && between.some(({ is }) => is.endsObjects)) &&
-      (spansList ||
-        (vocabulary.language.putsVerbLast &&
-          !(on('placeobject') && words.some((word) => isFree(word) && isPlace(word, text)))));
-    const repeatsCompound =
-      on('repeats') && pieces.some(({ word, at }) => match.isPartial && at > 0 && !isFree(word));
+    // German dictation drops the commas of a list, but English nouns in a row are one thing.
+    const isFurtherObject = spansList || vocabulary.language.putsVerbLast;
+    const repeatsCompound = pieces.some(({ word, at }) => match.isPartial && at > 0 && !isFree(word));
     if (words.every(isFree) || isVerbatim || (isFurtherObject && !repeatsCompound)) take(match);
   }
   return chosen;
@@ -154,9 +109,7 @@ function likeliestId(match: Match, matches: Match[], chosen: Match[], titles: Ti
     others.filter(
       (other) => other !== id && occupationsUsing(other).some(({ skills }) => skills.includes(id)),
     ).length;
-  return on('rivals')
-    ? ([idOf(match), ...rivals.map(idOf)].sort((a, b) => support(b) - support(a))[0] ?? idOf(match))
-    : idOf(match);
+  return [idOf(match), ...rivals.map(idOf)].sort((a, b) => support(b) - support(a))[0] ?? idOf(match);
 }
 
 /** A Schweißer can weld: the skill that a title names when its person is read as an activity. */
@@ -175,20 +128,16 @@ export function skillInTitle({ words, occupation }: Title): NamedSkill[] {
 
 /** The skills that a text names, in its order. */
 export function findSkills(matches: Match[], titles: Title[], text: Word[]): NamedSkill[] {
-  const namesOnlyGoods = text.every(({ is, role }) => is.goods || joinsItems({ role }));
   const plausible = matches.filter(
     (match) =>
       match.phrase.kind !== 'title' &&
       !isChance(match, text) &&
-      !(on('idle') && isIdleThing(match, text)) &&
-      !mixesStatements(match, text) &&
-      !(on('intitle') && isOnlyPartOfTitle(match, titles)) &&
-      (!on('goods') || namesOnlyGoods || !isGoods(match)),
+      !isIdleThing(match, text) &&
+      !isOnlyPartOfTitle(match, titles),
   );
-  const possible = plausible.filter((match) => !(on('endslist') && onlyEndsList(match, plausible)));
+  const possible = plausible.filter((match) => !onlyEndsList(match, plausible));
   const chosen = withoutOverlaps(possible, text);
   return chosen
-    .filter((match) => !isRuledByObject(match, chosen, text))
     .sort((a, b) => (a.words[0]?.position ?? 0) - (b.words[0]?.position ?? 0))
     .map((match) => {
       const { words, isPartial } = match;

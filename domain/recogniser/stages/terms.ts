@@ -1,6 +1,5 @@
 import { SKILL_OUTLINES } from '@/domain/catalogue/outline';
 import { Tally } from '@/domain/catalogue/tally';
-import { on } from '../ablate';
 import { wordGroups } from '../spelling';
 import { isGeneral } from '../vocabulary/lexicon';
 import type { Word } from './words';
@@ -43,11 +42,10 @@ export function skillOfTerm(text: Word[]): string | undefined {
   const agreed = evidence
     .ranked()
     .find((skill) => evidence.of(skill) >= LEAST_SHARE && uses.every((skills) => skills.of(skill) > 0));
-  if (on('agreed') && agreed !== undefined && (uses.length > 1 || soundsLikeWork))
-    return SKILL_OUTLINES[agreed]?.id;
+  if (agreed !== undefined && (uses.length > 1 || soundsLikeWork)) return SKILL_OUTLINES[agreed]?.id;
 
   const [first] = readings;
-  if (!first || !soundsLikeWork || !on('topics')) return undefined;
+  if (!first || !soundsLikeWork || words.length > 1) return undefined;
   return [...wordGroups(first.vocabulary.language.topics)].find(([start]) =>
     words[0]?.text.startsWith(start),
   )?.[1];

@@ -6,7 +6,6 @@ import {
 } from '@/domain/catalogue/outline';
 import { Tally } from '@/domain/catalogue/tally';
 import type { Area } from '@/domain/vocabulary';
-import { on } from '../ablate';
 import { isGeneral, type Stem } from '../vocabulary/lexicon';
 import type { Vocabulary } from '../vocabulary/vocabulary';
 import { isPlace, type Match } from './matches';
@@ -74,9 +73,7 @@ function occupationsFor(stem: Stem, vocabulary: Vocabulary): Tally<Occupation> {
     const occupation = OCCUPATION_OUTLINES[meaning];
     if (occupation) occupations.add(occupation, 1 / parts.length);
   }
-  for (const { meaning, parts } of isVague(stem) || !on('throughskill')
-    ? []
-    : vocabulary.phrasesWith('name', stem)) {
+  for (const { meaning, parts } of isVague(stem) ? [] : vocabulary.phrasesWith('name', stem)) {
     const id = SKILL_OUTLINES[meaning]?.id ?? '';
     const users = occupationsUsing(id).filter(({ core }) => core.includes(id));
     users.forEach((occupation) =>
@@ -98,7 +95,7 @@ function guessOccupation(words: Word[], head: Word): Occupation | undefined {
     languages.add(reading.vocabulary, knownShare(reading));
   const stemCount = words.flatMap(({ readings }) => readings[0]?.stems ?? []).length;
   for (const word of words) {
-    const [reading] = [...word.readings, ...(on('activity') ? activityReadings(word) : [])].sort(
+    const [reading] = [...word.readings, ...activityReadings(word)].sort(
       (a, b) => knownShare(b) - knownShare(a) || languages.of(b.vocabulary) - languages.of(a.vocabulary),
     );
     if (!reading) continue;
@@ -181,9 +178,7 @@ export function findTitles(matches: Match[], text: Word[], isHeading: boolean): 
   const heads = titles.some(
     (title) =>
       title.weight === WEIGHT.trade ||
-      (on('fieldwins') &&
-        title.weight === WEIGHT.workplace &&
-        !titles.some(({ weight }) => weight === WEIGHT.vagueJob)),
+      (title.weight === WEIGHT.workplace && !titles.some(({ weight }) => weight === WEIGHT.vagueJob)),
   )
     ? []
     : text.filter(namesPerson);

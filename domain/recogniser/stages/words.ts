@@ -1,4 +1,3 @@
-import { on } from '../ablate';
 import type { Language, Mark } from '../languages/language';
 import { wordList } from '../spelling';
 import type { Stem } from '../vocabulary/lexicon';
@@ -55,24 +54,6 @@ export function activityReadings({ text, readings, is }: Word): Reading[] {
     const activity = is.person && vocabulary.language.activityOf?.(text);
     return activity ? [{ vocabulary, stems: vocabulary.lexicon.stemsOf(activity) }] : [];
   });
-}
-
-/** Dictation and learners break words apart. Halves that are known words match without being joined. */
-function joinBrokenWords(tokens: Token[], vocabularies: Vocabulary[]): Token[] {
-  const isListed = (text: string): boolean => vocabularies.some((vocabulary) => vocabulary.isListed(text));
-  const joined: Token[] = [];
-  for (const token of tokens) {
-    const last = joined.at(-1);
-    const isBroken =
-      on('join') &&
-      last?.role === 'content' &&
-      token.role === 'content' &&
-      isListed(last.text + token.text) &&
-      !(isListed(last.text) && isListed(token.text));
-    if (isBroken) last.text += token.text;
-    else joined.push({ ...token, position: joined.length });
-  }
-  return joined;
 }
 
 /** In "ich räume Regale ein", "räume" is also read as "einräumen". */
@@ -141,10 +122,7 @@ export function wordReader(vocabularies: Vocabulary[]): (tokens: Token[], correc
     const known = as(text, knownReadings(text, vocabularies));
     if (known.readings.length > 0 || known.is.everyday || role !== 'content') return known;
     for (const vocabulary of correctTypos ? vocabularies : []) {
-      for (const form of new Set([
-        text,
-        ...(on('typoforms') ? (vocabulary.language.baseForms?.(text) ?? []) : []),
-      ])) {
+      for (const form of new Set([text, ...(vocabulary.language.baseForms?.(text) ?? [])])) {
         const corrected = vocabulary.correct(form);
         if (corrected) return as(corrected, knownReadings(corrected, vocabularies));
       }
@@ -156,7 +134,7 @@ export function wordReader(vocabularies: Vocabulary[]): (tokens: Token[], correc
   }
 
   return (tokens, correctTypos) => {
-    const words = joinBrokenWords(tokens, vocabularies).map((token) => read(token, correctTypos));
+    const words = tokens.map((token) => read(token, correctTypos));
     for (const word of words) {
       vocabularies.forEach(
         (vocabulary, at) => particles[at]?.has(word.text) && reuniteVerb(word, words, vocabulary),

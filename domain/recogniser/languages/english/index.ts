@@ -36,8 +36,6 @@ export const english: Language = {
     ],
     [/\bname is \w+|\bby (?:bus|train|taxi)\b/g, 'the'],
   ],
-  smallTalk:
-    /\b(?:(?:are|can|do) you|in \w+ please)\b|^(?:how|what) (?:is|are)\b|^(?:can|may|should) i\b|^(?:i (?:need|have to|must)|let me)\b|\b(?:an?|my) (?:photo|picture|flight|trip|order|letter|appointment|data|details|address|password|bills?|form|homework|email)\b/,
   roles: ROLES,
   marks: {
     ...LISTED_MARKS,

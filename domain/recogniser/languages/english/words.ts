@@ -40,7 +40,6 @@ export const LISTED_MARKS: Language['marks'] = {
   trouble: 'problem problems accident accidents trouble afraid issues',
   beforeOwnJob: 'as was been',
   beforeSomeone: 'the',
-  endsObjects: 'for at from',
 };
 
 export const STEM_KINDS: Language['stemKinds'] = {
@@ -52,7 +51,6 @@ export const STEM_KINDS: Language['stemKinds'] = {
     tender operative consultant analyst designer provider processor`,
   vagueJob: 'clerk operator mechanic driver installer',
   figurative: 'polish buff',
-  broad: 'assemble program',
   whole: 'homework man bar car saw die gas',
 };
 

@@ -56,8 +56,6 @@ export const german: Language = {
       '',
     ],
   ],
-  smallTalk:
-    /\b(?:(?:bist|kannst|sprichst|verstehst|magst|hast) du|auf \w+ bitte)\b|^(?:wie|was) (?:ist|sind)\b|^(?:darf|soll) ich\b|^ich (?:muss|brauche?)\b|\bm?ein(?:en?)? (?:foto|bild|video|flug|reise|runde|angebot|bestellung|e?mail|brief|termin|fehler|daten|adresse|passwort|rechnung|formular|antrag)\b|\bpacke? (?:das|es)\b/,
   roles: ROLES,
   marks: {
     ...LISTED_MARKS,

@@ -66,11 +66,6 @@ export const LISTED_MARKS: Language['marks'] = {
     krankenversicherung krankengeld newsletter rohrbruch mietvertrag computerprobleme internetprobleme
     salate cappuccino espresso heizkoerper rasieren rasiert hecken promotion regale ausfahren rasen deko
     silikon tresor elektro stemmen mag`,
-  goods: `lebensmittel lebensmitteln nahrungsmittel suesswaren backwaren obst gemuese kaese kaffee tee
-    getraenke spirituosen weine textilien bekleidung schuhe lederwaren buecher zeitschriften moebel
-    fahrraeder uhren schmuck blumen arzneimittel spielwaren ersatzteile fleischwaren wurstwaren
-    tiefkuehlkost zeitungen lampen leuchten brillen autoteile haushaltswaren elektroartikel sportartikel
-    kosmetika konserven teppiche gardinen matratzen`,
   aboutWork: `kann konnte kenne kenn beherrsche spreche arbeite arbeiten gearbeitet jobbe gejobbt ausgeholfen
     taetig beschaeftigt angestellt zustaendig beruf beruflich job ausbildung lehre praktikum gelernt erfahrung
     gekuemmert kuemmere verantwortlich aufgaben kenntnisse jahr jahre jahren jahrelang monate frueher
@@ -81,7 +76,6 @@ export const LISTED_MARKS: Language['marks'] = {
   beforeSomeone: 'zum zur bei beim vom dem den die herr frau familie firma',
   surname: `mueller schneider fischer weber koch baecker bauer schmied zimmermann maurer schaefer richter
     schlosser schreiner gaertner jaeger metzger fleischer kellner foerster schuster brauer sattler glaser`,
-  endsObjects: 'fuer bei beim aus',
 };
 
 export const STEM_KINDS: Language['stemKinds'] = {
@@ -105,8 +99,6 @@ export const STEM_KINDS: Language['stemKinds'] = {
   figurative: `waschen pflegen drehen pressen trocknen mischen polieren kleben drucken reiben senken ausbauen
     verwalten fertigen fuettern zerlegen tippen steuern beschriften malen heften falzen bestuecken
     folieren grundieren abschreiben`,
-  broad: `montieren reparieren warten ausbessern dosieren messen dekorieren versenden programmieren
-    zusammenbauen transportieren kennzeichnen abschleifen verschweissen nageln`,
   whole: `kindergarten biergarten bau gas oel lkw pkw kfz bus cnc cad sps edv bar eis bad rad zug tor gut hof amt tee ton web mag mig
     wig sap ware wesen alu see weg box`,
 };
