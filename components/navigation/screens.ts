@@ -1,5 +1,9 @@
+import { i18n } from '@/lib/translations/i18n';
+import { lateNamespaces } from '@/lib/translations/late-resources';
+
 // Every screen but Welcome, Discover and Chat, and the parts of those that hold a form. They are one chunk, since
 // Metro moves whatever two chunks share into the first load: the form libraries alone would add a tenth to it.
+// Reach them only through `screensChunk`.
 
 export { SignInScreen } from '@/components/auth/SignInScreen';
 export { ProposeInterview } from '@/components/chat/interview/ProposeInterview';
@@ -26,3 +30,7 @@ export { ProfileScreen } from '@/components/seeker/profile/ProfileScreen';
 export { PasskeysScreen } from '@/components/settings/PasskeysScreen';
 export { SettingsScreen } from '@/components/settings/SettingsScreen';
 export { InstallOffer } from '@/components/web-app/InstallOffer';
+
+for (const [namespace, translated] of Object.entries(lateNamespaces)) {
+  for (const [locale, texts] of Object.entries(translated)) i18n.addResourceBundle(locale, namespace, texts);
+}

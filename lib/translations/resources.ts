@@ -1,11 +1,7 @@
+import type { lateNamespaces } from './late-resources';
 import { chat } from './screens/chat';
-import { install } from './screens/install';
 import { interview } from './screens/interview';
 import { common } from './screens/common';
-import { company } from './screens/company';
-import { jobEditor } from './screens/job-editor';
-import { applicants } from './screens/applicants';
-import { myJobs } from './screens/my-jobs';
 import { errors } from './screens/errors';
 import { applications } from './screens/applications';
 import { jobDetail } from './screens/job-detail';
@@ -14,9 +10,6 @@ import { discover } from './screens/discover';
 import { jobCard } from './screens/job-card';
 import { notifications } from './screens/notifications';
 import { safety } from './screens/safety';
-import { onboarding } from './screens/onboarding';
-import { pickers } from './screens/pickers';
-import { profile } from './screens/profile';
 import { passkeys } from './screens/passkeys';
 import { problems } from './screens/problems';
 import { sentences } from './screens/sentences';
@@ -25,12 +18,9 @@ import { signIn } from './screens/sign-in';
 import { legal } from './screens/legal';
 import { navigation } from './screens/navigation';
 
+/** What Welcome, Discover, Chat and the layouts show. These texts are in a browser's first load. */
 export const namespaces = {
   common,
-  company,
-  jobEditor,
-  applicants,
-  myJobs,
   errors,
   applications,
   jobDetail,
@@ -38,9 +28,6 @@ export const namespaces = {
   discover,
   jobCard,
   problems,
-  pickers,
-  onboarding,
-  profile,
   navigation,
   signIn,
   passkeys,
@@ -51,12 +38,13 @@ export const namespaces = {
   chat,
   sentences,
   interview,
-  install,
 };
+
+type Namespaces = typeof namespaces & typeof lateNamespaces;
 
 declare module 'i18next' {
   interface CustomTypeOptions {
     defaultNS: 'common';
-    resources: { [Name in keyof typeof namespaces]: (typeof namespaces)[Name]['en'] };
+    resources: { [Name in keyof Namespaces]: Namespaces[Name]['en'] };
   }
 }

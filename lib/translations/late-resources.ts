@@ -1,0 +1,20 @@
+import { applicants } from './screens/applicants';
+import { company } from './screens/company';
+import { install } from './screens/install';
+import { jobEditor } from './screens/job-editor';
+import { myJobs } from './screens/my-jobs';
+import { onboarding } from './screens/onboarding';
+import { pickers } from './screens/pickers';
+import { profile } from './screens/profile';
+
+/** What only the screens of `components/navigation/screens.ts` show. These texts load with them. */
+export const lateNamespaces = {
+  applicants,
+  company,
+  install,
+  jobEditor,
+  myJobs,
+  onboarding,
+  pickers,
+  profile,
+};
