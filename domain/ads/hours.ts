@@ -17,7 +17,11 @@ const WEEKLY = new RegExp(
   'i',
 );
 const PERCENT = new RegExp(String.raw`\b(?:[1-9][05](?: ?%)?${TO})?(?:[1-9][05]|100) ?%`);
-const DAYS = new RegExp(String.raw`\b${DAY}${TO}${DAY}|\b(?<![,.])[2-6][- ]?tage[- ]?woche`, 'i');
+const ABOUT_SHARE = /pensum|anstellung|beschäftigung|^[•\d %–-]+$|0 ?%? ?[-–] ?\d+0 ?%/i;
+const DAYS = new RegExp(
+  String.raw`\b${DAY}${TO}${DAY}|\b(?<![,.])(?:[2-6]-?(?: oder | bis | bzw\. |[-/]))?[2-6][- ]?tage[- ]?woche`,
+  'i',
+);
 const CLOCK_RANGE = new RegExp(
   String.raw`(?<![\d:.])(?:${CLOCK}(?: ?uhr)?${TO}(?:ca\. )?|zwischen ${CLOCK}(?: ?uhr)? (?:und|&) )${CLOCK} ?uhr|\b\d\d?:\d\d${TO}\d\d?:\d\d`,
   'gi',
@@ -25,9 +29,11 @@ const CLOCK_RANGE = new RegExp(
 const ABOUT_SHIFTS = /arbeitszeit|dienstzeit|schicht|dienste?\b|arbeitest|shift/i;
 /** A shift that comes on top of the usual hours is not on offer by itself. */
 const ON_TOP = /bereit|\bauch\b|gelegentlich|wochenend|inkl|flexib/i;
-/** Hours that are not the job's: the basis of its pay, when the office answers, what is free or earns a bonus. */
+const BASIS_OF_PAY =
+  /(?:entgelt|entlohnung|gehalt|lohn)\b.*(?:basis|bezieht|bei voll).*|(?:basis|bei voll).*(?:gehalt|lohn).*/i;
+/** Hours that are not the job's: when the office answers, what is free or earns a bonus. */
 const OTHER_HOURS =
-  /brutto|entgelt|entlohnung|basis|erreichbar|öffnungszeit|geöffnet|zuschl[aä]g|zulage|ruhetag|\bfreie?[sn]?\b|\bkeine?n?\b|\bohne\b|aussicht|rabatt|home-?office/i;
+  /brutto|entgelt|entlohnung|basis|erreichbar|öffnungszeit|geöffnet|zuschl[aä]g|zulage|ruhetag|\bfreie?[sn]?\b|\bkeine?n?\b|\bohne\b|aussicht|teilzeit\S*modell|beginn\S* zwischen|start\S* zwischen|rabatt|home-?office/i;
 const APPRENTICESHIP =
   /azubi|auszubildende|lehrling|lehrstelle|lernende|^(?:ausbildung|lehre)|(?:ausbildung|lehre) (?:zu[mr]|als|20)|apprentice/i;
 const FLEXIBLE =
@@ -51,22 +57,13 @@ function workloadsIn(text: string): string[] {
 export function findHours(title: string, ad: string, { readHours }: Recogniser): AdHours {
   const stated = labelled(ad, LABELS) ?? '';
   const clauses = sentencesOf(ad)
-    .filter(
-      (sentence) =>
-        !/(?:entgelt|entlohnung|gehalt|lohn)\b.*(?:basis|bezieht|bei voll)|(?:basis|bei voll).*(?:gehalt|lohn)/i.test(
-          sentence,
-        ),
-    )
+    .map((sentence) => sentence.replace(BASIS_OF_PAY, ''))
     .flatMap((sentence) => sentence.split(/[,;|] | [-–] (?=\D{12})|(?<=tto) [-–]/))
     .filter(
       (clause) => !OTHER_HOURS.test(clause.replace(/(?:minijob|geringfügiger|teilzeit)[- ]?basis/i, '')),
     );
   const text = [title, ...clauses].join('\n');
-  const withShare = [
-    title,
-    stated,
-    ...clauses.filter((clause) => /pensum|anstellung|beschäftigung/i.test(clause)),
-  ];
+  const withShare = [title, stated, ...clauses.filter((clause) => ABOUT_SHARE.test(clause))];
 
   const inTitle = workloadsIn(title.replace(/\bVZ\b/, 'Vollzeit').replace(/\bTZ\b/, 'Teilzeit'));
   const workloads = (inTitle.length > 0 || PERCENT.test(title) ? inTitle : workloadsIn(text)).join('/');
@@ -100,7 +97,8 @@ export function findHours(title: string, ad: string, { readHours }: Recogniser):
 /** A job is permanent unless its ad says otherwise. */
 export function findJobType(title: string, ad: string, { workloads }: Hours): JobType {
   const stated = `${title} ${labelled(ad, CONTRACT_LABELS) ?? ''}`;
-  if (PERMANENT.test(stated)) return 'permanent';
+  if (PERMANENT.test(stated) || (workloads.length > 1 && FLEXIBLE.test(stated) && !FLEXIBLE.test(title)))
+    return 'permanent';
   const isMiniJob = workloads.length === 1 && workloads[0] === 'mini_job';
   return isMiniJob || FLEXIBLE.test(stated) || (FLEXIBLE_TERMS.test(ad) && !PERMANENT.test(ad))
     ? 'flexible'

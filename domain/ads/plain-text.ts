@@ -46,7 +46,9 @@ function withoutMarkdown(text: string): string {
   // Editors leave spaces inside bold marks, where Markdown no longer reads them.
   const unbold = markdown.replace(/\*{2,}/g, '');
   let marks = 0;
-  const bounded = unbold.replace(/(?<!\\)[*_>]/g, (mark) => (++marks > MOST_MARKS ? `\\${mark}` : mark));
+  const bounded = unbold.replace(/(?<!\\)[*_>]/g, (mark) =>
+    ++marks > MOST_MARKS ? `&#${mark.charCodeAt(0)};` : mark,
+  );
   return htmlToText(marked.parse(bounded, { async: false, breaks: true }));
 }
 

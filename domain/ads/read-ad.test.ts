@@ -114,6 +114,10 @@ test.each([
   ['In Voll- oder Teilzeit.', { hoursText: 'Vollzeit/Teilzeit', workloads: ['full_time', 'part_time'] }],
   ['Pensum: 60-80%', { hoursText: '60-80%', workloads: ['part_time'], jobType: 'permanent' }],
   ['Ein Minijob von 18 bis 23 Uhr.', { workloads: ['mini_job'], times: ['evening'], jobType: 'flexible' }],
+  [
+    '80% - 100%\n5 oder 6-Tage-Woche, viele Teilzeitmodelle',
+    { hoursText: '80% - 100%, 5 oder 6-Tage-Woche' },
+  ],
   ['Anstellungsart: Aushilfe', { jobType: 'flexible' }],
   [
     '20 Wochenstunden. Das Mindestentgelt beträgt 2.100 EUR auf Basis Vollzeit. Wir sind von 8 bis 12 Uhr erreichbar.',

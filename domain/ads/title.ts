@@ -1,5 +1,5 @@
 import { LIMITS } from '@/domain/limits';
-import { labelled, shorten, withoutBullet } from './text';
+import { isHeading, labelled, shorten } from './text';
 
 const LABELS = 'stellentitel|stellenbezeichnung|jobtitel|titel|position|job title';
 const GENDER_MARKER = /\((?:[mwfdx]\.?(?: ?[/|,_] ?[mwfdxa]\.?){1,2}|a|gn|all genders)\)/i;
@@ -35,7 +35,7 @@ function isProse(line: string): boolean {
 
 /** The first line near the top that names a job, or the job that a sentence there is looking for. */
 export function findTitle(ad: string, namesJob: (title: string) => boolean): string | undefined {
-  const lines = ad.split('\n').filter(Boolean).slice(0, LINES_TO_TRY).map(withoutBullet);
+  const lines = ad.split('\n').filter(Boolean).slice(0, LINES_TO_TRY);
   const titlesIn = (line = ''): string[] =>
     SEEKING.test(line)
       ? titlesInSentence(line)
@@ -48,16 +48,18 @@ export function findTitle(ad: string, namesJob: (title: string) => boolean): str
     first[0] ?? '',
   );
   const candidates = [
-    ...first.filter((title) => marked.includes(title)),
     labelled(lines.join('\n'), LABELS) ?? [],
     isFirm ? [] : first,
     marked,
     lines
       .slice(1)
-      .filter((line, at) => (at < 2 && !/erfahrung|:/i.test(line)) || SEEKING.test(line))
+      .filter((line, at) => (at < 2 && isHeading(line) && !/erfahrung|:/i.test(line)) || SEEKING.test(line))
       .flatMap(titlesIn),
   ].flat();
-  return candidates.find(namesJob) ?? marked[0] ?? (isProse(lines[0] ?? '') ? undefined : lines[0]);
+  const markedFirst = first.length === 1 && marked.includes(first[0] ?? '') ? first[0] : undefined;
+  return (
+    markedFirst ?? candidates.find(namesJob) ?? marked[0] ?? (isProse(lines[0] ?? '') ? undefined : lines[0])
+  );
 }
 
 /** Keeps the gender marker, which the law asks for, when the end has to go. */
