@@ -1,6 +1,6 @@
 import { networkInterfaces } from 'node:os';
 import type { Mail } from '@/server/mail/mailer';
-import { DEMO_EMPLOYER, DEMO_SEEKER } from './demo/people';
+import { DEMO_EMPLOYER, DEMO_FIRM, DEMO_SEEKER, FIRM_MEMBERS } from './demo/people';
 import { signInCodeIn } from './mail-fake';
 import type { Ports } from './ports';
 
@@ -20,6 +20,7 @@ Kannwas is ready: http://localhost:${ports.app}
 
   Seeker    ${DEMO_SEEKER.email}
   Employer  ${DEMO_EMPLOYER.email}
+  Big firm  ${DEMO_FIRM.email}, with ${FIRM_MEMBERS.join(' and ')}
   Phone     ${onNetwork.join(' or ') || 'needs a network that this computer is in'}
   Server    http://localhost:${ports.server}
 

@@ -1,11 +1,11 @@
 import { beforeAll, describe, expect, it } from 'vitest';
 import { jobChangeSchema } from '@/domain/schemas/job';
-import { APPLICATION_STATUSES, JOB_STATUSES } from '@/domain/vocabulary';
+import { APPLICATION_STATUSES, JOB_STATUSES, TIMES, WORKLOADS } from '@/domain/vocabulary';
 import { aProfile, signIn } from '@/server/testing/people';
 import { testServer } from '@/server/testing/test-server';
 import { CITIES } from './cities';
 import { payText } from './pay';
-import { DEMO_EMPLOYER, DEMO_SEEKER } from './people';
+import { DEMO_EMPLOYER, DEMO_SEEKER, FIRM_MEMBERS } from './people';
 import { seedDemoData } from './seed';
 
 const server = testServer();
@@ -39,6 +39,13 @@ describe('the demo data', () => {
         'select title from applications a join jobs j on j.id = job_id where a.created_at < j.created_at',
       ),
     ).toEqual([]);
+  });
+
+  it('offers every workload and time, apprenticeships and mornings among them', async () => {
+    const offered = async (column) =>
+      distinct(await server.rows(`select unnest(${column})::text as one from jobs`), 'one');
+    expect(await offered('workloads')).toEqual(new Set(WORKLOADS));
+    expect(await offered('times')).toEqual(new Set(TIMES));
   });
 
   it('shows reply speeds', async () => {
@@ -76,6 +83,15 @@ describe('the demo data', () => {
     const [chat] = (await mira.ok('GET /conversations')).items;
     const { items } = await mira.ok(`GET /conversations/${chat.id}/messages`);
     expect(items.at(-1)).toMatchObject({ readAt: null, interview: { step: 'proposal' } });
+  });
+
+  it('has a firm whose three recruiters share twelve branches and their applicants', async () => {
+    const member = await signIn(server, undefined, FIRM_MEMBERS[0]);
+    const jobs = await server.rows(
+      'select id, branch, user_id from jobs left join job_assignments on job_id = id where branch is not null order by created_at desc',
+    );
+    expect([jobs.length, distinct(jobs, 'branch').size, distinct(jobs, 'user_id').size]).toEqual([84, 12, 3]);
+    expect((await member.ok(`GET /jobs/${jobs[0].id}/applicants`)).items).toHaveLength(2);
   });
 
   it('gives the employer jobs in every status, one with a dozen applicants', async () => {

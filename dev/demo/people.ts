@@ -67,3 +67,27 @@ export const OTHER_SEEKERS = [
   berliner('Florin', '12279', 'both', 'forklift packing palletising machine-operation romanian'),
   berliner('Katrin', '13187', 'both', 'order-picking stocking-shelves goods-receiving stocktaking'),
 ];
+
+export const DEMO_FIRM: DemoCompany = {
+  email: 'petra@kannwas.example',
+  name: 'Lindenlicht Seniorenhäuser gGmbH',
+  address: 'Lindenlichtweg 1, 10115 Berlin',
+  description:
+    'Zwölf kleine Pflegehäuser in ganz Berlin. Wir leben in Wohngruppen, kochen selbst und kommen ohne Leiharbeit aus.',
+  logo: { motif: 'leaf', colour: '#4d7c0f' },
+};
+
+export const FIRM_MEMBERS = ['deniz@kannwas.example', 'tobias@kannwas.example'];
+
+export const CARERS: DemoSeeker[] = [
+  berliner('Agnieszka', '10997', 'both', 'clinical-nursing medication wound-care elder-care polish'),
+  berliner('Birgit', '12157', 'permanent', 'personal-care dementia-care activity-programmes'),
+  berliner('Chinedu', '13347', 'both', 'personal-care patient-transfer english'),
+  berliner('Fatma', '12049', 'both', 'personal-care home-care housekeeping turkish'),
+  berliner('Hannes', '10439', 'permanent', 'clinical-nursing medication care-documentation night-work'),
+  berliner('Iryna', '10317', 'both', 'personal-care elder-care vital-signs ukrainian'),
+  berliner('Jasmin', '12435', 'both', 'personal-care dementia-care basic-care-course'),
+  berliner('Maricel', '10555', 'permanent', 'clinical-nursing medication elder-care english'),
+  berliner('Nikola', '10783', 'both', 'personal-care disability-support driving-licence-b'),
+  berliner('Ute', '13086', 'permanent', 'clinical-nursing medication palliative-care team-leading'),
+].map((carer) => ({ ...carer, areas: ['service'] }));
