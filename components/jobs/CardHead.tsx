@@ -5,15 +5,14 @@ import Svg, { Path } from 'react-native-svg';
 import { Text } from '@/components/shared/content/Text';
 import { colors, hues } from '@/components/shared/theme/colors';
 import type { JobCard } from '@/domain/types/job';
-import type { Area } from '@/domain/vocabulary';
-import { AREA_SCENES, SCENE } from '@/domain/look/area-scenes';
+import { SCENE } from '@/domain/look/area-scenes';
+import { type Scene, sceneOf } from '@/domain/look/scene-of';
 import type { CardSize } from './card-size';
 import { ScorePill } from './ScorePill';
 
 const SMALLEST_PICTURE = 40;
 
-function AreaPicture({ area }: { area: Area }): ReactElement {
-  const { hue, layers } = AREA_SCENES[area];
+function Picture({ hue, layers }: Scene): ReactElement {
   const paints = { ...hues[hue], paper: colors.surface, accent: colors.highlight };
   return (
     <Svg
@@ -37,14 +36,15 @@ function AreaPicture({ area }: { area: Area }): ReactElement {
   );
 }
 
-interface Props extends CardSize, Pick<JobCard, 'area' | 'jobType'> {
+interface Props extends CardSize, Pick<JobCard, 'area' | 'jobType' | 'requiredSkills'> {
   score?: number;
 }
 
 /** The picture takes the room that a card has to spare, and goes where there is none. */
-export function CardHead({ area, jobType, score, roomy, fixedHeight }: Props): ReactElement {
+export function CardHead({ area, jobType, requiredSkills, score, roomy, fixedHeight }: Props): ReactElement {
   const { t } = useTranslation();
-  const { tint, soft } = hues[AREA_SCENES[area].hue];
+  const scene = sceneOf({ area, requiredSkills });
+  const { tint, soft } = hues[scene.hue];
   const [cramped, setCramped] = useState(!roomy);
   return (
     <View
@@ -70,7 +70,7 @@ export function CardHead({ area, jobType, score, roomy, fixedHeight }: Props): R
         className={fixedHeight ? `shrink grow ${roomy ? 'h-[72px]' : ''}` : 'h-[96px] shrink'}
         onLayout={({ nativeEvent }) => setCramped(nativeEvent.layout.height < SMALLEST_PICTURE)}
       >
-        {!cramped && <AreaPicture area={area} />}
+        {!cramped && <Picture {...scene} />}
       </View>
     </View>
   );

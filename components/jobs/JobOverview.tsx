@@ -49,7 +49,13 @@ export function JobOverview({ card, preview, children, ...size }: JobOverviewPro
 
   return (
     <>
-      <CardHead {...size} area={card.area} jobType={card.jobType} score={preview ? undefined : card.score} />
+      <CardHead
+        {...size}
+        area={card.area}
+        jobType={card.jobType}
+        requiredSkills={card.requiredSkills}
+        score={preview ? undefined : card.score}
+      />
       <View className={`grow justify-around ${fixedHeight ? leastSpacing : 'gap-3 p-4'}`}>
         <View className={roomy ? 'gap-1.5' : 'gap-1'}>
           <CompanyLine card={card} fixedHeight={fixedHeight} />
