@@ -25,7 +25,7 @@ export interface DemoSeeker extends Pick<ProfileInput, 'firstName' | 'skills' | 
   address: string;
 }
 
-async function addUser({ db, now }: Transaction, email: string, role: Role): Promise<Actor> {
+export async function addUser({ db, now }: Transaction, email: string, role: Role): Promise<Actor> {
   const user = { email, role, locale: 'de' as const, notifyByEmail: false, createdAt: now };
   return only(await db.insert(users).values(user).returning({ id: users.id, role: users.role }));
 }

@@ -7,10 +7,11 @@ import { changeJob, createJob } from '@/server/features/jobs/edit-job';
 import { validate } from '@/server/validate';
 import { transact, type Transaction } from '@/server/transaction';
 import { addEmployer, addSeeker } from './accounts';
+import { addFirm } from './firm';
 import { addMarket, type PostedJob } from './market';
 import ownJobs from './own-jobs.json';
 import { atSignUp, DAY, earlier } from './past';
-import { DEMO_EMPLOYER, DEMO_SEEKER, OTHER_SEEKERS } from './people';
+import { DEMO_EMPLOYER, DEMO_FIRM, DEMO_SEEKER, FIRM_MEMBERS, OTHER_SEEKERS } from './people';
 import { playStory } from './play-story';
 import { STORIES } from './stories';
 
@@ -52,11 +53,12 @@ async function addEverything(tx: Transaction): Promise<void> {
     if (closedDaysAgo)
       await changeJob(earlier(tx, closedDaysAgo * DAY), employer.id, id, { status: 'closed' });
   }
+  await addFirm(tx);
   // Last, so that nothing above is mailed.
   await tx.db
     .update(users)
     .set({ notifyByEmail: true })
-    .where(inArray(users.email, [DEMO_SEEKER.email, DEMO_EMPLOYER.email]));
+    .where(inArray(users.email, [DEMO_SEEKER.email, DEMO_EMPLOYER.email, DEMO_FIRM.email, ...FIRM_MEMBERS]));
 }
 
 /** Fills a database that has no user yet, in one transaction. Any other stays as it is. */

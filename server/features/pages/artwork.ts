@@ -1,5 +1,6 @@
-import { AREA_SCENES, SCENE } from '@/domain/look/area-scenes';
+import { SCENE } from '@/domain/look/area-scenes';
 import { colors, hues } from '@/domain/look/colors';
+import { sceneOf } from '@/domain/look/scene-of';
 import { LETTERING, MARK } from '@/domain/look/shapes';
 import type { PublicJob } from '@/domain/types/public-job';
 import { type Markup, xml } from './html';
@@ -12,8 +13,6 @@ const ICONS = {
   hours: 'M21 12A9 9 0 1 0 3 12a9 9 0 1 0 18 0M12 6v7h5',
   next: 'M9 5l7 7l-7 7',
 };
-
-const sceneOf = ({ area }: PublicJob) => AREA_SCENES[area];
 
 export function hueOf(job: PublicJob): (typeof hues)[keyof typeof hues] {
   return hues[sceneOf(job).hue];
