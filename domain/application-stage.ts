@@ -6,17 +6,29 @@ export interface StageFacts {
   status: ApplicationStatus;
   /** It is pending, and its job is set back to draft. */
   jobPaused: boolean;
+  /** The agreed time, until it is cancelled or the employer has said how it went. */
+  interviewAt: string | null;
+  hired: boolean;
   matchEnded: boolean;
   /** The match ended while an agreed interview lay ahead. */
   interviewCancelled: boolean;
 }
 
 /** A status, refined by what has happened since. No stage tells who ended a match or why, so none gives a block away. */
-export type Stage = ApplicationStatus | 'paused' | 'ended' | 'interview_cancelled';
+export type Stage = ApplicationStatus | 'paused' | 'interview' | 'hired' | 'ended' | 'interview_cancelled';
 
-export function stageOf({ status, jobPaused, matchEnded, interviewCancelled }: StageFacts): Stage {
+export function stageOf({
+  status,
+  jobPaused,
+  interviewAt,
+  hired,
+  matchEnded,
+  interviewCancelled,
+}: StageFacts): Stage {
   if (interviewCancelled) return 'interview_cancelled';
   if (matchEnded) return 'ended';
+  if (hired) return 'hired';
+  if (interviewAt) return 'interview';
   return jobPaused ? 'paused' : status;
 }
 
@@ -29,30 +41,28 @@ interface StageRules {
   isNews: boolean;
 }
 
-export const STAGES: Record<Stage, StageRules> = {
+export const STAGES = {
   pending: { ongoing: true, notice: 'application', isNews: false },
   paused: { ongoing: true, notice: null, isNews: false },
   matched: { ongoing: true, notice: 'match', isNews: true },
+  interview: { ongoing: true, notice: 'message', isNews: false },
+  hired: { ongoing: true, notice: 'hired', isNews: false },
   ended: { ongoing: false, notice: null, isNews: false },
   interview_cancelled: { ongoing: false, notice: 'interview_cancelled', isNews: false },
   declined: { ongoing: false, notice: 'decline', isNews: true },
   closed: { ongoing: false, notice: 'job_closed', isNews: true },
   withdrawn: { ongoing: false, notice: null, isNews: false },
-};
+} as const satisfies Record<Stage, StageRules>;
 
 export function rulesOf(facts: StageFacts): StageRules {
   return STAGES[stageOf(facts)];
 }
 
 /** A chat outlives a deleted seeker's application, so it has to tell its stage by itself. */
-export function stageOfChat({
-  active,
-  interviewCancelled,
-}: {
-  active: boolean;
-  interviewCancelled: boolean;
-}): Stage {
-  return stageOf({ status: 'matched', jobPaused: false, matchEnded: !active, interviewCancelled });
+export function stageOfChat(
+  chat: Pick<StageFacts, 'interviewAt' | 'hired' | 'interviewCancelled'> & { active: boolean },
+): Stage {
+  return stageOf({ ...chat, status: 'matched', jobPaused: false, matchEnded: !chat.active });
 }
 
 export type Ending = 'end_match' | 'block' | 'suspension' | 'deletion';

@@ -23,3 +23,6 @@ export type DeclineManyInput = InferType<typeof declineManySchema>;
 
 export const seenApplicantsSchema = record({ applicationIds });
 export type SeenApplicants = InferType<typeof seenApplicantsSchema>;
+
+export const colleagueSchema = record({ userId: id() });
+export type Colleague = InferType<typeof colleagueSchema>;

@@ -14,14 +14,17 @@ export const interviewProposalSchema = record({
 });
 const interviewChoiceSchema = record({ step: choice(['choice']), proposalSeq: seq, time: instant() });
 const otherTimesSchema = record({ step: choice(['other_times']), proposalSeq: seq });
+const cancellationSchema = record({ step: choice(['cancellation']), time: instant() });
 
 export type InterviewProposal = InferType<typeof interviewProposalSchema>;
 export type InterviewChoice = InferType<typeof interviewChoiceSchema>;
 export type OtherTimesRequest = InferType<typeof otherTimesSchema>;
+export type InterviewCancellation = InferType<typeof cancellationSchema>;
 
 const interview = lazy((value?: { step?: unknown } | null) => {
   if (value?.step === 'choice') return interviewChoiceSchema;
   if (value?.step === 'other_times') return otherTimesSchema;
+  if (value?.step === 'cancellation') return cancellationSchema;
   return interviewProposalSchema.default(undefined).optional();
 });
 
@@ -32,6 +35,9 @@ export const messageSchema = record({
   interview,
 });
 export type MessageInput = InferType<typeof messageSchema>;
+
+export const outcomeSchema = record({ outcome: choice(['hired', 'undecided']) });
+export type OutcomeInput = InferType<typeof outcomeSchema>;
 
 export const readMarkSchema = record({ conversationId: id(), upTo: seq });
 export type ReadMark = InferType<typeof readMarkSchema>;

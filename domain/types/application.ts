@@ -1,5 +1,6 @@
 import type { StageFacts } from '@/domain/application-stage';
 import type { ApplicantStatus, DeclineReason, JobTypePreference, SwipeDirection } from '@/domain/vocabulary';
+import type { SeekerProfile } from './account';
 import type { JobPosting } from './job';
 import type { List } from './list';
 
@@ -11,6 +12,8 @@ export interface Application extends StageFacts {
   /** Null once the employer has deleted their account. */
   companyId: string | null;
   conversationId: string | null;
+  /** Who has that chat on the company's side. */
+  chatMemberId: string | null;
   /** When the employer first saw it. */
   seenAt: string | null;
   declineReason: DeclineReason | null;
@@ -30,7 +33,7 @@ export interface OwnApplication extends Application {
 }
 
 /** All that an employer may read of a seeker. */
-export interface VisibleSeeker {
+export interface VisibleSeeker extends Pick<SeekerProfile, 'workloads' | 'times' | 'start' | 'experience'> {
   firstName: string;
   skills: string[];
   jobType: JobTypePreference;
@@ -39,9 +42,11 @@ export interface VisibleSeeker {
   distanceMarginKm?: number;
 }
 
-/** Skills, job type and distance are there only while the application is pending or its chat is active. */
+/** All of the seeker but the first name is there only while the application is pending or its chat is active. */
 export interface Applicant extends Application, Partial<VisibleSeeker> {
   firstName: string;
+  /** Given in the list of all jobs. */
+  job?: Pick<JobPosting, 'title' | 'placeLabel' | 'requiredSkills' | 'niceSkills'>;
 }
 
 export type ApplicantTotals = Partial<Record<ApplicantStatus, number>>;

@@ -1,8 +1,14 @@
-import type { InterviewChoice, InterviewProposal, OtherTimesRequest } from '@/domain/schemas/chat';
+import type {
+  InterviewCancellation,
+  InterviewChoice,
+  InterviewProposal,
+  OtherTimesRequest,
+} from '@/domain/schemas/chat';
 import type { List } from './list';
 
 /** Messages never change, so a proposal is open exactly while no later message carries an interview step. */
-export type InterviewStep = InterviewProposal | (InterviewChoice & { place: string }) | OtherTimesRequest;
+export type InterviewStep =
+  InterviewProposal | (InterviewChoice & { place: string }) | OtherTimesRequest | InterviewCancellation;
 
 /** What the server notes in a chat, in the name of whoever did it. */
 export type ChatEvent = 'hired' | 'handed_over';
@@ -31,8 +37,14 @@ export interface Conversation {
   id: string;
   applicationId: string | null;
   seekerId: string;
+  /** The owner or member who has the chat. */
   employerUserId: string;
   active: boolean;
+  interviewAt: string | null;
+  interviewPlace: string | null;
+  hired: boolean;
+  /** Members who wrote here and have deleted their account. */
+  erasedSenderIds: string[];
   /** The match ended while an agreed interview lay ahead. */
   interviewCancelled: boolean;
   /** The user has taken the ended chat off their list. */

@@ -1,9 +1,11 @@
 import { addMinutes } from 'date-fns/addMinutes';
+import { eq } from 'drizzle-orm';
 import { rulesOf } from '@/domain/application-stage';
 import { enqueue } from '@/server/background/queue';
+import { applications } from '@/server/db/schema/applications';
 import { type Notice, notify } from '@/server/features/notifications/notify';
 import type { Transaction } from '@/server/transaction';
-import type { ChangedApplication } from './application';
+import { type ChangedApplication, changedApplicationFields } from './application';
 
 function noticeOf(application: ChangedApplication): Notice[] {
   const { id, status, seekerId, employerUserId, jobId, jobTitle, conversationId } = application;
@@ -13,9 +15,16 @@ function noticeOf(application: ChangedApplication): Notice[] {
 }
 
 export function showChanges(tx: Transaction, changes: ChangedApplication[]): void {
-  for (const { employerUserId, jobTitle, ...application } of changes) {
-    tx.emit([application.seekerId, employerUserId], 'application:update', application);
+  for (const { employerUserId, teamIds, jobTitle, ...application } of changes) {
+    tx.emit([application.seekerId, ...teamIds], 'application:update', application);
   }
+}
+
+/** For a match whose stage has changed in its chat, where the other side is told. The match itself is old news then. */
+export async function followChat(tx: Transaction, id: string | null): Promise<void> {
+  if (!id) return;
+  const changed = tx.db.update(applications).set({ hasNews: false }).where(eq(applications.id, id));
+  showChanges(tx, await changed.returning(changedApplicationFields));
 }
 
 export async function announceStatus(tx: Transaction, changes: ChangedApplication[]): Promise<void> {

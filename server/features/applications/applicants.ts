@@ -1,4 +1,4 @@
-import { and, desc, eq, type SQL, sql } from 'drizzle-orm';
+import { and, desc, eq, inArray, isNull, type SQL, sql } from 'drizzle-orm';
 import { rulesOf } from '@/domain/application-stage';
 import type { ApplicantsQuery, DeclineManyInput } from '@/domain/schemas/application';
 import type { Applicant, Application, VisibleSeeker } from '@/domain/types/application';
@@ -9,11 +9,13 @@ import {
   isListedApplicantOf,
   isPartyToApplication,
   orForbidden,
+  ownsJob,
 } from '@/server/access/policy';
 import type { Actor } from '@/server/access/sessions';
 import type { Db } from '@/server/db/client';
 import { type Keyset, keyset, toPage } from '@/server/db/paging';
 import { applications } from '@/server/db/schema/applications';
+import { jobs } from '@/server/db/schema/jobs';
 import { seekerProfiles } from '@/server/db/schema/profiles';
 import { isAnyOf } from '@/server/db/sql';
 import { requireOwnJob } from '@/server/features/jobs/postings';
@@ -27,38 +29,54 @@ const ORDERS: Record<ApplicantSort, Keyset> = {
   fit: keyset(applications.fitRank, applications.id),
   distance: keyset(applications.nearnessRank, applications.id),
   date: keyset(applications.createdAt, applications.id),
+  waiting: keyset(applications.createdAt, applications.id, 'ascending'),
 };
 
 const visibleSeekerFields = {
   firstName: shownFirstName,
   skills: seekerProfiles.skills,
   jobType: seekerProfiles.jobType,
+  workloads: seekerProfiles.workloads,
+  times: seekerProfiles.times,
+  start: seekerProfiles.start,
+  experience: seekerProfiles.experience,
   distanceKm: sql<number>`${applications.distanceKm}`,
   distanceMarginKm: sql`coalesce(${applications.distanceMarginKm}, 0)`.mapWith(
     (km: number) => km || undefined,
   ),
 };
 
+/** For applications joined with their jobs: those to one of the company's jobs, or to all of them. */
+export async function applicantsOf(db: Db, employerId: string, jobId?: string): Promise<SQL | undefined> {
+  if (jobId) await requireOwnJob(db, employerId, jobId);
+  const scope = jobId
+    ? eq(applications.jobId, jobId)
+    : isPartyToApplication({ id: employerId, role: 'employer' });
+  return and(scope, isNull(jobs.deletedAt), isListedApplicantOf(employerId));
+}
+
 export async function listApplicants(
   db: Db,
   employerId: string,
-  jobId: string,
+  jobId: string | undefined,
   query: ApplicantsQuery,
 ): Promise<Page<Applicant>> {
-  await requireOwnJob(db, employerId, jobId);
-  const paging = ORDERS[query.sort ?? 'fit'];
+  const which = await applicantsOf(db, employerId, jobId);
+  const paging = ORDERS[query.sort ?? (jobId ? 'fit' : 'waiting')];
+  const { title, placeLabel, requiredSkills, niceSkills } = jobs;
   const rows = await db
     .select({
       ...applicationFields,
       seeker: visibleSeekerFields,
+      job: { title, placeLabel, requiredSkills, niceSkills },
       cursor: paging.cursor,
     })
     .from(applications)
+    .innerJoin(jobs, eq(jobs.id, applications.jobId))
     .innerJoin(seekerProfiles, eq(seekerProfiles.userId, applications.seekerId))
     .where(
       and(
-        eq(applications.jobId, jobId),
-        isListedApplicantOf(employerId),
+        which,
         query.status && eq(applications.status, query.status),
         query.skills && eq(applications.hasAllRequired, true),
         paging.after(query.cursor),
@@ -67,8 +85,9 @@ export async function listApplicants(
     .orderBy(...paging.order)
     .limit(paging.limit);
   return toPage(
-    rows.map(({ seeker, ...application }) => ({
+    rows.map(({ seeker, job, ...application }) => ({
       ...application,
+      ...(!jobId && { job }),
       ...(rulesOf(application).ongoing ? seeker : { firstName: seeker.firstName }),
     })),
   );
@@ -92,21 +111,32 @@ export async function readSeeker(
   );
 }
 
-/** Locks the job, so that two changes to many of its applications cannot deadlock. */
+/** Locks their jobs, so that two changes to many applications cannot deadlock. */
 async function ownApplicants(
   { db }: Transaction,
   employerId: string,
-  jobId: string,
+  jobId: string | undefined,
   applicationIds: string[],
 ): Promise<SQL> {
-  await requireOwnJob(db, employerId, jobId, 'no key update');
-  return sql`${eq(applications.jobId, jobId)} and ${isAnyOf(applications.id, applicationIds)}`;
+  const named = isAnyOf(applications.id, applicationIds);
+  const theirJobs = db.select({ id: applications.jobId }).from(applications).where(named);
+  const locked = await db
+    .select({ id: jobs.id })
+    .from(jobs)
+    .where(and(ownsJob(employerId), jobId ? eq(jobs.id, jobId) : inArray(jobs.id, theirJobs)))
+    .orderBy(jobs.id)
+    .for('no key update');
+  if (jobId) orForbidden(locked);
+  return sql`${named} and ${isAnyOf(
+    applications.jobId,
+    locked.map(({ id }) => id),
+  )}`;
 }
 
 export async function markApplicantsSeen(
   tx: Transaction,
   employerId: string,
-  jobId: string,
+  jobId: string | undefined,
   applicationIds: string[],
 ): Promise<void> {
   const which = await ownApplicants(tx, employerId, jobId, applicationIds);
@@ -124,7 +154,7 @@ export async function markApplicantsSeen(
 export async function declineMany(
   tx: Transaction,
   employerId: string,
-  jobId: string,
+  jobId: string | undefined,
   { applicationIds, reason }: DeclineManyInput,
 ): Promise<Application[]> {
   const which = await ownApplicants(tx, employerId, jobId, applicationIds);

@@ -1,10 +1,11 @@
 import { sql } from 'drizzle-orm';
 import type { Application } from '@/domain/types/application';
+import { teamOf } from '@/server/access/policy';
 import { applications } from '@/server/db/schema/applications';
 import { conversations } from '@/server/db/schema/chat';
 import { jobs } from '@/server/db/schema/jobs';
-import { companies } from '@/server/db/schema/profiles';
-import { ofItsChat, ofItsCompany, ofItsJob, stageFacts } from './stage';
+import { responsibleFor } from '@/server/features/members/team';
+import { ofItsChat, ofItsJob, stageFacts } from './stage';
 
 export const isPending = sql`${applications.status} = 'pending'`;
 export const isUnseenApplicant = sql`(${isPending} and ${applications.seenAt} is null)`;
@@ -16,6 +17,7 @@ export const applicationFields = {
   companyId: applications.companyId,
   ...stageFacts,
   conversationId: ofItsChat<string | null>(conversations.id),
+  chatMemberId: ofItsChat<string | null>(conversations.employerUserId),
   seenAt: applications.seenAt,
   declineReason: applications.declineReason,
   createdAt: applications.createdAt,
@@ -24,12 +26,15 @@ export const applicationFields = {
 
 /** An application that has just changed, with what is needed to tell both sides. */
 export interface ChangedApplication extends Application {
+  /** Who is responsible for its job. */
   employerUserId: string;
+  teamIds: string[];
   jobTitle: string;
 }
 
 export const changedApplicationFields = {
   ...applicationFields,
-  employerUserId: ofItsCompany<string>(companies.ownerUserId),
+  employerUserId: responsibleFor(applications.jobId, applications.companyId),
+  teamIds: teamOf(applications.companyId),
   jobTitle: ofItsJob<string>(jobs.title),
 };

@@ -20,19 +20,29 @@ import { onEntering } from './stage';
 interface Outcome {
   status: Exclude<ApplicationStatus, 'pending'>;
   declineReason?: DeclineReason | null;
+  /** Who gets the chat of a match. */
+  acceptedBy?: string;
 }
 
-async function openChat({ db, now }: Transaction, match: ChangedApplication): Promise<ChangedApplication> {
-  const { id: applicationId, jobId, seekerId, employerUserId } = match;
+async function openChat(
+  { db, now }: Transaction,
+  match: ChangedApplication,
+  employerUserId: string,
+): Promise<ChangedApplication> {
+  const { id: applicationId, jobId, seekerId } = match;
   const id = randomUUID();
   await db
     .insert(conversations)
     .values({ id, applicationId, jobId, seekerId, employerUserId, lastMessageAt: now });
-  return { ...match, conversationId: id };
+  return { ...match, conversationId: id, chatMemberId: employerUserId };
 }
 
 /** The only way out of "pending". Of racing outcomes the first commit wins, since the others then find no row. */
-export async function resolvePending(tx: Transaction, which: SQL, outcome: Outcome): Promise<void> {
+export async function resolvePending(
+  tx: Transaction,
+  which: SQL,
+  { acceptedBy, ...outcome }: Outcome,
+): Promise<void> {
   const { status } = outcome;
   const isAnswer = status === 'matched' || status === 'declined';
   const resolved = await tx.db
@@ -47,7 +57,7 @@ export async function resolvePending(tx: Transaction, which: SQL, outcome: Outco
     .returning(changedApplicationFields);
   await announceStatus(
     tx,
-    status === 'matched' ? await Promise.all(resolved.map((match) => openChat(tx, match))) : resolved,
+    acceptedBy ? await Promise.all(resolved.map((match) => openChat(tx, match, acceptedBy))) : resolved,
   );
 }
 
@@ -59,8 +69,10 @@ export async function decide(
   outcome: Outcome,
 ): Promise<Application> {
   const which = sql`${eq(applications.id, applicationId)} and ${isPartyToApplication(user)}`;
-  await resolvePending(tx, which, outcome);
+  const acceptedBy = outcome.status === 'matched' ? user.id : undefined;
+  await resolvePending(tx, which, { ...outcome, acceptedBy });
   const application = orForbidden(await tx.db.select(applicationFields).from(applications).where(which));
-  if (application.status !== outcome.status) throw new Refusal('already_decided');
+  const colleagueWon = acceptedBy && application.chatMemberId !== acceptedBy;
+  if (application.status !== outcome.status || colleagueWon) throw new Refusal('already_decided');
   return application;
 }

@@ -36,18 +36,29 @@ async function match(scene, time?) {
 
 const agree = (scene) => match(scene, addDays(server.now(), 3).toISOString());
 
+/** The seeker has read of it, and then each side writes again. */
+async function hire(scene) {
+  await match(scene);
+  const { seeker, employer, conversationId } = scene;
+  await employer.ok(`POST /conversations/${conversationId}/outcome`, { outcome: 'hired' });
+  await seeker.emit('message:read', { conversationId, upTo: 3 });
+  await mailTo(seeker);
+  await say(employer, conversationId, 'Welcome');
+}
+
 /** How to get there, and the stage that it is. */
 const STATES = {
   pending: [() => {}, 'pending'],
   paused: [setJob('draft'), 'paused'],
   matched: [acceptAndWrite, 'matched'],
   chatting: [match, 'matched'],
-  'interview ahead': [agree, 'matched'],
+  'interview ahead': [agree, 'interview'],
   'interview over': [
     (scene) =>
       match(scene, addMinutes(server.now(), 1).toISOString()).then(() => server.advance({ minutes: 2 })),
-    'matched',
+    'interview',
   ],
+  hired: [hire, 'hired'],
   ended: [(scene) => match(scene).then(() => endMatch(scene, 'employer')), 'ended'],
   'interview cancelled': [
     (scene) => agree(scene).then(() => endMatch(scene, 'employer')),
@@ -119,15 +130,15 @@ function expectedView(state, ending, role) {
   const [, before] = STATES[state];
   const [leaver, act, pendingBecomes, endsMatch] = ENDINGS[ending];
   const isWaiting = (stage) => stage === 'pending' || stage === 'paused';
+  const isMatch = (stage) => ['matched', 'interview', 'hired'].includes(stage);
   let stage = isWaiting(before) ? (pendingBecomes ?? before) : before;
-  if (before === 'matched' && endsMatch)
-    stage = state === 'interview ahead' ? 'interview_cancelled' : 'ended';
+  if (isMatch(before) && endsMatch) stage = state === 'interview ahead' ? 'interview_cancelled' : 'ended';
 
-  const hasChat = ['matched', 'ended', 'interview_cancelled'].includes(stage);
+  const hasChat = isMatch(stage) || stage === 'ended' || stage === 'interview_cancelled';
   const wasWrittenTo = hasChat && (role === 'seeker' || state !== 'matched');
   const knowsOfMatch = stage === 'matched' && state !== 'matched';
   const blocked = act === block && role === leaver;
-  const endedIt = role === (before === 'matched' ? leaver : 'employer');
+  const endedIt = role === (isMatch(before) ? leaver : 'employer');
   const inChat = [
     wasWrittenTo && !blocked && act !== suspend && act !== erase && 'New message',
     stage === 'interview_cancelled' && !endedIt && !blocked && 'Interview cancelled',
@@ -137,7 +148,7 @@ function expectedView(state, ending, role) {
   return {
     row: unlisted ? undefined : stage,
     chat: hasChat ? stage : undefined,
-    readsProfile: role === 'employer' && (isWaiting(stage) || stage === 'matched'),
+    readsProfile: role === 'employer' && (isWaiting(stage) || isMatch(stage)),
     badges: { unreadMessages: inChat.length, applications: news ? 1 : 0 },
     mail: [...inChat, !knowsOfMatch && news].filter(Boolean).sort(),
   };

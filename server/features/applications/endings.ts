@@ -1,40 +1,35 @@
 import { and, eq, type SQL, sql } from 'drizzle-orm';
 import { type Ending, ENDINGS, stageOfChat, STAGES } from '@/domain/application-stage';
 import { OTHER_ROLE, type Role } from '@/domain/vocabulary';
-import { isPartyToApplication, isPartyToConversation } from '@/server/access/policy';
+import { isOnSideOfConversation, isPartyToApplication } from '@/server/access/policy';
 import type { Actor } from '@/server/access/sessions';
 import { applications } from '@/server/db/schema/applications';
 import { conversations, messages } from '@/server/db/schema/chat';
 import { notices } from '@/server/db/schema/notifications';
 import { isAnyOf } from '@/server/db/sql';
-import { agreedTime } from '@/server/features/chat/interview';
-import {
-  type ConversationRow,
-  conversationRowFields,
-  userOnSide,
-} from '@/server/features/chat/lock-conversation';
+import { noticeInChat } from '@/server/features/chat/append-message';
+import { isWrittenBy } from '@/server/features/chat/conversations';
+import { type ConversationRow, conversationRowFields } from '@/server/features/chat/lock-conversation';
 import { type Notice, notify } from '@/server/features/notifications/notify';
 import type { Transaction } from '@/server/transaction';
 import { resolvePending } from './decide';
 import { onEntering } from './stage';
 
 function noticeOfEnd(chat: ConversationRow, side: Role): Notice[] {
-  const { id, jobId, jobTitle } = chat;
   const kind = STAGES[stageOfChat(chat)].notice;
-  if (!kind) return [];
-  return [
-    { userId: userOnSide(chat, side), subjectId: id, payload: { kind, jobId, jobTitle, conversationId: id } },
-  ];
+  return kind ? [noticeInChat(chat, side, kind)] : [];
 }
 
 async function endActive(tx: Transaction, chatIds: string[], toldSide: Role): Promise<void> {
   const { db, now } = tx;
-  const cancels = sql`coalesce(${agreedTime} > ${now}, false)`;
+  const cancels = sql`coalesce(${conversations.interviewAt} > ${now}, false)`;
   const unread = `${toldSide}Unread` as const;
   const ended = await db
     .update(conversations)
     .set({
       active: false,
+      interviewAt: null,
+      interviewPromptAt: null,
       interviewCancelled: cancels,
       lastMessageAt: sql`greatest(${conversations.lastMessageAt}, case when ${cancels} then ${now}::timestamptz end)`,
       [unread]: sql`${conversations[unread]} + ${cancels}::int`,
@@ -63,7 +58,7 @@ export async function endMatches(tx: Transaction, leaver: Actor, ending: Ending,
   const otherSide = OTHER_ROLE[leaver.role];
   const unread = `${otherSide}Unread` as const;
   const cancellationOnly = sql`greatest(0, ${conversations[unread]} - (select count(*) from ${messages}
-    where ${messages.conversationId} = ${conversations.id} and ${messages.senderId} = ${leaver.id}
+    where ${messages.conversationId} = ${conversations.id} and ${isWrittenBy(leaver.role)}
       and ${messages.seq} > ${conversations[`${otherSide}ReadUpTo`]}))`;
   // This also locks the chats, so the next step sees an interview that was agreed in this very moment.
   const chats = await tx.db
@@ -72,7 +67,7 @@ export async function endMatches(tx: Transaction, leaver: Actor, ending: Ending,
       [unread]: unreadCountsFor === 'nobody' ? cancellationOnly : conversations[unread],
       ...(unreadCountsFor !== 'both' && { [`${leaver.role}Unread`]: 0 }),
     })
-    .where(and(isPartyToConversation(leaver), which))
+    .where(and(isOnSideOfConversation(leaver), which))
     .returning();
   const chatIds = chats.map(({ id }) => id);
   if (unreadCountsFor === 'nobody') {
@@ -86,7 +81,7 @@ export async function endMatches(tx: Transaction, leaver: Actor, ending: Ending,
   }
 }
 
-/** Ends all of a user's pending applications and matches, or those with one other user. */
+/** Ends all of a user's pending applications and matches, or those with one other user. An employer stands for their company. */
 export async function breakOff(
   tx: Transaction,
   leaver: Actor,
@@ -98,5 +93,5 @@ export async function breakOff(
     ? sql`${isPartyToApplication(leaver)} and ${isPartyToApplication(other)}`
     : isPartyToApplication(leaver);
   await resolvePending(tx, which, { status: ENDINGS[ending].pendingBecomes[leaver.role] });
-  await endMatches(tx, leaver, ending, other && isPartyToConversation(other));
+  await endMatches(tx, leaver, ending, other && isOnSideOfConversation(other));
 }

@@ -40,3 +40,27 @@ test("a job's totals count whom its lists show", async () => {
     declined: 1,
   });
 });
+
+test('the applicants of all jobs page from the longest waiting on, and only own ones can be answered', async () => {
+  const [employer, seeker, stranger] = [
+    await newEmployer(server),
+    await newSeeker(server),
+    await newApplication(server),
+  ];
+  const ids = [];
+  for (let count = 0; count < PAGE_SIZE + 2; count++) {
+    ids.push(await applyTo(seeker, await postJob(employer, { title: `Job ${count}` })));
+    server.advance({ seconds: 2 });
+  }
+  const first = await employer.ok('GET /applicants?status=pending');
+  const rest = await employer.items(`/applicants?status=pending&cursor=${first.nextCursor}`);
+  expect([...first.items, ...rest].map(({ id }) => id)).toEqual(ids);
+  expect(first.items[0].job).toMatchObject({ title: 'Job 0' });
+
+  const applicationIds = [ids[0], ids[1], stranger.applicationId];
+  await employer.ok('POST /applicants/seen', { applicationIds });
+  expect((await employer.ok('POST /applicants/decline', { applicationIds })).items).toHaveLength(2);
+  await employer.ok(`DELETE /jobs/${rest[0].jobId}`);
+  expect(await employer.ok('GET /applicants/totals')).toEqual({ pending: PAGE_SIZE - 1, declined: 2 });
+  expect(await stranger.seeker.items('/applications')).toMatchObject([{ status: 'pending', seenAt: null }]);
+});

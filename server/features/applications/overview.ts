@@ -1,20 +1,22 @@
 import { and, count, desc, eq, sql } from 'drizzle-orm';
 import { PAGE_SIZE } from '@/domain/limits';
 import type { ApplicantTotals, WaitingJobs } from '@/domain/types/application';
-import { isListedApplicantOf, isPartyToApplication } from '@/server/access/policy';
+import { isPartyToApplication } from '@/server/access/policy';
 import type { Actor } from '@/server/access/sessions';
 import type { Db } from '@/server/db/client';
 import { applications } from '@/server/db/schema/applications';
 import { jobs } from '@/server/db/schema/jobs';
-import { postingFields, requireOwnJob } from '@/server/features/jobs/postings';
+import { postingFields } from '@/server/features/jobs/postings';
+import { applicantsOf } from './applicants';
 import { isPending, isUnseenApplicant } from './application';
 
-export async function countApplicants(db: Db, employerId: string, jobId: string): Promise<ApplicantTotals> {
-  await requireOwnJob(db, employerId, jobId);
+export async function countApplicants(db: Db, employerId: string, jobId?: string): Promise<ApplicantTotals> {
+  const which = await applicantsOf(db, employerId, jobId);
   const totals = await db
     .select({ status: applications.status, total: count() })
     .from(applications)
-    .where(and(eq(applications.jobId, jobId), isListedApplicantOf(employerId)))
+    .innerJoin(jobs, eq(jobs.id, applications.jobId))
+    .where(which)
     .groupBy(applications.status);
   return Object.fromEntries(totals.map(({ status, total }) => [status, total]));
 }

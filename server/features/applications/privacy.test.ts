@@ -17,6 +17,7 @@ import {
 import { testServer } from '@/server/testing/test-server';
 
 const server = testServer();
+const FACTS = { workloads: ['part_time'], times: ['morning'], start: 'now', experience: 'beginner' };
 
 test('acceptance 7: without an application, an employer is refused a profile as if nobody had its id', async () => {
   const { seeker } = await newApplication(server);
@@ -31,13 +32,14 @@ test('acceptance 7: without an application, an employer is refused a profile as 
   });
 });
 
-test('an application shows the first name, skills, job type and distance', async () => {
-  const { seeker, employer } = await newApplication(server);
+test('an application shows the first name, skills, job type, distance, hours, start and experience', async () => {
+  const { seeker, employer } = await newApplication(server, { profile: FACTS });
   expect(await employer.ok(`GET /seekers/${seeker.id}`)).toEqual({
     userId: seeker.id,
     firstName: 'Mira',
     skills: seeker.profile.skills,
     jobType: 'both',
+    ...FACTS,
     distanceKm: expect.any(Number),
   });
 });
@@ -99,7 +101,8 @@ describe("an employer's access", () => {
 
     const [row] = await employer.items(`/jobs/${job.id}/applicants`);
     expect(row).toMatchObject({ firstName: 'Mira', status });
-    for (const field of ['skills', 'jobType', 'distanceKm']) expect(row).not.toHaveProperty(field);
+    for (const field of ['skills', 'jobType', 'distanceKm', ...Object.keys(FACTS)])
+      expect(row).not.toHaveProperty(field);
     expect(await employer.items(`/jobs/${job.id}/applicants?skills=all_required`)).toEqual([]);
     expect(await employer.call(`GET /seekers/${seeker.id}`)).toMatchObject({ status: 403 });
   });

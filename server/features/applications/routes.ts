@@ -63,5 +63,23 @@ export const applicationRoutes: Route[] = [
     }),
   ),
 
+  route('GET /applicants', { for: 'employer', query: applicantsQuerySchema }, ({ ctx, user, query }) =>
+    listApplicants(ctx.db, user.id, undefined, query),
+  ),
+
+  route('GET /applicants/totals', { for: 'employer' }, ({ ctx, user }) => countApplicants(ctx.db, user.id)),
+
+  route('POST /applicants/seen', { for: 'employer', body: seenApplicantsSchema }, ({ ctx, user, body }) =>
+    transactAs(ctx, user, (tx) => markApplicantsSeen(tx, user.id, undefined, body.applicationIds)),
+  ),
+
+  route(
+    'POST /applicants/decline',
+    { for: 'employer', body: declineManySchema },
+    async ({ ctx, user, body }) => ({
+      items: await transactAs(ctx, user, (tx) => declineMany(tx, user.id, undefined, body)),
+    }),
+  ),
+
   route('GET /seekers/:id', { for: 'employer' }, ({ ctx, user, id }) => readSeeker(ctx.db, user, id)),
 ];

@@ -15,13 +15,18 @@ function lookUp(key: PgColumn, reference: PgColumn): <T>(column: PgColumn) => SQ
 // Each reads one column of what belongs to an application.
 export const ofItsJob = lookUp(jobs.id, applications.jobId);
 export const ofItsChat = lookUp(conversations.applicationId, applications.id);
-export const ofItsCompany = lookUp(companies.id, applications.companyId);
+const ofItsCompany = lookUp(companies.id, applications.companyId);
 const ofItsSeeker = lookUp(seekerProfiles.userId, applications.seekerId);
 
 /** What `stageOf` needs, for a row of applications. */
 export const stageFacts = {
   status: applications.status,
   jobPaused: sql<boolean>`${applications.status} = 'pending' and ${ofItsJob(jobs.status)} = 'draft'`,
+  interviewAt:
+    sql`case when ${applications.status} = 'matched' then ${ofItsChat(conversations.interviewAt)} end`.mapWith(
+      conversations.interviewAt,
+    ) as SQL<string | null>,
+  hired: sql<boolean>`${applications.status} = 'matched' and ${ofItsChat(conversations.hired)} is true`,
   matchEnded: sql<boolean>`${applications.status} = 'matched' and ${ofItsChat(conversations.active)} is false`,
   interviewCancelled: sql<boolean>`${applications.status} = 'matched'
     and ${ofItsChat(conversations.interviewCancelled)} is true`,

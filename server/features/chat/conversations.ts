@@ -1,4 +1,4 @@
-import { and, eq, not, type SQL, sql } from 'drizzle-orm';
+import { and, eq, ne, not, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 import type { Conversation } from '@/domain/types/chat';
 import type { Page } from '@/domain/types/list';
 import { OTHER_ROLE, type Role } from '@/domain/vocabulary';
@@ -24,18 +24,30 @@ const PARTIES = {
   seeker: {
     userId: conversations.seekerId,
     table: seekerProfiles,
-    owner: seekerProfiles.userId,
+    key: seekerProfiles.userId,
+    reference: conversations.seekerId,
     name: shownFirstName,
     logoUrl: sql<string | null>`null`,
   },
   employer: {
     userId: conversations.employerUserId,
     table: companies,
-    owner: companies.ownerUserId,
+    key: companies.id,
+    reference: jobs.companyId,
     name: shownCompanyName,
     logoUrl: shownLogoUrl,
   },
 };
+
+const interviewPlace = sql<string | null>`case when ${conversations.interviewAt} is not null then (
+  select agreed.interview ->> 'place' from ${messages} agreed
+  where agreed.conversation_id = ${conversations.id} and agreed.interview ->> 'step' = 'choice'
+  order by agreed.seq desc limit 1) end`;
+
+/** For messages joined with their chat. On the company's side, several colleagues may have written. */
+export function isWrittenBy(side: Role, seekerId: string | SQLWrapper = conversations.seekerId): SQL {
+  return (side === 'seeker' ? eq : ne)(messages.senderId, seekerId);
+}
 
 export function isOwnConversation(user: { id: string | SQL; role: Role }, conversationId: string | SQL): SQL {
   return sql`${eq(conversations.id, conversationId)} and ${isPartyToConversation(user)}`;
@@ -51,6 +63,10 @@ async function findConversations(db: Db, user: Actor, which: SQL | undefined): P
         seekerId: conversations.seekerId,
         employerUserId: conversations.employerUserId,
         active: conversations.active,
+        interviewAt: conversations.interviewAt,
+        interviewPlace,
+        hired: conversations.hired,
+        erasedSenderIds: conversations.erasedSenderIds,
         interviewCancelled: conversations.interviewCancelled,
         removed: conversations[`${user.role}Removed`],
         lastMessageAt: conversations.lastMessageAt,
@@ -60,7 +76,7 @@ async function findConversations(db: Db, user: Actor, which: SQL | undefined): P
           userId: sql<string>`${other.userId}`,
           name: other.name,
           logoUrl: other.logoUrl,
-          deleted: sql<boolean>`${other.owner} is null`,
+          deleted: sql<boolean>`${other.key} is null`,
         },
         lastMessage: messages,
         unreadCount: conversations[`${user.role}Unread`],
@@ -75,7 +91,7 @@ async function findConversations(db: Db, user: Actor, which: SQL | undefined): P
         messages,
         and(eq(messages.conversationId, conversations.id), eq(messages.seq, conversations.lastSeq)),
       )
-      .leftJoin(other.table, eq(other.owner, other.userId))
+      .leftJoin(other.table, eq(other.key, other.reference))
       .where(and(isPartyToConversation(user), which))
       .orderBy(...latestFirst.order)
       .limit(latestFirst.limit),

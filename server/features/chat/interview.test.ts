@@ -143,21 +143,28 @@ describe('the calendar file', () => {
     expect((await calendarEvent(employer, message)).summary).toBe('Interview: Mira');
   });
 
-  test('cancels the same event once another time is agreed or the match ends', async () => {
-    const { seeker, employer, propose, choose } = await newChat();
-    const stateOf = async ({ message }) => {
-      const { uid, sequence, component } = await calendarEvent(seeker, message);
-      return [uid.split('@')[0] === message.id, sequence, component.getFirstPropertyValue('status')];
-    };
+  test('is one event with a rising sequence through moving, cancelling and the end of the match', async () => {
+    const { seeker, employer, step, propose, choose } = await newChat();
     await propose([MORNING]);
     const first = await choose(1, MORNING);
+    const stateOf = async ({ message }) => {
+      const { uid, sequence, startDate, component } = await calendarEvent(seeker, message);
+      expect(uid).toBe(`${first.message.id}@localhost`);
+      return [sequence, startDate.toJSDate().toISOString(), component.getFirstPropertyValue('status')];
+    };
+    expect(await stateOf(first)).toEqual([0, MORNING, 'CONFIRMED']);
     await propose([NOON]);
-    const second = await choose(3, NOON);
-    expect(await stateOf(first)).toEqual([true, 1, 'CANCELLED']);
-    expect(await stateOf(second)).toEqual([true, 0, 'CONFIRMED']);
+    expect(await stateOf(await choose(3, NOON))).toEqual([1, NOON, 'CONFIRMED']);
+    expect(await stateOf(await step(seeker, { step: 'cancellation', time: NOON }))).toEqual([
+      2,
+      NOON,
+      'CANCELLED',
+    ]);
+    await propose([MORNING]);
+    expect(await stateOf(await choose(6, MORNING))).toEqual([3, MORNING, 'CONFIRMED']);
 
-    await employer.ok(`POST /conversations/${second.message.conversationId}/end`);
-    expect(await stateOf(second)).toEqual([true, 1, 'CANCELLED']);
+    await employer.ok(`POST /conversations/${first.message.conversationId}/end`);
+    expect(await stateOf(first)).toEqual([4, MORNING, 'CANCELLED']);
   });
 
   test('exists for an agreed time only, and for the two sides only', async () => {

@@ -1,9 +1,11 @@
-import { and, between, eq, ne } from 'drizzle-orm';
+import { and, between, eq } from 'drizzle-orm';
 import type { ReadMark } from '@/domain/schemas/chat';
+import { OTHER_ROLE } from '@/domain/vocabulary';
 import { orForbidden } from '@/server/access/policy';
 import type { Actor } from '@/server/access/sessions';
 import { conversations, messages } from '@/server/db/schema/chat';
 import type { Transaction } from '@/server/transaction';
+import { isWrittenBy } from './conversations';
 import { lockConversation } from './lock-conversation';
 
 /** Gives the reader's mark, which only rises and never passes the last message. */
@@ -28,7 +30,7 @@ export async function markRead(
       and(
         eq(messages.conversationId, conversationId),
         between(messages.seq, conversation[readUpTo] + 1, upTo),
-        ne(messages.senderId, reader.id),
+        isWrittenBy(OTHER_ROLE[reader.role], conversation.seekerId),
       ),
     );
   const left = readsToTheEnd ? 0 : Math.max(0, conversation[unread] - (rowCount ?? 0));

@@ -1,4 +1,4 @@
-import { messageSchema, messagesQuerySchema, readMarkSchema } from '@/domain/schemas/chat';
+import { messageSchema, messagesQuerySchema, outcomeSchema, readMarkSchema } from '@/domain/schemas/chat';
 import { pageQuerySchema } from '@/domain/schemas/paging';
 import { endMatches } from '@/server/features/applications/endings';
 import { FileReply, type Route, route } from '@/server/http/route';
@@ -13,6 +13,7 @@ import {
 } from './conversations';
 import { listMessages } from './history';
 import { markRead } from './mark-read';
+import { closeAsFilled, recordOutcome } from './outcome';
 import { sendMessage } from './send-message';
 
 export const chatRoutes: Route[] = [
@@ -29,6 +30,20 @@ export const chatRoutes: Route[] = [
       await endMatches(tx, user, 'end_match', isOwnConversation(user, id));
       return readConversation(tx.db, user, id);
     }),
+  ),
+
+  route(
+    'POST /conversations/:id/outcome',
+    { for: 'employer', body: outcomeSchema },
+    ({ ctx, user, id, body }) =>
+      transactAs(ctx, user, async (tx) => {
+        await recordOutcome(tx, user, id, body);
+        return readConversation(tx.db, user, id);
+      }),
+  ),
+
+  route('POST /jobs/:id/filled', { for: 'employer' }, ({ ctx, user, id }) =>
+    transactAs(ctx, user, (tx) => closeAsFilled(tx, user.id, id)),
   ),
 
   route('DELETE /conversations/:id', { for: 'signed-in' }, ({ ctx, user, id }) =>

@@ -1,4 +1,3 @@
-import { max } from 'date-fns/max';
 import { and, eq } from 'drizzle-orm';
 import type { MessageInput } from '@/domain/schemas/chat';
 import type { Message } from '@/domain/types/chat';
@@ -6,13 +5,14 @@ import { OTHER_ROLE } from '@/domain/vocabulary';
 import { orForbidden } from '@/server/access/policy';
 import type { Actor } from '@/server/access/sessions';
 import { prepared } from '@/server/db/client';
-import { conversations, messages } from '@/server/db/schema/chat';
-import { given, only } from '@/server/db/sql';
+import { messages } from '@/server/db/schema/chat';
+import { given } from '@/server/db/sql';
 import { Refusal } from '@/server/errors';
 import { notify } from '@/server/features/notifications/notify';
 import type { Transaction } from '@/server/transaction';
-import { checkInterviewStep } from './interview';
-import { lockConversation, userOnSide } from './lock-conversation';
+import { appendMessage, noticeInChat } from './append-message';
+import { checkInterviewStep, takeInterviewStep } from './interview';
+import { lockConversation } from './lock-conversation';
 
 const firstTry = prepared((db) =>
   db
@@ -22,34 +22,8 @@ const firstTry = prepared((db) =>
     .prepare('first_try_of_message'),
 );
 
-const append = prepared((db) => {
-  const advance = db
-    .update(conversations)
-    .set({
-      lastSeq: given('seq'),
-      lastMessageAt: given('sentAt'),
-      seekerUnread: given('seekerUnread'),
-      employerUnread: given('employerUnread'),
-    })
-    .where(eq(conversations.id, given('conversationId')));
-  return db
-    .with(db.$with('advanced').as(advance))
-    .insert(messages)
-    .values({
-      conversationId: given('conversationId'),
-      seq: given('seq'),
-      senderId: given('senderId'),
-      clientId: given('clientId'),
-      body: given('body'),
-      interview: given('interview'),
-      sentAt: given('sentAt'),
-    })
-    .returning()
-    .prepare('append_message');
-});
-
 export async function sendMessage(tx: Transaction, sender: Actor, input: MessageInput): Promise<Message> {
-  const { db, now } = tx;
+  const { db } = tx;
   const { conversationId, clientId } = input;
   const locked = await lockConversation(db, sender, conversationId);
 
@@ -58,23 +32,11 @@ export async function sendMessage(tx: Transaction, sender: Actor, input: Message
 
   const conversation = orForbidden(locked);
   if (!conversation.active) throw new Refusal('conversation_ended');
-  const interview =
-    input.interview && (await checkInterviewStep(tx, sender, conversationId, input.interview));
-
-  const seq = conversation.lastSeq + 1;
-  // The clock was read before the lock was won, and times must not run backwards in a chat.
-  const sentAt = max([now, conversation.lastMessageAt]).toISOString();
-  const unread = `${OTHER_ROLE[sender.role]}Unread` as const;
-  const counts = { ...conversation, [unread]: conversation[unread] + 1 };
-  const message = only(
-    await append(db).execute({ ...counts, ...input, senderId: sender.id, seq, interview, sentAt }),
-  );
-
-  const { seekerId, employerUserId, jobId, jobTitle } = conversation;
-  tx.emit([seekerId, employerUserId], 'message:new', message);
-  const userId = userOnSide(conversation, OTHER_ROLE[sender.role]);
-  await notify(tx, [
-    { userId, subjectId: conversationId, payload: { kind: 'message', jobId, jobTitle, conversationId } },
-  ]);
+  const interview = input.interview
+    ? await checkInterviewStep(tx, sender, conversation, input.interview)
+    : null;
+  const message = await appendMessage(tx, conversation, sender.role, { ...input, interview, event: null });
+  const kind = interview ? await takeInterviewStep(tx, conversation, interview) : 'message';
+  await notify(tx, [noticeInChat(conversation, OTHER_ROLE[sender.role], kind)]);
   return message;
 }

@@ -4,13 +4,22 @@ import type { Letter } from '@/server/mail/layout';
 import type { Unseen } from './unseen';
 
 const MAX_LINES = 20;
+// All four countries that jobs can be in share this zone.
+const WHEN = {
+  timeZone: 'Europe/Berlin',
+  weekday: 'short',
+  day: 'numeric',
+  month: 'short',
+  hour: '2-digit',
+  minute: '2-digit',
+} as const;
 
 interface Texts {
   subject: string;
   intro: string;
   more: string;
   unsubscribe: string;
-  line: Record<NoticeKind, (count: number) => string>;
+  line: Record<NoticeKind, (count: number, when: string) => string>;
 }
 
 const TEXTS: Record<Locale, Texts> = {
@@ -26,6 +35,12 @@ const TEXTS: Record<Locale, Texts> = {
       decline: () => 'Antwort auf deine Bewerbung',
       job_closed: () => 'Deine Bewerbung ist beendet',
       interview_cancelled: () => 'Gespräch abgesagt',
+      interview_move: () => 'Bitte um einen neuen Termin',
+      interview_moved: (_count, when) => `Gespräch verschoben auf ${when} Uhr`,
+      interview_reminder: (_count, when) => `Dein Gespräch am ${when} Uhr`,
+      interview_outcome: () => 'Sag uns, wie das Gespräch lief',
+      hired: () => 'Du hast eine Zusage',
+      handover: () => 'Ein Chat wurde dir übergeben',
       message: (count) => (count === 1 ? 'Neue Nachricht' : `${count} neue Nachrichten`),
     },
   },
@@ -41,6 +56,12 @@ const TEXTS: Record<Locale, Texts> = {
       decline: () => 'An answer to your application',
       job_closed: () => 'Your application has ended',
       interview_cancelled: () => 'Interview cancelled',
+      interview_move: () => 'A request to move the interview',
+      interview_moved: (_count, when) => `Interview moved to ${when}`,
+      interview_reminder: (_count, when) => `Your interview on ${when}`,
+      interview_outcome: () => 'Tell us how the interview went',
+      hired: () => 'You are hired',
+      handover: () => 'A chat was handed to you',
       message: (count) => (count === 1 ? 'New message' : `${count} new messages`),
     },
   },
@@ -57,7 +78,8 @@ function merge(unseen: Unseen[]): Unseen[] {
 }
 
 /** It leads the mail and is its subject, or somebody would travel in vain. */
-const isUrgent = ({ kind }: Unseen): boolean => kind === 'interview_cancelled';
+const isUrgent = ({ kind }: Unseen): boolean =>
+  kind === 'interview_cancelled' || kind === 'interview_moved' || kind === 'interview_move';
 
 export function digestLetter(
   unseen: Unseen[],
@@ -66,8 +88,10 @@ export function digestLetter(
 ): Letter {
   const texts = TEXTS[locale];
   const notices = merge(unseen).sort((a, b) => Number(isUrgent(b)) - Number(isUrgent(a)));
+  const dates = new Intl.DateTimeFormat({ de: 'de-DE', en: 'en-GB' }[locale], WHEN);
+  const when = ({ interviewAt }: Unseen): string => (interviewAt ? dates.format(new Date(interviewAt)) : '');
   const links = notices.map((notice) => ({
-    label: `${texts.line[notice.kind](notice.count)}: ${notice.jobTitle}`,
+    label: `${texts.line[notice.kind](notice.count, when(notice))}: ${notice.jobTitle}`,
     url: urls.app + noticePath(notice),
   }));
   const [first, second] = links;

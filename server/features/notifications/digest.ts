@@ -68,7 +68,7 @@ async function siftNotices({ db, now }: Transaction, user: typeof users.$inferSe
     .where(isAnyOf(conversations.id, subjectIds))
     .for('share');
 
-  const unseen = (await findUnseen(db, user))
+  const unseen = (await findUnseen(db, user, now))
     .filter(isAmong(noted.filter(({ wanted }) => wanted)))
     .filter(({ since }) => isAfter(since, subDays(now, DAYS_WORTH_MAILING)));
   const isUnseen = isAmong(unseen);

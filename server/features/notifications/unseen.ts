@@ -1,5 +1,7 @@
-import { and, count, eq, gt, isNotNull, ne, not, sql } from 'drizzle-orm';
+import { and, count, eq, gt, isNotNull, isNull, lt, not, or, type SQL, sql } from 'drizzle-orm';
 import type { PushPayload } from '@/domain/events';
+import { type NoticeKind, OTHER_ROLE } from '@/domain/vocabulary';
+import { isPartyToConversation } from '@/server/access/policy';
 import type { Actor } from '@/server/access/sessions';
 import type { Db } from '@/server/db/client';
 import { applications } from '@/server/db/schema/applications';
@@ -8,12 +10,14 @@ import { jobs } from '@/server/db/schema/jobs';
 import { notices } from '@/server/db/schema/notifications';
 import { isPending, isUnseenApplicant } from '@/server/features/applications/application';
 import { shownJobTitle } from '@/server/features/applications/stage';
+import { isWrittenBy } from '@/server/features/chat/conversations';
 
 export interface Unseen extends PushPayload {
   subjectId: string;
   /** How many applications or messages the notice stands for. */
   count: number;
   since: string;
+  interviewAt?: string | null;
 }
 
 const noticeFields = {
@@ -69,16 +73,30 @@ function unreadMessages(db: Db, user: Actor): Promise<Unseen[]> {
         eq(notices.kind, 'message'),
         gt(conversations[`${user.role}Unread`], 0),
         gt(messages.seq, conversations[`${user.role}ReadUpTo`]),
-        ne(messages.senderId, user.id),
+        isPartyToConversation(user),
+        isWrittenBy(OTHER_ROLE[user.role]),
         not(messages.erased),
+        isNull(messages.event),
       ),
     )
     .groupBy(...perNotice, conversations.id);
 }
 
-function unseenCancellations(db: Db, user: Actor): Promise<Unseen[]> {
+/** What has happened in a chat besides messages, as long as it is still so. */
+function chatNews(db: Db, user: Actor, now: string): Promise<Unseen[]> {
+  const { interviewAt, active, hired } = conversations;
+  const unread = gt(conversations[`${user.role}Unread`], 0);
+  const holds: Partial<Record<NoticeKind, SQL>> = {
+    interview_move: and(unread, gt(interviewAt, now)),
+    interview_moved: and(unread, gt(interviewAt, now)),
+    interview_cancelled: and(unread, isNull(interviewAt)),
+    interview_reminder: gt(interviewAt, now),
+    interview_outcome: and(lt(interviewAt, now), not(hired)),
+    hired: and(unread, active),
+    handover: and(unread, active),
+  };
   return db
-    .select({ ...noticeFields, conversationId: conversations.id, count: sql<number>`1` })
+    .select({ ...noticeFields, interviewAt, conversationId: conversations.id, count: sql<number>`1` })
     .from(notices)
     .innerJoin(conversations, eq(conversations.id, notices.subjectId))
     .innerJoin(jobs, eq(jobs.id, conversations.jobId))
@@ -86,19 +104,19 @@ function unseenCancellations(db: Db, user: Actor): Promise<Unseen[]> {
     .where(
       and(
         eq(notices.userId, user.id),
-        eq(notices.kind, 'interview_cancelled'),
-        gt(conversations[`${user.role}Unread`], 0),
+        isPartyToConversation(user),
+        or(...Object.entries(holds).map(([kind, stillSo]) => sql`${notices.kind} = ${kind} and ${stillSo}`)),
       ),
     );
 }
 
 /** Those of a user's notices that the state of things shows to be unseen, oldest first. */
-export async function findUnseen(db: Db, user: Actor): Promise<Unseen[]> {
+export async function findUnseen(db: Db, user: Actor, now: string): Promise<Unseen[]> {
   const unseen = [
     ...(await unseenStatuses(db, user)),
     ...(await unansweredReminders(db, user)),
     ...(await unreadMessages(db, user)),
-    ...(await unseenCancellations(db, user)),
+    ...(await chatNews(db, user, now)),
   ];
   return unseen.sort((a, b) => Date.parse(a.since) - Date.parse(b.since));
 }

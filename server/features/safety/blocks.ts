@@ -3,7 +3,7 @@ import type { Subject } from '@/domain/schemas/safety';
 import type { Block } from '@/domain/types/account';
 import type { Page } from '@/domain/types/list';
 import { DELETED_USER } from '@/domain/vocabulary';
-import { orForbidden } from '@/server/access/policy';
+import { blockPartyOf, orForbidden, worksForCompany } from '@/server/access/policy';
 import type { Actor } from '@/server/access/sessions';
 import type { Db } from '@/server/db/client';
 import { keyset, toPage } from '@/server/db/paging';
@@ -12,6 +12,7 @@ import { blocks } from '@/server/db/schema/safety';
 import { only } from '@/server/db/sql';
 import { lockCaller } from '@/server/features/account/lock-users';
 import { breakOff } from '@/server/features/applications/endings';
+import { tellTeam } from '@/server/features/members/team';
 import type { Transaction } from '@/server/transaction';
 import { isBetween, pairOf } from './pair';
 import { targetOf } from './subject';
@@ -28,7 +29,7 @@ async function findBlocks(db: Db, user: Actor, which: SQL | undefined): Promise<
         cursor: newestFirst.cursor,
       })
       .from(blocks)
-      .where(and(eq(blocks.blockerId, user.id), which))
+      .where(and(eq(blocks.blockerId, blockPartyOf(user.id)), which))
       .orderBy(...newestFirst.order)
       .limit(newestFirst.limit),
   );
@@ -38,14 +39,13 @@ export function listBlocks(db: Db, user: Actor, cursor?: string): Promise<Page<B
   return findBlocks(db, user, newestFirst.after(cursor));
 }
 
-function refreshLists({ emit }: Transaction, blocker: Actor): void {
-  emit([blocker.id], 'data:stale', { topic: 'jobs' });
-  emit([blocker.id], 'data:stale', { topic: 'applications' });
+async function partyOf(db: Db, userId: string): Promise<string> {
+  return only((await db.execute<{ id: string }>(sql`select ${blockPartyOf(userId)} as id`)).rows).id;
 }
 
 function nameOf(userId: string): SQL<string> {
   return sql`coalesce(
-    (select ${companies.name} from ${companies} where ${companies.ownerUserId} = ${userId}),
+    (select ${companies.name} from ${companies} where ${worksForCompany(userId)}),
     (select ${seekerProfiles.firstName} from ${seekerProfiles} where ${seekerProfiles.userId} = ${userId}),
     ${DELETED_USER})`;
 }
@@ -54,15 +54,17 @@ function nameOf(userId: string): SQL<string> {
 export async function block(tx: Transaction, user: Actor, subject: Subject): Promise<Block> {
   const { db, now } = tx;
   const targetId = await targetOf(db, user, subject);
-  await lockCaller(tx, user.id, targetId);
+  const { seekerId, employerUserId } = pairOf(user, targetId);
+  await lockCaller(tx, user.id, targetId, await partyOf(db, employerUserId));
 
-  const pair = pairOf(user, targetId);
+  // Asked again, since the company may have changed hands until the lock was won.
+  const pair = { seekerId, employerUserId: await partyOf(db, employerUserId) };
   await db
     .insert(blocks)
-    .values({ ...pair, blockerId: user.id, name: nameOf(targetId), createdAt: now })
+    .values({ ...pair, blockerId: blockPartyOf(user.id), name: nameOf(targetId), createdAt: now })
     .onConflictDoNothing();
   await breakOff(tx, user, 'block', targetId);
-  refreshLists(tx, user);
+  await tellTeam(tx, user.id, 'jobs', 'applications');
   return only((await findBlocks(db, user, isBetween(blocks, pair))).items);
 }
 
@@ -70,8 +72,18 @@ export async function unblock(tx: Transaction, user: Actor, id: string): Promise
   orForbidden(
     await tx.db
       .delete(blocks)
-      .where(and(eq(blocks.id, id), eq(blocks.blockerId, user.id)))
+      .where(and(eq(blocks.id, id), eq(blocks.blockerId, blockPartyOf(user.id))))
       .returning(),
   );
-  refreshLists(tx, user);
+  await tellTeam(tx, user.id, 'jobs', 'applications');
+}
+
+/** The owner stands for the company in its blocks, so they go with the ownership. */
+export async function moveCompanyBlocks(
+  { db }: Transaction,
+  oldOwnerId: string,
+  newOwnerId: string,
+): Promise<void> {
+  await db.update(blocks).set({ blockerId: newOwnerId }).where(eq(blocks.blockerId, oldOwnerId));
+  await db.update(blocks).set({ employerUserId: newOwnerId }).where(eq(blocks.employerUserId, oldOwnerId));
 }
