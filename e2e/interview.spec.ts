@@ -1,8 +1,9 @@
 import { readFile } from 'node:fs/promises';
 import ICAL from 'ical.js';
-import { newMatch } from '@/server/testing/people';
+import { applyTo, newMatch, newSeeker } from '@/server/testing/people';
 import { chooseFromMenu, message } from './support/chat';
 import { inspect } from './support/inspect';
+import { answerHired, confirmTime, letInterviewsPass, proposeTime } from './support/interview';
 import { expect, test } from './support/test';
 
 // On Sunday, 25 March 2035, Berlin's clocks go forward. New York's have done so two weeks earlier.
@@ -88,4 +89,44 @@ test('an interview is agreed across time zones and the clock change, and saved t
   }
   await inspect(hers, 'interview-cancelled');
   await expect.poll(() => seeker.ok('GET /me/badges')).toEqual({ unreadMessages: 0, applications: 0 });
+});
+
+test('an interview is called off, agreed again and moved, and ends in "Hired"', async ({ server, open }) => {
+  const { seeker, employer, job, conversationId } = await newMatch(server);
+  const other = await newSeeker(server);
+  await applyTo(other, job);
+  const [his, hers] = await Promise.all(
+    [employer, seeker].map((as) => open(`/chat/${conversationId}`, { as })),
+  );
+  const confirm = async (page, name) => {
+    await page.getByRole('button', { name }).click();
+    await page.getByRole('dialog').getByRole('button', { name }).click();
+  };
+
+  await chooseFromMenu(his, 'View skills');
+  await expect(his.getByRole('dialog', { name: 'Mira' })).toContainText('Order picking');
+  await his.keyboard.press('Escape');
+  await proposeTime(his, 'Propose an interview', '09:00');
+  await confirmTime(hers, '09:00');
+  await confirm(his, 'Call off');
+  await expect(message(hers, 'Interview cancelled')).toContainText('09:00');
+  await proposeTime(his, 'Propose an interview', '10:00');
+  await confirmTime(hers, '10:00');
+  await proposeTime(hers, 'Move', '11:00');
+  await confirmTime(his, '11:00');
+  await inspect(hers, 'interview-moved');
+
+  await letInterviewsPass(server, his);
+  await expect(his.getByText('How did the interview go?')).toBeVisible();
+  await inspect(his, 'interview-outcome');
+  await answerHired(his);
+  await expect(hers.getByRole('main').getByText('You are hired!')).toBeVisible();
+  await expect(hers.getByRole('button', { name: 'Pause profile' })).toBeVisible();
+  await inspect(hers, 'hired');
+  await hers.getByRole('button', { name: 'Pause profile' }).click();
+  await confirm(his, 'Close job');
+
+  await expect.poll(async () => (await seeker.ok('GET /me')).profile.paused).toBe(true);
+  const others = await open('/seeker/applications', { as: other });
+  await expect(others.getByText(/^Thank you for applying! The position is now filled/)).toBeVisible();
 });

@@ -87,7 +87,7 @@ test('the main job is done by keyboard alone, and each new screen takes the focu
   await press(his, 'tab', 'Applicants, 1 new');
   await expectFocusOn(his, 'Applicants');
   await press(his, 'button', 'Accept Mira');
-  await expectFocusOn(his, 'Mira');
+  await expectFocusOn(his, 'Applicants');
   await type(his, 'Message', 'When can you start?\n');
 
   await press(hers, 'tab', 'Chats, 1 new');

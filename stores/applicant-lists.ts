@@ -6,41 +6,40 @@ import type { ApplicantStatus } from '@/domain/vocabulary';
 
 export type ApplicantFilter = Omit<ApplicantsQuery, 'cursor'>;
 
-/** How far an employer has got with one job's applicants. */
+/** How far an employer has got with a list of applicants. */
 interface ListState {
   status: ApplicantStatus;
-  filters: Record<ApplicantStatus, ApplicantFilter>;
+  filters: Partial<Record<ApplicantStatus, ApplicantFilter>>;
   selectedIds: string[];
 }
 
-const UNTOUCHED: ListState = {
-  status: 'pending',
-  filters: {
-    pending: { status: 'pending', sort: 'fit' },
-    matched: { status: 'matched', sort: 'fit' },
-    declined: { status: 'declined', sort: 'date' },
-    closed: { status: 'closed', sort: 'date' },
-  },
-  selectedIds: [],
-};
+const UNTOUCHED: ListState = { status: 'pending', filters: {}, selectedIds: [] };
 
-// By job, and outside the screens, so that it outlasts another tab or a chat.
+// Outside the screens, so that it outlasts another tab or a chat. A list's id is its job's, or for all jobs the user's.
 const useLists = create<Partial<Record<string, ListState>>>(() => ({}));
 
-export function useListState(jobId: string): ListState {
-  return useLists((lists) => lists[jobId] ?? UNTOUCHED);
+export function useListState(listId: string): ListState {
+  return useLists((lists) => lists[listId] ?? UNTOUCHED);
 }
 
-export function changeListState(jobId: string, change: (before: ListState) => Partial<ListState>): void {
-  useLists.setState(({ [jobId]: before = UNTOUCHED }) => ({ [jobId]: { ...before, ...change(before) } }));
+export function changeListState(listId: string, change: (before: ListState) => Partial<ListState>): void {
+  useLists.setState(({ [listId]: before = UNTOUCHED }) => ({ [listId]: { ...before, ...change(before) } }));
 }
 
-export function markSelected(jobId: string, ids: string[], selected: boolean): void {
-  changeListState(jobId, ({ selectedIds }) => {
+export function markSelected(listId: string, ids: string[], selected: boolean): void {
+  changeListState(listId, ({ selectedIds }) => {
     const others = selectedIds.filter((id) => !ids.includes(id));
     return { selectedIds: selected ? [...others, ...ids].slice(0, LIMITS.applicationsAtOnce.max) : others };
   });
 }
 
-/** By employer: the job that their Applicants tab shows. */
-export const useChosenJobs = create<Partial<Record<string, JobPosting>>>(() => ({}));
+export function deselectEverywhere(id: string): void {
+  for (const [listId, list] of Object.entries(useLists.getState())) {
+    if (list?.selectedIds.includes(id)) markSelected(listId, [id], false);
+  }
+}
+
+export type JobChoice = JobPosting | 'all';
+
+/** By employer: what their Applicants tab shows. */
+export const useChosenJobs = create<Partial<Record<string, JobChoice>>>(() => ({}));

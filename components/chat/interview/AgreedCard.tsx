@@ -1,3 +1,4 @@
+import { isFuture } from 'date-fns/isFuture';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -8,7 +9,7 @@ import { Button } from '@/components/shared/controls/Button';
 import { ChipRow } from '@/components/shared/controls/ChipRow';
 import { ErrorNotice } from '@/components/shared/states/ErrorNotice';
 import { type Stage, STAGES } from '@/domain/application-stage';
-import { useSaveToCalendar } from '@/lib/features/chat/interview';
+import { useCalendarFile, useSaveToCalendar } from '@/lib/features/chat/interview';
 import type { ChatEntry } from '@/lib/features/chat/timeline';
 import { useFormat } from '@/lib/translations/format';
 import { InterviewCard } from './InterviewCard';
@@ -30,9 +31,12 @@ export function AgreedCard({
   const { t } = useTranslation('interview');
   const format = useFormat();
   const save = useSaveToCalendar();
+  const file = useCalendarFile();
   const { id, outdated } = entry;
-  const holds = id !== undefined && !outdated && STAGES[stage].ongoing;
-  const cancelled = !outdated && stage === 'interview_cancelled';
+  const cancelled =
+    entry.interview?.step === 'cancellation' || (!outdated && stage === 'interview_cancelled');
+  const isLatest = id !== undefined && !outdated;
+  const holds = isLatest && !cancelled && STAGES[stage].ongoing;
   const when = outdated || cancelled ? ({ color: 'muted', className: 'line-through' } as const) : {};
   const head = cancelled
     ? ({ icon: 'close-circle-outline', tone: 'danger', title: t('cancelled') } as const)
@@ -49,7 +53,7 @@ export function AgreedCard({
         </Text>
       </View>
       {place ? <Fact icon="location-outline" text={place} /> : null}
-      {outdated && (
+      {outdated && !cancelled && (
         <ChipRow>
           <Pill label={t('replaced')} />
         </ChipRow>
@@ -64,7 +68,18 @@ export function AgreedCard({
           onPress={() => save.mutate({ id, time, place, counterpartName })}
         />
       )}
-      <ErrorNotice error={save.error} />
+      {isLatest && cancelled && isFuture(time) && (
+        <Button
+          compact
+          variant="tinted"
+          tone="neutral"
+          icon="calendar-outline"
+          label={t('saveCancelled')}
+          busy={file.isPending}
+          onPress={() => file.mutate(id)}
+        />
+      )}
+      <ErrorNotice error={save.error ?? file.error} />
     </InterviewCard>
   );
 }

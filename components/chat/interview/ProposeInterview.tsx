@@ -1,23 +1,9 @@
-import { yupResolver } from '@hookform/resolvers/yup';
-import { isFuture } from 'date-fns/isFuture';
-import { type ReactElement, useState } from 'react';
-import { useController, useForm } from 'react-hook-form';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { PhoneWarning } from '@/components/chat/PhoneWarning';
-import { Button } from '@/components/shared/controls/Button';
 import { IconButton } from '@/components/shared/controls/IconButton';
-import { FormTextField } from '@/components/shared/forms/FormTextField';
-import { Sheet } from '@/components/shared/overlays/Sheet';
-import { ErrorNotice } from '@/components/shared/states/ErrorNotice';
-import { Notice } from '@/components/shared/states/Notice';
-import { containsPhoneNumber } from '@/domain/phone';
-import { type InterviewProposal, interviewProposalSchema } from '@/domain/schemas/chat';
-import { problem } from '@/domain/schemas/problems';
 import { useAccount } from '@/lib/features/account/account';
-import { useSendInterviewStep } from '@/lib/features/chat/interview';
 import { usePosting } from '@/lib/features/jobs/postings';
-import { useProblemText } from '@/lib/translations/problem-text';
-import { TimesPicker } from './TimesPicker';
+import { ProposalForm } from './ProposalForm';
 
 interface ProposeInterviewProps {
   conversationId: string;
@@ -25,70 +11,13 @@ interface ProposeInterviewProps {
   onSend: () => void;
 }
 
-/** A button and its sheet. What was entered stays when the sheet is closed. */
-export function ProposeInterview({ conversationId, jobId, onSend }: ProposeInterviewProps): ReactElement {
+export function ProposeInterview({ jobId, ...form }: ProposeInterviewProps): ReactElement {
   const { t } = useTranslation('interview');
-  const problemText = useProblemText();
   const { company } = useAccount();
   const place = usePosting(jobId).data?.address ?? company?.address ?? '';
-  const proposal = useSendInterviewStep(conversationId);
-  const [open, setOpen] = useState(false);
-  const [withPhoneNumber, setWithPhoneNumber] = useState<InterviewProposal>();
-  const { control, handleSubmit, reset, setError, setValue, formState } = useForm({
-    resolver: yupResolver(interviewProposalSchema),
-    defaultValues: { step: 'proposal', times: [], place },
-  });
-  const { field: times, fieldState } = useController({ control, name: 'times' });
-  const { isDirty } = formState;
-  const timesError =
-    fieldState.error && (times.value.length === 0 ? t('noTime') : problemText(fieldState.error.message));
-
-  const show = (): void => {
-    if (!isDirty) reset({ step: 'proposal', times: [], place });
-    setOpen(true);
-  };
-
-  const send = (values: InterviewProposal): void =>
-    proposal.mutate(values, {
-      onSuccess: () => {
-        setOpen(false);
-        reset();
-        onSend();
-      },
-    });
-
-  const submit = handleSubmit((values) => {
-    if (!values.times.every((time) => isFuture(time))) setError('times', { message: problem('time_passed') });
-    else if (containsPhoneNumber(values.place)) setWithPhoneNumber(values);
-    else send(values);
-  });
-
   return (
-    <>
-      <IconButton icon="calendar-outline" tone="action" label={t('propose')} onPress={show} />
-      <Sheet
-        visible={open}
-        title={t('propose')}
-        onClose={() => setOpen(false)}
-        footer={
-          <>
-            {timesError ? <Notice kind="error" text={timesError} /> : null}
-            <ErrorNotice error={proposal.error} />
-            <Button label={t('send')} busy={proposal.isPending} onPress={() => void submit()} />
-          </>
-        }
-      >
-        <FormTextField control={control} name="place" label={t('place')} icon="location-outline" />
-        <TimesPicker value={times.value} onChange={times.onChange} />
-        {withPhoneNumber && (
-          <PhoneWarning
-            text={withPhoneNumber.place}
-            onChangeText={(text) => setValue('place', text, { shouldDirty: true })}
-            onSend={() => send(withPhoneNumber)}
-            onClose={() => setWithPhoneNumber(undefined)}
-          />
-        )}
-      </Sheet>
-    </>
+    <ProposalForm {...form} place={place} title={t('propose')}>
+      {(show) => <IconButton icon="calendar-outline" tone="action" label={t('propose')} onPress={show} />}
+    </ProposalForm>
   );
 }

@@ -3,6 +3,7 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { CounterpartAvatar } from '@/components/chat/CounterpartAvatar';
+import { InterviewFact, useInterviewWords } from '@/components/chat/interview/InterviewFact';
 import { Tick } from '@/components/chat/Tick';
 import { useChatWords } from '@/components/chat/use-chat-words';
 import { CountBadge } from '@/components/shared/content/CountBadge';
@@ -30,8 +31,11 @@ export const ConversationRow = memo(function ConversationRow({
   const { nameOf, textOf } = useChatWords();
   const format = useFormat();
   const { id, active, counterpart, jobTitle, lastMessage, lastMessageAt, unreadCount } = conversation;
+  const stage = stageOfChat(conversation);
+  const interviewAt = active ? conversation.interviewAt : null;
+  const interviewWords = useInterviewWords();
   const entries = timeline(conversation, lastMessage ? [lastMessage] : [], useUnsentMessages(id));
-  const cancelled = stageOfChat(conversation) === 'interview_cancelled';
+  const cancelled = stage === 'interview_cancelled';
   const latest = cancelled ? undefined : entries[0];
 
   const name = nameOf(conversation);
@@ -45,7 +49,9 @@ export const ConversationRow = memo(function ConversationRow({
     name,
     unread && t('list.unread', { count: unreadCount }),
     !active && t('list.ended'),
+    stage === 'hired' && t('interview:hired'),
     jobTitle,
+    interviewAt && interviewWords(interviewAt),
     latest?.delivery ? t('list.own', { text: preview }) : preview,
     latest?.delivery && t(`delivery.${latest.delivery}`),
     time,
@@ -69,10 +75,12 @@ export const ConversationRow = memo(function ConversationRow({
         </View>
         <View className="flex-row items-center gap-1.5">
           {!active && <Pill label={t('list.ended')} />}
+          {stage === 'hired' && <Pill tone="success" label={t('interview:hired')} />}
           <Text variant="small" color="muted" numberOfLines={1}>
             {jobTitle}
           </Text>
         </View>
+        {interviewAt && <InterviewFact time={interviewAt} />}
         <View className="flex-row items-center gap-1">
           {latest?.delivery && <Tick delivery={latest.delivery} color="muted" />}
           <Text

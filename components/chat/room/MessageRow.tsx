@@ -7,6 +7,7 @@ import { type Stage, STAGES } from '@/domain/application-stage';
 import type { ChatEntry } from '@/lib/features/chat/timeline';
 import { Bubble } from './Bubble';
 import { DayLabel } from './DayLabel';
+import { EventLine } from './EventLine';
 import { NewMessagesLine } from './NewMessagesLine';
 import { RefusedNote, WaitingNote } from './UnsentNotes';
 
@@ -42,7 +43,7 @@ export const MessageRow = memo(function MessageRow({
 
   const content = (): ReactElement => {
     if (interview?.step === 'proposal') return <ProposalCard {...inChat} proposal={interview} />;
-    if (interview?.step === 'choice' && delivery !== 'refused')
+    if ((interview?.step === 'choice' || interview?.step === 'cancellation') && delivery !== 'refused')
       return <AgreedCard stage={stage} counterpartName={counterpartName} entry={entry} agreed={interview} />;
     return <Bubble entry={entry} />;
   };
@@ -51,15 +52,19 @@ export const MessageRow = memo(function MessageRow({
     <View id={rowId} onLayout={({ nativeEvent }) => onHeight(rowKey, nativeEvent.layout.height)}>
       {startsDay && <DayLabel time={entry.time} />}
       {startsNew && <NewMessagesLine />}
-      <View
-        role="group"
-        aria-label={delivery ? t('you') : counterpartName}
-        className={`w-[88%] max-w-[580px] ${continues ? 'pt-1' : 'pt-3'} ${delivery ? 'items-end self-end pr-4' : 'items-start pl-4'}`}
-      >
-        {content()}
-        {delivery === 'queued' && <WaitingNote />}
-        {delivery === 'refused' && <RefusedNote {...inChat} />}
-      </View>
+      {entry.event ? (
+        <EventLine entry={entry} />
+      ) : (
+        <View
+          role="group"
+          aria-label={delivery ? t('you') : counterpartName}
+          className={`w-[88%] max-w-[580px] ${continues ? 'pt-1' : 'pt-3'} ${delivery ? 'items-end self-end pr-4' : 'items-start pl-4'}`}
+        >
+          {content()}
+          {delivery === 'queued' && <WaitingNote />}
+          {delivery === 'refused' && <RefusedNote {...inChat} />}
+        </View>
+      )}
     </View>
   );
 });

@@ -47,7 +47,7 @@ interface ThreadProps {
 
 export function Thread({ conversation, top }: ThreadProps): ReactElement {
   const { t } = useTranslation('chat');
-  const { id, active, counterpart, counterpartReadUpTo } = conversation;
+  const { id, active, seekerId, employerUserId, counterpart, counterpartReadUpTo } = conversation;
   const stage = stageOfChat(conversation);
   const name = useChatWords().nameOf(conversation);
   const bottom = useBottomInset();
@@ -58,8 +58,9 @@ export function Thread({ conversation, top }: ThreadProps): ReactElement {
   const unsent = useUnsentMessages(id);
   const messages = data?.items ?? NO_MESSAGES;
   const lines = useMemo(
-    () => timeline({ counterpart, counterpartReadUpTo }, messages, unsent).map(toLine),
-    [counterpart, counterpartReadUpTo, messages, unsent],
+    () =>
+      timeline({ seekerId, employerUserId, counterpart, counterpartReadUpTo }, messages, unsent).map(toLine),
+    [seekerId, employerUserId, counterpart, counterpartReadUpTo, messages, unsent],
   );
   const inView = useInView(id);
   const list = useRef<FlatList<Line>>(null);

@@ -11,13 +11,18 @@ import { useSkillLabel } from '@/lib/features/skills/skill-label';
 const SHOWN_WHEN_FOLDED = 3;
 
 /** A long list is folded, but never what is missing. */
-export function ApplicantSkills({ matched, missingRequired, others }: SkillComparison): ReactElement {
+export function ApplicantSkills({
+  matched,
+  missingRequired,
+  others,
+  whole,
+}: SkillComparison & { whole?: boolean }): ReactElement {
   const { t } = useTranslation('applicants');
   const labelOf = useSkillLabel();
   const [unfolded, setUnfolded] = useState(false);
   const skills = [...matched, ...others];
   const beyondFold = skills.length - SHOWN_WHEN_FOLDED;
-  const folds = beyondFold > 1;
+  const folds = !whole && beyondFold > 1;
 
   return (
     <View className="gap-2">

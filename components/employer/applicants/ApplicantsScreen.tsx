@@ -11,7 +11,7 @@ import { itemsOf } from '@/lib/core/pages';
 import { useSession } from '@/lib/core/session';
 import { useWaitingJobs } from '@/lib/features/applications/overview';
 import { usePosting, usePostings } from '@/lib/features/jobs/postings';
-import { changeListState, useChosenJobs } from '@/stores/applicant-lists';
+import { changeListState, type JobChoice, useChosenJobs } from '@/stores/applicant-lists';
 import { ApplicantBoard } from './ApplicantBoard';
 import { JobSwitcher } from './JobSwitcher';
 
@@ -24,10 +24,11 @@ interface ChosenJobProps {
 function ChosenJob({ suggested, waiting }: ChosenJobProps): ReactElement {
   const { userId } = useSession();
   const chosen = useChosenJobs((jobs) => jobs[userId]);
-  const choose = useCallback((job: JobPosting) => useChosenJobs.setState({ [userId]: job }), [userId]);
-  const shown = chosen ?? suggested;
+  const choose = useCallback((job: JobChoice) => useChosenJobs.setState({ [userId]: job }), [userId]);
+  const all = chosen === 'all';
+  const shown = all ? suggested : (chosen ?? suggested);
   const { data: job = shown, error } = usePosting(shown.id);
-  const deleted = hasCode(error, 'forbidden');
+  const deleted = !all && hasCode(error, 'forbidden');
   // Looking at a job makes it less urgent, and that must not switch to another.
   useEffect(() => {
     if (!chosen || deleted) choose(suggested);
@@ -39,10 +40,11 @@ function ChosenJob({ suggested, waiting }: ChosenJobProps): ReactElement {
   };
 
   return (
-    <>
-      <JobSwitcher job={job} waiting={waiting} onChoose={choose} />
-      <ApplicantBoard key={job.id} job={job} next={next && { job: next, onShow: () => showWaiting(next) }} />
-    </>
+    <ApplicantBoard
+      job={all ? undefined : job}
+      next={next && !all ? { job: next, onShow: () => showWaiting(next) } : undefined}
+      switcher={<JobSwitcher chosen={all ? chosen : job} waiting={waiting} onChoose={choose} />}
+    />
   );
 }
 
@@ -62,7 +64,7 @@ export function ApplicantsScreen(): ReactElement {
   };
 
   return (
-    <Screen title={t('tab.applicants')} width="wide">
+    <Screen title={t('tab.applicants')} width="full">
       <QueryState query={postings}>
         {(pages) => <QueryState query={waitingJobs}>{(waiting) => show(waiting, itemsOf(pages))}</QueryState>}
       </QueryState>

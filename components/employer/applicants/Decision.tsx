@@ -1,34 +1,21 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/shared/controls/Button';
 import { ButtonRow } from '@/components/shared/controls/ButtonRow';
 import type { Applicant } from '@/domain/types/application';
-import { hasCode } from '@/lib/api/api-error';
-import { showToast } from '@/lib/device/toast';
-import { useAccept } from '@/lib/features/applications/applicants';
-import { errorText } from '@/lib/translations/error-text';
-import { applicantChatPath } from './chat-path';
 import type { Declining } from './DeclineSheet';
+import { useAccepting } from './use-accepting';
 
 export interface DecisionProps {
   applicant: Applicant;
+  onAccepted: (accepted: Applicant) => void;
   onDecline: (declining: Declining) => void;
 }
 
-export function Decision({ applicant: { id, firstName: name }, onDecline }: DecisionProps): ReactElement {
+export function Decision({ applicant, onAccepted, onDecline }: DecisionProps): ReactElement {
   const { t } = useTranslation('applicants');
-  const accepting = useAccept();
-
-  // Awaited, since the card has left the list by the time of the answer, and callbacks of `mutate` with it.
-  const accept = async (): Promise<void> => {
-    try {
-      const { conversationId } = await accepting.mutateAsync(id);
-      if (conversationId) router.push(applicantChatPath(conversationId));
-    } catch (error) {
-      showToast('error', hasCode(error, 'already_decided') ? t('tooLate', { name }) : errorText(error));
-    }
-  };
+  const { busy, accept } = useAccepting(onAccepted);
+  const { id, firstName: name } = applicant;
 
   return (
     <ButtonRow>
@@ -39,7 +26,7 @@ export function Decision({ applicant: { id, firstName: name }, onDecline }: Deci
         icon="close"
         label={t('decline')}
         aria-label={t('declineNamed', { name })}
-        disabled={accepting.isPending}
+        disabled={busy}
         onPress={() => onDecline({ ids: [id], name })}
       />
       <Button
@@ -47,8 +34,8 @@ export function Decision({ applicant: { id, firstName: name }, onDecline }: Deci
         icon="checkmark"
         label={t('accept')}
         aria-label={t('acceptNamed', { name })}
-        busy={accepting.isPending}
-        onPress={() => void accept()}
+        busy={busy}
+        onPress={() => accept(applicant)}
       />
     </ButtonRow>
   );

@@ -18,14 +18,13 @@ export interface Declining {
 }
 
 interface DeclineSheetProps extends Declining {
-  jobId: string;
   onDeclined: () => void;
   onClose: () => void;
 }
 
-export function DeclineSheet({ jobId, ids, name, onDeclined, onClose }: DeclineSheetProps): ReactElement {
+export function DeclineSheet({ ids, name, onDeclined, onClose }: DeclineSheetProps): ReactElement {
   const { t } = useTranslation(['applicants', 'common']);
-  const decline = useDecline(jobId);
+  const decline = useDecline();
   const [reason, setReason] = useState<DeclineReason>();
 
   const tellOutcome = (count: number): void => {

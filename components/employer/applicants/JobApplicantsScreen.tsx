@@ -11,7 +11,7 @@ export function JobApplicantsScreen(): ReactElement {
   const posting = usePosting(useLocalSearchParams<{ id: string }>().id);
   const subtitle = posting.data && `${posting.data.title} · ${posting.data.placeLabel}`;
   return (
-    <PushedScreen over="jobs" title={t('tab.applicants')} subtitle={subtitle} width="wide">
+    <PushedScreen over="jobs" title={t('tab.applicants')} subtitle={subtitle} width="full">
       <QueryState query={posting}>{(job) => <ApplicantBoard key={job.id} job={job} />}</QueryState>
     </PushedScreen>
   );

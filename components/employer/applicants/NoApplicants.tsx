@@ -11,7 +11,7 @@ export interface NextJob {
 }
 
 interface NoApplicantsProps {
-  job: JobPosting;
+  job?: JobPosting;
   filter: ApplicantFilter;
   next?: NextJob;
   onShowAll: () => void;
@@ -50,7 +50,7 @@ export function NoApplicants({
     <EmptyState
       icon="file-tray-outline"
       title={t('empty.pending')}
-      text={t(`empty.job.${job.status}`)}
+      text={t(`empty.job.${job?.status ?? 'open'}`)}
       action={{ label: t('empty.showAccepted'), variant: 'tinted', onPress: onShowAccepted }}
     />
   );

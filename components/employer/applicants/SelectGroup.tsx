@@ -1,9 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '@/components/shared/controls/Button';
-import { ChipRow } from '@/components/shared/controls/ChipRow';
 import { IconButton } from '@/components/shared/controls/IconButton';
-import { useIsWide } from '@/components/shared/layout/use-is-wide';
 import { Sheet } from '@/components/shared/overlays/Sheet';
 import { SettingsCard } from '@/components/shared/settings/SettingsCard';
 import { SettingsRow } from '@/components/shared/settings/SettingsRow';
@@ -21,7 +18,6 @@ interface SelectGroupProps {
 
 export function SelectGroup({ disabled, onSelect }: SelectGroupProps): ReactElement {
   const { t } = useTranslation('applicants');
-  const wide = useIsWide();
   const [open, setOpen] = useState(false);
   const choices = GROUPS.map(({ group, icon }) => ({
     icon,
@@ -33,15 +29,6 @@ export function SelectGroup({ disabled, onSelect }: SelectGroupProps): ReactElem
     },
   }));
 
-  if (wide) {
-    return (
-      <ChipRow>
-        {choices.map((choice) => (
-          <Button key={choice.label} compact variant="link" {...choice} />
-        ))}
-      </ChipRow>
-    );
-  }
   return (
     <>
       <IconButton

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { Text } from '@/components/shared/content/Text';
 import { Touchable } from '@/components/shared/controls/Touchable';
-import { Column } from '@/components/shared/layout/Column';
 import { useIsWide } from '@/components/shared/layout/use-is-wide';
 import type { ApplicantTotals } from '@/domain/types/application';
 import { APPLICANT_STATUSES, type ApplicantStatus } from '@/domain/vocabulary';
@@ -18,32 +17,28 @@ interface StatusTabsProps {
 export function StatusTabs({ value, onChange, totals }: StatusTabsProps): ReactElement {
   const { t } = useTranslation('applicants');
   const { number } = useFormat();
-  const spacing = useIsWide() ? 'px-4' : 'grow px-1';
+  const spacing = useIsWide() ? 'px-3' : 'grow px-1';
 
   return (
-    <View className="border-b border-hairline bg-surface">
-      <Column>
-        <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerClassName="grow px-2">
-          <View role="tablist" className="grow flex-row">
-            {APPLICANT_STATUSES.map((status) => (
-              <Touchable
-                key={status}
-                role="tab"
-                aria-selected={status === value}
-                className={`items-center justify-center border-b-2 bg-surface web:-outline-offset-4 ${spacing} ${status === value ? 'border-action' : 'border-surface'}`}
-                onPress={() => onChange(status)}
-              >
-                <Text variant="label" color={status === value ? 'action-ink' : 'muted'}>
-                  {t(`status.${status}`)}
-                  <Text variant="label" color="ink">
-                    {totals[status] ? ` ${number(totals[status])}` : ''}
-                  </Text>
-                </Text>
-              </Touchable>
-            ))}
-          </View>
-        </ScrollView>
-      </Column>
-    </View>
+    <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerClassName="grow px-2">
+      <View role="tablist" className="grow flex-row">
+        {APPLICANT_STATUSES.map((status) => (
+          <Touchable
+            key={status}
+            role="tab"
+            aria-selected={status === value}
+            className={`items-center justify-center border-b-2 bg-surface web:-outline-offset-4 ${spacing} ${status === value ? 'border-action' : 'border-surface'}`}
+            onPress={() => onChange(status)}
+          >
+            <Text variant="label" color={status === value ? 'action-ink' : 'muted'}>
+              {t(`status.${status}`)}
+              <Text variant="label" color="ink">
+                {totals[status] ? ` ${number(totals[status])}` : ''}
+              </Text>
+            </Text>
+          </Touchable>
+        ))}
+      </View>
+    </ScrollView>
   );
 }

@@ -5,16 +5,18 @@ import { ActionChip, SelectableChip } from '@/components/shared/controls/Chip';
 import { ChipRow } from '@/components/shared/controls/ChipRow';
 import { RadioList } from '@/components/shared/forms/RadioList';
 import { Sheet } from '@/components/shared/overlays/Sheet';
-import { APPLICANT_SORTS } from '@/domain/vocabulary';
+import type { ApplicantSort } from '@/domain/vocabulary';
 import type { ApplicantFilter } from '@/stores/applicant-lists';
 
 interface ToolbarProps {
+  sorts: readonly ApplicantSort[];
   filter: ApplicantFilter;
   onChange: (change: ApplicantFilter) => void;
   children: ReactNode;
 }
 
 export function Toolbar({
+  sorts,
   filter: { sort = 'fit', skills },
   onChange,
   children,
@@ -43,7 +45,7 @@ export function Toolbar({
         <RadioList
           hideLabel
           label={t('sortBy')}
-          options={APPLICANT_SORTS}
+          options={sorts}
           labelOf={(option) => t(`sort.${option}`)}
           value={sort}
           onChange={(chosen) => {

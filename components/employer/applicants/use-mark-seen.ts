@@ -16,8 +16,8 @@ interface Seeing {
 }
 
 /** Tells the server who has come into view, in one call whenever the scrolling pauses. */
-export function useMarkSeen(jobId: string, listed: Applicant[]): Seeing {
-  const { mutate: markSeen } = useMarkApplicantsSeen(jobId);
+export function useMarkSeen(listed: Applicant[]): Seeing {
+  const { mutate: markSeen } = useMarkApplicantsSeen();
   const looking = useIsInView();
   const offline = useIsOffline();
   const [noticed, setNoticed] = useState<string[]>([]);

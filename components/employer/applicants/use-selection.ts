@@ -8,6 +8,7 @@ import { showFailure, showToast } from '@/lib/device/toast';
 import { useFindApplicants } from '@/lib/features/applications/applicants';
 import { compareSkills } from '@/lib/features/applications/compare-skills';
 import { type ApplicantFilter, changeListState, markSelected, useListState } from '@/stores/applicant-lists';
+import { skillsWantedOf } from './wanted-skills';
 
 const MOST = LIMITS.applicationsAtOnce.max;
 
@@ -21,19 +22,20 @@ interface Selection {
   clear: () => void;
 }
 
-export function useSelection(job: JobPosting): Selection {
+export function useSelection(listId: string, job?: JobPosting): Selection {
   const { t } = useTranslation('applicants');
-  const search = useFindApplicants(job.id);
-  const ids = useListState(job.id).selectedIds;
-  const setIds = (selectedIds: string[]): void => changeListState(job.id, () => ({ selectedIds }));
+  const search = useFindApplicants(job?.id);
+  const ids = useListState(listId).selectedIds;
+  const setIds = (selectedIds: string[]): void => changeListState(listId, () => ({ selectedIds }));
   const mark = useCallback(
-    (changed: string[], selected: boolean) => markSelected(job.id, changed, selected),
-    [job.id],
+    (changed: string[], selected: boolean) => markSelected(listId, changed, selected),
+    [listId],
   );
 
   const selectGroup = (group: Group, filter: ApplicantFilter): void => {
-    const wanted = ({ skills = [] }: Applicant): boolean =>
-      group === 'all' || compareSkills(skills, job).missingRequired.length > 0;
+    const wanted = (applicant: Applicant): boolean =>
+      group === 'all' ||
+      compareSkills(applicant.skills ?? [], skillsWantedOf(applicant, job)).missingRequired.length > 0;
     search.mutate(
       { filter, wanted },
       {

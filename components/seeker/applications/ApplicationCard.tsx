@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { InterviewFact } from '@/components/chat/interview/InterviewFact';
 import { Fact } from '@/components/shared/content/Fact';
 import { Button, type ButtonProps } from '@/components/shared/controls/Button';
 import { ButtonRow } from '@/components/shared/controls/ButtonRow';
@@ -14,6 +15,7 @@ import { useChatButton } from './use-chat-button';
 const LOOKS = {
   paused: { icon: 'pause-circle-outline' },
   matched: { icon: 'sparkles-outline', color: 'success' },
+  hired: { icon: 'sparkles-outline', color: 'success' },
   ended: { icon: 'information-circle-outline' },
   interview_cancelled: { icon: 'alert-circle', color: 'danger-ink' },
   declined: { icon: 'information-circle-outline' },
@@ -21,11 +23,13 @@ const LOOKS = {
   withdrawn: { icon: 'information-circle-outline' },
 } as const;
 
-function Progress({ application }: { application: OwnApplication }): ReactElement {
+function Progress({ application }: { application: OwnApplication }): ReactElement | null {
   const { t } = useTranslation(['applications', 'common']);
   const { ago } = useFormat();
   const { seenAt, declineReason } = application;
   const stage = stageOf(application);
+  if (stage === 'interview') return null;
+  if (stage === 'closed' && declineReason) return <Fact icon="chatbox-outline" text={t('filled')} />;
   if (declineReason) return <Fact icon="chatbox-outline" text={t(`common:declineReason.${declineReason}`)} />;
   if (stage !== 'pending') return <Fact {...LOOKS[stage]} text={t(`stage.${stage}`)} />;
   if (!seenAt) return <Fact icon="eye-off-outline" text={t('notSeen')} />;
@@ -59,6 +63,7 @@ export function ApplicationCard({ application, isNews, onWithdraw }: Props): Rea
       isNews={isNews}
     >
       <Progress application={application} />
+      {application.interviewAt && <InterviewFact time={application.interviewAt} />}
       {(jobViewable || pending || chat) && (
         <View className="mt-auto border-t border-hairline pt-3">
           <ButtonRow>

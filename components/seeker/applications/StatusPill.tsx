@@ -9,6 +9,8 @@ const LOOKS = {
   pending: { tone: 'warning', icon: 'hourglass-outline', label: 'common:applicationStatus.pending' },
   paused: { tone: 'warning', icon: 'hourglass-outline', label: 'common:applicationStatus.pending' },
   matched: { tone: 'success', icon: 'checkmark-circle', label: 'common:applicationStatus.matched' },
+  interview: { tone: 'success', icon: 'checkmark-circle', label: 'common:applicationStatus.matched' },
+  hired: { tone: 'success', icon: 'sparkles', label: 'interview:hired' },
   ended: { tone: 'neutral', icon: 'lock-closed-outline', label: 'matchEnded' },
   interview_cancelled: { tone: 'neutral', icon: 'lock-closed-outline', label: 'matchEnded' },
   declined: { tone: 'danger', icon: 'close-circle-outline', label: 'common:applicationStatus.declined' },
@@ -19,7 +21,7 @@ const LOOKS = {
 export type Standing = Stage | 'queued' | 'refused';
 
 export function StatusPill({ status }: { status: Standing }): ReactElement {
-  const { t } = useTranslation(['applications', 'common']);
+  const { t } = useTranslation(['applications', 'common', 'interview']);
   const { label, ...look } = LOOKS[status];
   return <Pill {...look} label={t(label)} />;
 }

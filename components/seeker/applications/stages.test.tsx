@@ -8,6 +8,8 @@ const CARDS = [
   [{}, 'Pending', 'Not seen yet'],
   [{ jobPaused: true }, 'Pending', 'The job is paused for now. Your application stands.'],
   [{ status: 'matched' }, 'Matched', 'The employer would like to get to know you'],
+  [{ status: 'matched', interviewAt: '2035-03-24T12:00:00Z' }, 'Matched', /^Interview: Sat 24 Mar/],
+  [{ status: 'matched', hired: true }, 'Hired', 'You got the job. Congratulations!'],
   [ended, 'Match ended', 'This match has ended'],
   [{ ...ended, interviewCancelled: true }, 'Match ended', 'The agreed interview will not take place'],
   [{ status: 'declined' }, 'Declined', 'It did not work out this time'],

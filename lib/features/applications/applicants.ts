@@ -8,21 +8,25 @@ import {
 } from '@tanstack/react-query';
 import { rulesOf } from '@/domain/application-stage';
 import { LIMITS } from '@/domain/limits';
-import type { DeclineManyInput } from '@/domain/schemas/application';
+import type { ApplicantsQuery, DeclineManyInput } from '@/domain/schemas/application';
 import type { Applicant, Application } from '@/domain/types/application';
-import type { List } from '@/domain/types/list';
+import type { List, Page } from '@/domain/types/list';
 import { api } from '@/lib/api/client';
 import { pagedOptions, type PagedQuery, patchItem, removeItem } from '@/lib/core/pages';
 import { refresh } from '@/lib/core/query-client';
-import { type ApplicantFilter, markSelected } from '@/stores/applicant-lists';
+import { type ApplicantFilter, deselectEverywhere } from '@/stores/applicant-lists';
 
 export const APPLICANTS_KEY = ['applicants'];
 
-/** An applicant whose status changes leaves the list at once, ahead of the next load. */
-export function useApplicants(jobId: string, filter: ApplicantFilter): PagedQuery<Applicant> {
+function loadApplicants(jobId: string | undefined, query: ApplicantsQuery): Promise<Page<Applicant>> {
+  return jobId ? api('GET /jobs/:id/applicants', { id: jobId, query }) : api('GET /applicants', { query });
+}
+
+/** Of one job, or of all. An applicant whose status changes leaves the list at once, ahead of the next load. */
+export function useApplicants(jobId: string | undefined, filter: ApplicantFilter): PagedQuery<Applicant> {
   return useInfiniteQuery({
-    ...pagedOptions([...APPLICANTS_KEY, jobId, filter], (cursor) =>
-      api('GET /jobs/:id/applicants', { id: jobId, query: { ...filter, cursor } }),
+    ...pagedOptions([...APPLICANTS_KEY, jobId ?? 'all', filter], (cursor) =>
+      loadApplicants(jobId, { ...filter, cursor }),
     ),
     placeholderData: keepPreviousData,
     select: (data) => ({
@@ -41,13 +45,13 @@ interface Search {
 }
 
 /** Reads page after page, and stops once it has more than can be answered at once. */
-export function useFindApplicants(jobId: string): UseMutationResult<string[], Error, Search> {
+export function useFindApplicants(jobId?: string): UseMutationResult<string[], Error, Search> {
   return useMutation({
     mutationFn: async ({ filter, wanted }) => {
       const ids: string[] = [];
       let cursor: string | undefined;
       do {
-        const page = await api('GET /jobs/:id/applicants', { id: jobId, query: { ...filter, cursor } });
+        const page = await loadApplicants(jobId, { ...filter, cursor });
         ids.push(...page.items.filter(wanted).map(({ id }) => id));
         cursor = page.nextCursor ?? undefined;
       } while (cursor && ids.length <= LIMITS.applicationsAtOnce.max);
@@ -64,6 +68,10 @@ export function concealApplicant(client: QueryClient, id: string): void {
     jobType: undefined,
     distanceKm: undefined,
     distanceMarginKm: undefined,
+    workloads: undefined,
+    times: undefined,
+    start: undefined,
+    experience: undefined,
   });
 }
 
@@ -73,8 +81,8 @@ export function forgetUnwatchedApplicants(client: QueryClient): void {
 }
 
 export function updateApplicant(client: QueryClient, application: Application): void {
-  const { id, jobId, status } = application;
-  if (status !== 'pending') markSelected(jobId, [id], false);
+  const { id, status } = application;
+  if (status !== 'pending') deselectEverywhere(id);
   if (status === 'withdrawn') return removeItem(client, APPLICANTS_KEY, id);
   patchItem(client, APPLICANTS_KEY, application);
   if (!rulesOf(application).ongoing) concealApplicant(client, id);
@@ -90,18 +98,17 @@ export function useAccept(): UseMutationResult<Application, Error, string> {
 }
 
 /** Gives those that are declined now. One that was withdrawn or accepted meanwhile is not among them. */
-export function useDecline(jobId: string): UseMutationResult<List<Application>, Error, DeclineManyInput> {
+export function useDecline(): UseMutationResult<List<Application>, Error, DeclineManyInput> {
   const client = useQueryClient();
   return useMutation({
-    mutationFn: (body) => api('POST /jobs/:id/applicants/decline', { id: jobId, body }),
+    mutationFn: (body) => api('POST /applicants/decline', { body }),
     onSuccess: ({ items }) => items.forEach((application) => updateApplicant(client, application)),
     onSettled: () => refresh(client, APPLICANTS_KEY),
   });
 }
 
-export function useMarkApplicantsSeen(jobId: string): UseMutationResult<void, Error, string[]> {
+export function useMarkApplicantsSeen(): UseMutationResult<void, Error, string[]> {
   return useMutation({
-    mutationFn: (applicationIds) =>
-      api('POST /jobs/:id/applicants/seen', { id: jobId, body: { applicationIds } }),
+    mutationFn: (applicationIds) => api('POST /applicants/seen', { body: { applicationIds } }),
   });
 }

@@ -7,11 +7,13 @@ import {
   useQueryClient,
   type UseQueryResult,
 } from '@tanstack/react-query';
+import type { OutcomeInput } from '@/domain/schemas/chat';
 import type { Conversation } from '@/domain/types/chat';
+import { hasCode } from '@/lib/api/api-error';
 import { api } from '@/lib/api/client';
 import { fromList, pagedOptions, type PagedQuery, patchItem, removeItem } from '@/lib/core/pages';
 import { concealApplicant } from '@/lib/features/applications/applicants';
-import { eraseDeletedCounterpart } from './messages';
+import { eraseDeletedSenders, forgetHistory } from './messages';
 
 export const CONVERSATIONS_KEY = ['conversations'];
 const LIST_KEY = [...CONVERSATIONS_KEY, 'list'];
@@ -26,11 +28,11 @@ export function patchConversation(client: QueryClient, id: string, patch: Partia
   patchItem(client, LIST_KEY, { ...patch, id });
 }
 
-/** Takes out of the device's other caches what the end of this chat no longer allows. */
-function forgetIfEnded(client: QueryClient, conversation: Conversation): Conversation {
+/** Takes out of the device's other caches what a deletion or the end of this chat no longer allows. */
+function forgetWhatIsGone(client: QueryClient, conversation: Conversation): Conversation {
+  eraseDeletedSenders(client, conversation);
   if (!conversation.active) {
     patchOne(client, conversation.id, conversation);
-    eraseDeletedCounterpart(client, conversation);
     if (conversation.applicationId) concealApplicant(client, conversation.applicationId);
   }
   return conversation;
@@ -38,21 +40,25 @@ function forgetIfEnded(client: QueryClient, conversation: Conversation): Convers
 
 const listOptions = pagedOptions(LIST_KEY, async (cursor, client) => {
   const page = await api('GET /conversations', { query: { cursor } });
-  return { ...page, items: page.items.map((conversation) => forgetIfEnded(client, conversation)) };
+  return { ...page, items: page.items.map((conversation) => forgetWhatIsGone(client, conversation)) };
 });
 
 export function useConversations(): PagedQuery<Conversation> {
   return useInfiniteQuery(listOptions);
 }
 
-export function useConversation(id: string): UseQueryResult<Conversation> {
+/** A chat that has gone to a colleague has no data, whatever the device still holds. */
+export function useConversation(
+  id: string,
+): Pick<UseQueryResult<Conversation>, 'data' | 'error' | 'fetchStatus' | 'refetch'> {
   const client = useQueryClient();
-  return useQuery({
+  const { data, error, fetchStatus, refetch } = useQuery({
     queryKey: conversationKey(id),
-    queryFn: async () => forgetIfEnded(client, await api('GET /conversations/:id', { id })),
+    queryFn: async () => forgetWhatIsGone(client, await api('GET /conversations/:id', { id })),
     ...fromList<Conversation>(client, LIST_KEY, id),
     refetchOnMount: 'always',
   });
+  return { data: hasCode(error, 'forbidden') ? undefined : data, error, fetchStatus, refetch };
 }
 
 export function useEndMatch(id: string): UseMutationResult<Conversation, Error, void> {
@@ -68,5 +74,26 @@ export function useRemoveChat(id: string): UseMutationResult<void, Error, void> 
   return useMutation({
     mutationFn: () => api('DELETE /conversations/:id', { id }),
     onSuccess: () => removeItem(client, LIST_KEY, id),
+  });
+}
+
+export function useRecordOutcome(
+  id: string,
+): UseMutationResult<Conversation, Error, OutcomeInput['outcome']> {
+  const client = useQueryClient();
+  return useMutation({
+    mutationFn: (outcome) => api('POST /conversations/:id/outcome', { id, body: { outcome } }),
+    onSuccess: (conversation) => patchConversation(client, id, conversation),
+  });
+}
+
+export function useHandOver(id: string): UseMutationResult<void, Error, string> {
+  const client = useQueryClient();
+  return useMutation({
+    mutationFn: (userId) => api('POST /conversations/:id/hand-over', { id, body: { userId } }),
+    onSuccess: () => {
+      removeItem(client, LIST_KEY, id);
+      forgetHistory(client, id);
+    },
   });
 }

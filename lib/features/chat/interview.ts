@@ -19,9 +19,14 @@ export function useSendInterviewStep(conversationId: string): UseMutationResult<
       sendMessage(outbox, {
         conversationId,
         interview,
-        body: i18n.t(`step.${interview.step}`, { ns: 'interview' }),
+        body: i18n.t(`step.${interview.step}`, { ns: 'interview', lng: 'de' }),
       }),
   });
+}
+
+async function saveCalendarFile(id: string): Promise<void> {
+  const content = await api('GET /messages/:id/calendar', { id });
+  await saveFile({ name: 'interview.ics', type: 'text/calendar', content });
 }
 
 interface AgreedInterview {
@@ -42,9 +47,12 @@ export function useSaveToCalendar(): UseMutationResult<void, Error, AgreedInterv
         endDate: addMinutes(time, INTERVIEW_MINUTES),
         location: place,
       });
-      if (offered) return;
-      const content = await api('GET /messages/:id/calendar', { id });
-      await saveFile({ name: 'interview.ics', type: 'text/calendar', content });
+      if (!offered) await saveCalendarFile(id);
     },
   });
+}
+
+/** The system's dialog only adds events, so a cancellation always comes as a file. Takes the message's id. */
+export function useCalendarFile(): UseMutationResult<void, Error, string> {
+  return useMutation({ mutationFn: saveCalendarFile });
 }

@@ -75,15 +75,23 @@ export function receiveMessage(client: QueryClient, message: Message): void {
 }
 
 /** Catching up only fetches newer messages, so the device overwrites a deleted user's older ones itself. */
-export function eraseDeletedCounterpart(client: QueryClient, { id, counterpart }: Conversation): void {
-  if (!counterpart.deleted) return;
+export function eraseDeletedSenders(
+  client: QueryClient,
+  { id, counterpart, erasedSenderIds = [] }: Conversation,
+): void {
+  const deletedIds = counterpart.deleted ? [...erasedSenderIds, counterpart.userId] : erasedSenderIds;
+  if (deletedIds.length === 0) return;
   const erase = (message: Message): Message => ({
     ...message,
-    interview: null,
-    ...(message.senderId === counterpart.userId && { body: DELETED_USER, erased: true }),
+    ...(counterpart.deleted && { interview: null }),
+    ...(deletedIds.includes(message.senderId) && { body: DELETED_USER, erased: true, interview: null }),
   });
   client.setQueryData<MessagePage>(
     historyKey(id),
     (history) => history && { ...history, items: history.items.map(erase) },
   );
+}
+
+export function forgetHistory(client: QueryClient, conversationId: string): void {
+  client.removeQueries({ queryKey: historyKey(conversationId) });
 }

@@ -4,11 +4,12 @@ import { useSession } from '@/lib/core/session';
 import { request } from '@/lib/core/socket';
 import { notifier } from '@/lib/device/notifications';
 import type { useLoadOlderMessages } from './messages';
+import { isFromCounterpart } from './sides';
 
 const MOST_TO_OPEN_WITH = 300;
 
-export function unreadAmong(messages: Message[], { counterpart, readUpTo }: Conversation): Message[] {
-  return messages.filter(({ seq, senderId }) => senderId === counterpart.userId && seq > readUpTo);
+export function unreadAmong(messages: Message[], chat: Conversation): Message[] {
+  return messages.filter((message) => isFromCounterpart(message, chat) && message.seq > chat.readUpTo);
 }
 
 /** Pages back to the first unread message, and says when it is there or cannot be had. */
@@ -35,12 +36,12 @@ export function useReading(
   inView: boolean,
 ): void {
   const { socket } = useSession();
-  const { id, interviewCancelled, unreadCount } = conversation;
+  const { id, unreadCount } = conversation;
   const unread = unreadAmong(messages, conversation);
   const lastSeen = unread.findLast(({ seq }) => seq <= seenUpTo);
-  // A cancelled interview is read with the chat's last message, whoever wrote that.
-  const readsCancellation = interviewCancelled && unreadCount > 0 && inView && lastSeen === unread.at(-1);
-  const upTo = (readsCancellation ? messages.at(-1) : lastSeen)?.seq;
+  // A cancelled interview or a hand-over is read with the chat's last message, whoever wrote that.
+  const readsToTheEnd = unreadCount > 0 && inView && lastSeen === unread.at(-1);
+  const upTo = (readsToTheEnd ? messages.at(-1) : lastSeen)?.seq;
 
   useEffect(() => {
     if (inView) void notifier.dismiss(id);

@@ -1,6 +1,7 @@
 import type { MessageInput } from '@/domain/schemas/chat';
-import type { Conversation, InterviewStep, Message } from '@/domain/types/chat';
+import type { ChatEvent, Conversation, InterviewStep, Message } from '@/domain/types/chat';
 import type { QueuedMessage } from '@/lib/core/outbox/items';
+import { isFromCounterpart, type Sides } from './sides';
 
 export type Delivery = 'queued' | 'sent' | 'read' | 'refused';
 
@@ -13,6 +14,7 @@ export interface ChatEntry {
   time: number;
   erased: boolean;
   interview: InterviewStep | NonNullable<MessageInput['interview']> | null;
+  event?: ChatEvent | null;
   /** A later interview step has taken this one's place. */
   outdated?: boolean;
   /** The server gives these two. */
@@ -20,13 +22,13 @@ export interface ChatEntry {
   seq?: number;
 }
 
-type Sides = Pick<Conversation, 'counterpart' | 'counterpartReadUpTo'>;
+type Chat = Sides & Pick<Conversation, 'counterpartReadUpTo'>;
 
-function storedEntry(message: Message, { counterpart, counterpartReadUpTo }: Sides): ChatEntry {
-  const { id, seq, clientId, body, erased, interview } = message;
-  const ownDelivery = seq <= counterpartReadUpTo ? 'read' : 'sent';
-  const delivery = message.senderId === counterpart.userId ? null : ownDelivery;
-  return { id, seq, clientId, body, erased, interview, delivery, time: Date.parse(message.sentAt) };
+function storedEntry(message: Message, chat: Chat): ChatEntry {
+  const { id, seq, clientId, body, erased, interview, event } = message;
+  const ownDelivery = seq <= chat.counterpartReadUpTo ? 'read' : 'sent';
+  const delivery = isFromCounterpart(message, chat) ? null : ownDelivery;
+  return { id, seq, clientId, body, erased, interview, event, delivery, time: Date.parse(message.sentAt) };
 }
 
 function unsentEntry({ clientId, body, interview, queuedAt, refusedWith }: QueuedMessage): ChatEntry {
@@ -40,16 +42,18 @@ function withUnsent(entries: ChatEntry[], unsent: ChatEntry): ChatEntry[] {
   return later < 0 ? [...entries, unsent] : [...entries.slice(0, later), unsent, ...entries.slice(later)];
 }
 
-/** Newest first. Any later step closes a proposal, while an agreed time holds until another is agreed. */
-export function timeline(sides: Sides, messages: Message[], unsent: QueuedMessage[]): ChatEntry[] {
-  const stored = messages.map((message) => storedEntry(message, sides));
+/** Newest first. Any later step closes a proposal, while an agreed time holds until it is moved or cancelled. */
+export function timeline(chat: Chat, messages: Message[], unsent: QueuedMessage[]): ChatEntry[] {
+  const stored = messages.map((message) => storedEntry(message, chat));
   const waiting = unsent.filter(
     ({ clientId }) => !stored.some((entry) => entry.delivery && entry.clientId === clientId),
   );
   const entries = waiting.map(unsentEntry).reduce(withUnsent, stored).reverse();
 
   const steps = entries.filter(({ interview, delivery }) => interview && delivery !== 'refused');
-  const agreed = steps.find(({ interview }) => interview?.step === 'choice');
+  const agreed = steps.find(
+    ({ interview }) => interview?.step === 'choice' || interview?.step === 'cancellation',
+  );
   for (const step of steps.slice(1)) step.outdated = step !== agreed;
   return entries;
 }

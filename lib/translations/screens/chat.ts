@@ -45,7 +45,19 @@ export const chat = defineTexts({
     newFromHere: 'Neue Nachrichten',
     unseen_one: '{{count}} neue Nachricht',
     unseen_other: '{{count}} neue Nachrichten',
-    backToApplicants: 'Zurück zu den Bewerbern',
+    event: {
+      hired: { seeker: 'Du hast eine Zusage!', employer: 'Zusage gegeben' },
+      handed_over: {
+        seeker: 'Eine andere Person der Firma hat diesen Chat übernommen.',
+        employer: 'Dieser Chat wurde übergeben.',
+      },
+    },
+    handOver: {
+      action: 'Chat übergeben',
+      text: 'Danach siehst du diesen Chat nicht mehr. {{name}} erfährt, dass jemand anderes übernimmt.',
+      confirm: 'Übergeben',
+      done: 'Chat übergeben',
+    },
     composer: {
       label: 'Nachricht',
       send: 'Senden',
@@ -58,7 +70,14 @@ export const chat = defineTexts({
       text: 'Das sieht nach einer Telefonnummer aus. Bleibt lieber im Chat, dann gibt es keine ungewollten Anrufe.',
       sendAnyway: 'Trotzdem senden',
     },
-    menu: { open: 'Chat-Optionen', job: 'Job ansehen', report: 'Melden', block: 'Blockieren' },
+    menu: {
+      open: 'Chat-Optionen',
+      job: 'Job ansehen',
+      skills: 'Fähigkeiten ansehen',
+      hire: 'Zusage geben',
+      report: 'Melden',
+      block: 'Blockieren',
+    },
     end: {
       action: 'Match beenden',
       title: 'Match mit {{name}} beenden?',
@@ -115,7 +134,19 @@ export const chat = defineTexts({
     newFromHere: 'New messages',
     unseen_one: '{{count}} new message',
     unseen_other: '{{count}} new messages',
-    backToApplicants: 'Back to applicants',
+    event: {
+      hired: { seeker: 'You are hired!', employer: 'Marked as hired' },
+      handed_over: {
+        seeker: 'Someone else at the company has taken over this chat.',
+        employer: 'This chat was handed over.',
+      },
+    },
+    handOver: {
+      action: 'Hand over chat',
+      text: 'You will no longer see this chat. {{name}} is told that someone else takes over.',
+      confirm: 'Hand over',
+      done: 'Chat handed over',
+    },
     composer: {
       label: 'Message',
       send: 'Send',
@@ -128,7 +159,14 @@ export const chat = defineTexts({
       text: 'This looks like a phone number. Staying in the chat keeps unwanted calls away.',
       sendAnyway: 'Send anyway',
     },
-    menu: { open: 'Chat options', job: 'View job', report: 'Report', block: 'Block' },
+    menu: {
+      open: 'Chat options',
+      job: 'View job',
+      skills: 'View skills',
+      hire: 'Mark as hired',
+      report: 'Report',
+      block: 'Block',
+    },
     end: {
       action: 'End match',
       title: 'End the match with {{name}}?',
