@@ -6,10 +6,16 @@ import type { Skill } from './catalogue/skills';
 import type { UnseenEvent } from './events';
 import type { FoundPlaces, Place, Point } from './geo';
 import type { PushTokenInput, SettingsChange, UnsubscribeLink } from './schemas/account';
-import type { ApplicantsQuery, DeclineInput, DeclineManyInput, SeenApplicants } from './schemas/application';
+import type {
+  ApplicantsQuery,
+  Colleague,
+  DeclineInput,
+  DeclineManyInput,
+  SeenApplicants,
+} from './schemas/application';
 import type { CodeAnswer, CodeRequest, Confirmation, SignOutEverywhere } from './schemas/auth';
-import type { MessagesQuery } from './schemas/chat';
 import type { BranchInput } from './schemas/branch';
+import type { MessagesQuery, OutcomeInput } from './schemas/chat';
 import type { CompanyInput } from './schemas/company';
 import type { AccountStatusInput, RevokeInput } from './schemas/device';
 import type { JobChange, JobInput } from './schemas/job';
@@ -46,6 +52,7 @@ import type { Conversation, MessagePage } from './types/chat';
 import type { JobCard, JobDetail, JobPosting, Opportunities } from './types/job';
 import type { List, Page } from './types/list';
 import type { PublicJob } from './types/public-job';
+import type { Member } from './types/member';
 import type { WiderSearches } from './types/wider-searches';
 import type { LocatedAddress, ReferencedJob, RefusedJob } from './types/upload';
 
@@ -130,6 +137,14 @@ export interface Endpoints {
   'POST /uploads/close': { body: GoneJobs; reply: void };
   'GET /jobs/:id/applicants': { query: ApplicantsQuery; reply: Page<Applicant> };
   'GET /jobs/:id/applicants/totals': { reply: ApplicantTotals };
+  'GET /applicants': { query: ApplicantsQuery; reply: Page<Applicant> };
+  'GET /applicants/totals': { reply: ApplicantTotals };
+  'POST /applicants/seen': { body: SeenApplicants; reply: void };
+  'POST /applicants/decline': { body: DeclineManyInput; reply: List<Application> };
+  'GET /me/company/members': { reply: List<Member> };
+  'GET /jobs/:id/responsible': { reply: Colleague };
+  'PUT /jobs/:id/responsible': { body: Colleague; reply: void };
+  'POST /jobs/:id/filled': { reply: JobPosting };
   'GET /me/waiting-jobs': { reply: WaitingJobs };
   'POST /jobs/:id/applicants/seen': { body: SeenApplicants; reply: void };
   'POST /jobs/:id/applicants/decline': { body: DeclineManyInput; reply: List<Application> };
@@ -140,6 +155,8 @@ export interface Endpoints {
   'GET /conversations': { query: PageQuery; reply: Page<Conversation> };
   'GET /conversations/:id': { reply: Conversation };
   'POST /conversations/:id/end': { reply: Conversation };
+  'POST /conversations/:id/outcome': { body: OutcomeInput; reply: Conversation };
+  'POST /conversations/:id/hand-over': { body: Colleague; reply: void };
   'DELETE /conversations/:id': { reply: void };
   'GET /conversations/:id/messages': { query: MessagesQuery; reply: MessagePage };
   'GET /messages/:id/calendar': { reply: ArrayBuffer };

@@ -45,7 +45,7 @@ export type ApplicationStatus = (typeof APPLICATION_STATUSES)[number];
 export const APPLICANT_STATUSES = ['pending', 'matched', 'declined', 'closed'] as const;
 export type ApplicantStatus = (typeof APPLICANT_STATUSES)[number];
 
-export const APPLICANT_SORTS = ['fit', 'distance', 'date'] as const;
+export const APPLICANT_SORTS = ['fit', 'distance', 'date', 'waiting'] as const;
 export type ApplicantSort = (typeof APPLICANT_SORTS)[number];
 
 export const DECLINE_REASONS = ['position_filled', 'skills_missing', 'too_far', 'others_fit_better'] as const;
@@ -63,7 +63,13 @@ export const NOTICE_KINDS = [
   'decline',
   'job_closed',
   'message',
+  'interview_move',
+  'interview_moved',
   'interview_cancelled',
+  'interview_reminder',
+  'interview_outcome',
+  'hired',
+  'handover',
 ] as const;
 export type NoticeKind = (typeof NOTICE_KINDS)[number];
 

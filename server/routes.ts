@@ -6,6 +6,7 @@ import { companyRoutes } from './features/companies/routes';
 import { deviceRoutes } from './features/devices/routes';
 import { discoverRoutes } from './features/discover/routes';
 import { jobRoutes } from './features/jobs/routes';
+import { teamworkRoutes } from './features/members/teamwork-routes';
 import { notificationRoutes } from './features/notifications/routes';
 import { pageRoutes } from './features/pages/routes';
 import { passkeyRoutes } from './features/passkeys/routes';
@@ -27,6 +28,7 @@ export const ROUTES: Route[] = [
   ...swipeRoutes,
   ...savedJobRoutes,
   ...chatRoutes,
+  ...teamworkRoutes,
   ...applicationRoutes,
   ...jobRoutes,
   ...uploadRoutes,

@@ -77,6 +77,11 @@ const FOR_ROLES = {
   'POST /uploads/places': ['employer'],
   'POST /uploads/jobs': ['employer'],
   'POST /uploads/close': ['employer'],
+  'GET /applicants': ['employer'],
+  'GET /applicants/totals': ['employer'],
+  'POST /applicants/seen': ['employer'],
+  'POST /applicants/decline': ['employer'],
+  'GET /me/company/members': ['employer'],
   'GET /me/waiting-jobs': ['employer'],
 };
 
@@ -100,6 +105,11 @@ const FOR_SIDES = {
   'GET /seekers/:id': ['employer'],
   'GET /conversations/:id': ROLES,
   'POST /conversations/:id/end': ROLES,
+  'GET /jobs/:id/responsible': ['employer'],
+  'PUT /jobs/:id/responsible': ['employer'],
+  'POST /jobs/:id/filled': ['employer'],
+  'POST /conversations/:id/outcome': ['employer'],
+  'POST /conversations/:id/hand-over': ['employer'],
   'DELETE /conversations/:id': ROLES,
   'GET /conversations/:id/messages': ROLES,
   'GET /messages/:id/calendar': ROLES,

@@ -1,6 +1,7 @@
 import type { Context } from '@/server/context';
 import { mailJobAlerts, retryJobAlert } from '@/server/features/alerts/job-alerts';
 import { askIfStillOpen, mailStillOpen } from '@/server/features/alerts/still-open';
+import { promptAboutInterviews } from '@/server/features/chat/interview-prompts';
 import { rateReplySpeed, rateWaitingCompanies } from '@/server/features/companies/reply-speed';
 import { mailMeasure } from '@/server/features/moderation/measure-mail';
 import { mailNewPasskey } from '@/server/features/passkeys/passkey-mail';
@@ -35,6 +36,7 @@ export const SCHEDULED_TASKS: Record<string, { cron: string; task: (ctx: Context
   ask_if_still_open: { cron: '0 8 * * *', task: askIfStillOpen },
   purge_expired: { cron: '40 * * * *', task: purgeExpired },
   remind_employers: { cron: '0 7 * * *', task: remindEmployers },
+  prompt_about_interviews: { cron: '*/10 * * * *', task: promptAboutInterviews },
   release_stuck_jobs: { cron: '*/5 * * * *', task: releaseStuckJobs },
   // The queue drops a keyed job that is added in the instant in which its twin starts. This finds what that left.
   queue_missing_digests: { cron: '*/5 * * * *', task: queueMissingDigests },

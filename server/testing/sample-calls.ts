@@ -151,6 +151,21 @@ const INPUTS = {
   'GET /seekers/:id': ({ seeker }) => ({ id: seeker.id }),
   'GET /conversations/:id': ofChat,
   'POST /conversations/:id/end': ofChat,
+  'POST /applicants/seen': ({ applicationId }) => ({ body: { applicationIds: [applicationId] } }),
+  'POST /applicants/decline': ({ applicationId }) => ({
+    body: { applicationIds: [applicationId], reason: 'too_far' },
+  }),
+  'GET /jobs/:id/responsible': ofJob,
+  'PUT /jobs/:id/responsible': ({ job, employer }) => ({ id: job.id, body: { userId: employer.id } }),
+  'POST /jobs/:id/filled': ofJob,
+  'POST /conversations/:id/outcome': ({ conversationId }) => ({
+    id: conversationId,
+    body: { outcome: 'hired' },
+  }),
+  'POST /conversations/:id/hand-over': ({ conversationId, employer }) => ({
+    id: conversationId,
+    body: { userId: employer.id },
+  }),
   'DELETE /conversations/:id': async ({ owner, conversationId }) => ({
     id: (await owner.ok(`POST /conversations/${conversationId}/end`)).id,
   }),
