@@ -1,12 +1,14 @@
-import { and, eq, isNull, ne, or } from 'drizzle-orm';
+import { and, eq, isNull, ne, not, or } from 'drizzle-orm';
 import type { LockStrength } from 'drizzle-orm/pg-core';
 import type { CompanyInput } from '@/domain/schemas/company';
 import type { Company } from '@/domain/types/account';
+import { ownsCompany, worksForCompany } from '@/server/access/policy';
 import { jobs } from '@/server/db/schema/jobs';
 import { companies } from '@/server/db/schema/profiles';
 import { columnsExcept, only } from '@/server/db/sql';
 import { Refusal } from '@/server/errors';
 import { reviseDistances } from '@/server/features/applications/job-changes';
+import { tellTeam } from '@/server/features/members/team';
 import { locate } from '@/server/features/places/locate';
 import { screenPublished } from '@/server/features/safety/content-filter';
 import type { Transaction } from '@/server/transaction';
@@ -15,16 +17,22 @@ export const companyFields = columnsExcept(companies, 'replySpeed');
 
 export async function lockCompany(
   { db }: Transaction,
-  ownerUserId: string,
+  employerId: string,
   strength: LockStrength,
 ): Promise<Company> {
   const [company] = await db
     .select(companyFields)
     .from(companies)
-    .where(eq(companies.ownerUserId, ownerUserId))
+    .where(worksForCompany(employerId))
     .for(strength);
   if (!company) throw new Refusal('company_required');
   return company;
+}
+
+/** Only its owner edits a company. */
+export async function refuseMember({ db }: Transaction, employerId: string): Promise<void> {
+  if (await db.$count(companies, and(worksForCompany(employerId), not(ownsCompany(employerId)))))
+    throw new Refusal('forbidden');
 }
 
 export async function saveCompany(
@@ -32,7 +40,8 @@ export async function saveCompany(
   ownerUserId: string,
   input: CompanyInput,
 ): Promise<Company> {
-  const { db, emit } = tx;
+  const { db } = tx;
+  await refuseMember(tx, ownerUserId);
   const { label: placeLabel, lat, lng } = locate(input);
   const values = { ...input, placeLabel, lat, lng };
   const company = only(
@@ -54,9 +63,9 @@ export async function saveCompany(
       moved.map(({ id }) => id),
       company,
     );
-    emit([ownerUserId], 'data:stale', { topic: 'jobs' });
+    await tellTeam(tx, ownerUserId, 'jobs');
   }
   await screenPublished(tx, { id: ownerUserId, role: 'employer' });
-  emit([ownerUserId], 'data:stale', { topic: 'account' });
+  await tellTeam(tx, ownerUserId, 'account');
   return company;
 }
