@@ -7,7 +7,8 @@ import { orForbidden } from '@/server/access/policy';
 import { jobs } from '@/server/db/schema/jobs';
 import { companies } from '@/server/db/schema/profiles';
 import { reviseDistances } from '@/server/features/applications/job-changes';
-import { companyFields, lockCompany } from '@/server/features/companies/company';
+import { companyFields, lockCompany, refuseMember } from '@/server/features/companies/company';
+import { tellTeam } from '@/server/features/members/team';
 import { locate } from '@/server/features/places/locate';
 import { screenPublished } from '@/server/features/safety/content-filter';
 import type { Transaction } from '@/server/transaction';
@@ -23,7 +24,7 @@ function branchOf(company: Company, id: string, input: BranchInput): Branch {
 async function storeBranches(tx: Transaction, company: Company, unsorted: Branch[]): Promise<Company> {
   const branches = unsorted.toSorted((a, b) => a.name.localeCompare(b.name, 'de', { numeric: true }));
   await tx.db.update(companies).set({ branches }).where(eq(companies.id, company.id));
-  tx.emit([company.ownerUserId], 'data:stale', { topic: 'account' });
+  await tellTeam(tx, company.ownerUserId, 'account');
   return { ...company, branches };
 }
 
@@ -44,6 +45,7 @@ async function lockBranch(
 }
 
 export async function addBranch(tx: Transaction, ownerId: string, input: BranchInput): Promise<Company> {
+  await refuseMember(tx, ownerId);
   const company = await lockCompany(tx, ownerId, 'no key update');
   if (company.branches.length >= MOST_BRANCHES) throw invalidInput({ name: `too_many:${MOST_BRANCHES}` });
   return storeBranches(tx, company, [...company.branches, branchOf(company, randomUUID(), input)]);
@@ -78,7 +80,7 @@ export async function changeBranch(
   );
   const shown = moved.find(({ status }) => status === 'open');
   if (shown) await screenPublished(tx, { id: ownerId, role: 'employer' }, shown.id);
-  tx.emit([ownerId], 'data:stale', { topic: 'jobs' });
+  await tellTeam(tx, ownerId, 'jobs');
   return storeBranches(tx, company, [...others, changed]);
 }
 

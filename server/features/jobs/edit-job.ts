@@ -13,6 +13,8 @@ import { resolvePending } from '@/server/features/applications/decide';
 import { followJobChange } from '@/server/features/applications/job-changes';
 import { refreshSkillFit } from '@/server/features/applications/skill-fit';
 import { lockCompany } from '@/server/features/companies/company';
+import { assignJobs } from '@/server/features/members/responsibility';
+import { tellTeam } from '@/server/features/members/team';
 import { locate } from '@/server/features/places/locate';
 import { screenPublished } from '@/server/features/safety/content-filter';
 import { encodeSkills } from '@/server/features/skills/skill-codes';
@@ -63,8 +65,9 @@ export async function createJob(tx: Transaction, employerId: string, input: JobI
     createdAt: now,
   };
   await requireRoomFor(db, company.id, job);
-  tx.emit([employerId], 'data:stale', { topic: 'jobs' });
+  await tellTeam(tx, employerId, 'jobs');
   const posting = only(await db.insert(jobs).values(job).returning(postingFields));
+  if (employerId !== company.ownerUserId) await assignJobs(tx, eq(jobs.id, posting.id), employerId);
   if (posting.status === 'open') await screenPublished(tx, { id: employerId, role: 'employer' }, posting.id);
   return posting;
 }
@@ -78,7 +81,7 @@ export async function updateLockedJob(
 ): Promise<JobPosting> {
   if (values.status === 'closed')
     await resolvePending(tx, eq(applications.jobId, jobId), { status: 'closed' });
-  tx.emit([employerId], 'data:stale', { topic: 'jobs' });
+  await tellTeam(tx, employerId, 'jobs');
   return only(
     await tx.db
       .update(jobs)
