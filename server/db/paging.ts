@@ -1,9 +1,9 @@
-import { desc, type SQL, sql } from 'drizzle-orm';
+import { asc, desc, type SQL, sql } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 import { PAGE_SIZE } from '@/domain/limits';
 import type { Page } from '@/domain/types/list';
 
-/** Pages by a number or a time, highest first, with the id to break ties. */
+/** Pages by a number or a time, by default highest first, with the id to break ties. */
 export interface Keyset {
   /** Select this as `cursor`. */
   cursor: SQL<string>;
@@ -12,7 +12,8 @@ export interface Keyset {
   limit: number;
 }
 
-export function keyset(key: PgColumn, id: PgColumn): Keyset {
+export function keyset(key: PgColumn, id: PgColumn, direction?: 'ascending'): Keyset {
+  const [beyond, by] = direction ? [sql`>`, asc] : [sql`<`, desc];
   const isNumber = key.dataType === 'number';
   const asNumber = isNumber ? key : sql`(extract(epoch from ${key}) * 1000)::bigint`;
   return {
@@ -21,9 +22,9 @@ export function keyset(key: PgColumn, id: PgColumn): Keyset {
       if (!cursor) return undefined;
       const [lastKey, lastId] = cursor.split('_');
       const bound = isNumber ? sql`${lastKey}::bigint` : new Date(Number(lastKey)).toISOString();
-      return sql`(${key}, ${id}) < (${bound}, ${lastId})`;
+      return sql`(${key}, ${id}) ${beyond} (${bound}, ${lastId})`;
     },
-    order: [desc(key), desc(id)],
+    order: [by(key), by(id)],
     limit: PAGE_SIZE + 1,
   };
 }

@@ -8,8 +8,9 @@ import { companies, logos } from '@/server/db/schema/profiles';
 import { only } from '@/server/db/sql';
 import { Refusal } from '@/server/errors';
 import { queuePicture, sharp } from '@/server/pictures';
+import { tellTeam } from '@/server/features/members/team';
 import type { Transaction } from '@/server/transaction';
-import { companyFields, lockCompany } from './company';
+import { companyFields, lockCompany, refuseMember } from './company';
 
 // No decoder but those of JPEG, PNG and WebP ever sees an upload.
 const SIGNATURES = /^(ffd8ff|89504e470d0a1a0a|52494646.{8}57454250)/;
@@ -37,11 +38,12 @@ export async function reencodeLogo(upload: Buffer): Promise<Buffer> {
 
 export async function setLogo(tx: Transaction, ownerUserId: string, image: Buffer | null): Promise<Company> {
   const { db } = tx;
+  await refuseMember(tx, ownerUserId);
   const { id: companyId } = await lockCompany(tx, ownerUserId, 'no key update');
   const id = randomUUID();
   await db.delete(logos).where(eq(logos.companyId, companyId));
   if (image) await db.insert(logos).values({ id, companyId, image });
-  tx.emit([ownerUserId], 'data:stale', { topic: 'account' });
+  await tellTeam(tx, ownerUserId, 'account');
   return only(
     await db
       .update(companies)
