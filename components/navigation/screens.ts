@@ -8,6 +8,8 @@ import { lateNamespaces } from '@/lib/translations/late-resources';
 export { SignInScreen } from '@/components/auth/SignInScreen';
 export { ProposeInterview } from '@/components/chat/interview/ProposeInterview';
 export { ChatsScreen } from '@/components/chat/list/ChatsScreen';
+export { ChatMenuSheet } from '@/components/chat/menu/ChatMenuSheet';
+export { NextStep } from '@/components/chat/next-step/NextStep';
 export { ApplicantsScreen } from '@/components/employer/applicants/ApplicantsScreen';
 export { JobApplicantsScreen } from '@/components/employer/applicants/JobApplicantsScreen';
 export { CompanyOnboardingScreen } from '@/components/employer/company/CompanyOnboardingScreen';

@@ -1,3 +1,4 @@
+import { withChatPane } from '@/components/chat/with-chat-pane';
 import { screensChunk } from '@/components/navigation/screens-chunk';
 
-export default screensChunk.component((screens) => screens.ApplicantsScreen);
+export default withChatPane(screensChunk.component((screens) => screens.ApplicantsScreen));
