@@ -20,11 +20,19 @@ export interface JobSuggestions {
 /** With more, someone who has just one of them would seldom see the job. */
 const MOST_REQUIRED = 4;
 const MOST_OF_THE_TRADE = 3;
+const MOST_VOUCHED_FOR = 2;
+const FEWEST_SKILLS_TO_DOUBT = 3;
 const MOST_NICE = 3;
 const MOST_OFFERS = 8;
 
 const isLicence = (id: string): boolean => outlineOf(id)?.kind === 'licence';
 const isOfTrade = (id: string): boolean => !outlineOf(id)?.kind;
+
+function mostOftenFirst(ids: string[]): string[] {
+  const counts = new Tally<string>();
+  ids.forEach((id) => counts.add(id, 1));
+  return counts.ranked();
+}
 
 function affirmedSkills({ skills }: Mentions): string[] {
   return skills.filter(({ stance }) => stance === 'claimed' || stance === 'wished').map(({ id }) => id);
@@ -79,11 +87,25 @@ export function suggestForJob(
     skills.filter(({ stance }) => stance === 'denied').map(({ id }) => id),
   );
 
-  const occupations =
+  const told = withBroaderSkills([...demanded, ...tasks]).filter(isOfTrade);
+  const toldJobs = passages.flatMap(({ titles }) => titles.filter(({ isGuessed }) => !isGuessed));
+  const isBorneOut = (occupation: Occupation): boolean =>
+    told.length < FEWEST_SKILLS_TO_DOUBT ||
+    occupation.core.some((id) => told.includes(id)) ||
+    toldJobs.some((found) => found.namesPerson && found.occupation === occupation);
+  const isCertain = (occupation: Occupation): boolean =>
+    heading.titles.some((found) => found.occupation === occupation && found.namesPerson && !found.isGuessed);
+  const titled =
     heading.titles.length > 0
       ? occupationsIn(heading)
       : inTitle.filter(isOfTrade).slice(0, 1).flatMap(occupationOfField);
-  const described = inTitle.some(isOfTrade) ? inTitle : [...demanded, ...tasks];
+  // A description that tells of other work outweighs a guess from the title.
+  const occupations = titled.filter(titled.some(isBorneOut) ? isBorneOut : isCertain);
+  const described = mostOftenFirst([
+    ...(told.length > 0 ? inTitle.filter((id) => told.includes(id)) : inTitle),
+    ...demanded,
+    ...tasks,
+  ]);
   const area = sharedArea(occupations) ?? areasForSkills(described)[0];
   const typical = occupations.flatMap(({ skills }) => skills);
   // An ad's own words count only where they suit the job: a hotel's "Pflege der Zimmer" is no nursing.
@@ -91,11 +113,15 @@ export function suggestForJob(
     !isOfTrade(id) || typical.includes(id) || occupationsUsing(id).some(({ areas }) => areas[0] === area);
 
   const ofTrade =
-    occupations.length > 0
-      ? requiredFor(occupations)
-      : [...new Set(described.filter(isOfTrade).filter(suits))];
+    occupations.length > 0 ? requiredFor(occupations) : described.filter(isOfTrade).filter(suits);
+  // Beyond what a certain title vouches for, a full description has to name a skill.
+  const vouched = occupations.some(isCertain) ? MOST_VOUCHED_FOR : 1;
+  const isNamed = (id: string): boolean =>
+    told.length < FEWEST_SKILLS_TO_DOUBT || (occupations.length > 0 && told.includes(id));
   const essential = ofTrade
-    .filter((id, rank) => rank === 0 || ![...plus, ...waived].includes(id))
+    .filter(
+      (id, rank) => rank === 0 || ((rank < vouched || isNamed(id)) && ![...plus, ...waived].includes(id)),
+    )
     .slice(0, MOST_OF_THE_TRADE);
   const licences = [...inTitle, ...demanded].filter(isLicence);
   const wanted = [...essential.slice(0, 1), ...licences, ...essential];

@@ -142,7 +142,8 @@ function wordsAround(head: Word, text: Word[]): Word[] {
 function weightOf({ pieces: [first, ...more], words }: Match): number {
   if (more.length === 0 && first?.kinds.includes('anyWorker')) return WEIGHT.anyWorker;
   if (!words.some(namesPerson)) return WEIGHT.workplace;
-  return more.length === 0 && first?.kinds.includes('vagueJob') ? WEIGHT.vagueJob : WEIGHT.trade;
+  const isVagueJob = more.length === 0 && first?.kinds.includes('vagueJob');
+  return isVagueJob || words.some(({ isCorrected }) => isCorrected) ? WEIGHT.vagueJob : WEIGHT.trade;
 }
 
 /** "Koch im Pflegeheim" is a cook, and "Helfer, Lager" works in a warehouse. */

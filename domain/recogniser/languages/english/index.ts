@@ -22,6 +22,7 @@ export const english: Language = {
   activityOf: (person) => person.replace(/[eo]r$/, 'ing'),
   rewrites: [
     [/\be\. ?g\./g, ','],
+    [/\b(?:senior|junior)\b(?! (?:care|citizen|living|home))/g, ''],
     [/\bno-/g, 'no'],
     // In German, "am", "im" and "will" mean other things.
     [/\bi (?:am|will)\b|\bim(?= (?:an?|good|not)\b)/g, 'i was'],

@@ -67,7 +67,7 @@ export const german: Language = {
       `^(?!ge(?:ruest$|raet|schaeft|richt$|wicht$))(?:(?:${PARTICLE})?ge.{3,}(?:t|en)|(?:be|ver|ent|er|zer).{3,}t|.*iert)$`,
     ),
     person:
-      /^(?!.*(?:lager|center|zimmer|wasser|fenster|theater|computer|container|kinder|buecher|gueter|daecher|baeder|haeuser|glaeser|raeder|kleider|ilder|steuer|muster|leder|filter|papier|roboter|^stapler|scanner|restaurant|ment|motor)$).{2,}(?:[^i]er|[hzrlt]ier|[st]or|ist|ista|[ae]nt|eur|euse|oer|aer|wirt|wart|loge?|goge?|graf|eut|nom|mann|frau|leute|krae?ft|hilfe?|koe?ch|bote?|schmied|stellte)(?:e|in|innen)?$|^koe?ch(?:in)?$/,
+      /^(?!.*(?:lager|center|zimmer|wasser|fenster|theater|computer|container|kinder|buecher|gueter|daecher|baeder|haeuser|glaeser|raeder|kleider|ilder|steuer|muster|leder|filter|papier|roboter|^stapler|scanner|restaurant|ment|motor)$).{2,}(?:[^i]er|[hzrlt]ier|[st]or|ist|ista|[ae]nt|eur|euse|oer|aer|wirt|wart|loge?|goge?|graf|eut|nom|mann|frau|leute|krae?ft|hilfe?|koe?ch|bote?|schmied|stellte|ae?rzt|person)(?:e|in|innen)?$|^koe?ch(?:in)?$/,
   },
   stemKinds: STEM_KINDS,
   families: FAMILIES,

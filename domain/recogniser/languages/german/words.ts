@@ -65,7 +65,8 @@ export const LISTED_MARKS: Language['marks'] = {
     gehaelter wellness dement texten abschlusspruefung pfand kitten croissants knoedel spaetzle strudel
     krankenversicherung krankengeld newsletter rohrbruch mietvertrag computerprobleme internetprobleme
     salate cappuccino espresso heizkoerper rasieren rasiert hecken promotion regale ausfahren rasen deko
-    silikon tresor elektro stemmen mag`,
+    silikon tresor elektro stemmen mag
+    schuhe buecher moebel blumen kaffee tee kaese obst gemuese uhren schmuck zeitungen`,
   aboutWork: `kann konnte kenne kenn beherrsche spreche arbeite arbeiten gearbeitet jobbe gejobbt ausgeholfen
     taetig beschaeftigt angestellt zustaendig beruf beruflich job ausbildung lehre praktikum gelernt erfahrung
     gekuemmert kuemmere verantwortlich aufgaben kenntnisse jahr jahre jahren jahrelang monate frueher
