@@ -21,11 +21,21 @@ function textOf(node: unknown): string {
   return typeof node === 'object' && node ? Object.values(node).map(textOf).join('\n') : String(node ?? '');
 }
 
-/** Personio splits a description into sections. */
-function withDescription({ jobDescriptions, ...position }: Element): Element {
+const PAY_PERIODS: Record<string, string> = { yearly: 'p. a.', monthly: 'p. m.', hourly: '/ h' };
+
+function salaryOf({ min, max, currencyCode, type }: Element): string {
+  const amounts = new Set([min, max].map((amount) => textOf(amount).replace(/\.00$/, '')).filter(Number));
+  return amounts.size > 0
+    ? `${[...amounts].join('–')} ${textOf(currencyCode)} ${PAY_PERIODS[textOf(type)] ?? ''}`
+    : '';
+}
+
+/** Personio splits the description and the salary into parts. */
+function flatPosition({ jobDescriptions, salaryInformation, ...position }: Element): Element {
   const sections = (jobDescriptions as PersonioSections | undefined)?.jobDescription ?? [];
   return {
     ...position,
+    salary: salaryOf((salaryInformation as Element | undefined) ?? {}),
     description: sections.map(({ name, value }) => `<h3>${textOf(name)}</h3>${textOf(value)}`).join(''),
   };
 }
@@ -33,7 +43,7 @@ function withDescription({ jobDescriptions, ...position }: Element): Element {
 /** Personio's or Indeed's XML as a header and a row for each job. It throws if the XML is broken. */
 export function readFeed(xml: string): string[][] {
   const feed: Feed = parser.parse(xml, true);
-  const jobs = feed['workzag-jobs']?.position?.map(withDescription) ?? feed.source?.job ?? [];
+  const jobs = feed['workzag-jobs']?.position?.map(flatPosition) ?? feed.source?.job ?? [];
   const names = [...new Set(jobs.flatMap(Object.keys))];
   return [names, ...jobs.map((job) => names.map((name) => textOf(job[name])))];
 }

@@ -19,6 +19,7 @@ const SHEET = [
   ],
   ['', '', ''],
   ['18', 'Verkäufer', 'Du bedienst unsere Kunden.', '80331', 'München', '15 €'],
+  ['Stand: 4. Januar'],
 ];
 const csv = (delimiter) => Papa.unparse(SHEET, { delimiter });
 const read = (text) => readJobFile(Buffer.from(text));
@@ -53,6 +54,7 @@ it("reads Personio's and Indeed's XML", async () => {
   const personio = await read(`<?xml version="1.0"?><workzag-jobs><position><id>007</id><office>Köln</office>
     <name>Koch &amp; Bäcker</name><jobDescriptions><jobDescription><name>Aufgaben</name>
     <value><![CDATA[<p>Kochen</p>]]></value></jobDescription></jobDescriptions>
+    <salaryInformation><min>15.00</min><max>16.50</max><currencyCode>EUR</currencyCode><type>hourly</type></salaryInformation>
     <employmentType>permanent</employmentType><schedule>part-time</schedule></position></workzag-jobs>`);
   expect(firstJob(personio)).toEqual({
     reference: '007',
@@ -61,6 +63,7 @@ it("reads Personio's and Indeed's XML", async () => {
     description: '<h3>Aufgaben</h3><p>Kochen</p>',
     contract: 'permanent',
     hours: 'part-time',
+    pay: '15–16.50 EUR / h',
   });
 
   const indeed = await read(`<source><publisher>X</publisher><job><title><![CDATA[Koch]]></title>

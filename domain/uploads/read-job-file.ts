@@ -39,7 +39,7 @@ async function readGrids(bytes: Uint8Array): Promise<Grid[] | FileProblem> {
 
   const asUnicode = legacyHookDecode(bytes);
   const text = asUnicode.includes('\ufffd') ? legacyHookDecode(bytes, 'windows-1252') : asUnicode;
-  if (/\0|^%PDF/.test(text)) return 'unreadable';
+  if (/\0\0|^%PDF/.test(text)) return 'unreadable';
   if (/^\s*</.test(text)) return [readFeed(text.trim())];
   // Papa guesses the delimiter from the first lines, which a title above the header misleads.
   return DELIMITERS.map(
@@ -64,8 +64,12 @@ function toTable(grid: Grid): JobTable {
     .filter(({ cells }) => cells.some(Boolean));
   const { number = 0, cells: headers = [] } =
     best(filled.slice(0, ROWS_ABOVE_THE_HEADER), ({ cells }) => headerScore(cells)) ?? {};
-  const rows = filled.filter((row) => row.number > number && row.cells.join() !== headers.join());
-  return { headers, columns: guessColumns(headers), rows };
+  const columns = guessColumns(headers);
+  // A note under the table fills one cell, and printed lists repeat their header.
+  const isJob = (cells: string[]): boolean =>
+    cells.join() !== headers.join() &&
+    (cells.filter(Boolean).length >= Math.min(2, headers.length) || Boolean(cells[columns.indexOf('title')]));
+  return { headers, columns, rows: filled.filter((row) => row.number > number && isJob(row.cells)) };
 }
 
 /** Reads CSV, Excel, or Personio's or Indeed's XML, whatever the file is called. */

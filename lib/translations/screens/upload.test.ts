@@ -1,0 +1,16 @@
+import { expect, it } from 'vitest';
+import { recogniser } from '@/domain/recogniser/recogniser';
+import { review } from '@/domain/uploads/plan';
+import { readJobFile } from '@/domain/uploads/read-job-file';
+import { readRows } from '@/domain/uploads/read-rows';
+import { upload } from './upload';
+
+it.each(Object.entries(upload))('the template in %s can be uploaded as it is', async (_, { template }) => {
+  const table = await readJobFile(Buffer.from(`${template.header}\n${template.example}`));
+  expect(table.columns).not.toContain(null);
+  expect([...readRows(table, recogniser)].map(review)).toMatchObject([
+    {
+      checked: { valid: { area: 'logistics', address: 'Markt 1, 04109 Leipzig', workloads: ['full_time'] } },
+    },
+  ]);
+});
