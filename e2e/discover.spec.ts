@@ -76,6 +76,7 @@ test('acceptance 4: the card shows a score of 96, and its details say why', asyn
 
   await card.click();
   await expect(page).toHaveURL(`/seeker/job/${job.id}`);
+  await page.getByRole('button', { name: 'How the 96% adds up' }).click();
   await expect(page.getByText(/^\d+ of \d+$/)).toHaveText(['70 of 70', '20 of 20', '6 of 10', '96 of 100']);
   await expect(page.getByRole('main').getByText(job.description)).toBeVisible();
   await expect(page.getByRole('img', { name: /^Map/ })).toContainText(/Taucha.*You.*km.*OpenStreetMap/);

@@ -25,8 +25,8 @@ export const DetailsPane = memo(function DetailsPane({ jobId }: { jobId: string 
         <>
           <DescriptionSection job={job} />
           <ScoreSection job={job} />
-          <MapSection job={job} />
           <EmployerSection job={job} />
+          <MapSection job={job} />
           <SafetyActions job={job} />
         </>
       ) : (

@@ -38,8 +38,8 @@ function Sections({ job }: { job: JobDetail }): ReactElement {
       </View>
       <View className={column}>
         <ScoreSection job={job} />
-        <MapSection job={job} />
         <EmployerSection job={job} />
+        <MapSection job={job} />
         <SafetyActions job={job} onBlocked={leave} />
       </View>
     </View>

@@ -1,18 +1,14 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { scoreLook } from '@/components/jobs/score-look';
-import { ProgressBar } from '@/components/shared/content/ProgressBar';
 import { Section } from '@/components/shared/content/Section';
 import { Text } from '@/components/shared/content/Text';
 import { Button } from '@/components/shared/controls/Button';
 import { Chip } from '@/components/shared/controls/Chip';
 import { ChipRow } from '@/components/shared/controls/ChipRow';
 import type { JobDetail } from '@/domain/types/job';
-import { wholePoints } from '@/lib/features/discover/whole-points';
-import { useProfile } from '@/lib/features/profile/profile';
 import { useSkillLabel } from '@/lib/features/skills/skill-label';
-import { useFormat } from '@/lib/translations/format';
+import { Arithmetic } from './Arithmetic';
 import { useAddSkill } from './use-add-skill';
 
 function MissingSkill({ id }: { id: string }): ReactElement {
@@ -59,48 +55,19 @@ function Skills({ asked, matched }: { asked: string[]; matched: string[] }): Rea
 
 export function ScoreSection({ job }: { job: JobDetail }): ReactElement {
   const { t } = useTranslation('jobDetail');
-  const { distance, km } = useFormat();
-  const { radiusKm } = useProfile();
-  const points = wholePoints(job.scoreParts, job.score);
-  const parts = [
-    { name: 'required', skills: job.requiredSkills, note: '' },
-    { name: 'nice', skills: job.niceSkills, note: t('score.noNice') },
-    {
-      name: 'distance',
-      skills: undefined,
-      note: t('score.distanceText', { distance: distance(job.distanceKm), radius: km(radiusKm) }),
-    },
-  ] as const;
-
+  const { requiredSkills, niceSkills, matchedSkills } = job;
+  const missing = requiredSkills.filter((id) => !matchedSkills.includes(id)).length;
   return (
     <Section title={t('score.title')}>
-      {parts.map(({ name, skills, note }) => (
-        <View key={name} className="gap-2 pb-1">
-          <View className="flex-row flex-wrap justify-between gap-x-3">
-            <Text variant="label">{t(`score.${name}`)}</Text>
-            <Text variant="label">
-              {t('score.points', { points: points[name], outOf: job.scoreParts[name].outOf })}
-            </Text>
-          </View>
-          <ProgressBar
-            label={t(`score.${name}`)}
-            value={points[name]}
-            max={job.scoreParts[name].outOf}
-            color={scoreLook(job.score).color}
-          />
-          {skills?.length ? (
-            <Skills asked={skills} matched={job.matchedSkills} />
-          ) : (
-            <Text variant="small" color="muted">
-              {note}
-            </Text>
-          )}
+      <Text>{missing > 0 ? t('score.lacking', { count: missing }) : t('score.hasAll')}</Text>
+      <Skills asked={requiredSkills} matched={matchedSkills} />
+      {niceSkills.length > 0 && (
+        <View className="gap-2">
+          <Text variant="label">{t('score.welcome')}</Text>
+          <Skills asked={niceSkills} matched={matchedSkills} />
         </View>
-      ))}
-      <View className="flex-row flex-wrap justify-between gap-x-3 border-t border-hairline pt-3">
-        <Text weight="bold">{t('score.total')}</Text>
-        <Text weight="bold">{t('score.points', { points: job.score, outOf: 100 })}</Text>
-      </View>
+      )}
+      <Arithmetic job={job} />
     </Section>
   );
 }
