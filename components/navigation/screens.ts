@@ -17,6 +17,7 @@ export { CompanyScreen } from '@/components/employer/company/CompanyScreen';
 export { EditJobScreen } from '@/components/employer/job-editor/EditJobScreen';
 export { NewJobScreen } from '@/components/employer/job-editor/NewJobScreen';
 export { MyJobsScreen } from '@/components/employer/jobs/MyJobsScreen';
+export { UploadScreen } from '@/components/employer/upload/UploadScreen';
 export { LegalScreen } from '@/components/legal/LegalScreen';
 export { UnsubscribeScreen } from '@/components/legal/UnsubscribeScreen';
 export { BlocksScreen } from '@/components/safety/BlocksScreen';

@@ -6,6 +6,7 @@ import { myJobs } from './screens/my-jobs';
 import { onboarding } from './screens/onboarding';
 import { pickers } from './screens/pickers';
 import { profile } from './screens/profile';
+import { upload } from './screens/upload';
 
 /** What only the screens of `components/navigation/screens.ts` show. These texts load with them. */
 export const lateNamespaces = {
@@ -17,4 +18,5 @@ export const lateNamespaces = {
   onboarding,
   pickers,
   profile,
+  upload,
 };
