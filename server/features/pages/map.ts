@@ -11,13 +11,17 @@ const NAME = { width: 96, height: 28 };
 
 /** The job's rough place among the towns around it. */
 export function locatorMap({ location, placeLabel }: PublicJob): Markup {
-  const taken = [
-    { x: 0, y: 0 },
-    { x: 0, y: 12 },
-  ];
-  const towns = townsAround(location, REACH.km, REACH.towns).flatMap(({ label, lat, lng }) => {
-    const x = Math.round((lng - location.lng) * kmPerDegreeLng(lat) * POINTS_PER_KM);
-    const y = Math.round((location.lat - lat) * KM_PER_DEGREE_LAT * POINTS_PER_KM);
+  const around = townsAround(location, REACH.km, REACH.towns)
+    .map(({ label, lat, lng }) => ({
+      label,
+      x: Math.round((lng - location.lng) * kmPerDegreeLng(lat) * POINTS_PER_KM),
+      y: Math.round((location.lat - lat) * KM_PER_DEGREE_LAT * POINTS_PER_KM),
+    }))
+    .filter(({ x, y }) => Math.abs(x) > NAME.width / 2 || y > NAME.height / 2 || y < -1.3 * NAME.height);
+  // The job's own place is named on the side away from the biggest town.
+  const placeY = (around[0]?.y ?? 0) > 0 ? -22 : 30;
+  const taken = [{ x: 0, y: placeY - 15 }];
+  const towns = around.flatMap(({ label, x, y }) => {
     const covers = taken.some(
       (other) => Math.abs(other.x - x) < NAME.width && Math.abs(other.y - y) < NAME.height,
     );
@@ -26,5 +30,5 @@ export function locatorMap({ location, placeLabel }: PublicJob): Markup {
     return xml`<circle cx="${x}" cy="${y}" r="2.5"/><text x="${x}" y="${y + 15}">${label}</text>`;
   });
   return xml`<svg class="map" role="img" aria-label="${placeLabel}" viewBox="-170 -90 340 180">${towns}
-    <circle class="area" r="16"/><circle class="spot" r="5"/><text class="place" y="30">${placeLabel}</text></svg>`;
+    <circle class="area" r="16"/><circle class="spot" r="5"/><text class="place" y="${placeY}">${placeLabel}</text></svg>`;
 }

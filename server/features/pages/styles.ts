@@ -36,6 +36,8 @@ main.column{flex:1;display:grid;grid-template-columns:100%;align-content:start;g
 .head li{background:${colors.surface};font-size:.75rem;font-weight:600}
 .picture{width:100%;height:clamp(104px,22vw,150px);margin-top:8px}
 .prose{white-space:pre-line}
+.prose,h1,b{unicode-bidi:plaintext}
+[dir=rtl] .list .icon{scale:-1 1}
 .map{width:100%;height:200px;border-radius:12px;background:${colors.fill};fill:${colors.muted};font-size:11px;text-anchor:middle}
 .map .area{fill:${colors['action-tint']};stroke:${colors.action}}
 .map .spot{fill:${colors.action}}
@@ -47,10 +49,10 @@ main.column{flex:1;display:grid;grid-template-columns:100%;align-content:start;g
 legend{padding:0 0 8px}
 input{flex:none;width:44px;height:44px;margin:-12px;scale:.45;accent-color:${colors.action}}
 textarea{padding:12px;border:1px solid ${colors.outline};border-radius:12px;font:inherit;resize:vertical}
-.link{justify-self:center;padding:10px;font-weight:600;text-decoration:none}
+.link{justify-self:center;padding:12px;font-weight:600;text-decoration:none}
 .notice{margin:12vh auto;max-width:400px;text-align:center}
 .action{position:sticky;bottom:0;padding:12px 0 max(8px,env(safe-area-inset-bottom));text-align:center}
-.action p{margin-top:6px;font-size:.75rem}
+.action p{margin-top:6px;font-size:.75rem;text-wrap:balance}
 footer{display:flex;flex-wrap:wrap;justify-content:center;padding-bottom:8px}
 footer a{padding:12px 10px;color:inherit}`;
 
@@ -67,7 +69,8 @@ main{display:flex;flex-direction:column;width:42em;height:59.3em;margin:auto;ove
 .job{display:grid;gap:1.1em;padding:2em 3em}
 .job>*{font-size:1.25em}
 .job h1{font-size:2.9em;letter-spacing:-.02em}
-.job h1.long{font-size:2.1em}
+.job h1.long{font-size:2.3em}
+.job:has(.long){padding-inline:3.53em;font-size:.85em}
 .scan{display:flex;align-items:center;gap:1.6em;margin:0 3em;padding:1em 0 2em;border-top:1px solid ${colors.hairline}}
 .qr{flex:none;width:16em;margin-left:-1.5em}
 .scan div+div{display:grid;gap:.8em}
