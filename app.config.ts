@@ -137,7 +137,8 @@ const config: ExpoConfig = {
   plugins: [
     ['expo-router', { sitemap: false }],
     ['expo-splash-screen', { image: './assets/splash.png', imageWidth: 120, backgroundColor: colors.page }],
-    ['expo-localization', { supportedLocales: Object.keys(purposes) }],
+    // The direction follows the language chosen in the app, not the system's.
+    ['expo-localization', { supportedLocales: Object.keys(purposes), supportsRTL: false }],
     ['expo-location', { locationAlwaysAndWhenInUsePermission: false, locationAlwaysPermission: false }],
     'expo-image-picker',
     'expo-calendar',

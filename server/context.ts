@@ -7,6 +7,7 @@ import type { Config } from './config';
 import { createPool, type Db, dbOf, type Timeouts } from './db/client';
 import type { PushGateway } from './features/notifications/push-gateway';
 import { loadSkillCodes, type SkillCodes } from './features/skills/skill-codes';
+import { loadLanguagePacks } from './i18n';
 import { deriveKeys, type Keys } from './keys';
 import type { Logger } from './log';
 import type { Mailer } from './mail/mailer';
@@ -41,6 +42,7 @@ export async function openContext({ createPush, ...parts }: Parts, timeouts?: Ti
   const { config, log } = parts;
   const pool = createPool(config.databaseUrl, config.poolSize, log, timeouts);
   const db = dbOf(pool);
+  await loadLanguagePacks();
   const keys = await deriveKeys(config.secret);
   const verifiedTokens = new LRUCache<string, TokenClaims>({ max: TOKENS_REMEMBERED });
   const skillCodes = await loadSkillCodes(db);

@@ -4,12 +4,11 @@ import {
   ExpoSpeechRecognitionModule as speech,
 } from 'expo-speech-recognition';
 import { AppState, Platform } from 'react-native';
+import { LANGUAGES } from '@/domain/languages/locales';
 import type { Locale } from '@/domain/vocabulary';
 import { askForSpeech, type SpeechPermission, speechPermission } from './speech-permission';
 
 type DictationOutcome = 'done' | 'denied' | 'unsupported' | 'silent' | 'failed';
-
-const LANGUAGE_TAGS: Record<Locale, string> = { de: 'de-DE', en: 'en-US' };
 
 const OUTCOMES: Partial<Record<ExpoSpeechRecognitionErrorCode, DictationOutcome>> = {
   aborted: 'done',
@@ -86,7 +85,7 @@ function releaseAudioSession(): void {
 /** Listens until the speaker pauses or leaves the app. The sound stays on the device if it can be recognised there. */
 export async function dictate({ locale, onTranscript, signal }: Listening): Promise<DictationOutcome> {
   if (!(await askForSpeech())) return 'denied';
-  const lang = LANGUAGE_TAGS[locale];
+  const lang = LANGUAGES[locale].tag;
   let heardWords = false;
   const listen = (requiresOnDeviceRecognition: boolean): Promise<DictationOutcome> =>
     recognise(

@@ -13,7 +13,7 @@ test.each([
   [['pl', null], 'en'],
 ])('a device set to %j gets %s', (languages, locale) => {
   getLocales.mockReturnValue(languages.map((languageCode) => ({ languageCode })));
-  expect(deviceLocale()).toBe(locale);
+  expect(deviceLocale(['de', 'en'])).toBe(locale);
 });
 
 test.each(['$t(save)', '{{count}}', '{{{count}}}', "<b>Tom & Jerry's</b> $& $1"])(

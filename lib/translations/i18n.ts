@@ -1,44 +1,50 @@
+import './plural-rules';
+import type { Locale as DateLocale } from 'date-fns';
+import { de } from 'date-fns/locale/de';
+import { enGB } from 'date-fns/locale/en-GB';
 import { getLocales } from 'expo-localization';
-import { createInstance, type ResourceLanguage } from 'i18next';
 import { initReactI18next, useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
-import { type Locale, LOCALES } from '@/domain/vocabulary';
+import { LANGUAGES } from '@/domain/languages/locales';
+import { addPack, createI18n } from '@/domain/texts/create-i18n';
+import { BASE_LOCALES, type Locale, LOCALES } from '@/domain/vocabulary';
 import { namespaces } from './resources';
 
-const WORD_JOINER = '\u2060';
+function firstAmong<Known extends Locale>(known: readonly Known[], wanted: (string | null)[]): Known | 'en' {
+  return wanted.find((language): language is Known => known.some((locale) => locale === language)) ?? 'en';
+}
 
-function firstSupported(languages: (string | null)[]): Locale {
-  return (
-    languages.find((language): language is Locale => LOCALES.some((locale) => locale === language)) ?? 'en'
+export function deviceLocale<Known extends Locale>(known: readonly Known[]): Known | 'en' {
+  return firstAmong(
+    known,
+    getLocales().map(({ languageCode }) => languageCode),
   );
 }
 
-function textsIn(locale: Locale): ResourceLanguage {
-  return Object.fromEntries(Object.entries(namespaces).map(([name, texts]) => [name, texts[locale]]));
-}
-
-export function deviceLocale(): Locale {
-  return firstSupported(getLocales().map(({ languageCode }) => languageCode));
-}
-
 export function useLocale(): Locale {
-  return firstSupported([useTranslation().i18n.language]);
+  return firstAmong(LOCALES, [useTranslation().i18n.language]);
 }
 
-export const i18n = createInstance().use(initReactI18next);
+export const i18n = createI18n(namespaces, deviceLocale(BASE_LOCALES));
+initReactI18next.init(i18n);
+
+/** Those of the languages that are loaded. */
+const dateLocales = new Map<Locale, DateLocale | undefined>([
+  ['de', de],
+  ['en', enGB],
+]);
+
+export function dateLocaleOf(locale: Locale): DateLocale | undefined {
+  return dateLocales.get(locale);
+}
+
+/** Fails if the language's pack cannot be downloaded. */
+export async function loadLanguage(locale: Locale): Promise<void> {
+  if (!dateLocales.has(locale)) dateLocales.set(locale, (await addPack(i18n, locale))?.dateLocale);
+}
 
 if (Platform.OS === 'web') {
-  i18n.on('languageChanged', (language) => document.documentElement.setAttribute('lang', language));
+  i18n.on('languageChanged', (lang) =>
+    Object.assign(document.documentElement, { lang, dir: LANGUAGES[firstAmong(LOCALES, [lang])].direction }),
+  );
 }
-
-// Hermes has no Intl.PluralRules. i18next then tells one from many, which is all German and English need.
-void i18n.init({
-  lng: deviceLocale(),
-  fallbackLng: 'en',
-  defaultNS: 'common',
-  resources: Object.fromEntries(LOCALES.map((locale) => [locale, textsIn(locale)])),
-  initAsync: false,
-  showSupportNotice: false,
-  // React escapes markup. What is left is a user's "{{name}}", which i18next would take for a placeholder.
-  interpolation: { escape: (value) => value.replace(/\{(?=\{)/g, `{${WORD_JOINER}`) },
-});

@@ -2,6 +2,7 @@ import createIconSet from '@expo/vector-icons/createIconSet';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import glyphs from '@/assets/icons.json';
+import { useIsRightToLeft } from '@/components/shared/layout/Direction';
 import { colors } from '@/components/shared/theme/colors';
 import type { ColorName } from '@/components/shared/theme/tones';
 
@@ -13,6 +14,9 @@ const Ionicons = createIconSet(glyphs, 'icons', require('@/assets/icons.ttf'));
 // Ahead of the first icon. If this fails, that icon asks again.
 Ionicons.loadFont().catch(() => {});
 
+// These point along the text, and turn with it.
+const POINTING = /^(arrow|chevron)-(back|forward|undo)|^(send|log-out)/;
+
 interface IconProps {
   name: IconName;
   size?: number;
@@ -20,9 +24,14 @@ interface IconProps {
 }
 
 export function Icon({ name, size = 20, color = 'muted' }: IconProps): ReactElement {
+  const transform = useIsRightToLeft() && POINTING.test(name) ? [{ scaleX: -1 }] : [];
   // The box holds the icon's place while its font loads.
   return (
-    <View aria-hidden className="items-center justify-center" style={{ width: size, height: size }}>
+    <View
+      aria-hidden
+      className="items-center justify-center"
+      style={{ width: size, height: size, transform }}
+    >
       <Ionicons name={name} size={size} color={colors[color]} style={{ lineHeight: size }} />
     </View>
   );

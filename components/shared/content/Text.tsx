@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { Platform, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { useIsRightToLeft } from '@/components/shared/layout/Direction';
 import { colors } from '@/components/shared/theme/colors';
 import type { ColorName } from '@/components/shared/theme/tones';
 
@@ -21,6 +22,9 @@ const VARIANTS = {
   micro: { size: 'text-[11px]/[14px]', weight: 'medium' },
 } as const;
 
+// A text in another direction still lines up with those around it. On phones, "left" turns with the layout.
+const ALIGN_RIGHT_TO_LEFT = Platform.OS === 'web' ? 'text-right' : 'text-left';
+
 interface TextProps extends NativeTextProps {
   variant?: keyof typeof VARIANTS;
   weight?: keyof typeof WEIGHTS;
@@ -38,11 +42,12 @@ export function Text({
   style,
   ...props
 }: TextProps): ReactElement {
+  const align = useIsRightToLeft() && !className.includes('text-center') ? ALIGN_RIGHT_TO_LEFT : '';
   return (
     <NativeText
       role={heading && 'heading'}
       aria-level={heading}
-      className={`min-w-0 max-w-full shrink ${VARIANTS[variant].size} ${WEIGHTS[weight]} ${className}`}
+      className={`min-w-0 max-w-full shrink ${VARIANTS[variant].size} ${WEIGHTS[weight]} ${align} ${className}`}
       style={[{ color: colors[color] }, style]}
       {...props}
     />

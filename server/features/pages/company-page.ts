@@ -7,16 +7,16 @@ import { page, type Visit } from './layout';
 import { companyLine, jobList, prose, replySpeedLine, section } from './parts';
 import { readPublicCompany } from './public-jobs';
 import { previewTags } from './search-tags';
-import { TEXTS } from './texts';
+import { pageTexts } from './texts';
 
 const TITLES_IN_PREVIEW = 3;
 
 export async function companyPage(visit: Visit & { id: string; query: PageQuery }): Promise<FileReply> {
   const { ctx, locale, id, query } = visit;
-  const t = TEXTS[locale];
+  const t = pageTexts(locale);
   const { newest, items, nextCursor } = await readPublicCompany(ctx.db, id, query.cursor);
   const path = companyPagePath(newest.companyId);
-  const title = t.jobsAt(newest.companyName);
+  const title = t('jobsAt', { company: newest.companyName });
   const description = dotted(...items.slice(0, TITLES_IN_PREVIEW).map((job) => job.title));
 
   return page(visit, {
@@ -28,9 +28,10 @@ export async function companyPage(visit: Visit & { id: string; query: PageQuery 
         ${prose(newest.companyDescription)}
       </div>`,
       section(
-        t.openJobs,
+        t('openJobs'),
         jobList(items, locale),
-        nextCursor && html`<a class="link" rel="next" href="${path}?cursor=${nextCursor}">${t.olderJobs}</a>`,
+        nextCursor &&
+          html`<a class="link" rel="next" href="${path}?cursor=${nextCursor}">${t('olderJobs')}</a>`,
       ),
     ],
   });

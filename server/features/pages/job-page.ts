@@ -9,50 +9,50 @@ import { locatorMap } from './map';
 import { chips, companyLine, facts, jobList, pictureHead, prose, replySpeedLine, section } from './parts';
 import { readPublicCompany, readPublicJob } from './public-jobs';
 import { jobPostingTag, previewTags } from './search-tags';
-import { TEXTS } from './texts';
+import { pageTexts } from './texts';
 
 const OTHER_JOBS_SHOWN = 3;
 
 function overview(job: PublicJob, locale: Locale): Markup {
-  const t = TEXTS[locale];
+  const t = pageTexts(locale);
   return html`<div class="card">
-    ${pictureHead(job, chips([t.area[job.area], ...kindLabels(job, locale)]))}
+    ${pictureHead(job, chips([t(`common:area.${job.area}`), ...kindLabels(job, locale)]))}
     <div class="stack">
       ${companyLine(job, [job.companyName, replySpeedLine(job, locale)])}
       <h1>${job.title}</h1>
-      ${facts(job, locale, t.noPay)}
+      ${facts(job, locale, t('noPay'))}
     </div>
   </div>`;
 }
 
 function skills({ requiredSkills, niceSkills }: PublicJob, locale: Locale): Markup {
-  const t = TEXTS[locale];
+  const t = pageTexts(locale);
   return section(
-    t.requiredSkills,
+    t('requiredSkills'),
     chips(skillLabels(requiredSkills, locale)),
-    niceSkills.length > 0 && [html`<h3>${t.niceSkills}</h3>`, chips(skillLabels(niceSkills, locale))],
+    niceSkills.length > 0 && [html`<h3>${t('niceSkills')}</h3>`, chips(skillLabels(niceSkills, locale))],
   );
 }
 
 async function company({ ctx, locale }: Visit, job: PublicJob): Promise<Markup> {
-  const t = TEXTS[locale];
+  const t = pageTexts(locale);
   const { items } = await readPublicCompany(ctx.db, job.companyId);
   const others = items.filter(({ id }) => id !== job.id).slice(0, OTHER_JOBS_SHOWN);
   return section(
-    t.company,
+    t('company'),
     prose(job.companyDescription || job.companyName),
-    others.length > 0 && [html`<h3>${t.otherJobs}</h3>`, jobList(others, locale)],
-    html`<a class="link" href="${companyPagePath(job.companyId)}">${t.allJobs}</a>`,
+    others.length > 0 && [html`<h3>${t('otherJobs')}</h3>`, jobList(others, locale)],
+    html`<a class="link" href="${companyPagePath(job.companyId)}">${t('allJobs')}</a>`,
   );
 }
 
 export async function jobPage(visit: Visit & { id: string }): Promise<FileReply> {
   const { ctx, locale, id } = visit;
-  const t = TEXTS[locale];
+  const t = pageTexts(locale);
   const job = await readPublicJob(ctx.db, id);
   const path = jobPagePath(job.id);
   const title = dotted(job.title, job.companyName);
-  const description = `${dotted(job.placeLabel, ...kindLabels(job, locale), job.payText)}. ${t.promise}`;
+  const description = `${dotted(job.placeLabel, ...kindLabels(job, locale), job.payText)}. ${t('promise')}`;
   const posted = new Date(job.createdAt).toLocaleDateString(locale, {
     dateStyle: 'long',
     timeZone: 'Europe/Berlin',
@@ -67,14 +67,18 @@ export async function jobPage(visit: Visit & { id: string }): Promise<FileReply>
     content: [
       overview(job, locale),
       skills(job, locale),
-      section(t.about, prose(job.description), html`<p class="muted">${t.posted(posted)}</p>`),
-      section(t.where, locatorMap(job)),
+      section(
+        t('about'),
+        prose(job.description),
+        html`<p class="muted">${t('posted', { date: posted })}</p>`,
+      ),
+      section(t('where'), locatorMap(job)),
       await company(visit, job),
-      html`<a class="link muted" rel="nofollow" href="${path}/report">${t.report.title}</a>`,
+      html`<a class="link muted" rel="nofollow" href="${path}/report">${t('report.title')}</a>`,
     ],
     action: html`<a class="button" rel="nofollow" href="${ctx.config.publicUrl}/apply/${job.id}"
-        >${t.apply}</a
+        >${t('apply')}</a
       >
-      <p class="muted">${t.promise}</p>`,
+      <p class="muted">${t('promise')}</p>`,
   });
 }

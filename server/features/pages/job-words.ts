@@ -1,21 +1,25 @@
 import { findSkills } from '@/domain/catalogue/skills';
 import type { PublicJob } from '@/domain/types/public-job';
 import type { Locale } from '@/domain/vocabulary';
-import { TEXTS } from './texts';
+import { i18n } from '@/server/i18n';
+import { pageTexts } from './texts';
 
 export function dotted(...parts: (string | null | undefined)[]): string {
   return parts.filter(Boolean).join(' · ');
 }
 
 export function skillLabels(ids: string[], locale: Locale): string[] {
-  return findSkills(ids).map(({ labelDe, labelEn }) => (locale === 'de' ? labelDe : labelEn));
+  return findSkills(ids).map(
+    ({ id, labelDe, labelEn }) =>
+      i18n.getResource(locale, 'skills', id) ?? (locale === 'en' ? labelEn : labelDe),
+  );
 }
 
 export function kindLabels({ jobType, workloads }: PublicJob, locale: Locale): string[] {
-  const t = TEXTS[locale];
-  return [t.jobType[jobType], ...workloads.map((workload) => t.workload[workload])];
+  const t = pageTexts(locale);
+  return [t(`common:jobType.${jobType}`), ...workloads.map((workload) => t(`common:workload.${workload}`))];
 }
 
 export function hoursOf({ times, hoursText }: PublicJob, locale: Locale): string {
-  return dotted(times.map((time) => TEXTS[locale].time[time]).join(', '), hoursText);
+  return dotted(times.map((time) => pageTexts(locale)(`common:time.${time}`)).join(', '), hoursText);
 }

@@ -1,11 +1,12 @@
 import { ERROR_STATUS, type ErrorCode } from '@/domain/errors';
+import { LANGUAGES } from '@/domain/languages/locales';
 import type { Locale } from '@/domain/vocabulary';
 import type { Context } from '@/server/context';
 import { FileReply } from '@/server/http/route';
 import { WORDMARK } from './artwork';
 import { type Content, html, Markup } from './html';
 import { PAGE_STYLES } from './styles';
-import { TEXTS } from './texts';
+import { pageTexts } from './texts';
 
 export interface Visit {
   ctx: Context;
@@ -26,7 +27,7 @@ export function htmlDocument(
   { title, tags = NO_INDEX, status, styles, body }: Document & { styles: string; body: Content },
 ): FileReply {
   const { text } = html`<!doctype html>
-    <html lang="${locale}">
+    <html lang="${locale}" dir="${LANGUAGES[locale].direction}">
       <head>
         <meta charset="utf-8" />
         <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover" />
@@ -46,8 +47,8 @@ export function page(
   { content, action, ...document }: Document & { content: Content; action?: Markup },
 ): FileReply {
   const app = visit.ctx.config.publicUrl;
-  const legalLinks = Object.entries(TEXTS[visit.locale].legal).map(
-    ([name, label]) => html`<a href="${app}/legal/${name}">${label}</a>`,
+  const legalLinks = (['imprint', 'privacy', 'terms'] as const).map(
+    (name) => html`<a href="${app}/legal/${name}">${pageTexts(visit.locale)(`legal.${name}`)}</a>`,
   );
   const body = html`<header>
       <div class="column"><a href="${app}">${WORDMARK}</a></div>
@@ -71,15 +72,20 @@ export function noticePage(
   return page(visit, { title, status, content });
 }
 
+const FAILURES: Partial<Record<ErrorCode, { notice: 'gone' | 'missing' | 'refused'; status?: number }>> = {
+  job_not_open: { notice: 'gone', status: 410 },
+  not_found: { notice: 'missing' },
+  forbidden: { notice: 'missing', status: 404 },
+  invalid_input: { notice: 'refused' },
+  too_large: { notice: 'refused' },
+};
+
 export function errorPage(visit: Visit, code: ErrorCode): FileReply {
-  const t = TEXTS[visit.locale];
-  const notices: Partial<Record<ErrorCode, Document & { text: string }>> = {
-    job_not_open: { ...t.gone, status: 410 },
-    not_found: t.missing,
-    forbidden: { ...t.missing, status: 404 },
-    invalid_input: t.refused,
-    too_large: t.refused,
-  };
-  const notice = { status: ERROR_STATUS[code], ...(notices[code] ?? t.busy) };
-  return noticePage(visit, notice, { label: t.findJobs, href: visit.ctx.config.publicUrl });
+  const t = pageTexts(visit.locale);
+  const { notice = 'busy', status = ERROR_STATUS[code] } = FAILURES[code] ?? {};
+  return noticePage(
+    visit,
+    { title: t(`${notice}.title`), text: t(`${notice}.text`), status },
+    { label: t('findJobs'), href: visit.ctx.config.publicUrl },
+  );
 }

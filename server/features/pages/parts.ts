@@ -4,7 +4,7 @@ import type { Locale } from '@/domain/vocabulary';
 import { hueOf, icon, picture } from './artwork';
 import { type Content, html, type Markup } from './html';
 import { dotted, hoursOf, kindLabels } from './job-words';
-import { TEXTS } from './texts';
+import { pageTexts } from './texts';
 
 export function chips(labels: string[]): Markup {
   return html`<ul class="chips">
@@ -41,7 +41,7 @@ export function companyLine({ logoUrl, companyName }: PublicJob, words: Content)
 }
 
 export function replySpeedLine({ replySpeed }: PublicJob, locale: Locale): Content {
-  return replySpeed && html`<p class="muted">${TEXTS[locale].replySpeed[replySpeed]}</p>`;
+  return replySpeed && html`<p class="muted">${pageTexts(locale)(`common:replySpeed.${replySpeed}`)}</p>`;
 }
 
 export function facts(job: PublicJob, locale: Locale, withoutPay?: string): Markup {

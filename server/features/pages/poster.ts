@@ -8,32 +8,32 @@ import { htmlDocument, type Visit } from './layout';
 import { chips, companyLine, facts, pictureHead } from './parts';
 import { readPublicJob } from './public-jobs';
 import { POSTER_STYLES } from './styles';
-import { TEXTS } from './texts';
+import { pageTexts } from './texts';
 
-const LONG_TITLE = 40;
+const LONG_TITLE = 30;
 
 /** One A4 sheet for a shop window. Its QR code leads to the job's page. */
 export async function poster(visit: Visit & { id: string }): Promise<FileReply> {
   const { ctx, locale, id } = visit;
-  const t = TEXTS[locale];
+  const t = pageTexts(locale);
   const job = await readPublicJob(ctx.db, id);
   const address = ctx.config.publicUrl + jobPagePath(job.id);
   const qrCode = new Markup(renderSVG(address, { ecc: 'M', border: 4 }));
 
-  const body = html`<button class="button" hidden>${t.poster.print}</button>
+  const body = html`<button class="button" hidden>${t('poster.print')}</button>
     <script src="/print-button.js" defer></script>
     <main>
-      ${pictureHead(job, html`<p>${t.poster.hiring}</p>`)}
+      ${pictureHead(job, html`<p>${t('poster.hiring')}</p>`)}
       <div class="job">
         ${companyLine(job, html`<b>${job.companyName}</b>`)}
         <h1 class="${job.title.length > LONG_TITLE && 'long'}">${job.title}</h1>
         ${chips(kindLabels(job, locale))} ${facts(job, locale)}
       </div>
       <div class="scan">
-        <div class="qr" role="img" aria-label="${t.poster.qrCode}">${qrCode}</div>
+        <div class="qr" role="img" aria-label="${t('poster.qrCode')}">${qrCode}</div>
         <div>
-          <h2>${t.poster.scan}</h2>
-          <p>${t.promise}</p>
+          <h2>${t('poster.scan')}</h2>
+          <p>${t('promise')}</p>
           <p class="muted">${address}</p>
           ${WORDMARK}
         </div>

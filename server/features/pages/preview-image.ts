@@ -1,6 +1,7 @@
 import { createRequire } from 'node:module';
 import { LRUCache } from 'lru-cache';
 import type { OverlayOptions } from 'sharp';
+import { baseLocaleOf } from '@/domain/languages/locales';
 import { colors } from '@/domain/look/colors';
 import type { PublicJob } from '@/domain/types/public-job';
 import { FileReply } from '@/server/http/route';
@@ -10,7 +11,7 @@ import { xml } from './html';
 import { dotted } from './job-words';
 import type { Visit } from './layout';
 import { readPublicCompany, readPublicJob } from './public-jobs';
-import { TEXTS } from './texts';
+import { pageTexts } from './texts';
 
 export const PREVIEW_SIZE = { width: 1200, height: 630 };
 
@@ -82,7 +83,12 @@ export async function jobPreview({ ctx, id }: Visit & { id: string }): Promise<F
 }
 
 export async function companyPreview({ ctx, locale, id }: Visit & { id: string }): Promise<FileReply> {
-  const t = TEXTS[locale];
+  // The font has no Arabic.
+  const t = pageTexts(baseLocaleOf(locale));
   const { newest } = await readPublicCompany(ctx.db, id);
-  return preview(newest, { above: t.poster.hiring, title: t.jobsAt(newest.companyName), below: t.promise });
+  return preview(newest, {
+    above: t('poster.hiring'),
+    title: t('jobsAt', { company: newest.companyName }),
+    below: t('promise'),
+  });
 }
