@@ -13,6 +13,7 @@ test("the device's language is the default, and a choice outlasts a reload", asy
     await inspect(page, `welcome-${name}`);
   }
 
+  await page.getByRole('button', { name: 'Deutsch' }).click();
   await page.getByRole('radio', { name: 'English' }).click();
   await page.reload();
   await expect(page.getByRole('button', { name: "I'm hiring" })).toBeVisible();

@@ -5,7 +5,7 @@ import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { LegalLinks } from '@/components/legal/LegalLinks';
 import { SessionEndedNotice } from '@/components/navigation/SessionEndedNotice';
-import { LanguageChoice } from '@/components/settings/LanguageChoice';
+import { LanguageButton } from '@/components/settings/LanguageChoice';
 import { Wordmark } from '@/components/shared/brand/Wordmark';
 import { IconDisc } from '@/components/shared/content/IconDisc';
 import { Text } from '@/components/shared/content/Text';
@@ -94,7 +94,7 @@ export function WelcomeScreen(): ReactElement {
       <DriftingCircles />
       <ScrollView style={{ marginTop: top }} contentContainerStyle={{ flexGrow: 1, paddingBottom: bottom }}>
         <View className="max-w-full self-end p-4">
-          <LanguageChoice />
+          <LanguageButton />
         </View>
         <View
           className={`w-full grow self-center px-5 pb-4 ${wide ? 'max-w-5xl flex-row items-center gap-20' : 'max-w-md justify-center gap-6'}`}

@@ -1,13 +1,16 @@
 import { useLocalSearchParams } from 'expo-router';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { NotFoundScreen } from '@/components/navigation/NotFoundScreen';
 import { PushedScreen } from '@/components/navigation/PushedScreen';
 import { Section } from '@/components/shared/content/Section';
 import { Text } from '@/components/shared/content/Text';
+import { ChoiceChips } from '@/components/shared/forms/ChoiceChips';
 import { ScrollBody } from '@/components/shared/layout/ScrollBody';
 import { QueryState } from '@/components/shared/states/QueryState';
 import { Skeleton } from '@/components/shared/states/Skeleton';
+import { baseLocaleOf, LANGUAGES } from '@/domain/languages/locales';
+import { BASE_LOCALES, type BaseLocale } from '@/domain/vocabulary';
 import { LEGAL_PAGES, type LegalPage, useOperator } from '@/lib/features/legal/public-pages';
 import { useLocale } from '@/lib/translations/i18n';
 import { deleteAccount } from '@/lib/translations/legal/delete-account';
@@ -50,6 +53,8 @@ function OperatorCard(): ReactElement {
 export function LegalScreen(): ReactElement {
   const { t } = useTranslation('legal');
   const locale = useLocale();
+  const base = baseLocaleOf(locale);
+  const [shown = base, show] = useState<BaseLocale>();
   const params = useLocalSearchParams();
   const page = LEGAL_PAGES.find((name) => name === params.page);
   if (!page) return <NotFoundScreen />;
@@ -57,8 +62,17 @@ export function LegalScreen(): ReactElement {
   return (
     <PushedScreen over="settings" title={t(`page.${page}`)}>
       <ScrollBody>
+        {locale !== base && (
+          <ChoiceChips
+            label={t('onlyGermanAndEnglish')}
+            options={BASE_LOCALES}
+            labelOf={(option) => LANGUAGES[option].name}
+            value={shown}
+            onChange={show}
+          />
+        )}
         {page === 'imprint' && <OperatorCard />}
-        {DOCUMENTS[page][locale].map((section) => (
+        {DOCUMENTS[page][shown].map((section) => (
           <SectionCard key={section.heading} {...section} />
         ))}
         {page !== 'imprint' && <OperatorCard />}

@@ -1,4 +1,5 @@
 import type { InferType } from 'yup';
+import { withWesternDigits } from '@/domain/digits';
 import { LIMITS, SIGN_IN_CODE } from '@/domain/limits';
 import { LOCALES, ROLES } from '@/domain/vocabulary';
 import { choice, flag, line, record, string } from './fields';
@@ -13,7 +14,7 @@ const email = line(LIMITS.email)
   .transform((value: unknown) => (typeof value === 'string' ? value.toLowerCase() : value))
   .matches(EMAIL, { message: problem('email'), excludeEmptyString: true });
 
-const code = string((typed) => typed.replace(/[\s-]/g, '')).matches(
+const code = string((typed) => withWesternDigits(typed).replace(/[\s-]/g, '')).matches(
   new RegExp(`^\\d{${SIGN_IN_CODE.digits}}$`),
   problem('code'),
 );

@@ -1,4 +1,5 @@
 import escape from 'escape-html';
+import { LANGUAGES } from '@/domain/languages/locales';
 import type { Operator } from '@/domain/types/account';
 import type { Locale } from '@/domain/vocabulary';
 import type { Mail } from './mailer';
@@ -60,7 +61,7 @@ export function layOut(
     html: `<!doctype html>
 <html lang="${locale}">
 <head><meta name="viewport" content="width=device-width"><title>${escape(subject)}</title></head>
-<body style="${STYLE.page}"><div style="${STYLE.column}">
+<body style="${STYLE.page}"><div dir="${LANGUAGES[locale].direction}" style="${STYLE.column}">
 <p style="${STYLE.wordmark}">Kannwas</p>
 <div style="${STYLE.card}">
 ${blocks.map(blockHtml).join('\n')}

@@ -1,19 +1,46 @@
 import { matchQuery, type QueryClient } from '@tanstack/react-query';
-import type { Locale } from '@/domain/vocabulary';
+import { BASE_LOCALES, type Locale, LOCALES, type Role } from '@/domain/vocabulary';
+import { ApiError } from '@/lib/api/api-error';
 import { api } from '@/lib/api/client';
 import { refresh } from '@/lib/core/query-client';
-import { deviceLocale, i18n } from '@/lib/translations/i18n';
+import { deviceLocale, i18n, loadLanguage } from '@/lib/translations/i18n';
+import { useAuth } from '@/stores/auth';
 import { usePreferences } from '@/stores/preferences';
 import { ACCOUNT_KEY, cachedAccount, patchAccount } from './account';
 
+/** Employers' screens exist in German and English alone. */
+export function localesFor(role: Role | undefined): readonly Locale[] {
+  return role === 'employer' ? BASE_LOCALES : LOCALES;
+}
+
+function wantedLocale(): Locale {
+  const offered = localesFor(useAuth.getState().credentials?.role);
+  return offered.find((locale) => locale === usePreferences.getState().locale) ?? deviceLocale(offered);
+}
+
+/** Without a network a pack may fail to load. The language then stays as it is. */
+async function applyLanguage(): Promise<void> {
+  const locale = wantedLocale();
+  const isLoaded = await loadLanguage(locale).then(
+    () => true,
+    () => false,
+  );
+  if (isLoaded && locale === wantedLocale()) await i18n.changeLanguage(locale);
+}
+
+useAuth.subscribe(({ credentials }, previous) => {
+  if (credentials?.role !== previous.credentials?.role && wantedLocale() !== i18n.language)
+    void applyLanguage();
+});
+
 export async function restoreLanguage(): Promise<void> {
   await usePreferences.persist.rehydrate();
-  await i18n.changeLanguage(usePreferences.getState().locale ?? deviceLocale());
+  await applyLanguage();
 }
 
 function showLanguage(choice: { locale: Locale; localeShared: boolean }): void {
   usePreferences.setState(choice);
-  void i18n.changeLanguage(choice.locale);
+  void applyLanguage();
 }
 
 async function shareChoice(client: QueryClient, locale: Locale): Promise<void> {
@@ -31,9 +58,11 @@ function alignLanguage(client: QueryClient): void {
   if (!account) return;
   const { locale, localeShared } = usePreferences.getState();
   // If this fails, the account's next load tries again.
-  if (locale && !localeShared) shareChoice(client, locale).catch(() => {});
+  if (locale && !localeShared && localesFor(account.role).includes(locale))
+    shareChoice(client, locale).catch(() => {});
   else if (account.localeChosen && account.locale !== locale)
     showLanguage({ locale: account.locale, localeShared: true });
+  if (wantedLocale() !== i18n.language) void applyLanguage();
 }
 
 export function followAccountLanguage(client: QueryClient): void {
@@ -44,7 +73,9 @@ export function followAccountLanguage(client: QueryClient): void {
   });
 }
 
-export function chooseLanguage(client: QueryClient, locale: Locale): void {
+/** Fails, and changes nothing, if the language cannot be loaded. */
+export async function chooseLanguage(client: QueryClient, locale: Locale): Promise<void> {
+  await loadLanguage(locale).catch(() => Promise.reject(new ApiError('offline')));
   showLanguage({ locale, localeShared: false });
   alignLanguage(client);
 }

@@ -1,4 +1,4 @@
-import type { Locale } from '@/domain/vocabulary';
+import type { BaseLocale } from '@/domain/vocabulary';
 
 export interface Section {
   heading: string;
@@ -6,4 +6,4 @@ export interface Section {
 }
 
 /** Kept apart from the other texts, so that only the legal pages load them. */
-export type LegalDocument = Record<Locale, Section[]>;
+export type LegalDocument = Record<BaseLocale, Section[]>;

@@ -2,6 +2,7 @@ import { defineTexts } from '@/lib/translations/define-texts';
 
 export const legal = defineTexts({
   de: {
+    onlyGermanAndEnglish: 'Diese Seite gibt es nur auf Deutsch und Englisch',
     page: {
       privacy: 'Datenschutz',
       terms: 'Nutzungsbedingungen',
@@ -22,6 +23,7 @@ export const legal = defineTexts({
     },
   },
   en: {
+    onlyGermanAndEnglish: 'This page exists only in German and English',
     page: {
       privacy: 'Privacy notice',
       terms: 'Terms',

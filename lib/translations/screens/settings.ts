@@ -2,6 +2,7 @@ import { defineTexts } from '@/lib/translations/define-texts';
 
 export const settings = defineTexts({
   de: {
+    employerLanguages: 'Für Firmen gibt es Kannwas auf Deutsch und Englisch.',
     edit: { seeker: 'Profil bearbeiten', employer: 'Firmenprofil bearbeiten' },
     paused: 'Pausiert',
     language: 'Sprache',
@@ -56,6 +57,7 @@ export const settings = defineTexts({
     credits: 'Ortsdaten: © OpenStreetMap-Mitwirkende, GeoNames, Deutsche Bahn',
   },
   en: {
+    employerLanguages: 'For companies, Kannwas comes in German and English.',
     edit: { seeker: 'Edit profile', employer: 'Edit company profile' },
     paused: 'Paused',
     language: 'Language',

@@ -1,32 +1,16 @@
 import { DECK_SIZE } from '@/domain/limits';
 import { jobPath } from '@/domain/screen-paths';
 import type { Locale } from '@/domain/vocabulary';
+import { i18n } from '@/server/i18n';
 import type { Letter } from '@/server/mail/layout';
 import type { NewCard } from './new-cards';
-
-const TEXTS = {
-  de: {
-    one: 'Ein neuer Job passt zu dir',
-    many: 'neue Jobs passen zu dir',
-    intro: 'Das ist neu in deiner Nähe:',
-    all: 'Alle Jobs ansehen',
-    unsubscribe: 'Keine E-Mails mehr zu neuen Jobs',
-  },
-  en: {
-    one: 'A new job fits you',
-    many: 'new jobs fit you',
-    intro: 'This is new near you:',
-    all: 'See all jobs',
-    unsubscribe: 'No more e-mails about new jobs',
-  },
-} satisfies Record<Locale, object>;
 
 export function alertLetter(
   cards: NewCard[],
   locale: Locale,
   urls: { app: string; unsubscribe: string },
 ): Letter {
-  const texts = TEXTS[locale];
+  const t = i18n.getFixedT(locale, 'mail', 'alert');
   const total = cards[0]?.total ?? 0;
   const links = cards.map(({ id, title, companyName, placeLabel, payText }) => ({
     label: title,
@@ -35,8 +19,8 @@ export function alertLetter(
   }));
   return {
     locale,
-    subject: total === 1 ? texts.one : `${total}${total === DECK_SIZE ? '+' : ''} ${texts.many}`,
-    blocks: [texts.intro, ...links, ...(total > cards.length ? [{ label: texts.all, url: urls.app }] : [])],
-    footerLink: { label: texts.unsubscribe, url: urls.unsubscribe },
+    subject: total === DECK_SIZE ? t('fullDeck', { limit: total }) : t('subject', { count: total }),
+    blocks: [t('intro'), ...links, ...(total > cards.length ? [{ label: t('all'), url: urls.app }] : [])],
+    footerLink: { label: t('unsubscribe'), url: urls.unsubscribe },
   };
 }

@@ -1,7 +1,6 @@
 import { subDays } from 'date-fns/subDays';
 import { and, eq, gt, inArray, isNull, lt, lte, not, notExists, or, sql } from 'drizzle-orm';
 import { MY_JOBS_PATH } from '@/domain/screen-paths';
-import type { Locale } from '@/domain/vocabulary';
 import { enqueue } from '@/server/background/queue';
 import type { Context } from '@/server/context';
 import { users } from '@/server/db/schema/accounts';
@@ -10,31 +9,12 @@ import { jobs } from '@/server/db/schema/jobs';
 import { companies } from '@/server/db/schema/profiles';
 import { isAnyOf } from '@/server/db/sql';
 import { unsubscribeUrls } from '@/server/features/notifications/unsubscribe';
+import { i18n } from '@/server/i18n';
 import { mailUser } from '@/server/mail/mail-user';
 import { transact } from '@/server/transaction';
 
 const UNTOUCHED_DAYS = 30;
 const JOBS_NAMED = 20;
-
-const TEXTS = {
-  de: {
-    one: 'Ist dein Job noch offen?',
-    many: 'Sind deine Jobs noch offen?',
-    intro: `Hier hast du seit ${UNTOUCHED_DAYS} Tagen nichts geändert:`,
-    advice: 'Du suchst noch? Dann musst du nichts tun. Sonst schließe den Job, damit niemand umsonst wartet.',
-    link: 'Meine Jobs öffnen',
-    unsubscribe: 'Diese E-Mails abbestellen',
-  },
-  en: {
-    one: 'Is your job still open?',
-    many: 'Are your jobs still open?',
-    intro: `You have changed nothing here for ${UNTOUCHED_DAYS} days:`,
-    advice:
-      'Still hiring? Then there is nothing to do. Otherwise close the job, so that nobody waits in vain.',
-    link: 'Open My Jobs',
-    unsubscribe: 'Turn these e-mails off',
-  },
-} satisfies Record<Locale, object>;
 
 const isOpen = and(eq(jobs.status, 'open'), not(jobs.suspended));
 
@@ -95,16 +75,16 @@ export async function mailStillOpen(
     index < JOBS_NAMED ? `• ${title}, ${placeLabel}` : '• …',
   );
   await mailUser(ctx, userId, (locale) => {
-    const texts = TEXTS[locale];
+    const t = i18n.getFixedT(locale, ['employerMail', 'mail']);
     return {
-      subject: open.length === 1 ? texts.one : texts.many,
+      subject: t('stillOpen.subject', { count: open.length }),
       blocks: [
-        texts.intro,
+        t('stillOpen.intro', { days: UNTOUCHED_DAYS }),
         lines.join('\n'),
-        texts.advice,
-        { label: texts.link, url: ctx.config.publicUrl + MY_JOBS_PATH },
+        t('stillOpen.advice'),
+        { label: t('stillOpen.link'), url: ctx.config.publicUrl + MY_JOBS_PATH },
       ],
-      footerLink: { label: texts.unsubscribe, url: unsubscribeUrls(ctx, userId).page },
+      footerLink: { label: t('mail:unsubscribe'), url: unsubscribeUrls(ctx, userId).page },
     };
   });
 }

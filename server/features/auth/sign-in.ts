@@ -1,3 +1,4 @@
+import { baseLocaleOf } from '@/domain/languages/locales';
 import type { CodeAnswer } from '@/domain/schemas/auth';
 import type { SignedIn } from '@/domain/types/account';
 import type { Locale } from '@/domain/vocabulary';
@@ -22,7 +23,12 @@ export async function signIn(tx: Transaction, user: UserRow): Promise<SignedIn> 
 async function register(tx: Transaction, { email, role }: CodeAnswer, locale: Locale): Promise<UserRow> {
   await refuseBarredAddress(tx, email);
   if (!role) throw new Refusal('role_required');
-  const user = { email: canonicalAddress(email), role, locale, createdAt: tx.now };
+  const user = {
+    email: canonicalAddress(email),
+    role,
+    locale: role === 'employer' ? baseLocaleOf(locale) : locale,
+    createdAt: tx.now,
+  };
   return only(await tx.db.insert(users).values(user).returning());
 }
 
