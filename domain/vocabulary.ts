@@ -1,4 +1,10 @@
-export const LOCALES = ['de', 'en'] as const;
+import { PACKS } from './languages/packs';
+
+/** Everything exists in these two. A pack adds a language for seekers. */
+export const BASE_LOCALES = ['de', 'en'] as const;
+export type BaseLocale = (typeof BASE_LOCALES)[number];
+
+export const LOCALES = [...BASE_LOCALES, ...(Object.keys(PACKS) as (keyof typeof PACKS)[])] as const;
 export type Locale = (typeof LOCALES)[number];
 
 export const ROLES = ['seeker', 'employer'] as const;

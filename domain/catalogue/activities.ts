@@ -1,4 +1,4 @@
-import type { Locale } from '@/domain/vocabulary';
+import type { BaseLocale } from '@/domain/vocabulary';
 import hospitality from './activities/hospitality.json';
 import logistics from './activities/logistics.json';
 import manufacturing from './activities/manufacturing.json';
@@ -8,7 +8,7 @@ import retail from './activities/retail.json';
 import service from './activities/service.json';
 import trades from './activities/trades.json';
 
-type ActivityEntry = { skill: string } & Record<Locale, string[]>;
+type ActivityEntry = { skill: string } & Record<BaseLocale, string[]>;
 
 /** How people describe a skill that they cannot name, in lines like "Hof, Gehwege + kehren, fegen". */
 export const ACTIVITIES: ActivityEntry[] = [

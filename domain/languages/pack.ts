@@ -1,8 +1,15 @@
+import type { Locale as DateLocale } from 'date-fns';
 import type { Language } from '@/domain/recogniser/languages/language';
 import type { CompiledWords } from '@/domain/recogniser/vocabulary/vocabulary';
 
 export interface Texts {
   [key: string]: string | Texts;
+}
+
+export interface PackTexts {
+  /** i18next's namespaces, with the labels as `skills` and `occupations`. */
+  texts: Record<string, Texts>;
+  dateLocale: DateLocale;
 }
 
 /** What the recogniser needs to read a further language. */
@@ -15,10 +22,9 @@ export interface PackWords {
 export interface LanguagePack {
   /** In the language itself. */
   name: string;
-  /** For dictation, dates and numbers. */
+  /** For dictation and numbers. */
   tag: string;
   direction: 'ltr' | 'rtl';
-  /** i18next's namespaces, with the labels as `skills` and `occupations`. */
-  loadTexts: () => Promise<{ texts: Record<string, Texts> }>;
+  loadTexts: () => Promise<PackTexts>;
   loadWords: () => Promise<PackWords>;
 }

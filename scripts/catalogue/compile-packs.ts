@@ -19,8 +19,8 @@ function registry(codes: string[]): string {
   const entries = codes.map(
     (code) => `  ${code}: {
     ...${JSON.stringify(readJson(`${code}/pack.json`))},
-    loadTexts: () => import('./${code}/compiled/texts'),
-    loadWords: () => import('./${code}/compiled/reading'),
+    loadTexts: () => import('./${code}/compiled/pack-${code}-texts'),
+    loadWords: () => import('./${code}/compiled/pack-${code}-words'),
   },\n`,
   );
   return `// Written by \`npm run catalogue:build\` from the folders beside it.
@@ -54,9 +54,9 @@ export async function compilePacks(
         some.filter(isActivity).map((line) => ({ skill, ...readActivity(line) })),
       ),
     });
-    files[`${compiled}/texts.ts`] =
-      `import own from '../texts.json';\nimport labels from './labels.json';\n\nexport const texts = { ...own, ...labels };\n`;
-    files[`${compiled}/reading.ts`] =
+    files[`${compiled}/pack-${code}-texts.ts`] =
+      `import own from '../texts.json';\nimport labels from './labels.json';\n\nexport { ${code} as dateLocale } from 'date-fns/locale/${code}';\nexport const texts = { ...own, ...labels };\n`;
+    files[`${compiled}/pack-${code}-words.ts`] =
       `export { language } from '../language';\nexport { default as words } from './words.json';\n`;
   }
   return files;

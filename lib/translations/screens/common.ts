@@ -32,6 +32,7 @@ export const common = defineTexts({
     today: 'Heute',
     yesterday: 'Gestern',
     justNow: 'gerade eben',
+    km: '{{distance}}\u00a0km',
     sameArea: 'Gleiche Gegend',
     optionalField: '{{label}} (optional)',
     step: 'Schritt {{step, number}} von {{total, number}}',
@@ -40,10 +41,6 @@ export const common = defineTexts({
       matched: '{{label}}: passt',
       missing: '{{label}}: fehlt',
       remove: '{{label}} entfernen',
-    },
-    language: {
-      de: 'Deutsch',
-      en: 'English',
     },
     tab: {
       discover: 'Entdecken',
@@ -105,6 +102,7 @@ export const common = defineTexts({
     today: 'Today',
     yesterday: 'Yesterday',
     justNow: 'just now',
+    km: '{{distance}}\u00a0km',
     sameArea: 'Same area',
     optionalField: '{{label}} (optional)',
     step: 'Step {{step, number}} of {{total, number}}',
@@ -113,10 +111,6 @@ export const common = defineTexts({
       matched: '{{label}}: matched',
       missing: '{{label}}: missing',
       remove: 'Remove {{label}}',
-    },
-    language: {
-      de: 'Deutsch',
-      en: 'English',
     },
     tab: {
       discover: 'Discover',
