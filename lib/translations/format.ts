@@ -1,10 +1,9 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
 import { formatDistanceToNowStrict } from 'date-fns/formatDistanceToNowStrict';
-import { de } from 'date-fns/locale/de';
-import { enGB } from 'date-fns/locale/en-GB';
+import { LANGUAGES } from '@/domain/languages/locales';
 import type { Locale } from '@/domain/vocabulary';
-import { i18n, useLocale } from './i18n';
+import { dateLocaleOf, i18n, useLocale } from './i18n';
 
 type Moment = Date | string | number;
 
@@ -39,9 +38,9 @@ const MINUTE_MS = 60_000;
 const SAME_AREA_KM = 1;
 
 function createFormat(language: Locale): Format {
-  const locale = { de, en: enGB }[language];
+  const locale = dateLocaleOf(language);
   const t = i18n.getFixedT(language);
-  const numbers = new Intl.NumberFormat(locale.code, { maximumFractionDigits: 1 });
+  const numbers = new Intl.NumberFormat(`${LANGUAGES[language].tag}-u-nu-latn`, { maximumFractionDigits: 1 });
   const write = (moment: Moment, pattern: string): string => format(moment, pattern, { locale });
 
   const byAge = (moment: Moment, today: string, weekdayPattern: string, datePattern: string): string => {
@@ -52,7 +51,7 @@ function createFormat(language: Locale): Format {
   };
 
   const km = (distance: number): string =>
-    `${numbers.format(distance < 10 ? distance : Math.round(distance))}\u00a0km`;
+    t('km', { distance: numbers.format(distance < 10 ? distance : Math.round(distance)) });
 
   return {
     time: (moment) => write(moment, 'p'),
@@ -61,7 +60,7 @@ function createFormat(language: Locale): Format {
     timestamp: (moment) => byAge(moment, write(moment, 'p'), 'ccc', 'P'),
     dateTime: (moment) => write(moment, 'PPPPp'),
     fullDate: (moment) => write(moment, 'PPPP'),
-    slot: (moment) => write(moment, { de: 'ccc, d. MMM, p', en: 'ccc d MMM, p' }[language]),
+    slot: (moment) => write(moment, language === 'de' ? 'ccc, d. MMM, p' : 'ccc d MMM, p'),
     weekday: (moment) => write(moment, 'cccccc'),
     ago: (moment) =>
       Date.now() - new Date(moment).getTime() < MINUTE_MS
@@ -73,8 +72,9 @@ function createFormat(language: Locale): Format {
   };
 }
 
-const FORMATS: Record<Locale, Format> = { de: createFormat('de'), en: createFormat('en') };
+const formats: Partial<Record<Locale, Format>> = {};
 
 export function useFormat(): Format {
-  return FORMATS[useLocale()];
+  const locale = useLocale();
+  return (formats[locale] ??= createFormat(locale));
 }

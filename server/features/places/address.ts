@@ -1,3 +1,4 @@
+import { withWesternDigits } from '@/domain/digits';
 import type { Country } from './countries';
 import { fold, isLinkingWord } from './place-names';
 
@@ -58,7 +59,7 @@ function withoutDistrictNumber(folded: string): string {
 }
 
 export function parseAddress(query: string): Address {
-  const typed = query
+  const typed = withWesternDigits(query)
     .replace(/[^\S\n]+/g, ' ')
     .slice(0, MAX_LENGTH)
     .normalize()
