@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { Icon, type IconName } from '@/components/shared/content/Icon';
 import { Text } from '@/components/shared/content/Text';
 import { Touchable, type TouchableProps } from '@/components/shared/controls/Touchable';
+import { Direction } from '@/components/shared/layout/Direction';
 import { shadows } from '@/components/shared/theme/shadows';
 import type { SwipeDirection } from '@/domain/vocabulary';
 import { useUndo } from '@/lib/features/discover/swipes';
@@ -58,7 +59,8 @@ export const DeckButtons = memo(function DeckButtons({
   const { t } = useTranslation(['discover', 'jobLists']);
   const size = roomy ? 64 : 48;
   return (
-    <View className={`flex-row items-end justify-center ${roomy ? 'pb-3 pt-1' : 'pb-1.5'}`}>
+    // Apply lies where a swipe applies, in every language.
+    <Direction value="ltr" className={`flex-row items-end justify-center ${roomy ? 'pb-3 pt-1' : 'pb-1.5'}`}>
       <UndoButton />
       <RoundButton label={t('skip')} icon={CHOICES.left.icon} size={size} onPress={() => onChoose('left')} />
       <RoundButton label={t('jobLists:save')} icon="bookmark-outline" onPress={onSave} />
@@ -70,6 +72,6 @@ export const DeckButtons = memo(function DeckButtons({
         onPress={() => onChoose('right')}
       />
       <RoundButton label={t('details')} icon="reader-outline" onPress={onOpen} />
-    </View>
+    </Direction>
   );
 });

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Animated, StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/shared/content/Icon';
 import { Text } from '@/components/shared/content/Text';
+import { Direction } from '@/components/shared/layout/Direction';
 import { shadows } from '@/components/shared/theme/shadows';
 import type { SwipeDirection } from '@/domain/vocabulary';
 import { CHOICES, SWIPE_DISTANCE } from './choices';
@@ -31,7 +32,10 @@ export function Stamp({
 
   return (
     <Animated.View aria-hidden testID={`stamp-${name}`} style={[StyleSheet.absoluteFill, { opacity }]}>
-      <View className={`flex-1 rounded-2xl border-[3px] px-5 pt-12 ${LOOKS[direction].frame}`}>
+      <Direction
+        value="ltr"
+        className={`flex-1 rounded-2xl border-[3px] px-5 pt-12 ${LOOKS[direction].frame}`}
+      >
         <View
           className={`max-w-full flex-row items-center gap-1.5 rounded-[12px] px-3.5 py-2 ${LOOKS[direction].stamp}`}
           style={[shadows.floating, { transform: [{ rotate: `${-10 * sign}deg` }] }]}
@@ -46,7 +50,7 @@ export function Stamp({
             {t(name)}
           </Text>
         </View>
-      </View>
+      </Direction>
     </Animated.View>
   );
 }
