@@ -3,6 +3,7 @@ import { usePathname } from 'expo-router';
 import { useEffect, useRef } from 'react';
 import { useOptionalSession } from '@/lib/core/session';
 import { loadRecogniser } from '@/lib/features/skills/recogniser';
+import { useLocale } from '@/lib/translations/i18n';
 import { installServiceWorker } from '@/lib/web-app/service-worker';
 import { useNewReleases } from '@/lib/web-app/use-new-releases';
 import { chatChunk } from './chat-chunk';
@@ -22,17 +23,18 @@ async function loadTheRest(pathname: string, signedIn: boolean): Promise<void> {
 export function BackgroundLoads(): null {
   const signedIn = useOptionalSession() !== null;
   const pathname = usePathname();
+  const screen = `${useLocale()} ${pathname}`;
   const busy = [useIsFetching() > 0, screensChunk.useIsLoading(), chatChunk.useIsLoading()].includes(true);
   const doneFor = useRef<string>(undefined);
   useNewReleases();
 
   useEffect(() => {
-    if (busy || doneFor.current === pathname) return;
+    if (busy || doneFor.current === screen) return;
     const timer = setTimeout(() => {
-      doneFor.current = pathname;
+      doneFor.current = screen;
       void loadTheRest(pathname, signedIn);
     }, QUIET_MS);
     return () => clearTimeout(timer);
-  }, [busy, pathname, signedIn]);
+  }, [busy, pathname, screen, signedIn]);
   return null;
 }

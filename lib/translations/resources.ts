@@ -1,4 +1,5 @@
 import type { lateNamespaces } from './late-resources';
+import type { serverNamespaces } from '@/domain/texts/server-namespaces';
 import { chat } from './screens/chat';
 import { interview } from './screens/interview';
 import { common } from './screens/common';
@@ -40,7 +41,7 @@ export const namespaces = {
   interview,
 };
 
-type Namespaces = typeof namespaces & typeof lateNamespaces;
+type Namespaces = typeof namespaces & typeof lateNamespaces & typeof serverNamespaces;
 
 declare module 'i18next' {
   interface CustomTypeOptions {

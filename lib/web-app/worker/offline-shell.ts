@@ -12,9 +12,15 @@ declare const APP_PATHS: string;
 
 // A visitor who only looks at Welcome does not pay for the chat and the recogniser.
 const AFTER_SIGN_IN = /\/(?!entry-|__|screens-)[^/]+\.js$/;
-const signedIn = new URLSearchParams(self.location.search).has('signed-in');
+const wishes = new URLSearchParams(self.location.search);
 
-precacheAndRoute(APP_FILES.filter(({ url }) => signedIn || !AFTER_SIGN_IN.test(url)));
+function isNeeded({ url }: PrecacheEntry): boolean {
+  const [, pack, part] = /\/pack-(\w+)-(\w+)-/.exec(url) ?? [];
+  if (pack && pack !== wishes.get('pack')) return false;
+  return wishes.has('signed-in') || part === 'texts' || !AFTER_SIGN_IN.test(url);
+}
+
+precacheAndRoute(APP_FILES.filter(isNeeded));
 registerRoute(
   new NavigationRoute(createHandlerBoundToURL('/index.html'), { allowlist: [new RegExp(APP_PATHS)] }),
 );
