@@ -5,7 +5,7 @@ import {
   DECLINE_REASONS,
   JOB_STATUSES,
   JOB_TYPE_PREFERENCES,
-  LOCALES,
+  type Locale,
   PLATFORMS,
   REPLY_SPEEDS,
   REPORT_REASONS,
@@ -21,8 +21,10 @@ export const instant = customType<{ data: string; driverData: string }>({
 
 export const bytes = customType<{ data: Buffer }>({ dataType: () => 'bytea' });
 
+/** Not an enum, so that a further language needs no migration. */
+export const locale = customType<{ data: Locale }>({ dataType: () => 'text' });
+
 export const role = pgEnum('role', ROLES);
-export const locale = pgEnum('locale', LOCALES);
 export const area = pgEnum('area', AREAS);
 export const jobType = pgEnum('job_type', JOB_TYPE_PREFERENCES);
 export const jobStatus = pgEnum('job_status', JOB_STATUSES);

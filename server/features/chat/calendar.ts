@@ -10,9 +10,8 @@ import type { Actor } from '@/server/access/sessions';
 import type { Context } from '@/server/context';
 import { messages } from '@/server/db/schema/chat';
 import { readAccount } from '@/server/features/account/account';
+import { i18n } from '@/server/i18n';
 import { readConversation } from './conversations';
-
-const TITLE = { de: 'Vorstellungsgespräch', en: 'Interview' };
 
 interface Appointment {
   /** The messages in which it was agreed, moved or cancelled. */
@@ -64,7 +63,7 @@ export async function interviewCalendar(
     // A calendar replaces an event that it has only by one with a higher number.
     sequence: messageIds.length - 1 + Number(endedWithMatch),
     status: cancelled || endedWithMatch ? ICalEventStatus.CANCELLED : ICalEventStatus.CONFIRMED,
-    summary: `${TITLE[locale]}: ${chat.counterpart.name}`,
+    summary: i18n.getFixedT(locale, 'mail')('calendarTitle', { name: chat.counterpart.name }),
     description: chat.jobTitle,
     location: place,
     url: config.publicUrl + chatPath(conversationId),
