@@ -58,7 +58,7 @@ export function AgreedCard({
           <Pill label={t('replaced')} />
         </ChipRow>
       )}
-      {holds && (
+      {holds && isFuture(time) && (
         <Button
           compact
           variant="tinted"

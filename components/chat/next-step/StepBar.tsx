@@ -21,12 +21,12 @@ export function StepBar({ icon, tone, title, text, children }: StepBarProps): Re
       aria-label={title}
       className="flex-row flex-wrap items-center gap-x-3 gap-y-2 border-b border-hairline bg-surface px-4 py-2.5"
     >
-      <View className="max-w-full grow-[99] basis-56 flex-row items-center gap-3">
+      <View className="max-w-full grow-[99] basis-72 flex-row items-center gap-3">
         <IconDisc icon={icon} tone={tone} size={36} />
         <View className="flex-1">
           <Text variant="label">{title}</Text>
           {text ? (
-            <Text variant="small" color="muted" numberOfLines={2}>
+            <Text variant="small" color="muted" numberOfLines={3}>
               {text}
             </Text>
           ) : null}

@@ -29,8 +29,8 @@ export const applicants = defineTexts({
     },
     keys: {
       move: { key: '↑ ↓', label: 'Weiter' },
-      accept: { key: 'J', label: 'Ja' },
-      decline: { key: 'N', label: 'Nein' },
+      accept: { key: 'J', label: 'Annehmen' },
+      decline: { key: 'N', label: 'Ablehnen' },
       select: { key: 'X', label: 'Auswählen' },
     },
     allRequired: 'Kann alles Nötige',
@@ -121,8 +121,8 @@ export const applicants = defineTexts({
     },
     keys: {
       move: { key: '↑ ↓', label: 'Next' },
-      accept: { key: 'Y', label: 'Yes' },
-      decline: { key: 'N', label: 'No' },
+      accept: { key: 'Y', label: 'Accept' },
+      decline: { key: 'N', label: 'Decline' },
       select: { key: 'X', label: 'Select' },
     },
     allRequired: 'Has all required',
