@@ -5,6 +5,8 @@ export const employerMail = defineTexts({
     line: {
       application_one: 'Neue Bewerbung: {{job}}',
       application_other: '{{count}} neue Bewerbungen: {{job}}',
+      interview_outcome: 'Sag uns, wie das Gespräch lief: {{job}}',
+      handover: 'Ein Chat wurde dir übergeben: {{job}}',
       reminder_one: '{{count}} Person wartet auf deine Antwort: {{job}}',
       reminder_other: '{{count}} Personen warten auf deine Antwort: {{job}}',
     },
@@ -26,6 +28,8 @@ export const employerMail = defineTexts({
     line: {
       application_one: 'New application: {{job}}',
       application_other: '{{count}} new applications: {{job}}',
+      interview_outcome: 'Tell us how the interview went: {{job}}',
+      handover: 'A chat was handed to you: {{job}}',
       reminder_one: '{{count}} person is waiting for your answer: {{job}}',
       reminder_other: '{{count}} people are waiting for your answer: {{job}}',
     },

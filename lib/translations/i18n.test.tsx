@@ -1,7 +1,10 @@
 import { renderHook } from '@testing-library/react-native';
 import { getLocales } from 'expo-localization';
+import { serverNamespaces } from '@/domain/texts/server-namespaces';
 import { useFormat } from './format';
 import { deviceLocale, i18n } from './i18n';
+import { lateNamespaces } from './late-resources';
+import { namespaces } from './resources';
 
 jest.mock('expo-localization', () => ({ getLocales: jest.fn(() => []) }));
 
@@ -25,13 +28,13 @@ test.each(['$t(save)', '{{count}}', '{{{count}}}', "<b>Tom & Jerry's</b> $& $1"]
 );
 
 test('German and English texts use the same placeholders', async () => {
-  const { namespaces } = await import('./resources');
   const placeholders = (texts) =>
     typeof texts === 'string'
       ? new Set(texts.match(/(?<=\{\{)(?!count\b)\w+/g))
       : Object.fromEntries(Object.entries(texts).map(([key, text]) => [key, placeholders(text)]));
 
-  for (const { de, en } of Object.values(namespaces)) expect(placeholders(de)).toEqual(placeholders(en));
+  for (const { de, en } of Object.values({ ...namespaces, ...lateNamespaces, ...serverNamespaces }))
+    expect(placeholders(de)).toEqual(placeholders(en));
 });
 
 test.each([

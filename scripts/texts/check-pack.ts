@@ -2,6 +2,7 @@ import type { Texts } from '@/domain/languages/pack';
 import { serverNamespaces } from '@/domain/texts/server-namespaces';
 import type { BaseLocale } from '@/domain/vocabulary';
 import { EMPLOYER_TEXTS } from '@/lib/translations/employer-texts';
+import { lateNamespaces } from '@/lib/translations/late-resources';
 import { namespaces } from '@/lib/translations/resources';
 
 type Source = Record<BaseLocale, string>;
@@ -16,7 +17,7 @@ function flatten(texts: Texts, prefix = ''): [string, string][] {
 }
 
 function baseTexts(locale: BaseLocale): Map<string, string> {
-  const all = Object.entries({ ...namespaces, ...serverNamespaces });
+  const all = Object.entries({ ...namespaces, ...lateNamespaces, ...serverNamespaces });
   return new Map(all.flatMap(([name, texts]) => flatten(texts[locale], `${name}.`)));
 }
 

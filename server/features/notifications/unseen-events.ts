@@ -11,6 +11,7 @@ import { jobs } from '@/server/db/schema/jobs';
 import { only } from '@/server/db/sql';
 import { applicationFields, isUnseenApplicant } from '@/server/features/applications/application';
 import { shownJobTitle } from '@/server/features/applications/stage';
+import { responsibleFor } from '@/server/features/members/team';
 
 const MAX_EVENTS = 20;
 
@@ -20,7 +21,13 @@ async function newApplicants(db: Db, employer: Actor): Promise<UnseenEvent[]> {
     .select({ jobId: jobs.id, jobTitle: jobs.title, at })
     .from(applications)
     .innerJoin(jobs, eq(jobs.id, applications.jobId))
-    .where(and(isPartyToApplication(employer), isUnseenApplicant))
+    .where(
+      and(
+        isPartyToApplication(employer),
+        isUnseenApplicant,
+        eq(responsibleFor(jobs.id, jobs.companyId), employer.id),
+      ),
+    )
     .groupBy(jobs.id)
     .orderBy(desc(at))
     .limit(MAX_EVENTS);
