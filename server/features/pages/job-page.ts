@@ -18,7 +18,7 @@ function overview(job: PublicJob, locale: Locale): Markup {
   return html`<div class="card">
     ${pictureHead(job, chips([t(`common:area.${job.area}`), ...kindLabels(job, locale)]))}
     <div class="stack">
-      ${companyLine(job, [job.companyName, replySpeedLine(job, locale)])}
+      ${companyLine(job, [dotted(job.companyName, job.branch), replySpeedLine(job, locale)])}
       <h1>${job.title}</h1>
       ${facts(job, locale, t('noPay'))}
     </div>

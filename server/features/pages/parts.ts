@@ -51,7 +51,7 @@ export function facts(job: PublicJob, locale: Locale, withoutPay?: string): Mark
     ['hours', hoursOf(job, locale)],
   ] as const;
   return html`<ul class="facts">
-    ${lines.map(([name, text]) => text && html`<li class="row">${icon(name)}${text}</li>`)}
+    ${lines.map(([name, text]) => text && html`<li class="row">${icon(name)}<bdi>${text}</bdi></li>`)}
   </ul>`;
 }
 

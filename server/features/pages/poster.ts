@@ -3,7 +3,7 @@ import { jobPagePath } from '@/domain/page-paths';
 import type { FileReply } from '@/server/http/route';
 import { WORDMARK } from './artwork';
 import { html, Markup } from './html';
-import { kindLabels } from './job-words';
+import { dotted, kindLabels } from './job-words';
 import { htmlDocument, type Visit } from './layout';
 import { chips, companyLine, facts, pictureHead } from './parts';
 import { readPublicJob } from './public-jobs';
@@ -25,7 +25,7 @@ export async function poster(visit: Visit & { id: string }): Promise<FileReply> 
     <main>
       ${pictureHead(job, html`<p>${t('poster.hiring')}</p>`)}
       <div class="job">
-        ${companyLine(job, html`<b>${job.companyName}</b>`)}
+        ${companyLine(job, html`<b>${dotted(job.companyName, job.branch)}</b>`)}
         <h1 class="${job.title.length > LONG_TITLE && 'long'}">${job.title}</h1>
         ${chips(kindLabels(job, locale))} ${facts(job, locale)}
       </div>

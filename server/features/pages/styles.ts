@@ -37,6 +37,7 @@ main.column{flex:1;display:grid;grid-template-columns:100%;align-content:start;g
 .picture{width:100%;height:clamp(104px,22vw,150px);margin-top:8px}
 .prose{white-space:pre-line}
 .prose,h1,b{unicode-bidi:plaintext}
+[dir=rtl] .card :is(h1,b){text-align:right}
 [dir=rtl] .list .icon{scale:-1 1}
 .map{width:100%;height:200px;border-radius:12px;background:${colors.fill};fill:${colors.muted};font-size:11px;text-anchor:middle}
 .map .area{fill:${colors['action-tint']};stroke:${colors.action}}
@@ -47,7 +48,9 @@ main.column{flex:1;display:grid;grid-template-columns:100%;align-content:start;g
 .list .row:hover,.list .row:has(:checked){background:${colors['action-tint']}}
 .list div{flex:1}
 legend{padding:0 0 8px}
-input{flex:none;width:44px;height:44px;margin:-12px;scale:.45;accent-color:${colors.action}}
+input{flex:none;appearance:none;width:44px;height:44px;margin:-10px;background:radial-gradient(${colors.surface} 9px,${colors.outline} 10px,transparent 11px)}
+input:checked{background:radial-gradient(${colors.surface} 4px,${colors.action} 5px 10px,transparent 11px)}
+@media(forced-colors:active){input{appearance:auto}}
 textarea{padding:12px;border:1px solid ${colors.outline};border-radius:12px;font:inherit;resize:vertical}
 .link{justify-self:center;padding:12px;font-weight:600;text-decoration:none}
 .notice{margin:12vh auto;max-width:400px;text-align:center}
@@ -61,6 +64,7 @@ export const POSTER_STYLES = `${BASE_STYLES}
 @page{size:A4;margin:0}
 .button{width:auto;margin:16px auto}
 .button[hidden]{display:none}
+@media print{.button{display:none}body{background:none}}
 main{display:flex;flex-direction:column;width:42em;height:59.3em;margin:auto;overflow:hidden;background:${colors.surface};font-size:5mm;line-height:1.3;print-color-adjust:exact;-webkit-print-color-adjust:exact}
 @media screen{body{background:${colors['mist-deep']}}main{margin-block:16px;font-size:min(5mm,2.2vw);box-shadow:0 2px 12px ${colors['shadow-deep']}}}
 .head{flex:1;display:flex;flex-direction:column;min-height:8em;padding:2.4em 3em 0;border-bottom:.3em solid}
