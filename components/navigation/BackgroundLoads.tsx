@@ -13,9 +13,9 @@ const QUIET_MS = 1000;
 
 async function loadTheRest(pathname: string, signedIn: boolean): Promise<void> {
   await screensChunk.preload();
-  // While the user waits for the code. If it fails, the screen that needs it asks again.
-  if (pathname === '/sign-in') await loadRecogniser().catch(() => {});
   if (signedIn) await chatChunk.preload();
+  // If it fails, the screen that needs it asks again.
+  if (signedIn || pathname === '/sign-in') await loadRecogniser().catch(() => {});
   await installServiceWorker({ signedIn });
 }
 

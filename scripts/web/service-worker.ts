@@ -3,8 +3,11 @@ import { join } from 'node:path';
 import { build } from 'esbuild';
 import { getManifest } from 'workbox-build';
 
+// The others, such as crash reports and the spreadsheet reader, are of no use without a network.
+const OFFLINE_CHUNKS = ['entry', '__*', 'screens', 'ChatScreen', 'recogniser', 'pack'];
+
 /** Matches the addresses of the routes in app/, with or without a query, and nothing that the server answers itself. */
-export async function appPaths(): Promise<RegExp> {
+async function appPaths(): Promise<RegExp> {
   const files = await readdir('app', { recursive: true });
   const paths = files
     .filter((file) => file.endsWith('.tsx') && !/_layout|\+not-found/.test(file))
@@ -22,8 +25,7 @@ export async function appPaths(): Promise<RegExp> {
 export async function buildServiceWorker(directory: string): Promise<void> {
   const { manifestEntries, warnings } = await getManifest({
     globDirectory: directory,
-    globPatterns: ['**/*.{html,css,ttf,svg,ico}', '_expo/**/*.js', 'manifest.json'],
-    globIgnores: ['**/sentry-*'],
+    globPatterns: ['**/*.{html,css,ttf,svg,ico}', 'manifest.json', `_expo/**/{${OFFLINE_CHUNKS}}-*.js`],
     dontCacheBustURLsMatching: /^(_expo|assets)\//,
     maximumFileSizeToCacheInBytes: 5_000_000,
   });
