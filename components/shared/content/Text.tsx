@@ -22,7 +22,7 @@ const VARIANTS = {
   micro: { size: 'text-[11px]/[14px]', weight: 'medium' },
 } as const;
 
-// A text in another direction still lines up with those around it. On phones, "left" turns with the layout.
+// A label in another direction still lines up with those around it. On phones, "left" turns with the layout.
 const ALIGN_RIGHT_TO_LEFT = Platform.OS === 'web' ? 'text-right' : 'text-left';
 
 interface TextProps extends NativeTextProps {
@@ -42,7 +42,8 @@ export function Text({
   style,
   ...props
 }: TextProps): ReactElement {
-  const align = useIsRightToLeft() && !className.includes('text-center') ? ALIGN_RIGHT_TO_LEFT : '';
+  const align =
+    useIsRightToLeft() && !props.selectable && !className.includes('text-center') ? ALIGN_RIGHT_TO_LEFT : '';
   return (
     <NativeText
       role={heading && 'heading'}

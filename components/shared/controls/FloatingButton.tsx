@@ -7,7 +7,7 @@ import { IconButton, type IconButtonProps } from './IconButton';
 export function FloatingButton(props: Omit<IconButtonProps, 'tone' | 'size'>): ReactElement {
   return (
     <View
-      className="absolute bottom-5 right-5 rounded-full"
+      className="absolute bottom-5 end-5 rounded-full"
       style={[shadows.floating, { marginBottom: useBottomInset() }]}
     >
       <IconButton tone="primary" size={56} {...props} />

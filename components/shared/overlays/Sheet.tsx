@@ -21,7 +21,7 @@ export function Sheet({ visible, title, onClose, tall, footer, children }: Sheet
   const { t } = useTranslation();
   return (
     <Overlay visible={visible} label={title} placement={useIsWide() ? 'panel' : 'sheet'} onClose={onClose}>
-      <View className="flex-row items-center gap-2 border-b border-hairline py-2 pl-4 pr-2">
+      <View className="flex-row items-center gap-2 border-b border-hairline py-2 pe-2 ps-4">
         <Text variant="cardTitle" heading={2} numberOfLines={3} className="my-2 flex-1">
           {title}
         </Text>

@@ -6,7 +6,7 @@ export function SwitchFace({ on }: { on: boolean }): ReactElement {
   return (
     <View className={`w-[48px] rounded-full p-[3px] ${on ? 'bg-action' : 'bg-outline'}`}>
       <View
-        className={`size-[22px] rounded-full bg-surface motion-safe:transition-transform ${on ? 'translate-x-[20px]' : ''}`}
+        className={`size-[22px] rounded-full bg-surface motion-safe:transition-[margin] ${on ? 'ms-[20px]' : ''}`}
       />
     </View>
   );
