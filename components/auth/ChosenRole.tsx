@@ -13,7 +13,7 @@ export function ChosenRole({ role, onChange }: { role: Role; onChange: (role: Ro
   const { t } = useTranslation(['signIn', 'settings']);
   const locale = useLocale();
   return (
-    <View className="flex-row items-center gap-3 rounded-xl border border-hairline bg-surface py-1 pl-3 pr-1">
+    <View className="flex-row items-center gap-3 rounded-xl border border-hairline bg-surface py-1 pe-1 ps-3">
       <IconDisc {...ROLE_DISCS[role]} size={32} />
       <View className="flex-1" aria-live="polite">
         <Text weight="semibold">{t(`role.${role}`)}</Text>
