@@ -9,7 +9,7 @@ import { Tick } from './Tick';
 /** A message's time and, on an own one, how far it has got. */
 export function Stamp({ entry, color }: { entry: ChatEntry; color: ColorName }): ReactElement {
   return (
-    <View className="ml-auto flex-row items-center gap-1">
+    <View className="ms-auto flex-row items-center gap-1">
       <Text variant="caption" color={color}>
         {useFormat().time(entry.time)}
       </Text>

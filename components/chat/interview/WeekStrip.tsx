@@ -27,7 +27,7 @@ export function WeekStrip({ value, onChange, marked }: WeekStripProps): ReactEle
 
   return (
     <View className="gap-1">
-      <View className="-mr-2 flex-row items-center">
+      <View className="-me-2 flex-row items-center">
         <Text aria-live="polite" variant="label" className="flex-1">
           {format.fullDate(value)}
         </Text>

@@ -10,7 +10,7 @@ import { ConversationRow } from './ConversationRow';
 const WHERE_MATCHES_BEGIN = { seeker: '/seeker/discover', employer: '/employer/applicants' };
 
 /** The list's column on a wide screen. */
-export const LIST_PANE = 'w-[340px] border-r border-hairline bg-surface';
+export const LIST_PANE = 'w-[340px] border-e border-hairline bg-surface';
 
 export function ConversationList({ openId }: { openId?: string }): ReactElement {
   const { t } = useTranslation('chat');

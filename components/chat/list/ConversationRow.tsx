@@ -64,7 +64,7 @@ export const ConversationRow = memo(function ConversationRow({
       aria-current={selected}
       className={`flex-row items-center gap-3 border-b border-hairline px-4 py-3 web:-outline-offset-4 ${selected ? 'bg-fill' : 'bg-surface'}`}
     >
-      {selected && <View className="absolute inset-y-0 left-0 w-[3px] bg-action" />}
+      {selected && <View className="absolute inset-y-0 start-0 w-[3px] bg-action" />}
       <CounterpartAvatar counterpart={counterpart} size={52} />
       <View className="flex-1 gap-0.5">
         <View className="flex-row items-center justify-between gap-2">
@@ -92,7 +92,7 @@ export const ConversationRow = memo(function ConversationRow({
           >
             {preview}
           </Text>
-          <Text variant="caption" color="muted" className="pl-1">
+          <Text variant="caption" color="muted" className="ps-1">
             {time}
           </Text>
         </View>

@@ -6,10 +6,10 @@ import { Text } from '@/components/shared/content/Text';
 import type { ChatEntry } from '@/lib/features/chat/timeline';
 
 const LOOKS = {
-  mine: { box: 'rounded-br-md bg-action', ink: 'inverse', stamp: 'inverse' },
-  refused: { box: 'rounded-br-md bg-danger-tint', ink: 'ink', stamp: 'muted' },
-  theirs: { box: 'rounded-bl-md bg-bubble', ink: 'ink', stamp: 'muted' },
-  erased: { box: 'rounded-bl-md bg-fill', ink: 'muted', stamp: 'muted' },
+  mine: { box: 'rounded-ee-md bg-action', ink: 'inverse', stamp: 'inverse' },
+  refused: { box: 'rounded-ee-md bg-danger-tint', ink: 'ink', stamp: 'muted' },
+  theirs: { box: 'rounded-es-md bg-bubble', ink: 'ink', stamp: 'muted' },
+  erased: { box: 'rounded-es-md bg-fill', ink: 'muted', stamp: 'muted' },
 } as const;
 
 function lookOf({ delivery, erased }: ChatEntry): keyof typeof LOOKS {

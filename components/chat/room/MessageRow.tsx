@@ -58,7 +58,7 @@ export const MessageRow = memo(function MessageRow({
         <View
           role="group"
           aria-label={delivery ? t('you') : counterpartName}
-          className={`w-[88%] max-w-[580px] ${continues ? 'pt-1' : 'pt-3'} ${delivery ? 'items-end self-end pr-4' : 'items-start pl-4'}`}
+          className={`w-[88%] max-w-[580px] ${continues ? 'pt-1' : 'pt-3'} ${delivery ? 'items-end self-end pe-4' : 'items-start ps-4'}`}
         >
           {content()}
           {delivery === 'queued' && <WaitingNote />}

@@ -50,7 +50,7 @@ export function ScrollAids({
     <>
       {unseenCount > 0 && <UnseenSign count={unseenCount} onPress={showUnseen} />}
       {scrolledAway && (
-        <View className="absolute bottom-3 right-4 rounded-full bg-surface" style={shadows.floating}>
+        <View className="absolute bottom-3 end-4 rounded-full bg-surface" style={shadows.floating}>
           <IconButton icon="chevron-down" label={t('toLatest')} onPress={showLatest} />
         </View>
       )}

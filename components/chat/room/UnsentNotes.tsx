@@ -35,7 +35,7 @@ export function RefusedNote({ conversationId, active, entry }: RefusedNoteProps)
   };
 
   return (
-    <View className="-mr-3 max-w-full flex-row flex-wrap items-center justify-end">
+    <View className="-me-3 max-w-full flex-row flex-wrap items-center justify-end">
       <Text variant="small" weight="medium" color="danger-ink" className="px-3">
         {t('delivery.refused')}
       </Text>

@@ -52,7 +52,7 @@ function MatchBanner({
             onPress={() => setOver(true)}
             onFocus={() => setHasFocus(true)}
             onBlur={() => setHasFocus(false)}
-            className="flex-1 flex-row items-center gap-3 rounded-2xl py-3 pl-3"
+            className="flex-1 flex-row items-center gap-3 rounded-2xl py-3 ps-3"
           >
             <View>
               {!still && <Confetti />}
