@@ -31,6 +31,8 @@ interface Format {
   /** The same between two places, or Same area */
   distance: (km: number) => string;
   number: (value: number) => string;
+  /** Keeps "04109 Leipzig" in its order inside a line that runs right to left. */
+  inOwnDirection: (text: string) => string;
 }
 
 const MINUTE_MS = 60_000;
@@ -69,6 +71,7 @@ function createFormat(language: Locale): Format {
     km,
     distance: (distance) => (distance <= SAME_AREA_KM ? t('sameArea') : km(distance)),
     number: (value) => numbers.format(value),
+    inOwnDirection: (text) => (LANGUAGES[language].direction === 'rtl' ? `\u2068${text}\u2069` : text),
   };
 }
 

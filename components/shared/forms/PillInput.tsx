@@ -46,7 +46,7 @@ export function PillInput({
         aria-invalid={invalid}
         multiline
         placeholderTextColor={colors.placeholder}
-        className={`-my-px max-h-[140px] min-h-11 min-w-0 flex-1 py-2.5 pl-4 text-base text-ink web:outline-none web:[field-sizing:content] ${trailing ? 'pr-1' : 'pr-4'}`}
+        className={`-my-px max-h-[140px] min-h-11 min-w-0 flex-1 py-2.5 ps-4 text-base text-ink web:outline-none web:[field-sizing:content] ${trailing ? 'pe-1' : 'pe-4'}`}
         onFocus={() => setFocused(true)}
         onBlur={() => setFocused(false)}
         {...(Platform.OS === 'web' && { numberOfLines: 1, enterKeyHint: 'send', onKeyPress })}

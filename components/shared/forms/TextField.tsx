@@ -72,7 +72,7 @@ export function TextField({
         style={{ borderColor, boxShadow: `0 0 0 ${focused ? 1.5 : 0}px ${borderColor}` }}
       >
         {icon && (
-          <View className="pl-3">
+          <View className="ps-3">
             <Icon name={icon} />
           </View>
         )}
