@@ -9,7 +9,7 @@ export function Sidebar({ children }: { children: ReactNode }): ReactElement {
   return (
     <View
       role="navigation"
-      className="w-60 border-r border-hairline bg-surface"
+      className="w-60 border-e border-hairline bg-surface"
       style={{ paddingTop: top, paddingLeft: left }}
     >
       <View className="h-[60px] justify-center px-5">

@@ -59,7 +59,7 @@ export function TabItem({ tab: { title, icon, count = 0 }, selected, onPress }: 
         className={`h-[30px] w-[56px] items-center justify-center rounded-full web:hover:brightness-95 ${ground}`}
       >
         {symbol}
-        <View className="absolute left-[32px] top-[-5px] w-[40px] items-start">
+        <View className="absolute start-[32px] top-[-5px] w-[40px] items-start">
           <CountBadge count={count} />
         </View>
       </View>

@@ -15,7 +15,7 @@ interface OfferBannerProps {
 export function OfferBanner({ text, accept, decline }: OfferBannerProps): ReactElement {
   return (
     <View className="bg-action-tint">
-      <Column className="flex-row items-center pl-4 pr-1">
+      <Column className="flex-row items-center pe-1 ps-4">
         <View className="flex-1 flex-row flex-wrap items-center justify-between">
           <Text variant="small" className="min-w-24 flex-1 py-1">
             {text}
