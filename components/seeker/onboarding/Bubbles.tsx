@@ -16,11 +16,11 @@ export function GuideBubble({ text, latest }: { text: string; latest: boolean })
 
   return (
     <Rise distance={12}>
-      <View className="mt-4 flex-row items-end gap-2 pr-6">
+      <View className="mt-4 flex-row items-end gap-2 pe-6">
         <View>
           <Mark size={28} />
         </View>
-        <View className="max-w-md shrink rounded-[18px] rounded-bl-md bg-bubble px-3.5 py-2.5">
+        <View className="max-w-md shrink rounded-[18px] rounded-es-md bg-bubble px-3.5 py-2.5">
           <Text>{text}</Text>
         </View>
       </View>
@@ -38,7 +38,7 @@ export function OwnBubble({ text, understood, beside }: OwnBubbleProps): ReactEl
   return (
     <View className="mt-2 flex-row items-center justify-end">
       <View className="w-[48px]">{beside}</View>
-      <View className="max-w-md shrink gap-0.5 rounded-[18px] rounded-br-md bg-action px-3.5 py-2.5">
+      <View className="max-w-md shrink gap-0.5 rounded-[18px] rounded-ee-md bg-action px-3.5 py-2.5">
         <Text color="inverse">{text}</Text>
         {understood ? <Fact icon="checkmark-circle" color="inverse" text={understood} /> : null}
       </View>

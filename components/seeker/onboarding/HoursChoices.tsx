@@ -16,7 +16,7 @@ export function HoursChoices({ onboarding: { dialogue, choose } }: { onboarding:
       <Button
         compact
         variant="link"
-        className="-ml-3 self-start"
+        className="-ms-3 self-start"
         icon="time-outline"
         label={label}
         onPress={() => setOpen(true)}
