@@ -53,7 +53,7 @@ export function DeckLayout({ stack, buttons, details }: Props): ReactElement {
     <>
       <ScrollView {...scrollDefaults} alwaysBounceVertical={false} contentContainerClassName="grow">
         {wide ? (
-          <Column className="grow flex-row gap-2 pl-4">
+          <Column className="grow flex-row gap-2 ps-4">
             <View className="z-10 w-[26rem] max-w-[50%] py-4">
               {cards}
               {buttons}

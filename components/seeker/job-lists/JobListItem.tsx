@@ -19,7 +19,7 @@ export const JobListItem = memo(function JobListItem({
   card: JobCard;
   saved: boolean;
 }): ReactElement {
-  const { distance } = useFormat();
+  const { distance, inOwnDirection } = useFormat();
   return (
     <Card flush role="article" aria-label={card.title} className="grow">
       <Touchable href={jobPath(card.id)} className="grow gap-2 bg-surface p-4 web:-outline-offset-2">
@@ -32,15 +32,15 @@ export const JobListItem = memo(function JobListItem({
         <Text variant="cardTitle" heading={2}>
           {card.title}
         </Text>
-        <View className="pr-12">
+        <View className="pe-12">
           <JobFacts
             pay={card.payText}
-            place={`${distance(card.distanceKm)} · ${card.placeLabel}`}
+            place={`${distance(card.distanceKm)} · ${inOwnDirection(card.placeLabel)}`}
             hours={card.hoursText}
           />
         </View>
       </Touchable>
-      <View className="absolute bottom-3 right-3">
+      <View className="absolute bottom-3 end-3">
         <SaveButton card={card} saved={saved} />
       </View>
     </Card>

@@ -19,7 +19,7 @@ function OtherJob({ card }: { card: JobCard }): ReactElement {
   return (
     <Touchable
       href={jobPath(card.id)}
-      className="flex-row items-center gap-2 rounded-xl bg-fill py-3 pl-3 pr-2"
+      className="flex-row items-center gap-2 rounded-xl bg-fill py-3 pe-2 ps-3"
     >
       <View className="flex-1 gap-1.5">
         <Text variant="label">{card.title}</Text>

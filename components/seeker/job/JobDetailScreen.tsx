@@ -69,7 +69,7 @@ export function JobDetailScreen(): ReactElement {
             <ScrollBody
               key={id}
               footer={
-                <View className={wide ? 'w-1/2 gap-2 self-end pl-2' : 'gap-2'}>
+                <View className={wide ? 'w-1/2 gap-2 self-end ps-2' : 'gap-2'}>
                   <JobActions job={job} onDecided={leave} />
                 </View>
               }

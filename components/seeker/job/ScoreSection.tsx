@@ -23,7 +23,7 @@ function MissingSkill({ id }: { id: string }): ReactElement {
       <Button
         compact
         variant="link"
-        className="-mr-3 ml-auto"
+        className="-me-3 ms-auto"
         label={t('score.canDo')}
         aria-label={t('score.canDoSkill', { skill })}
         busy={busy}

@@ -43,7 +43,7 @@ function ToastCard({ toast }: { toast: Toast }): ReactElement {
 function ToastStack(): ReactElement {
   const { toasts } = useToasts();
   return (
-    <View className="ml-14 mr-2 max-w-[480px] gap-1.5 self-end">
+    <View className="me-2 ms-14 max-w-[480px] gap-1.5 self-end">
       {toasts.slice(0, MOST_AT_ONCE).map((toast) => (
         <ToastCard key={toast.text} toast={toast} />
       ))}

@@ -40,7 +40,7 @@ export function Notice({
         {text}
       </Text>
       {trailingIcon && (
-        <View className="ml-auto justify-center">
+        <View className="ms-auto justify-center">
           <Icon name={trailingIcon} color={ink} />
         </View>
       )}
