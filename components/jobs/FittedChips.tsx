@@ -4,7 +4,7 @@ import { Chip } from '@/components/shared/controls/Chip';
 import { CHIP_GAP, findOverflow, type Overflow, type Size } from './fit-chips';
 
 // Cuts a long first chip short, and takes no room itself.
-const ROOM_FOR_COUNTER = '-mr-14 pr-14';
+const ROOM_FOR_COUNTER = '-me-14 pe-14';
 
 interface Props {
   chips: ReactElement[];

@@ -42,7 +42,7 @@ function Verdict({ card: { score, matchedSkills, missingSkills } }: { card: JobC
 
 /** A job's card down to its skills, for a `Card` that is flush. */
 export function JobOverview({ card, preview, children, ...size }: JobOverviewProps): ReactElement {
-  const { distance } = useFormat();
+  const { distance, inOwnDirection } = useFormat();
   const { roomy, fixedHeight } = size;
   const largeTitle = card.title.length > LONG_TITLE ? 'title' : 'display';
   const leastSpacing = roomy ? 'gap-2 px-4 py-2.5' : 'gap-1.5 px-3 py-2';
@@ -71,7 +71,9 @@ export function JobOverview({ card, preview, children, ...size }: JobOverviewPro
         <JobFacts
           {...size}
           pay={card.payText}
-          place={preview ? card.placeLabel : `${distance(card.distanceKm)} · ${card.placeLabel}`}
+          place={
+            preview ? card.placeLabel : `${distance(card.distanceKm)} · ${inOwnDirection(card.placeLabel)}`
+          }
           hours={card.hoursText}
         />
         {children}

@@ -72,7 +72,7 @@ export function SkillBoard({
         <Button
           compact
           variant="link"
-          className="-ml-3"
+          className="-ms-3"
           icon="grid-outline"
           label={t('skills.browse')}
           onPress={() => setBrowsing(true)}
