@@ -1,20 +1,7 @@
-import { recogniser } from '@/domain/recogniser/recogniser';
 import { LEIPZIG, newEmployer, newSeeker, northOf, postJob, signIn } from '@/server/testing/people';
 import { inspect } from './support/inspect';
+import { answer, asTheEditorTicks, tap } from './support/onboarding';
 import { expect, test } from './support/test';
-
-const tap = (page, name) => page.getByRole('button', { name, exact: true }).click();
-
-async function answer(page, text) {
-  await page.getByRole('textbox').fill(text);
-  await page.keyboard.press('Enter');
-  await expect(page.getByRole('textbox')).toBeEmpty();
-}
-
-function asTheEditorTicks(title) {
-  const { area, required, nice } = recogniser.suggestForJob(title, '');
-  return { title, area, requiredSkills: required, niceSkills: nice };
-}
 
 const PEOPLE = [
   ['ich putzen büro und treppenhaus', 'Reinigungskraft für Büros (m/w/d)'],

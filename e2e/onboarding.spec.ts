@@ -1,5 +1,6 @@
 import { LEIPZIG, newEmployer, northOf, postJob, signIn } from '@/server/testing/people';
 import { inspect } from './support/inspect';
+import { answer, tap } from './support/onboarding';
 import { signUpInBrowser } from './support/sign-in';
 import {
   fallSilent,
@@ -13,14 +14,8 @@ import { expect, LAPTOP, test } from './support/test';
 const DEVICE_IN_LEIPZIG = { geolocation: { latitude: LEIPZIG.lat, longitude: LEIPZIG.lng } };
 
 const button = (page, name) => page.getByRole('button', { name, exact: true });
-const tap = (page, name) => button(page, name).click();
 const checkbox = (page, name) => page.getByRole('checkbox', { name, exact: true });
 const shown = (page, text) => expect(page.getByRole('main').getByText(text).first()).toBeVisible();
-
-async function answer(page, text) {
-  await page.getByRole('textbox').fill(text);
-  await page.keyboard.press('Enter');
-}
 
 async function answerUpToThePlace(page) {
   await answer(page, 'My name is Anna');
@@ -136,7 +131,8 @@ test('a restart resumes, answers can be corrected, the position is confirmed, an
   await tap(page, 'Continue');
 
   await page.route('**/me/profile', (route) => route.abort(), { times: 1 });
-  await answer(page, 'about fifty kilometres');
+  await page.getByRole('textbox').fill('about fifty kilometres');
+  await tap(page, 'Send');
   await expect(button(page, 'Retry')).toBeVisible();
   await inspect(page, 'onboarding-failed-save');
   await page.reload();

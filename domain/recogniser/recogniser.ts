@@ -50,7 +50,12 @@ function recogniserOf(vocabularies: Vocabulary[]): Recogniser {
 /** Reads German and English. */
 export const recogniser = recogniserOf(BUILT_IN);
 
+const byLanguage = new Map<string, Recogniser>();
+
 /** Reads a seeker's own language mixed with German. */
 export function recogniserWith({ language, words }: PackWords): Recogniser {
-  return recogniserOf([new Vocabulary(spelledPlainly(language), words), GERMAN]);
+  const mixed =
+    byLanguage.get(language.code) ?? recogniserOf([new Vocabulary(spelledPlainly(language), words), GERMAN]);
+  byLanguage.set(language.code, mixed);
+  return mixed;
 }

@@ -13,6 +13,7 @@ import type { Onboarding } from '@/lib/features/onboarding/use-onboarding';
 import { useFormat } from '@/lib/translations/format';
 import type { Step } from '@/stores/onboarding-draft';
 import { HoursChoices } from './HoursChoices';
+import { TradePictures } from './TradePictures';
 import { useAnswerTexts } from './use-wording';
 
 interface ChoicesProps {
@@ -71,6 +72,20 @@ function PlaceChoices({ onboarding }: Pick<ChoicesProps, 'onboarding'>): ReactEl
   );
 }
 
+function SkillChoices({ onboarding: { dialogue, choose } }: Pick<ChoicesProps, 'onboarding'>): ReactElement {
+  const selection = {
+    value: dialogue.answers.skills,
+    max: LIMITS.seekerSkills.max,
+    onChange: (skills: string[]) => choose({ skills }),
+  };
+  return (
+    <View className="gap-3">
+      {dialogue.exchanges.at(-1)?.reply === 'skillsUnclear' && <TradePictures {...selection} />}
+      <SkillBoard {...selection} suggestions={dialogue.offeredSkills} areas={dialogue.namedAreas} />
+    </View>
+  );
+}
+
 /** What can be tapped to answer the open question. */
 export function Choices({ onboarding, step }: ChoicesProps): ReactElement {
   const { t } = useTranslation(['common', 'profile']);
@@ -87,15 +102,7 @@ export function Choices({ onboarding, step }: ChoicesProps): ReactElement {
         </QuickReplies>
       );
     case 'skills':
-      return (
-        <SkillBoard
-          value={dialogue.answers.skills}
-          max={LIMITS.seekerSkills.max}
-          suggestions={dialogue.offeredSkills}
-          areas={dialogue.namedAreas}
-          onChange={(skills) => choose({ skills })}
-        />
-      );
+      return <SkillChoices onboarding={onboarding} />;
     case 'areas':
       return (
         <ChoiceChips

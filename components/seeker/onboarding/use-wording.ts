@@ -1,8 +1,10 @@
 import { useTranslation } from 'react-i18next';
+import { LANGUAGES } from '@/domain/languages/locales';
 import type { GuideLine } from '@/lib/features/onboarding/transcript';
 import { useSkillLabel } from '@/lib/features/skills/skill-label';
 import { useFormat } from '@/lib/translations/format';
 import { useHoursText } from '@/lib/translations/hours-text';
+import { useLocale } from '@/lib/translations/i18n';
 import type { Answers, Dialogue, Step } from '@/stores/onboarding-draft';
 
 export function useAnswerTexts({
@@ -32,6 +34,8 @@ export function useGuideText({ answers, job }: Dialogue): (line: GuideLine) => s
   const { firstName: name = '', place, ...hours } = answers;
   const { t } = useTranslation('onboarding');
   const hoursText = useHoursText();
+  const locale = useLocale();
+  const languages = { own: LANGUAGES[locale].name, other: LANGUAGES[locale === 'de' ? 'en' : 'de'].name };
   return (line) => {
     if (line.kind === 'hoursNoted')
       return t(hoursText(hours) ? 'hours.noted' : 'hours.none', { hours: hoursText(hours) });
@@ -40,7 +44,8 @@ export function useGuideText({ answers, job }: Dialogue): (line: GuideLine) => s
       return t('question.skillsOfJob', { name, title: job.title });
     if (line.kind === 'question') return t(`question.${line.step}`, { name, place: place?.label ?? '' });
     if (line.kind === 'correction') return t(`correction.${line.step}`);
-    if (line.kind === 'reply') return t(`reply.${line.reply}`, { place: line.placeLabel ?? '' });
+    if (line.kind === 'reply')
+      return t(`reply.${line.reply}`, { place: line.placeLabel ?? '', ...languages });
     return t('closing', { name });
   };
 }

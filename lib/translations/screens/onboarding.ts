@@ -40,7 +40,7 @@ export const onboarding = defineTexts({
       skillsDenied: 'Alles klar, das lasse ich weg. Was kannst du sonst?',
       skillsClose: 'Da bin ich nicht sicher. Kannst du etwas davon?',
       skillsUnclear:
-        'Das kenne ich noch nicht. Was hast du dabei genau gemacht? Du kannst auch nach Bereich stöbern.',
+        'Das kenne ich noch nicht. Ich verstehe diese Sprachen: {{own}}, {{other}}. Sag es mit anderen Worten, oder tippe auf ein Bild.',
       askAboutHome: 'Kein Problem, jeder kann was. Was machst du zu Hause oder für Familie und Freunde?',
       askAboutBasics: 'Hast du einen Führerschein, oder kennst du dich am Computer aus?',
       askToBrowse: 'Dann stöbere in einem Bereich, der dir gefällt. Eine Fähigkeit reicht für den Anfang.',
@@ -81,6 +81,7 @@ export const onboarding = defineTexts({
       radiusKm: 'Oder schreib es',
     },
     loading: 'Einen Moment, ich lade noch …',
+    trades: 'Arbeit in Bildern',
     answer: 'Deine Antwort',
     send: 'Senden',
     correct: '{{label}} ändern',
@@ -125,7 +126,8 @@ export const onboarding = defineTexts({
       skillsTypical: 'These often go with that work. Which of them can you do?',
       skillsDenied: 'All right, I will leave that out. What else can you do?',
       skillsClose: 'I am not sure about that. Can you do any of these?',
-      skillsUnclear: 'I do not know that yet. What exactly did you do there? You can also browse by area.',
+      skillsUnclear:
+        'I do not know that yet. I understand these languages: {{own}}, {{other}}. Say it in other words, or tap a picture.',
       askAboutHome:
         'No problem, everyone is good at something. What do you do at home, or for family and friends?',
       askAboutBasics: 'Do you have a driving licence, or can you use a computer?',
@@ -166,6 +168,7 @@ export const onboarding = defineTexts({
       radiusKm: 'Or type it',
     },
     loading: 'One moment, I am still loading …',
+    trades: 'Work in pictures',
     answer: 'Your answer',
     send: 'Send',
     correct: 'Change: {{label}}',
