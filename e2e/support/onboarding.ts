@@ -1,19 +1,15 @@
 import { expect } from '@playwright/test';
+import { recogniser } from '@/domain/recogniser/recogniser';
 
 export const tap = (page, name) => page.getByRole('button', { name, exact: true }).click();
 
 export async function answer(page, text) {
   await page.getByRole('textbox').fill(text);
   await page.keyboard.press('Enter');
-  await expect(page.getByRole('textbox')).toBeEmpty();
+  await expect(page.getByRole('textbox')).toHaveValue('');
 }
 
-/** Takes the skills and areas as they stand, and any kind of job within 25 km of Leipzig. */
-export async function finishFromSkills(page) {
-  await tap(page, 'Continue');
-  await expect(page.getByRole('checkbox', { name: 'Warehouse & logistics' })).toBeVisible();
-  await tap(page, 'Continue');
-  await tap(page, 'Both');
-  await answer(page, 'Leipzig');
-  await tap(page, '25 km');
+export function asTheEditorTicks(title) {
+  const { area, required, nice } = recogniser.suggestForJob(title, '');
+  return { title, area, requiredSkills: required, niceSkills: nice };
 }
