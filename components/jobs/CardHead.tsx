@@ -1,40 +1,15 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import Svg, { Path } from 'react-native-svg';
+import { View } from 'react-native';
 import { Text } from '@/components/shared/content/Text';
-import { colors, hues } from '@/components/shared/theme/colors';
+import { hues } from '@/components/shared/theme/colors';
 import type { JobCard } from '@/domain/types/job';
-import { SCENE } from '@/domain/look/area-scenes';
-import { type Scene, sceneOf } from '@/domain/look/scene-of';
+import { sceneOf } from '@/domain/look/scene-of';
 import type { CardSize } from './card-size';
+import { Picture } from './Picture';
 import { ScorePill } from './ScorePill';
 
 const SMALLEST_PICTURE = 40;
-
-function Picture({ hue, layers }: Scene): ReactElement {
-  const paints = { ...hues[hue], paper: colors.surface, accent: colors.highlight };
-  return (
-    <Svg
-      aria-hidden
-      width="100%"
-      height="100%"
-      viewBox={`0 0 ${SCENE.width} ${SCENE.height}`}
-      preserveAspectRatio="xMidYMax meet"
-      strokeLinecap="round"
-      strokeLinejoin="round"
-      style={StyleSheet.absoluteFill}
-    >
-      {layers.map(([paint, path, lineWidth]) =>
-        lineWidth ? (
-          <Path key={path} d={path} fill="none" stroke={paints[paint]} strokeWidth={lineWidth} />
-        ) : (
-          <Path key={path} d={path} fill={paints[paint]} />
-        ),
-      )}
-    </Svg>
-  );
-}
 
 interface Props extends CardSize, Pick<JobCard, 'area' | 'jobType' | 'requiredSkills'> {
   score?: number;
