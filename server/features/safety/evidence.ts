@@ -1,6 +1,7 @@
 import { desc, eq, ne } from 'drizzle-orm';
 import type { Subject } from '@/domain/schemas/safety';
 import { DELETED_USER, OTHER_ROLE } from '@/domain/vocabulary';
+import { worksForCompany } from '@/server/access/policy';
 import type { Actor } from '@/server/access/sessions';
 import type { Db } from '@/server/db/client';
 import { conversations, messages } from '@/server/db/schema/chat';
@@ -28,7 +29,7 @@ export async function selfDescription(db: Db, { id, role }: Author): Promise<str
     ? db
         .select({ Company: companies.name, About: companies.description, Address: companies.address })
         .from(companies)
-        .where(eq(companies.ownerUserId, id))
+        .where(worksForCompany(id))
     : db
         .select({ Name: seekerProfiles.firstName })
         .from(seekerProfiles)
@@ -52,7 +53,11 @@ export async function jobText(db: Db, jobId: string): Promise<string[]> {
   );
 }
 
-async function recentMessages(db: Db, conversationId: string, targetId: string): Promise<string[]> {
+async function recentMessages(
+  db: Db,
+  conversationId: string,
+  sideOf: (senderId: string) => string,
+): Promise<string[]> {
   const recent = await db
     .select()
     .from(messages)
@@ -63,7 +68,7 @@ async function recentMessages(db: Db, conversationId: string, targetId: string):
     .reverse()
     .map(({ senderId, sentAt, body, interview }) =>
       entry(
-        `${sentAt} ${senderId === targetId ? 'reported' : 'reporter'}`,
+        `${sentAt} ${sideOf(senderId)}`,
         interview?.step === 'proposal' ? `${body}\nInterview at ${interview.place}` : body,
       ),
     );
@@ -76,16 +81,20 @@ async function chatsOfPair(
   targetId: string,
   reportedId?: string,
 ): Promise<string[]> {
+  const pair = pairOf(reporter, targetId);
+  // A chat can change hands, so each colleague's words count for the company's side.
+  const sideOf = (senderId: string): string =>
+    (senderId === pair.seekerId ? 'seeker' : 'employer') === reporter.role ? 'reporter' : 'reported';
   const chats = await db
     .select({ id: conversations.id, jobId: jobs.id, title: jobs.title })
     .from(conversations)
     .innerJoin(jobs, eq(jobs.id, conversations.jobId))
-    .where(isBetween(conversations, pairOf(reporter, targetId)))
+    .where(isBetween(conversations, pair))
     .orderBy(...(reportedId ? [ne(conversations.id, reportedId)] : []), desc(conversations.lastMessageAt))
     .limit(RECENT.chats);
   const lines: string[] = [];
   for (const { id, jobId, title } of chats)
-    lines.push(entry(`Chat about job ${jobId}`, title), ...(await recentMessages(db, id, targetId)));
+    lines.push(entry(`Chat about job ${jobId}`, title), ...(await recentMessages(db, id, sideOf)));
   return lines;
 }
 
