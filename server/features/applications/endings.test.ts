@@ -185,7 +185,9 @@ test.each(ROLES)("the %s's block sends the other side just what End match does",
     const scene = await sceneIn('interview ahead');
     const other = scene[OTHER_ROLE[role]];
     const events = [];
-    const socket = (await other.connect()).onAny((name) => events.push(name));
+    const socket = await other.connect();
+    await allDelivered(server, socket);
+    socket.onAny((name) => events.push(name));
     await act(scene, role);
     await act(scene, role);
     await allDelivered(server, socket);
