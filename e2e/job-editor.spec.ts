@@ -164,7 +164,8 @@ test('a job is duplicated to another address, and moved back to the company’s'
   const employer = await newEmployer(server);
   const original = await postJob(employer, { hoursText: 'Mon–Fri' });
   const page = await open('/employer/jobs', { as: employer, viewport: LAPTOP });
-  await page.getByRole('link', { name: 'Duplicate' }).click();
+  await button(page, `More: ${original.title}`).click();
+  await button(page, 'Duplicate').click();
   await expect(field(page, 'Location')).toHaveValue(employer.company.address);
   await field(page, 'Location').fill('Hauptstraße 5, Frankfurt');
   await button(page, 'Save').click();
@@ -195,7 +196,8 @@ test('closing or deleting a job says how many are waiting, and tells them', asyn
   const dialog = page.getByRole('dialog');
   await expect(card).toContainText(/1 applicant waiting.*1 new/);
   await inspect(page, 'my-jobs');
-  await card.getByRole('button', { name: 'Delete' }).click();
+  await card.getByRole('button', { name: 'More' }).click();
+  await button(page, 'Delete').click();
   await expect(dialog).toContainText('1 applicant is still waiting. We will tell them');
   await inspect(page, 'job-delete');
   await button(page, 'Cancel').click();
@@ -216,7 +218,8 @@ test('closing or deleting a job says how many are waiting, and tells them', asyn
   await card.getByRole('button', { name: 'Close' }).click();
   await button(page, 'Close job').click();
   await expect(card).toContainText('Closed');
-  await card.getByRole('button', { name: 'Delete' }).click();
+  await card.getByRole('button', { name: 'More' }).click();
+  await button(page, 'Delete').click();
   await button(page, 'Delete job').click();
   await expect(page.getByText('Who are you looking for?')).toBeVisible();
 });

@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import type { LeftOut } from '@/domain/ads/read-ad';
 import type { JobFieldName, JobInput } from '@/domain/schemas/job';
 import { accountKey } from './account-storage';
 
@@ -10,6 +11,14 @@ export interface OwnChoices {
   /** The employer has set these, so they follow the texts no longer. */
   fields: readonly TickedField[];
   removedSkills: string[];
+}
+
+/** `title` and `description` are the form's just after the paste. While they stand, the whole ad's ticks do. */
+export interface PastedAd extends Pick<JobInput, 'title' | 'description'> {
+  fields: Partial<JobInput>;
+  /** The ad had these too, but the employer's own stayed. */
+  kept: JobFieldName[];
+  leftOut: (LeftOut | { reason: 'place'; text: string })[];
 }
 
 export interface DraftOrigin {
@@ -27,6 +36,9 @@ export interface JobDraft extends DraftOrigin {
   /** Only these are laid over a stored job, which may have changed since. */
   changed: JobFieldName[];
   choices: OwnChoices;
+  ad?: PastedAd;
+  /** The branches that get a job of their own, beside the one in `values`. */
+  otherBranchIds?: string[];
   changedAt: string;
 }
 

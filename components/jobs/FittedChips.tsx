@@ -3,9 +3,6 @@ import { type LayoutChangeEvent, View } from 'react-native';
 import { Chip } from '@/components/shared/controls/Chip';
 import { CHIP_GAP, findOverflow, type Overflow, type Size } from './fit-chips';
 
-// Cuts a long first chip short, and takes no room itself.
-const ROOM_FOR_COUNTER = '-me-14 pe-14';
-
 interface Props {
   chips: ReactElement[];
   fit: 'oneLine' | 'small';
@@ -15,10 +12,14 @@ interface Props {
 export function FittedChips({ chips, fit }: Props): ReactElement {
   const sizes = useRef(new Map<string | null, Size>());
   const [overflow, setOverflow] = useState<Overflow>();
+  const [counterSize, setCounterSize] = useState<Size>({ width: 0, height: 0 });
+  // Cuts a long first chip short, so that it always shows beside the counter, and takes no room itself.
+  const room = counterSize.width + 2 * CHIP_GAP;
 
   const measure = (part: string | null, { nativeEvent }: LayoutChangeEvent): void => {
     const known = sizes.current.set(part, nativeEvent.layout);
     const [box, counter] = [known.get(':box'), known.get(':counter')];
+    if (part === ':counter') setCounterSize(nativeEvent.layout);
     const measured = chips.flatMap(({ key }) => known.get(key) ?? []);
     if (box && counter && measured.length === chips.length) setOverflow(findOverflow(measured, counter, box));
   };
@@ -26,10 +27,18 @@ export function FittedChips({ chips, fit }: Props): ReactElement {
 
   // Chips without room keep their place, so that hiding them changes nothing that was measured.
   return (
-    <View className="shrink overflow-hidden" onLayout={(event) => measure(':box', event)}>
+    <View
+      className="shrink overflow-hidden"
+      style={{ minHeight: counterSize.height }}
+      onLayout={(event) => measure(':box', event)}
+    >
       <View className="flex-row flex-wrap items-start" style={{ gap: CHIP_GAP }}>
         {chips.map((chip, index) => (
-          <View key={chip.key} className={`max-w-full ${index === 0 ? ROOM_FOR_COUNTER : ''}`}>
+          <View
+            key={chip.key}
+            className="max-w-full"
+            style={index === 0 && chips.length > 1 && { paddingEnd: room, marginEnd: -room }}
+          >
             <View style={{ opacity: index < shown ? 1 : 0 }} onLayout={(event) => measure(chip.key, event)}>
               {chip}
             </View>

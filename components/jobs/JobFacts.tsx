@@ -34,7 +34,9 @@ export function JobFacts({ pay, place, hours, roomy, fixedHeight }: Props): Reac
         <Fact icon="cash-outline" text={t('noPay')} numberOfLines={cutAfter(1)} />
       )}
       <Fact icon="location-outline" text={place} color="ink" numberOfLines={cutAfter(1)} />
-      {hours ? <Fact icon="time-outline" text={hours} color="ink" numberOfLines={cutAfter(1)} /> : null}
+      {hours ? (
+        <Fact icon="time-outline" text={hours} color="ink" numberOfLines={cutAfter(roomy ? 2 : 1)} />
+      ) : null}
     </View>
   );
 }

@@ -10,6 +10,7 @@ import { CardHead } from './CardHead';
 import { CompanyLine } from './CompanyLine';
 import { JobFacts } from './JobFacts';
 import { scoreLook } from './score-look';
+import { useHoursText } from './use-hours-text';
 
 export interface JobOverviewProps extends CardSize {
   card: JobCard;
@@ -21,20 +22,22 @@ export interface JobOverviewProps extends CardSize {
 
 const LONG_TITLE = 38;
 
-function Verdict({ card: { score, matchedSkills, missingSkills } }: { card: JobCard }): ReactElement {
+function Verdict({ card: { score, requiredSkills, missingSkills } }: { card: JobCard }): ReactElement {
   const { t } = useTranslation('jobCard');
   const { color, verdict } = scoreLook(score);
+  const lacking = requiredSkills.filter((id) => missingSkills.includes(id)).length;
   return (
     <View className="gap-1.5">
       <ProgressBar label={t('scoreLabel')} value={score} color={color} />
       <View className="flex-row flex-wrap items-baseline justify-between gap-x-2">
-        <Text variant="label">{t(`verdict.${verdict}`)}</Text>
-        <Text variant="caption" color="muted">
-          {t('skillCount', {
-            matched: matchedSkills.length,
-            count: matchedSkills.length + missingSkills.length,
-          })}
+        <Text variant="label" color={lacking > 0 ? 'ink' : 'success'}>
+          {t(lacking > 0 ? `verdict.${verdict}` : 'hasAllRequired')}
         </Text>
+        {lacking > 0 && (
+          <Text variant="small" color="muted">
+            {t('lacksRequired', { count: lacking })}
+          </Text>
+        )}
       </View>
     </View>
   );
@@ -43,6 +46,8 @@ function Verdict({ card: { score, matchedSkills, missingSkills } }: { card: JobC
 /** A job's card down to its skills, for a `Card` that is flush. */
 export function JobOverview({ card, preview, children, ...size }: JobOverviewProps): ReactElement {
   const { distance, inOwnDirection } = useFormat();
+  const hours = useHoursText(card);
+  const place = [card.branch, card.placeLabel].filter(Boolean).join(' · ');
   const { roomy, fixedHeight } = size;
   const largeTitle = card.title.length > LONG_TITLE ? 'title' : 'display';
   const leastSpacing = roomy ? 'gap-2 px-4 py-2.5' : 'gap-1.5 px-3 py-2';
@@ -71,10 +76,8 @@ export function JobOverview({ card, preview, children, ...size }: JobOverviewPro
         <JobFacts
           {...size}
           pay={card.payText}
-          place={
-            preview ? card.placeLabel : `${distance(card.distanceKm)} · ${inOwnDirection(card.placeLabel)}`
-          }
-          hours={card.hoursText}
+          place={preview ? place : `${distance(card.distanceKm)} · ${inOwnDirection(place)}`}
+          hours={hours}
         />
         {children}
       </View>

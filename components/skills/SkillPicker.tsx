@@ -6,10 +6,10 @@ import { Field, type FieldText } from '@/components/shared/forms/Field';
 import { SkillBoard, type SkillBoardProps } from './SkillBoard';
 import { SkillMatches } from './SkillMatches';
 import { type SkillTarget, useSkillEntry } from './use-skill-entry';
-import type { TypedSkills } from './use-typed-skills';
+import type { PendingInput } from '@/components/shared/forms/use-pending-input';
 
 interface SkillPickerProps extends SkillBoardProps, SkillTarget, FieldText {
-  typedSkills: TypedSkills;
+  pendingInput: PendingInput;
   /** Shown under the chosen skills. */
   children?: ReactNode;
   ref?: Ref<Pick<TextInput, 'focus'>>;
@@ -23,7 +23,7 @@ export function SkillPicker({
   hint,
   error,
   ref,
-  typedSkills,
+  pendingInput,
   getValue,
   takesCoreSkills,
   children,
@@ -41,7 +41,7 @@ export function SkillPicker({
   useImperativeHandle(ref, () => ({ focus: () => input.current?.focus() }), []);
 
   useEffect(() =>
-    typedSkills.register(async () => {
+    pendingInput.register(async () => {
       const taken = await take();
       if (!taken) input.current?.focus();
       return taken;

@@ -6,8 +6,8 @@ import { JobCardView } from '@/components/jobs/JobCardView';
 import { Text } from '@/components/shared/content/Text';
 import type { JobCard } from '@/domain/types/job';
 import { useCompany } from '@/lib/features/company/company';
-import { usePlacesWhileTyping } from '@/lib/features/places/places';
 import type { SectionProps } from './job-form';
+import { usePlaceLabel } from './use-place-label';
 
 const NOT_PREVIEWED = {
   id: '',
@@ -23,9 +23,7 @@ export function CardPreview({ form: { control } }: SectionProps): ReactElement {
   const { t } = useTranslation('jobEditor');
   const company = useCompany();
   const job = useWatch({ control });
-  const address = job.address?.trim() ?? '';
-  const places = usePlacesWhileTyping(address).data?.items ?? [];
-  const place = places.find(({ lat }) => lat === job.lat) ?? places[0];
+  const placeLabel = usePlaceLabel(control);
 
   const card: JobCard = {
     ...NOT_PREVIEWED,
@@ -42,7 +40,7 @@ export function CardPreview({ form: { control } }: SectionProps): ReactElement {
     times: job.times ?? [],
     branch: job.branch ?? null,
     hoursText: job.hoursText?.trim() || null,
-    placeLabel: address ? (place?.label ?? address) : company.placeLabel,
+    placeLabel,
   };
 
   return (

@@ -14,18 +14,20 @@ import { useIsWide } from '@/components/shared/layout/use-is-wide';
 import { Announced } from '@/components/shared/states/Announced';
 import { ErrorNotice } from '@/components/shared/states/ErrorNotice';
 import { Notice } from '@/components/shared/states/Notice';
-import { useTypedSkills } from '@/components/skills/use-typed-skills';
+import { usePendingInput } from '@/components/shared/forms/use-pending-input';
 import type { JobInput } from '@/domain/schemas/job';
 import type { JobPosting } from '@/domain/types/job';
 import { ApiError } from '@/lib/api/api-error';
 import { showFieldErrors } from '@/lib/api/field-errors';
 import { showToast } from '@/lib/device/toast';
 import { jobState } from '@/domain/job-state';
+import { useJustPublished } from '@/lib/features/jobs/sharing';
 import { askForNotificationsOnce } from '@/lib/features/notifications/permission';
 import { CardPreview } from './CardPreview';
 import { FIELD_ORDER } from './job-form';
 import { MatchingSections } from './MatchingSections';
 import { OfferSection } from './OfferSection';
+import { PasteSection } from './PasteSection';
 import { PlaceSection } from './PlaceSection';
 import { StatusSection } from './StatusSection';
 import type { Editing } from './use-editing';
@@ -36,16 +38,18 @@ interface JobEditorProps {
   editing: Editing;
   /** The job as the server has it. */
   saved?: JobPosting;
+  /** How many jobs one Save posts. */
+  jobCount?: number;
   /** Gives nothing if the employer has thought better of it. */
   onSave: (input: JobInput) => Promise<JobPosting | undefined>;
 }
 
-export function JobEditor({ editing, saved, onSave }: JobEditorProps): ReactElement {
+export function JobEditor({ editing, saved, jobCount = 1, onSave }: JobEditorProps): ReactElement {
   const { form, kind } = editing;
   const { t } = useTranslation(['jobEditor', 'myJobs', 'common']);
   const wide = useIsWide();
   const { errors } = useFormState({ control: form.control });
-  const typedSkills = useTypedSkills();
+  const pendingInput = usePendingInput();
   const body = useRef<ScrollBodyRef>(null);
   const [areaTop, setAreaTop] = useState(0);
   const [failure, setFailure] = useState<unknown>();
@@ -74,10 +78,12 @@ export function JobEditor({ editing, saved, onSave }: JobEditorProps): ReactElem
       const job = await onSave(input);
       if (!job) return;
       editing.finish();
-      showToast(
-        'success',
-        job.status === saved?.status ? t('common:saved') : t(`myJobs:nowIs.${jobState(job)}`),
-      );
+      if (job.status === 'open' && !saved?.wasPublished) useJustPublished.setState({ jobId: job.id });
+      else
+        showToast(
+          'success',
+          job.status === saved?.status ? t('common:saved') : t(`myJobs:nowIs.${jobState(job)}`),
+        );
       if (job.status === 'open') askForNotificationsOnce();
       setDone(true);
     } catch (error) {
@@ -96,7 +102,7 @@ export function JobEditor({ editing, saved, onSave }: JobEditorProps): ReactElem
     setAskingToClose(false);
     setSaving(true);
     await catchUpWithTexts(editing);
-    if (await typedSkills.takeAll()) await form.handleSubmit(onValid, showFirst)();
+    if (await pendingInput.takeAll()) await form.handleSubmit(onValid, showFirst)();
     setSaving(false);
   };
 
@@ -115,7 +121,11 @@ export function JobEditor({ editing, saved, onSave }: JobEditorProps): ReactElem
         </Announced>
       )}
       <ErrorNotice error={failure} />
-      <Button label={t('common:save')} busy={saving || done} onPress={() => void submit(sendOrAsk)} />
+      <Button
+        label={jobCount > 1 ? t('saveMany', { count: jobCount }) : t('common:save')}
+        busy={saving || done}
+        onPress={() => void submit(sendOrAsk)}
+      />
     </>
   );
 
@@ -123,15 +133,16 @@ export function JobEditor({ editing, saved, onSave }: JobEditorProps): ReactElem
     <Column className="flex-1 flex-row">
       <ScrollBody ref={body} footer={footer}>
         {kind === 'copy' && <Notice icon="copy" text={t('copyHint')} />}
-        {kind === 'copy' && <PlaceSection form={form} />}
+        {kind === 'copy' && <PlaceSection editing={editing} />}
+        {kind === 'new' && <PasteSection editing={editing} pendingInput={pendingInput} />}
         <WorkSection form={form} />
         <MatchingSections
           editing={editing}
-          typedSkills={typedSkills}
+          pendingInput={pendingInput}
           onAreaLayout={({ nativeEvent }) => setAreaTop(nativeEvent.layout.y)}
         />
         <OfferSection form={form} />
-        {kind !== 'copy' && <PlaceSection form={form} />}
+        {kind !== 'copy' && <PlaceSection editing={editing} />}
         <StatusSection form={form} wasPublished={saved?.wasPublished ?? false} />
         {!wide && <CardPreview form={form} />}
       </ScrollBody>
@@ -144,7 +155,7 @@ export function JobEditor({ editing, saved, onSave }: JobEditorProps): ReactElem
       )}
       {askingToClose && saved && (
         <EndJobDialog
-          job={saved}
+          jobs={[saved]}
           ending="close"
           onConfirm={() => void submit(send)}
           onPause={pauseInstead}

@@ -8,7 +8,7 @@ import { ChipRow } from '@/components/shared/controls/ChipRow';
 import { ChoiceChips } from '@/components/shared/forms/ChoiceChips';
 import { FormChoice } from '@/components/shared/forms/FormChoice';
 import { useFormField } from '@/components/shared/forms/use-form-field';
-import type { TypedSkills } from '@/components/skills/use-typed-skills';
+import type { PendingInput } from '@/components/shared/forms/use-pending-input';
 import { AREAS, JOB_TYPES } from '@/domain/vocabulary';
 import { SkillsSection } from './SkillsSection';
 import type { Editing } from './use-editing';
@@ -16,14 +16,14 @@ import { useTicks } from './use-ticks';
 
 interface MatchingSectionsProps {
   editing: Editing;
-  typedSkills: TypedSkills;
+  pendingInput: PendingInput;
   onAreaLayout: ViewProps['onLayout'];
 }
 
 /** What a job is matched by, ticked from its title and description. */
 export function MatchingSections({
   editing,
-  typedSkills,
+  pendingInput,
   onAreaLayout,
 }: MatchingSectionsProps): ReactElement {
   const { t } = useTranslation(['jobEditor', 'common']);
@@ -60,7 +60,7 @@ export function MatchingSections({
           labelOf={(option) => t(`common:jobType.${option}`)}
         />
       </Section>
-      <SkillsSection form={editing.form} typedSkills={typedSkills} {...ticking} />
+      <SkillsSection form={editing.form} pendingInput={pendingInput} {...ticking} />
     </>
   );
 }

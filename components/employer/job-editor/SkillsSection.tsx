@@ -9,7 +9,7 @@ import { SelectableChip } from '@/components/shared/controls/Chip';
 import { useFormField } from '@/components/shared/forms/use-form-field';
 import { Notice } from '@/components/shared/states/Notice';
 import { SkillPicker } from '@/components/skills/SkillPicker';
-import type { TypedSkills } from '@/components/skills/use-typed-skills';
+import type { PendingInput } from '@/components/shared/forms/use-pending-input';
 import { LIMITS } from '@/domain/limits';
 import { WILLING_TO_LEARN } from '@/domain/vocabulary';
 import { OTHER_LIST, type SkillList } from '@/lib/features/jobs/ticks';
@@ -20,7 +20,7 @@ import type { Ticking } from './use-ticks';
 const MANY_REQUIRED = 5;
 
 interface SkillsProps extends SectionProps, Pick<Ticking, 'offers' | 'ticked' | 'chooseSkills'> {
-  typedSkills: TypedSkills;
+  pendingInput: PendingInput;
 }
 
 interface SkillsFieldProps extends SkillsProps {
@@ -36,7 +36,7 @@ function SkillsField({
   name,
   offers,
   chooseSkills,
-  typedSkills,
+  pendingInput,
   children,
 }: SkillsFieldProps): ReactElement {
   const { t } = useTranslation('jobEditor');
@@ -45,7 +45,7 @@ function SkillsField({
   const [value, exclude, area] = useWatch({ control, name: [name, OTHER_LIST[name], 'area'] });
   return (
     <SkillPicker
-      {...{ ref, value, error, exclude, typedSkills, children }}
+      {...{ ref, value, error, exclude, pendingInput, children }}
       label={t(`field.${name}`)}
       optional={LIMITS[name].min === 0}
       max={LIMITS[name].max}

@@ -26,7 +26,7 @@ export function StatusSection({
         options={JOB_STATUSES}
         labelOf={(option) => t(`myJobs:state.${jobState({ status: option, wasPublished })}`)}
       />
-      <View className="-mx-4 -mb-3 border-t border-hairline">
+      <View className="-mx-4 -mb-4 overflow-hidden rounded-b-2xl">
         <SwitchRow
           icon="globe-outline"
           label={t('field.isPublic')}

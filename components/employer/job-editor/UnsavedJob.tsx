@@ -8,6 +8,7 @@ import type { DraftOrigin, JobDraft } from '@/stores/job-drafts';
 import { AlreadySavedDialog, type SecondSave, type SecondSaveQuestion } from './AlreadySavedDialog';
 import { useJobForm } from './job-form';
 import { JobEditor } from './JobEditor';
+import { atBranch, useBranches } from './use-branches';
 import { useEditing } from './use-editing';
 
 interface UnsavedJobProps {
@@ -21,6 +22,7 @@ export function UnsavedJob({ origin, start, resumed }: UnsavedJobProps): ReactEl
   const changing = useChangeJob();
   const form = useJobForm({ defaultValues: { ...start, ...resumed?.values } });
   const editing = useEditing({ form, origin, base: start, resumed });
+  const branches = useBranches(editing).chosen;
   const [question, setQuestion] = useState<SecondSaveQuestion>();
 
   const ask = (first: JobPosting, title: string): Promise<SecondSave | undefined> =>
@@ -28,22 +30,38 @@ export function UnsavedJob({ origin, start, resumed }: UnsavedJobProps): ReactEl
       setQuestion(undefined),
     );
 
-  // After a lost answer, or a Save in another tab, the server answers with the job that this draft became then.
   const save = async (input: JobInput): Promise<JobPosting | undefined> => {
-    const job = await creating.mutateAsync({ ...input, clientId: editing.draft.getState().clientId });
-    if (job && isStoredAs(input, job)) return job;
-    const answer = job ? await ask(job, input.title) : 'asAnother';
-    if (answer === 'asAnother') {
-      editing.draft.setState({ clientId: randomId() });
-      return save(input);
+    let answer: SecondSave | undefined;
+
+    // After a lost answer, or a Save in another tab, the server answers with the job that this draft became then.
+    const post = async (body: JobInput, branchId = ''): Promise<JobPosting | undefined> => {
+      const job = await creating.mutateAsync({
+        ...body,
+        clientId: editing.draft.getState().clientId + branchId,
+      });
+      if (job && isStoredAs(body, job)) return job;
+      if (job) answer ??= await ask(job, body.title);
+      if (!job || answer === 'asAnother') {
+        answer = undefined;
+        editing.draft.setState({ clientId: randomId() });
+        return post(body, branchId);
+      }
+      const { status, ...change } = body;
+      return answer && changing.mutateAsync({ id: job.id, body: change });
+    };
+
+    if (branches.length === 0) return post(input);
+    let last: JobPosting | undefined;
+    for (const branch of branches) {
+      last = await post({ ...input, ...atBranch(branch) }, branch.id);
+      if (!last) break;
     }
-    const { status, ...body } = input;
-    return job && answer ? changing.mutateAsync({ id: job.id, body }) : undefined;
+    return last;
   };
 
   return (
     <>
-      <JobEditor editing={editing} onSave={save} />
+      <JobEditor editing={editing} jobCount={branches.length} onSave={save} />
       {question && <AlreadySavedDialog {...question} />}
     </>
   );

@@ -1,63 +1,27 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
 import { fakeServer } from '@/components/testing/fake-server';
-import {
-  arriveAt,
-  EMPLOYER,
-  pageOf,
-  press,
-  renderApp,
-  restartApp,
-  wait,
-} from '@/components/testing/render-app';
+import { arriveAt, press, wait } from '@/components/testing/render-app';
 import { JOB } from '@/components/testing/samples';
 import { ApiError } from '@/lib/api/api-error';
 import { jobEditor } from '@/lib/translations/screens/job-editor';
 import { FIELD_ORDER } from './job-form';
-
-const NEW = '/employer/job/new';
-const EDIT = '/employer/job/job/edit';
-const MY_JOBS = '/employer/jobs';
-const LIVE = { ...JOB, wasPublished: true };
-const TEXT = 'We look forward to meeting you.';
-
-let jobs;
-beforeEach(() => {
-  jobs = [{ ...LIVE }];
-});
-
-const stored = (id) => jobs.find((job) => job.id === id);
-function post({ body }) {
-  if (!stored(body.clientId)) jobs.push({ ...LIVE, ...body, id: body.clientId });
-  return { ...stored(body.clientId) };
-}
-
-const replies = {
-  'GET /jobs': () => pageOf(...jobs.map((job) => ({ ...job }))),
-  'GET /jobs/:id': ({ id }) => (stored(id) ? { ...stored(id) } : Promise.reject(new ApiError('forbidden'))),
-  'POST /jobs': post,
-  'PATCH /jobs/:id': ({ id, body }) => ({ ...Object.assign(stored(id), body) }),
-};
-
-const open = (path, more) => renderApp(path, { as: EMPLOYER, replies: { ...replies, ...more } });
-const restart = (path) => restartApp(path, replies);
-
-async function type(label, text) {
-  const labelled = await screen.findAllByLabelText(new RegExp(`^${label}`));
-  await act(async () => fireEvent.changeText(labelled.at(-1), text));
-}
-
-async function describeJob(title) {
-  await type('Title', title);
-  await type('Description', TEXT);
-}
-
-async function save() {
-  await press('Save');
-  await arriveAt(MY_JOBS);
-}
-
-const patches = () => fakeServer.inputsOf('PATCH /jobs/:id');
+import {
+  describeJob,
+  EDIT,
+  jobs,
+  LIVE,
+  MY_JOBS,
+  NEW,
+  open,
+  patches,
+  post,
+  restart,
+  save,
+  stored,
+  TEXT,
+  type,
+} from './testing/editor';
 
 describe('fields', () => {
   test('each has a control', async () => {
@@ -74,11 +38,12 @@ describe('fields', () => {
     expect(patches()).toEqual([{ id: 'job', body: { payText: '€17' } }]);
   });
 
-  test('a duplicate leaves out what a newer server added', async () => {
-    jobs[0].fromTomorrow = true;
+  test('a duplicate leaves out the reference, and what a newer server added', async () => {
+    Object.assign(jobs[0], { reference: 'R-1', fromTomorrow: true });
     await open(`${NEW}?copyOf=job`);
     await save();
-    expect(jobs[1]).toEqual({ ...LIVE, id: jobs[1].id, clientId: jobs[1].id, reference: null });
+    expect(jobs[1]).toMatchObject({ ...LIVE, id: jobs[1].id, reference: null });
+    expect(jobs[1]).not.toHaveProperty('fromTomorrow');
   });
 
   test.each([

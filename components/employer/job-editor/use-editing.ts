@@ -7,7 +7,7 @@ import { useDraftActions } from '@/lib/features/jobs/drafts';
 import { changedFields } from '@/lib/features/jobs/job-changes';
 import { type DraftOrigin, type JobDraft, TICKED_FIELDS } from '@/stores/job-drafts';
 
-type DraftState = Pick<JobDraft, 'id' | 'clientId' | 'choices'>;
+type DraftState = Omit<JobDraft, keyof DraftOrigin | 'values' | 'changed' | 'changedAt'>;
 
 export interface Editing {
   kind: DraftOrigin['kind'];
@@ -33,11 +33,14 @@ export function useEditing({ form, origin, base, resumed }: EditingOptions): Edi
   const { keep, discard } = useDraftActions();
   const [atRisk, setAtRisk] = useState(false);
   const [draft] = useState(() =>
-    createStore<DraftState>(() => ({
-      id: resumed?.id ?? randomId(),
-      clientId: resumed?.clientId ?? randomId(),
-      choices: resumed?.choices ?? { fields: origin.kind === 'new' ? [] : TICKED_FIELDS, removedSkills: [] },
-    })),
+    createStore<DraftState>(
+      () =>
+        resumed ?? {
+          id: randomId(),
+          clientId: randomId(),
+          choices: { fields: origin.kind === 'new' ? [] : TICKED_FIELDS, removedSkills: [] },
+        },
+    ),
   );
   const finished = useRef(false);
 

@@ -3,34 +3,23 @@ import { useWatch } from 'react-hook-form';
 import { useStore } from 'zustand';
 import type { JobSuggestions } from '@/domain/recogniser/ads/suggest-for-job';
 import type { Area } from '@/domain/vocabulary';
-import { changedFields } from '@/lib/features/jobs/job-changes';
-import {
-  followTexts,
-  OTHER_LIST,
-  type SkillList,
-  type Ticks,
-  withChoice,
-  without,
-} from '@/lib/features/jobs/ticks';
+import { followTexts, OTHER_LIST, type SkillList, withChoice, without } from '@/lib/features/jobs/ticks';
 import { loadRecogniser } from '@/lib/features/skills/recogniser';
 import { useJobSuggestions } from '@/lib/features/skills/use-job-suggestions';
 import { TICKED_FIELDS, type TickedField } from '@/stores/job-drafts';
+import { setFields } from './job-form';
 import type { Editing } from './use-editing';
 
 const OFFERS_PER_LIST = 4;
-
-function setTicks(form: Editing['form'], ticks: Partial<Ticks>): void {
-  const before = form.getValues();
-  const after = { ...before, ...ticks };
-  for (const name of changedFields(before, after))
-    form.setValue(name, after[name], { shouldDirty: true, shouldValidate: form.getFieldState(name).invalid });
-}
 
 function follow(
   { form, draft }: Pick<Editing, 'form' | 'draft'>,
   suggested: JobSuggestions | undefined,
 ): void {
-  if (suggested) setTicks(form, followTexts(form.getValues(), suggested, draft.getState().choices));
+  const values = form.getValues();
+  const { ad, choices } = draft.getState();
+  const asPasted = ad?.title === values.title && ad.description === values.description;
+  if (suggested && !asPasted) setFields(form, followTexts(values, suggested, choices));
 }
 
 /** Reads the texts now, for a Save that comes before they were read. Without the recogniser, the ticks stay. */
@@ -83,12 +72,12 @@ export function useTicks(editing: Editing): Ticking {
     },
     chooseArea: (area) => {
       noteChoice('area');
-      setTicks(form, { area });
+      setFields(form, { area });
     },
     chooseSkills: (name, skills) => {
       const other = OTHER_LIST[name];
       noteChoice(name, without(form.getValues(name), skills));
-      setTicks(form, { [name]: skills, [other]: without(form.getValues(other), skills) });
+      setFields(form, { [name]: skills, [other]: without(form.getValues(other), skills) });
     },
   };
 }

@@ -13,7 +13,7 @@ const LOOKS = {
 export type Ending = keyof typeof LOOKS;
 
 interface EndJobDialogProps {
-  job: JobPosting;
+  jobs: JobPosting[];
   ending: Ending;
   busy?: boolean;
   error?: unknown;
@@ -24,25 +24,27 @@ interface EndJobDialogProps {
 }
 
 export function EndJobDialog({
-  job,
+  jobs,
   ending,
   onConfirm,
   onPause,
   ...dialog
 }: EndJobDialogProps): ReactElement {
   const { t } = useTranslation('myJobs');
+  const about = { count: jobs.length, title: jobs[0]?.title ?? '' };
+  const waiting = jobs.reduce((sum, job) => sum + job.waitingApplicants, 0);
   return (
     <Dialog
       visible
-      title={t(`${ending}.title`)}
-      text={t(`${ending}.text`, { title: job.title })}
-      confirm={{ label: t(`${ending}.confirm`), onPress: onConfirm }}
+      title={t(`${ending}.title`, about)}
+      text={t(`${ending}.text`, about)}
+      confirm={{ label: t(`${ending}.confirm`, about), onPress: onConfirm }}
       {...LOOKS[ending]}
       {...dialog}
     >
-      {job.waitingApplicants > 0 && (
-        <Notice kind="warning" icon="people" text={t('willBeTold', { count: job.waitingApplicants })}>
-          {onPause && job.status === 'open' && (
+      {waiting > 0 && (
+        <Notice kind="warning" icon="people" text={t('willBeTold', { count: waiting })}>
+          {onPause && jobs.some(({ status }) => status === 'open') && (
             <Button
               compact
               variant="secondary"

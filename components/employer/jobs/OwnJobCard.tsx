@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { JobFacts } from '@/components/jobs/JobFacts';
+import { useHoursText } from '@/components/jobs/use-hours-text';
 import { Card } from '@/components/shared/content/Card';
 import { Icon } from '@/components/shared/content/Icon';
 import { Text } from '@/components/shared/content/Text';
@@ -10,36 +11,31 @@ import { ChipRow } from '@/components/shared/controls/ChipRow';
 import { Touchable } from '@/components/shared/controls/Touchable';
 import { Notice } from '@/components/shared/states/Notice';
 import type { JobPosting } from '@/domain/types/job';
-import { DeleteJobButton } from './DeleteJobButton';
+import { cardAction } from './card-action';
+import { JobMenu } from './JobMenu';
 import { JobStatusPill } from './JobStatusPill';
-import { PostingActions } from './PostingActions';
+import { ShareButtons } from './ShareButtons';
+import { StatusActions } from './StatusActions';
 import { WaitingCount } from './WaitingCount';
 
 export function OwnJobCard({ job }: { job: JobPosting }): ReactElement {
-  const { t } = useTranslation('myJobs');
+  const { t } = useTranslation(['myJobs', 'common']);
+  const hours = useHoursText(job);
+  const place = [job.branch, job.address ?? job.placeLabel].filter(Boolean).join(' · ');
   return (
     <Card role="group" aria-label={job.title} className="grow gap-3">
       <View className="grow gap-2">
         <ChipRow className="justify-between">
           <JobStatusPill job={job} />
           <View className="-my-2.5 -mr-2.5 flex-row items-center">
-            {!job.takenDown && (
-              <Button
-                compact
-                variant="link"
-                icon="copy-outline"
-                label={t('duplicate')}
-                aria-label={`${t('duplicate')}: ${job.title}`}
-                href={`/employer/job/new?copyOf=${job.id}`}
-              />
-            )}
-            <DeleteJobButton job={job} />
+            {job.status === 'open' && <ShareButtons job={job} />}
+            <JobMenu job={job} />
           </View>
         </ChipRow>
         <Text variant="cardTitle" heading={2}>
           {job.title}
         </Text>
-        <JobFacts place={job.address ?? job.placeLabel} pay={job.payText} hours={job.hoursText} />
+        <JobFacts place={place} pay={job.payText} hours={hours} />
       </View>
       {job.takenDown ? (
         <Notice kind="error" announced={false} text={t('takenDownText')} />
@@ -55,7 +51,11 @@ export function OwnJobCard({ job }: { job: JobPosting }): ReactElement {
           <Icon name="chevron-forward" size={18} color="outline" />
         </Touchable>
       )}
-      {!job.takenDown && <PostingActions job={job} />}
+      {!job.takenDown && (
+        <StatusActions job={job}>
+          <Button {...cardAction(t('common:edit'), job.title)} href={`/employer/job/${job.id}/edit`} />
+        </StatusActions>
+      )}
     </Card>
   );
 }

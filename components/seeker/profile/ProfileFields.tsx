@@ -7,7 +7,7 @@ import { FormChoice } from '@/components/shared/forms/FormChoice';
 import { FormTextField } from '@/components/shared/forms/FormTextField';
 import { useFormField } from '@/components/shared/forms/use-form-field';
 import { SkillPicker } from '@/components/skills/SkillPicker';
-import type { TypedSkills } from '@/components/skills/use-typed-skills';
+import type { PendingInput } from '@/components/shared/forms/use-pending-input';
 import type { Place } from '@/domain/geo';
 import { LIMITS } from '@/domain/limits';
 import { RADIUS_STEPS_KM } from '@/domain/radius';
@@ -20,10 +20,10 @@ import { PlaceField } from './PlaceField';
 
 export function ProfileFields({
   form: { control, getValues, setValue },
-  typedSkills,
+  pendingInput,
 }: {
   form: UseFormReturn<ProfileInput>;
-  typedSkills: TypedSkills;
+  pendingInput: PendingInput;
 }): ReactElement {
   const { t } = useTranslation(['profile', 'common']);
   const format = useFormat();
@@ -48,7 +48,7 @@ export function ProfileFields({
           autoCapitalize="words"
         />
         <SkillPicker
-          {...{ ref, areas, onChange, error, typedSkills }}
+          {...{ ref, areas, onChange, error, pendingInput }}
           label={t('field.skills')}
           takesCoreSkills
           value={skills}

@@ -12,13 +12,14 @@ import { ScrollBody } from '@/components/shared/layout/ScrollBody';
 import { useIsWide } from '@/components/shared/layout/use-is-wide';
 import { ErrorNotice } from '@/components/shared/states/ErrorNotice';
 import { Notice } from '@/components/shared/states/Notice';
-import { useTypedSkills } from '@/components/skills/use-typed-skills';
+import { usePendingInput } from '@/components/shared/forms/use-pending-input';
 import { LIMITS } from '@/domain/limits';
 import { pick } from '@/domain/objects';
 import { PROFILE_FIELD_NAMES, type ProfileInput, profileSchema } from '@/domain/schemas/profile';
 import { showFieldErrors } from '@/lib/api/field-errors';
 import { showFailure, showToast } from '@/lib/device/toast';
 import { useChangeProfile, useProfile } from '@/lib/features/profile/profile';
+import { EmployerView } from './EmployerView';
 import { PauseCard } from './PauseCard';
 import { ProfileFields } from './ProfileFields';
 
@@ -45,7 +46,7 @@ export function ProfileScreen(): ReactElement {
   const profile = useProfile();
   const saving = useChangeProfile();
   const adding = useChangeProfile();
-  const typedSkills = useTypedSkills();
+  const pendingInput = usePendingInput();
   const form = useForm<ProfileInput>({
     resolver: yupResolver(profileSchema),
     values: profileInput(profile),
@@ -65,7 +66,7 @@ export function ProfileScreen(): ReactElement {
   );
 
   const save = async (): Promise<void> => {
-    if (await typedSkills.takeAll()) await send();
+    if (await pendingInput.takeAll()) await send();
   };
 
   // The counts are about the saved profile, so what they offer is saved at once, and joins any unsaved edits.
@@ -103,9 +104,10 @@ export function ProfileScreen(): ReactElement {
       <ScrollBody footer={footer}>
         <View className={wide ? 'flex-row items-start gap-4' : 'gap-4'}>
           <View className={wide ? 'flex-1 gap-4' : 'gap-4'}>
-            <ProfileFields form={form} typedSkills={typedSkills} />
+            <ProfileFields form={form} pendingInput={pendingInput} />
           </View>
           <View className={wide ? 'w-[380px] gap-4' : 'gap-4'}>
+            <EmployerView control={form.control} />
             <Opportunities
               onAddSkill={(id) => add({ skills: [id] })}
               onAddArea={(area) => add({ areas: [area] })}

@@ -52,6 +52,22 @@ test('a 31st skill is refused with the reason, typed or tapped', async () => {
   expect(saved()).toEqual([]);
 });
 
+test('hours, start and experience take one tap each, show as companies see them, and can be taken back', async () => {
+  const saved = await openProfile({ experience: 'over_5_years' });
+  await press('Part-time', 'checkbox');
+  await press('Mornings', 'checkbox');
+  await press('Right away', 'radio');
+  await press('Over 5 years', 'radio');
+  const seen = screen.getByLabelText('This is how companies see you');
+  expect(seen).toHaveTextContent(/Mira.*Part-time · Mornings.*Right away.*Forklift/);
+  expect(seen).not.toHaveTextContent(/Over 5 years|Leipzig/);
+  await press('Save');
+  await screen.findByText('Saved');
+  expect(saved()).toMatchObject([
+    { workloads: ['part_time'], times: ['morning'], start: 'now', experience: null },
+  ]);
+});
+
 test.each([15, 70])('a radius of %i km is shown and kept', async (radiusKm) => {
   const saved = await openProfile({ radiusKm });
   await screen.findByRole('radio', { name: `${radiusKm} km`, checked: true });

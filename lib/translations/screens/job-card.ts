@@ -10,8 +10,9 @@ export const jobCard = defineTexts({
       fair: 'Passt zum Teil',
       slim: 'Einen Versuch wert',
     },
-    skillCount_one: '{{matched, number}} von {{count}} Fähigkeit',
-    skillCount_other: '{{matched, number}} von {{count}} Fähigkeiten',
+    hasAllRequired: 'Alles Nötige kannst du',
+    lacksRequired_one: '{{count}} nötige Fähigkeit fehlt',
+    lacksRequired_other: '{{count}} nötige Fähigkeiten fehlen',
     noPay: 'Keine Angabe zur Bezahlung',
   },
   en: {
@@ -23,8 +24,9 @@ export const jobCard = defineTexts({
       fair: 'Partial fit',
       slim: 'Worth a try',
     },
-    skillCount_one: '{{matched, number}} of {{count}} skill',
-    skillCount_other: '{{matched, number}} of {{count}} skills',
+    hasAllRequired: 'You have all it needs',
+    lacksRequired_one: '{{count}} required skill missing',
+    lacksRequired_other: '{{count}} required skills missing',
     noPay: 'Pay not stated',
   },
 });

@@ -7,12 +7,14 @@ import type { JobStatus } from '@/domain/vocabulary';
 import { showFailure, showToast } from '@/lib/device/toast';
 import { jobState } from '@/domain/job-state';
 import { useChangeJob } from '@/lib/features/jobs/postings';
+import { useJustPublished } from '@/lib/features/jobs/sharing';
 import { askForNotificationsOnce } from '@/lib/features/notifications/permission';
 import { cardAction } from './card-action';
 import { EndJobDialog } from './EndJobDialog';
 
-export function PostingActions({ job }: { job: JobPosting }): ReactElement {
-  const { t } = useTranslation(['myJobs', 'common']);
+/** Its child is a button that leads the row. */
+export function StatusActions({ job, children }: { job: JobPosting; children?: ReactElement }): ReactElement {
+  const { t } = useTranslation('myJobs');
   const { id, title } = job;
   const state = jobState(job);
   const [askingToClose, setAskingToClose] = useState(false);
@@ -26,6 +28,7 @@ export function PostingActions({ job }: { job: JobPosting }): ReactElement {
           setAskingToClose(false);
           showToast('success', t(`nowIs.${jobState(changed)}`));
           if (status === 'open') askForNotificationsOnce();
+          if (state === 'draft') useJustPublished.setState({ jobId: id });
         },
         onError: askingToClose ? undefined : showFailure,
       },
@@ -39,7 +42,7 @@ export function PostingActions({ job }: { job: JobPosting }): ReactElement {
   return (
     <>
       <ButtonRow>
-        <Button {...cardAction(t('common:edit'), title)} href={`/employer/job/${id}/edit`} />
+        {children}
         <Button
           {...cardAction(t(`stateAction.${state}`), title)}
           tone={state === 'open' ? 'neutral' : 'success'}
@@ -52,7 +55,7 @@ export function PostingActions({ job }: { job: JobPosting }): ReactElement {
       </ButtonRow>
       {askingToClose && (
         <EndJobDialog
-          job={job}
+          jobs={[job]}
           ending="close"
           busy={isPending}
           error={error}
