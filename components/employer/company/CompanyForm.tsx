@@ -3,6 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { useForm, type UseFormReturn, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { BranchesButton } from '@/components/employer/branches/BranchesButton';
 import { LeaveGuard } from '@/components/navigation/LeaveGuard';
 import { type Address, AddressField } from '@/components/places/AddressField';
 import { Card } from '@/components/shared/content/Card';
@@ -114,6 +115,7 @@ export function CompanyForm({ company }: { company?: Company }): ReactElement {
             autoCapitalize="words"
           />
           <CompanyAddress control={control} setValue={setValue} />
+          {company && <BranchesButton />}
         </Card>
         <Card className="gap-4">
           <LogoField

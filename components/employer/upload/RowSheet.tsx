@@ -2,7 +2,7 @@ import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FIELD_ORDER, useJobForm } from '@/components/employer/job-editor/job-form';
 import { OfferSection } from '@/components/employer/job-editor/OfferSection';
-import { PlaceSection } from '@/components/employer/job-editor/PlaceSection';
+import { AddressSection } from '@/components/employer/job-editor/PlaceSection';
 import { SkillsSection } from '@/components/employer/job-editor/SkillsSection';
 import { WorkSection } from '@/components/employer/job-editor/WorkSection';
 import { Section } from '@/components/shared/content/Section';
@@ -11,7 +11,7 @@ import { Button } from '@/components/shared/controls/Button';
 import { FormChoice } from '@/components/shared/forms/FormChoice';
 import { Sheet } from '@/components/shared/overlays/Sheet';
 import { Notice } from '@/components/shared/states/Notice';
-import { useTypedSkills } from '@/components/skills/use-typed-skills';
+import { usePendingInput } from '@/components/shared/forms/use-pending-input';
 import type { JobInput } from '@/domain/schemas/job';
 import { lacksPlace, type PlannedRow } from '@/domain/uploads/plan';
 import { AREAS, JOB_TYPES } from '@/domain/vocabulary';
@@ -31,7 +31,7 @@ export function RowSheet({ row, onCorrect, onClose }: RowSheetProps): ReactEleme
   const form = useJobForm({ defaultValues: { ...NEW_JOB, ...row.job }, mode: 'onChange' });
   const { control, formState, getValues, setValue, trigger } = form;
   const { errors, isDirty } = formState;
-  const typedSkills = useTypedSkills();
+  const pendingInput = usePendingInput();
   const wrong = FIELD_ORDER.find((name) => errors[name]);
 
   useEffect(() => void trigger(), [trigger]);
@@ -46,7 +46,7 @@ export function RowSheet({ row, onCorrect, onClose }: RowSheetProps): ReactEleme
     onClose();
   };
   const apply = async (): Promise<void> => {
-    if ((await typedSkills.takeAll()) && (await trigger())) {
+    if ((await pendingInput.takeAll()) && (await trigger())) {
       onCorrect(getValues());
       onClose();
     }
@@ -61,7 +61,7 @@ export function RowSheet({ row, onCorrect, onClose }: RowSheetProps): ReactEleme
 
   return (
     <Sheet visible title={t('row', { number: row.number })} onClose={close} footer={footer}>
-      {lacksPlace(row) && <PlaceSection form={form} />}
+      {lacksPlace(row) && <AddressSection form={form} />}
       <WorkSection form={form} />
       <Section title={t('jobEditor:section.kind')}>
         <FormChoice
@@ -81,13 +81,13 @@ export function RowSheet({ row, onCorrect, onClose }: RowSheetProps): ReactEleme
       </Section>
       <SkillsSection
         form={form}
-        typedSkills={typedSkills}
+        pendingInput={pendingInput}
         offers={NO_OFFERS}
         ticked={false}
         chooseSkills={chooseSkills}
       />
       <OfferSection form={form} />
-      {!lacksPlace(row) && <PlaceSection form={form} />}
+      {!lacksPlace(row) && <AddressSection form={form} />}
       {row.leftOut.length > 0 && (
         <Section title={t('leftOut')}>
           <Text variant="small" color="muted">
