@@ -56,6 +56,7 @@ export const EMPLOYER = {
     name: 'Auenlager GmbH',
     description: '',
     logoUrl: null,
+    branches: [],
     address: 'Markt 1, 04109 Leipzig',
   },
 };
