@@ -33,3 +33,5 @@ export const READY_SENTENCES = {
 } as const satisfies Record<Role, readonly string[]>;
 
 export type ReadySentence = (typeof READY_SENTENCES)[Role][number];
+
+export const ALL_READY_SENTENCES: ReadySentence[] = [...new Set(Object.values(READY_SENTENCES).flat())];

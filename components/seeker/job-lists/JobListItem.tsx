@@ -2,6 +2,7 @@ import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { CompanyLine } from '@/components/jobs/CompanyLine';
 import { JobFacts } from '@/components/jobs/JobFacts';
+import { OccupationLine } from '@/components/jobs/OccupationLine';
 import { ScorePill } from '@/components/jobs/ScorePill';
 import { Card } from '@/components/shared/content/Card';
 import { Text } from '@/components/shared/content/Text';
@@ -32,6 +33,7 @@ export const JobListItem = memo(function JobListItem({
         <Text variant="cardTitle" heading={2}>
           {card.title}
         </Text>
+        <OccupationLine title={card.title} />
         <View className="pe-12">
           <JobFacts
             pay={card.payText}

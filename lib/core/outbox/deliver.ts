@@ -33,8 +33,8 @@ export async function deliver(item: OutboxItem, client: Client, socket: AppSocke
     case 'unsave':
       return emptyReceipt(await client('DELETE /saved-jobs/:id', { id: item.card.id }));
     case 'message': {
-      const { conversationId, body, interview } = item;
-      return request(socket, 'message:send', { conversationId, body, clientId, interview });
+      const { conversationId, body, interview, sentence } = item;
+      return request(socket, 'message:send', { conversationId, body, clientId, interview, sentence });
     }
   }
 }

@@ -1,4 +1,4 @@
-import { defineTexts } from '@/lib/translations/define-texts';
+import { defineTexts } from './define-texts';
 
 export const sentences = defineTexts({
   de: {
