@@ -13,7 +13,7 @@ import { notifications } from './screens/notifications';
 import { safety } from './screens/safety';
 import { passkeys } from './screens/passkeys';
 import { problems } from './screens/problems';
-import { sentences } from './screens/sentences';
+import { sentences } from '@/domain/texts/sentences';
 import { settings } from './screens/settings';
 import { signIn } from './screens/sign-in';
 import { legal } from './screens/legal';
