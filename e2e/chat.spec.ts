@@ -31,8 +31,9 @@ test('acceptance 8: Accept matches both sides, opens a chat, and messages arrive
   await expect(his.getByText(/No honest employer/)).toBeHidden();
   await inspect(hers, 'chat-new');
 
-  await his.getByRole('button', { name: 'When could you start?' }).click();
-  await expect(input(his)).toBeFocused();
+  await his.getByRole('button', { name: 'When can you start?' }).click();
+  await expect(message(hers, 'When can you start?')).toBeVisible();
+  await input(his).fill('When could you start?');
   await his.getByRole('button', { name: 'Send' }).click();
   await expect(message(hers, 'When could you start?')).toBeVisible(WITHIN_3_S);
   await expect(input(his)).toBeFocused();

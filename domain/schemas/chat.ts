@@ -1,5 +1,6 @@
 import { type InferType, lazy } from 'yup';
 import { LIMITS } from '@/domain/limits';
+import { ALL_READY_SENTENCES } from '@/domain/ready-sentences';
 import { choice, clientId, id, instant, integer, line, paragraphs, record, set } from './fields';
 
 const seq = integer({ min: 0, max: 2 ** 31 - 1 });
@@ -33,6 +34,7 @@ export const messageSchema = record({
   body: paragraphs(LIMITS.messageBody),
   clientId: clientId(),
   interview,
+  sentence: choice(ALL_READY_SENTENCES).optional(),
 });
 export type MessageInput = InferType<typeof messageSchema>;
 

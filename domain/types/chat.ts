@@ -1,3 +1,4 @@
+import type { ReadySentence } from '@/domain/ready-sentences';
 import type {
   InterviewCancellation,
   InterviewChoice,
@@ -22,6 +23,8 @@ export interface Message {
   body: string;
   interview: InterviewStep | null;
   event: ChatEvent | null;
+  /** Each side reads it in their own language. `body` has it in German. */
+  sentence: ReadySentence | null;
   /** The sender has deleted their account. */
   erased: boolean;
   sentAt: string;

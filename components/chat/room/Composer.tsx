@@ -15,6 +15,7 @@ import { useSession } from '@/lib/core/session';
 import { sendDraft } from '@/lib/features/chat/sending';
 import { chatDraft } from '@/stores/chat-drafts';
 import { MessageInput } from './MessageInput';
+import { ReadySentences } from './ReadySentences';
 import { THREAD_COLUMN } from './thread-column';
 
 interface ComposerProps {
@@ -76,6 +77,7 @@ export const Composer = memo(function Composer({
           {active && role === 'employer' && (
             <ProposeInterview conversationId={conversationId} jobId={jobId} onSend={onSend} />
           )}
+          {active && <ReadySentences conversationId={conversationId} onSend={onSend} />}
           <MessageInput
             conversationId={conversationId}
             disabled={!active}

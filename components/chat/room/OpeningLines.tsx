@@ -3,16 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { Text } from '@/components/shared/content/Text';
-import { ActionChip } from '@/components/shared/controls/Chip';
-import { useSession } from '@/lib/core/session';
-import { addToChatDraft, chatDraft } from '@/stores/chat-drafts';
+import { chatDraft } from '@/stores/chat-drafts';
+import { SentenceChips } from './ReadySentences';
 
-const OPENERS = ['hello', 'ask', 'meet'] as const;
+const OPENERS = 3;
 
-/** A line goes into the composer, where it can still be changed. */
 export function OpeningLines({ conversationId }: { conversationId: string }): ReactElement | null {
   const { t } = useTranslation('chat');
-  const { role } = useSession();
   const blank = useStore(chatDraft(conversationId), ({ loaded, text }) => loaded && !text);
   if (!blank) return null;
 
@@ -21,9 +18,7 @@ export function OpeningLines({ conversationId }: { conversationId: string }): Re
       <Text variant="small" color="muted">
         {t('openers.title')}
       </Text>
-      {OPENERS.map((opener) => t(`openers.${role}.${opener}`)).map((line) => (
-        <ActionChip key={line} label={line} onPress={() => addToChatDraft(conversationId, line)} />
-      ))}
+      <SentenceChips conversationId={conversationId} count={OPENERS} />
     </View>
   );
 }

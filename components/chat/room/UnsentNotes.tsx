@@ -39,7 +39,7 @@ export function RefusedNote({ conversationId, active, entry }: RefusedNoteProps)
       <Text variant="small" weight="medium" color="danger-ink" className="px-3">
         {t('delivery.refused')}
       </Text>
-      {active && !entry.interview && (
+      {active && !entry.interview && !entry.sentence && (
         <Button compact variant="link" label={t('common:edit')} onPress={edit} />
       )}
       <Button compact variant="link" label={t('common:discard')} onPress={discard} />

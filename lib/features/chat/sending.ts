@@ -1,5 +1,7 @@
 import { useShallow } from 'zustand/react/shallow';
+import type { ReadySentence } from '@/domain/ready-sentences';
 import type { MessageInput } from '@/domain/schemas/chat';
+import { sentences } from '@/domain/texts/sentences';
 import type { QueuedMessage } from '@/lib/core/outbox/items';
 import type { Outbox } from '@/lib/core/outbox/outbox';
 import { randomId } from '@/lib/core/random-id';
@@ -10,6 +12,11 @@ import { addToChatDraft, chatDraft } from '@/stores/chat-drafts';
 /** Resolves once the message is stored on the device. It never waits for the network. */
 export function sendMessage(outbox: Outbox, message: Omit<MessageInput, 'clientId'>): Promise<void> {
   return outbox.add({ kind: 'message', clientId: randomId(), ...message });
+}
+
+/** The body is German whoever sends it, since an employer must not learn a seeker's language. */
+export function sendSentence(outbox: Outbox, conversationId: string, sentence: ReadySentence): Promise<void> {
+  return sendMessage(outbox, { conversationId, sentence, body: sentences.de.say[sentence] });
 }
 
 /** Empties the draft at once, so that a second press sends nothing, and gives it back if it cannot be stored. */

@@ -1,3 +1,4 @@
+import type { ReadySentence } from '@/domain/ready-sentences';
 import type { MessageInput } from '@/domain/schemas/chat';
 import type { ChatEvent, Conversation, InterviewStep, Message } from '@/domain/types/chat';
 import type { QueuedMessage } from '@/lib/core/outbox/items';
@@ -15,6 +16,7 @@ export interface ChatEntry {
   erased: boolean;
   interview: InterviewStep | NonNullable<MessageInput['interview']> | null;
   event?: ChatEvent | null;
+  sentence?: ReadySentence | null;
   /** A later interview step has taken this one's place. */
   outdated?: boolean;
   /** The server gives these two. */
@@ -25,15 +27,33 @@ export interface ChatEntry {
 type Chat = Sides & Pick<Conversation, 'counterpartReadUpTo'>;
 
 function storedEntry(message: Message, chat: Chat): ChatEntry {
-  const { id, seq, clientId, body, erased, interview, event } = message;
+  const { id, seq, clientId, body, erased, interview, event, sentence } = message;
   const ownDelivery = seq <= chat.counterpartReadUpTo ? 'read' : 'sent';
   const delivery = isFromCounterpart(message, chat) ? null : ownDelivery;
-  return { id, seq, clientId, body, erased, interview, event, delivery, time: Date.parse(message.sentAt) };
+  return {
+    id,
+    seq,
+    clientId,
+    body,
+    erased,
+    interview,
+    event,
+    sentence,
+    delivery,
+    time: Date.parse(message.sentAt),
+  };
 }
 
-function unsentEntry({ clientId, body, interview, queuedAt, refusedWith }: QueuedMessage): ChatEntry {
+function unsentEntry({
+  clientId,
+  body,
+  interview,
+  sentence,
+  queuedAt,
+  refusedWith,
+}: QueuedMessage): ChatEntry {
   const delivery = refusedWith ? 'refused' : 'queued';
-  return { clientId, body, erased: false, interview: interview ?? null, delivery, time: queuedAt };
+  return { clientId, body, erased: false, interview: interview ?? null, sentence, delivery, time: queuedAt };
 }
 
 /** A waiting message will follow all that the server has. A refused one stays where it was written. */

@@ -25,19 +25,7 @@ export const chat = defineTexts({
       earlier: 'Frühere Nachrichten laden',
       notLoaded: 'Die Nachrichten konnten nicht geladen werden.',
     },
-    openers: {
-      title: 'So kannst du anfangen',
-      seeker: {
-        hello: 'Hallo! Ich freue mich über das Match.',
-        ask: 'Wie sind die Arbeitszeiten?',
-        meet: 'Wann kann ich mich vorstellen?',
-      },
-      employer: {
-        hello: 'Hallo! Danke für deine Bewerbung.',
-        ask: 'Ab wann könntest du anfangen?',
-        meet: 'Wann hast du Zeit für ein Gespräch?',
-      },
-    },
+    openers: { title: 'So kannst du anfangen' },
     delivery: { queued: 'Wartet auf Versand', sent: 'Gesendet', read: 'Gelesen', refused: 'Nicht gesendet' },
     messages: 'Verlauf',
     you: 'Du',
@@ -114,19 +102,7 @@ export const chat = defineTexts({
       earlier: 'Load earlier messages',
       notLoaded: 'The messages could not be loaded.',
     },
-    openers: {
-      title: 'Ways to start',
-      seeker: {
-        hello: 'Hello! I’m glad we matched.',
-        ask: 'What are the working hours?',
-        meet: 'When can I come and meet you?',
-      },
-      employer: {
-        hello: 'Hello! Thank you for applying.',
-        ask: 'When could you start?',
-        meet: 'When do you have time to meet?',
-      },
-    },
+    openers: { title: 'Ways to start' },
     delivery: { queued: 'Waiting to send', sent: 'Sent', read: 'Read', refused: 'Not sent' },
     messages: 'Conversation',
     you: 'You',

@@ -1,5 +1,6 @@
 import { sql } from 'drizzle-orm';
 import { boolean, index, integer, jsonb, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import type { ReadySentence } from '@/domain/ready-sentences';
 import type { ChatEvent, InterviewStep } from '@/domain/types/chat';
 import { userReference } from './accounts';
 import { applications } from './applications';
@@ -67,6 +68,7 @@ export const messages = pgTable(
     body: text().notNull(),
     interview: jsonb().$type<InterviewStep>(),
     event: text().$type<ChatEvent>(),
+    sentence: text().$type<ReadySentence>(),
     erased: boolean().notNull().default(false),
     sentAt: instant().notNull(),
     readAt: instant(),

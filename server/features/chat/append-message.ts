@@ -37,6 +37,7 @@ const append = prepared((db) => {
       body: given('body'),
       interview: given('interview'),
       event: given('event'),
+      sentence: given('sentence'),
       sentAt: given('sentAt'),
     })
     .returning()
@@ -48,7 +49,7 @@ export async function appendMessage(
   tx: Transaction,
   chat: ConversationRow,
   side: Role,
-  content: Pick<Message, 'clientId' | 'body' | 'interview' | 'event'>,
+  content: Pick<Message, 'clientId' | 'body' | 'interview' | 'event' | 'sentence'>,
 ): Promise<Message> {
   const unread = `${OTHER_ROLE[side]}Unread` as const;
   const message = only(
@@ -73,6 +74,7 @@ export function noteEvent(tx: Transaction, chat: ConversationRow, event: ChatEve
     body: EVENT_BODIES[event],
     clientId: randomUUID(),
     interview: null,
+    sentence: null,
   });
 }
 

@@ -24,7 +24,7 @@ const firstTry = prepared((db) =>
 
 export async function sendMessage(tx: Transaction, sender: Actor, input: MessageInput): Promise<Message> {
   const { db } = tx;
-  const { conversationId, clientId } = input;
+  const { conversationId, clientId, sentence = null } = input;
   const locked = await lockConversation(db, sender, conversationId);
 
   const [first] = await firstTry(db).execute({ senderId: sender.id, clientId });
@@ -35,7 +35,12 @@ export async function sendMessage(tx: Transaction, sender: Actor, input: Message
   const interview = input.interview
     ? await checkInterviewStep(tx, sender, conversation, input.interview)
     : null;
-  const message = await appendMessage(tx, conversation, sender.role, { ...input, interview, event: null });
+  const message = await appendMessage(tx, conversation, sender.role, {
+    ...input,
+    interview,
+    sentence,
+    event: null,
+  });
   const kind = interview ? await takeInterviewStep(tx, conversation, interview) : 'message';
   await notify(tx, [noticeInChat(conversation, OTHER_ROLE[sender.role], kind)]);
   return message;
