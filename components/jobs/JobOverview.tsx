@@ -9,6 +9,7 @@ import type { CardSize } from './card-size';
 import { CardHead } from './CardHead';
 import { CompanyLine } from './CompanyLine';
 import { JobFacts } from './JobFacts';
+import { OccupationLine } from './OccupationLine';
 import { scoreLook } from './score-look';
 import { useHoursText } from './use-hours-text';
 
@@ -71,6 +72,7 @@ export function JobOverview({ card, preview, children, ...size }: JobOverviewPro
           >
             {card.title}
           </Text>
+          <OccupationLine title={card.title} numberOfLines={fixedHeight ? 1 : undefined} />
         </View>
         {!preview && <Verdict card={card} />}
         <JobFacts
