@@ -28,7 +28,7 @@ export async function eraseChats(tx: Transaction, user: Actor): Promise<void> {
 
   await db
     .update(messages)
-    .set({ body: DELETED_USER, erased: true, clientId: sql`${messages.id}` })
+    .set({ body: DELETED_USER, sentence: null, erased: true, clientId: sql`${messages.id}` })
     .where(eq(messages.senderId, user.id));
   await db
     .update(messages)

@@ -1,5 +1,6 @@
 import { Readable } from 'node:stream';
 import { and, eq, ne } from 'drizzle-orm';
+import type { Locale } from '@/domain/vocabulary';
 import { isListedApplicantOf, isPartyToApplication } from '@/server/access/policy';
 import type { Actor } from '@/server/access/sessions';
 import type { Db } from '@/server/db/client';
@@ -15,6 +16,7 @@ import { readAccount } from '@/server/features/account/account';
 import { applicationFields } from '@/server/features/applications/application';
 import { listOwnApplications } from '@/server/features/applications/own-applications';
 import { listConversations } from '@/server/features/chat/conversations';
+import { withSentencesIn } from '@/server/features/chat/ready-sentences';
 import { postingFields } from '@/server/features/jobs/postings';
 import { listPasskeys } from '@/server/features/passkeys/own-passkeys';
 import { listBlocks } from '@/server/features/safety/blocks';
@@ -74,16 +76,19 @@ async function employerData(db: Db, employer: Actor): Promise<object> {
   };
 }
 
-async function* chats(db: Db, user: Actor): AsyncGenerator<object> {
+async function* chats(db: Db, user: Actor, locale: Locale): AsyncGenerator<object> {
   for await (const { lastMessage, ...chat } of allItems((cursor) => listConversations(db, user, cursor))) {
     yield {
       ...chat,
-      messages: allRows(db, {
-        select: columnsExcept(messages, 'conversationId'),
-        from: messages,
-        where: eq(messages.conversationId, chat.id),
-        orderBy: [messages.seq],
-      }),
+      messages: withSentencesIn(
+        locale,
+        allRows(db, {
+          select: columnsExcept(messages, 'conversationId'),
+          from: messages,
+          where: eq(messages.conversationId, chat.id),
+          orderBy: [messages.seq],
+        }),
+      ),
     };
   }
 }
@@ -156,7 +161,7 @@ export async function exportAccount(db: Db, user: Actor): Promise<Readable> {
   const data = {
     user: { ...account, ...state },
     ...(user.role === 'seeker' ? { profile, ...seekerData(db, user) } : await employerData(db, user)),
-    conversations: chats(db, user),
+    conversations: chats(db, user, account.locale),
     ...safetyData(db, user),
     ...(await deviceData(db, user)),
   };
