@@ -1,0 +1,2 @@
+CREATE INDEX "applications_company_fit" ON "applications" USING btree ("company_id","status","fit_rank","id");--> statement-breakpoint
+CREATE INDEX "applications_company_nearness" ON "applications" USING btree ("company_id","status","nearness_rank","id");
