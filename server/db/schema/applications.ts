@@ -56,6 +56,18 @@ export const applications = pgTable(
       application.createdAt,
       application.id,
     ),
+    index('applications_company_fit').on(
+      application.companyId,
+      application.status,
+      application.fitRank,
+      application.id,
+    ),
+    index('applications_company_nearness').on(
+      application.companyId,
+      application.status,
+      application.nearnessRank,
+      application.id,
+    ),
     index('applications_unseen')
       .on(application.companyId)
       .where(sql`${application.status} = 'pending' and ${application.seenAt} is null`),
