@@ -8,7 +8,7 @@ import { Pill } from '@/components/shared/content/Pill';
 import { Text } from '@/components/shared/content/Text';
 import { Button } from '@/components/shared/controls/Button';
 import { logoUri } from '@/lib/core/config';
-import { useAccount } from '@/lib/features/account/account';
+import { useAccount, useOwnsCompany } from '@/lib/features/account/account';
 import { useFormat } from '@/lib/translations/format';
 
 const EDITORS = { seeker: '/seeker/profile', employer: '/employer/company' };
@@ -17,6 +17,7 @@ export function ProfileCard(): ReactElement {
   const { t } = useTranslation('settings');
   const format = useFormat();
   const { role, email, profile, company } = useAccount();
+  const mayEdit = useOwnsCompany() || role === 'seeker';
   const name = profile?.firstName ?? company?.name ?? email;
   return (
     <Card className="gap-4">
@@ -38,7 +39,9 @@ export function ProfileCard(): ReactElement {
         {profile?.paused && <Pill tone="warning" icon="pause" label={t('paused')} />}
         {company && <Fact icon="location-outline" text={company.address} />}
       </View>
-      <Button variant="tinted" icon="create-outline" label={t(`edit.${role}`)} href={EDITORS[role]} />
+      {mayEdit && (
+        <Button variant="tinted" icon="create-outline" label={t(`edit.${role}`)} href={EDITORS[role]} />
+      )}
     </Card>
   );
 }

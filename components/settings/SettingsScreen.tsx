@@ -10,7 +10,8 @@ import { useIsWide } from '@/components/shared/layout/use-is-wide';
 import { SettingsCard } from '@/components/shared/settings/SettingsCard';
 import { SettingsRow } from '@/components/shared/settings/SettingsRow';
 import { InstallCard } from '@/components/web-app/InstallCard';
-import { PASSKEYS_PATH } from '@/domain/screen-paths';
+import { PASSKEYS_PATH, TEAM_PATH } from '@/domain/screen-paths';
+import { useAccount } from '@/lib/features/account/account';
 import type { LegalPage } from '@/lib/features/legal/public-pages';
 import { DataCard } from './DataCard';
 import { LanguageChoice } from './LanguageChoice';
@@ -25,9 +26,11 @@ const LEGAL_ROWS: { page: LegalPage; icon: IconName }[] = [
 ];
 
 function AccountCard(): ReactElement {
-  const { t } = useTranslation(['settings', 'passkeys']);
+  const { t } = useTranslation(['settings', 'passkeys', 'colleagues']);
+  const { company } = useAccount();
   return (
     <SettingsCard title={t('account')}>
+      {company && <SettingsRow icon="people-outline" label={t('colleagues:title')} href={TEAM_PATH} />}
       <SettingsRow icon="finger-print" label={t('passkeys:title')} href={PASSKEYS_PATH} />
       <SettingsRow icon="ban-outline" label={t('blocks')} href="/account/blocks" />
       <SignOutRow />

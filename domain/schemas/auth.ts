@@ -30,3 +30,6 @@ export type Confirmation = InferType<typeof confirmationSchema>;
 
 export const signOutEverywhereSchema = record({ removePasskeys: flag().optional() });
 export type SignOutEverywhere = InferType<typeof signOutEverywhereSchema>;
+
+export const invitationSchema = record({ email });
+export type InvitationInput = InferType<typeof invitationSchema>;

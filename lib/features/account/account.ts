@@ -24,6 +24,11 @@ export function useAccount(): Account {
   return data;
 }
 
+export function useOwnsCompany(): boolean {
+  const { id, company } = useAccount();
+  return company?.ownerUserId === id;
+}
+
 export function cachedAccount(client: QueryClient): Account | undefined {
   return client.getQueryData(ACCOUNT_KEY);
 }

@@ -17,6 +17,7 @@ export const deleteAccount: LegalDocument = {
       paragraphs: [
         'Deine E-Mail-Adresse, dein Profil oder deine Firma mit Logo, deine Bewerbungen, Sitzungen und Passkeys. Deine Jobs werden geschlossen und geleert. Das lässt sich nicht rückgängig machen.',
         'Deine Chats enden. Die andere Seite behält ihre eigenen Nachrichten. Dein Name und deine Nachrichten werden überschrieben.',
+        'Bist du in einer Firma nur Mitglied oder hast du die Leitung übergeben, bleiben die Firma, ihre Jobs und ihre Chats. Deine Nachrichten werden auch dann überschrieben.',
       ],
     },
     {
@@ -43,6 +44,7 @@ export const deleteAccount: LegalDocument = {
       paragraphs: [
         'Your e-mail address, your profile or your company and its logo, your applications, sessions and passkeys. Your jobs are closed and emptied. This cannot be undone.',
         'Your chats end. The other side keeps their own messages. Your name and your messages are overwritten.',
+        'If you are only a member of a company, or have handed it over, the company, its jobs and its chats stay. Your messages are overwritten then too.',
       ],
     },
     {

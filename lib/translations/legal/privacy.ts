@@ -1,4 +1,5 @@
 import { RETENTION_DAYS as DAYS, SIGN_IN_CODE } from '@/domain/limits';
+import { INVITATION_DAYS } from '@/domain/types/invitation';
 import type { LegalDocument } from './documents';
 
 export const privacy: LegalDocument = {
@@ -14,9 +15,9 @@ export const privacy: LegalDocument = {
       heading: 'Was wir speichern, bis du dein Konto löschst',
       paragraphs: [
         'Konto: E-Mail-Adresse, Rolle, Sprache, Einstellungen für Mitteilungen und der Zeitpunkt der Anmeldung. Von einem Passkey speichern wir den öffentlichen Schlüssel, den Gerätetyp und wann er benutzt wurde, nie deinen Finger oder dein Gesicht.',
-        'Wenn du Arbeit suchst: Vorname, Fähigkeiten, Bereiche, Art des Jobs, Ort mit Koordinaten, Umkreis und deine Bewerbungen. Die Sätze, aus denen die App deine Fähigkeiten erkennt, bleiben auf deinem Gerät.',
-        'Wenn du einstellst: Name, Beschreibung, Adresse und Logo der Firma und deine Jobs, auch gelöschte.',
-        'Für beide: Nachrichten mit Zeit und Lesestatus, Termine, wen du blockiert hast, und Maßnahmen gegen dein Konto mit ihrem Grund. Beendete Bewerbungen und Blockierungen behalten die Namen von damals.',
+        'Wenn du Arbeit suchst: Vorname, Fähigkeiten, Bereiche, Art des Jobs, Ort mit Koordinaten, Umkreis, gemerkte Jobs und deine Bewerbungen. Dazu Arbeitszeiten, Beginn und Erfahrung, wenn du sie angibst. Die Sätze, aus denen die App deine Fähigkeiten erkennt, bleiben auf deinem Gerät.',
+        'Wenn du einstellst: Name, Beschreibung, Adresse, Standorte und Logo der Firma, ihre Jobs, auch gelöschte, wer zum Team gehört und wer für welchen Job zuständig ist.',
+        'Für beide: Nachrichten mit Zeit und Lesestatus, Termine und ob daraus eine Einstellung wurde, wen du blockiert hast, und Maßnahmen gegen dein Konto mit ihrem Grund. Beendete Bewerbungen und Blockierungen behalten die Namen von damals.',
         'Wir brauchen diese Daten, um dir Kannwas anzubieten (Art. 6 Abs. 1 b DSGVO). Ohne sie geht es nicht.',
       ],
     },
@@ -26,13 +27,15 @@ export const privacy: LegalDocument = {
         `Ein Code zum Anmelden gilt ${SIGN_IN_CODE.validMinutes} Minuten und liegt nur als Prüfwert vor. Falsche Versuche zählen wir einen Tag lang. Deine IP-Adresse speichern wir nur als Prüfwert, höchstens zwei Stunden, um Anfragen und Anmeldeversuche zu begrenzen.`,
         `Eine Sitzung und eine zufällige Kennung deiner App bleiben, bis du dich abmeldest, höchstens ${DAYS.session} Tage nach der letzten Nutzung. Übersprungene Jobs merken wir uns ${DAYS.skip} Tage.`,
         `Bei einer Meldung sichern wir die Notiz und den gemeldeten Text (die Anzeige, den Namen und die letzten Nachrichten aus euren Chats). Beides bleibt, bis die Meldung erledigt und ${DAYS.reportEvidence} Tage alt ist. Wird eines der Konten gelöscht, bleibt es noch höchstens ${DAYS.reportEvidence} Tage. Grund und Ergebnis bleiben, solange beide Konten bestehen.`,
+        `Die E-Mail-Adresse einer Einladung ins Team bleibt, bis sie angenommen oder zurückgenommen wird oder nach ${INVITATION_DAYS} Tagen abläuft.`,
         'Das dient unserem berechtigten Interesse, Kannwas vor Missbrauch zu schützen (Art. 6 Abs. 1 f DSGVO).',
       ],
     },
     {
       heading: 'Wer was sieht',
       paragraphs: [
-        'Nach deiner Bewerbung sieht der Arbeitgeber deinen Vornamen, deine Fähigkeiten, die Art des Jobs und eine ungefähre Entfernung. Das gilt, solange die Bewerbung offen ist oder euer Chat läuft. Danach bleiben nur Vorname und Status. Deine E-Mail-Adresse, deinen Ort und deinen Umkreis sieht er nie.',
+        'Nach deiner Bewerbung sieht der Arbeitgeber mit seinem Team deinen Vornamen, deine Fähigkeiten, die Art des Jobs, deine Angaben zu Arbeitszeiten, Beginn und Erfahrung und eine ungefähre Entfernung. Das gilt, solange die Bewerbung offen ist oder euer Chat läuft. Danach bleiben nur Vorname und Status. Deine E-Mail-Adresse, deinen Ort, deinen Umkreis und deine gemerkten Jobs sieht er nie. Wird ein Chat im Team übergeben, siehst du das, und die neue Person liest ihn ganz.',
+        'Im Team einer Firma sehen alle die E-Mail-Adressen der anderen. Einen öffentlichen Job und seine Firma kann jeder im Web sehen, auch Suchmaschinen.',
         'Wer Arbeit sucht, sieht offene Jobs mit Firma, Logo, ungefährem Ort und der üblichen Antwortzeit.',
         'Ein Wortfilter prüft Anzeigen, Firmenprofile und Vornamen auf Betrug und Beleidigungen und meldet uns Treffer. Chats liest er nicht. Wir lesen gemeldete Inhalte. Wer gemeldet oder blockiert wird, erfährt von uns nicht, von wem.',
         'Die Punktzahl eines Jobs folgt einer festen Formel aus Fähigkeiten und Entfernung. Sie wählt und sortiert deine Vorschläge. Über eine Bewerbung entscheidet immer ein Mensch.',
@@ -51,7 +54,7 @@ export const privacy: LegalDocument = {
     {
       heading: 'Auf deinem Gerät',
       paragraphs: [
-        'Damit Kannwas ohne Netz geht, speichert die App deine Anmeldung, zuletzt geladene Jobs, Bewerbungen und Chats, Entwürfe und alles, was noch gesendet wird. Wenn du dich abmeldest, wird das gelöscht. Löschst du dein Konto, löschen es auch deine anderen Geräte, sobald die App dort wieder online ist.',
+        'Damit Kannwas ohne Netz geht, speichert die App deine Anmeldung, zuletzt geladene Jobs, Bewerbungen und Chats, den Job, über dessen Link du gekommen bist, Entwürfe und alles, was noch gesendet wird. Wenn du dich abmeldest, wird das gelöscht. Löschst du dein Konto, löschen es auch deine anderen Geräte, sobald die App dort wieder online ist.',
         'Während du auf einen Code wartest, merkt sich die App deine E-Mail-Adresse.',
         'Standort, Mikrofon und Mitteilungen nutzt die App nur, wenn du es erlaubst. Du kannst die Erlaubnis jederzeit in den Einstellungen deines Geräts zurücknehmen.',
       ],
@@ -76,9 +79,9 @@ export const privacy: LegalDocument = {
       heading: 'What we store until you delete your account',
       paragraphs: [
         'Account: e-mail address, role, language, notification settings and the time you signed up. Of a passkey we store the public key, the kind of device and when it was used, never your finger or face.',
-        'If you look for work: first name, skills, areas, job type, place with coordinates, radius and your applications. The sentences in which the app finds your skills stay on your device.',
-        'If you hire: the company’s name, description, address and logo, and your jobs, deleted ones too.',
-        'For both: messages with their time and read status, interview times, whom you have blocked, and measures against your account with their reason. Ended applications and blocks keep the names that they had at the time.',
+        'If you look for work: first name, skills, areas, job type, place with coordinates, radius, saved jobs and your applications. Also your hours, start and experience, if you state them. The sentences in which the app finds your skills stay on your device.',
+        'If you hire: the company’s name, description, address, branches and logo, its jobs, deleted ones too, who is in its team and who is responsible for which job.',
+        'For both: messages with their time and read status, interview times and whether they led to a hire, whom you have blocked, and measures against your account with their reason. Ended applications and blocks keep the names that they had at the time.',
         'We need this data to provide Kannwas to you (Art. 6(1)(b) GDPR). It does not work without it.',
       ],
     },
@@ -88,13 +91,15 @@ export const privacy: LegalDocument = {
         `A sign-in code is valid for ${SIGN_IN_CODE.validMinutes} minutes and is stored only as a hash. We count wrong tries for a day. We store your IP address only as a hash, for two hours at most, to limit requests and sign-in attempts.`,
         `A session and a random id of your app stay until you sign out, and at most ${DAYS.session} days after their last use. We remember skipped jobs for ${DAYS.skip} days.`,
         `When something is reported, we keep the note and the reported text (the job advert, the name and the latest messages of your chats with each other). Both stay until the report is resolved and ${DAYS.reportEvidence} days old. If either account is deleted, they stay for at most ${DAYS.reportEvidence} more days. The reason and the outcome stay while both accounts exist.`,
+        `The e-mail address of an invitation to a team stays until it is accepted, is taken back or expires after ${INVITATION_DAYS} days.`,
         'This serves our legitimate interest in protecting Kannwas from abuse (Art. 6(1)(f) GDPR).',
       ],
     },
     {
       heading: 'Who sees what',
       paragraphs: [
-        'Once you apply, the employer sees your first name, your skills, your job type and a rough distance. That holds while the application is pending or your chat is active. After that, only your first name and the status remain. They never see your e-mail address, your place or your radius.',
+        'Once you apply, the employer and their team see your first name, your skills, your job type, the hours, start and experience that you state, and a rough distance. That holds while the application is pending or your chat is active. After that, only your first name and the status remain. They never see your e-mail address, your place, your radius or your saved jobs. If a chat is handed to a colleague, you see that, and they can read all of it.',
+        'In a company’s team, everyone sees the others’ e-mail addresses. Anyone on the web, search engines too, can see a public job and its company.',
         'People who look for work see open jobs with the company, its logo, the rough location and how fast it usually answers.',
         'A word filter checks adverts, company profiles and first names for scams and abuse, and reports hits to us. It does not read chats. We read what is reported. We do not tell anyone who reported or blocked them.',
         'A job’s score follows a fixed formula of skills and distance. It picks and sorts your suggestions. An application is always decided by a person.',
@@ -113,7 +118,7 @@ export const privacy: LegalDocument = {
     {
       heading: 'On your device',
       paragraphs: [
-        'So that Kannwas works without a network, the app stores your sign-in, the jobs, applications and chats that it last loaded, drafts and whatever waits to be sent. Signing out erases them. If you delete your account, your other devices erase them too, once the app is online there.',
+        'So that Kannwas works without a network, the app stores your sign-in, the jobs, applications and chats that it last loaded, the job whose link brought you here, drafts and whatever waits to be sent. Signing out erases them. If you delete your account, your other devices erase them too, once the app is online there.',
         'While you wait for a code, the app remembers your e-mail address.',
         'The app uses your location, the microphone and notifications only if you allow it. You can take that back at any time in your device’s settings.',
       ],

@@ -41,7 +41,11 @@ export const settings = defineTexts({
     deleteErases: {
       seeker: 'Dein Profil und deine Bewerbungen werden sofort gelöscht.',
       employer: 'Dein Firmenprofil wird sofort gelöscht, und deine Jobs werden geschlossen.',
+      member: 'Die Firma bleibt. Deine Jobs und Chats gehen an die Leitung.',
     },
+    deleteMessages: 'Statt deiner Nachrichten steht in den Chats „{{deletedUser}}“.',
+    deleteTeam: 'Mit deinem Konto verliert auch dein Team die Firma.',
+    handOverFirst: 'Zuerst Leitung übergeben',
     deleteChats:
       'Deine Chats enden. Statt deines Namens und deiner Nachrichten steht dort „{{deletedUser}}“.',
     deleteAddress: 'Mit dieser E-Mail-Adresse kannst du dich {{days, number}} Tage lang nicht neu anmelden.',
@@ -94,7 +98,11 @@ export const settings = defineTexts({
     deleteErases: {
       seeker: 'Your profile and your applications are deleted at once.',
       employer: 'Your company profile is deleted at once, and your jobs are closed.',
+      member: 'The company stays. Your jobs and chats go to its owner.',
     },
+    deleteMessages: 'The chats show “{{deletedUser}}” instead of your messages.',
+    deleteTeam: 'Your team loses the company along with your account.',
+    handOverFirst: 'Hand over first',
     deleteChats: 'Your chats end. They show “{{deletedUser}}” instead of your name and your messages.',
     deleteAddress: 'This e-mail address cannot sign up again for {{days, number}} days.',
     deleteEmpty: 'Your account is still empty. You can start again with the same address at once.',

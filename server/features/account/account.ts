@@ -1,6 +1,7 @@
 import { eq, sql } from 'drizzle-orm';
 import type { SettingsChange } from '@/domain/schemas/account';
 import type { Account } from '@/domain/types/account';
+import { worksForCompany } from '@/server/access/policy';
 import type { Db } from '@/server/db/client';
 import { users } from '@/server/db/schema/accounts';
 import { companies, seekerProfiles } from '@/server/db/schema/profiles';
@@ -30,7 +31,7 @@ export async function readAccount(db: Db, userId: string): Promise<Account> {
       })
       .from(users)
       .leftJoin(seekerProfiles, eq(seekerProfiles.userId, users.id))
-      .leftJoin(companies, eq(companies.ownerUserId, users.id))
+      .leftJoin(companies, worksForCompany(userId))
       .where(eq(users.id, userId)),
   );
   if (email === null) throw new Refusal('unauthorized');

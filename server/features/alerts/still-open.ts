@@ -6,8 +6,8 @@ import type { Context } from '@/server/context';
 import { users } from '@/server/db/schema/accounts';
 import { applications } from '@/server/db/schema/applications';
 import { jobs } from '@/server/db/schema/jobs';
-import { companies } from '@/server/db/schema/profiles';
 import { isAnyOf } from '@/server/db/sql';
+import { responsibleFor } from '@/server/features/members/team';
 import { unsubscribeUrls } from '@/server/features/notifications/unsubscribe';
 import { i18n } from '@/server/i18n';
 import { mailUser } from '@/server/mail/mail-user';
@@ -38,8 +38,7 @@ export async function askIfStillOpen(ctx: Context): Promise<void> {
     const questions = await db
       .select({ userId: users.id, jobIds: sql<string[]>`array_agg(${jobs.id})` })
       .from(jobs)
-      .innerJoin(companies, eq(companies.id, jobs.companyId))
-      .innerJoin(users, eq(users.id, companies.ownerUserId))
+      .innerJoin(users, eq(users.id, responsibleFor(jobs.id, jobs.companyId)))
       .where(and(isOpen, lte(touchedAt, limit), isUnasked, notExists(recentDecision), users.notifyByEmail))
       .groupBy(users.id);
 

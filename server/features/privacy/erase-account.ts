@@ -4,12 +4,14 @@ import { endAllSessions } from '@/server/access/sessions';
 import { dequeue } from '@/server/background/queue';
 import { signInCodes, users } from '@/server/db/schema/accounts';
 import { rateLimits, socketIoAttachments } from '@/server/db/schema/cluster';
+import { invitations } from '@/server/db/schema/invitations';
 import { notices } from '@/server/db/schema/notifications';
 import { blocks, moderationActions, reports } from '@/server/db/schema/safety';
 import { readAccount } from '@/server/features/account/account';
 import type { LiveUser } from '@/server/features/account/lock-users';
 import { barAddress } from '@/server/features/auth/address-bar';
-import { hashAddress } from '@/server/features/auth/addresses';
+import { canonicalAddress, hashAddress } from '@/server/features/auth/addresses';
+import { leaveColleagues } from '@/server/features/colleagues/membership';
 import { removeAllPasskeys } from '@/server/features/passkeys/own-passkeys';
 import type { Transaction } from '@/server/transaction';
 import { eraseChats } from './erase-chats';
@@ -39,6 +41,7 @@ async function eraseIdentity(tx: Transaction, { id, email }: LiveUser): Promise<
   await endAllSessions(tx, id);
   await removeAllPasskeys(db, id);
   await db.delete(signInCodes).where(eq(signInCodes.addressHash, hashAddress(ctx, email)));
+  await db.delete(invitations).where(eq(invitations.email, canonicalAddress(email)));
 }
 
 /** The text under a report is left to the purge, so that deleting an account hides no abuse. */
@@ -64,6 +67,7 @@ export async function eraseAccount(tx: Transaction, user: LiveUser): Promise<voi
   const { profile, company } = await readAccount(tx.db, user.id);
   // An account without either has met nobody, so a fresh start escapes nothing. It mends a wrong role.
   if (profile || company || user.suspendedAt) await barAddress(tx, user.email);
+  await leaveColleagues(tx, user.id);
   await eraseIdentity(tx, user);
   // In this order each step has waited for whatever could still add to the next: a match opens a chat, a message a notice.
   await (user.role === 'seeker' ? eraseSeeker : eraseEmployer)(tx, user.id);

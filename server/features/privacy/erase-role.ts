@@ -5,6 +5,7 @@ import { applications } from '@/server/db/schema/applications';
 import { jobs, swipes } from '@/server/db/schema/jobs';
 import { notices } from '@/server/db/schema/notifications';
 import { companies, seekerProfiles } from '@/server/db/schema/profiles';
+import { savedJobs } from '@/server/db/schema/saved-jobs';
 import { isAnyOf } from '@/server/db/sql';
 import { changedApplicationFields } from '@/server/features/applications/application';
 import { resolvePending } from '@/server/features/applications/decide';
@@ -31,6 +32,7 @@ export async function eraseSeeker(tx: Transaction, seekerId: string): Promise<vo
     .where(eq(applications.seekerId, seekerId))
     .returning({ id, jobId, employerUserId });
   await db.delete(swipes).where(eq(swipes.seekerId, seekerId));
+  await db.delete(savedJobs).where(eq(savedJobs.seekerId, seekerId));
   await db.delete(seekerProfiles).where(eq(seekerProfiles.userId, seekerId));
   await eraseUnneededTitles(
     tx,

@@ -1,26 +1,26 @@
 import { Readable } from 'node:stream';
 import { and, eq, ne } from 'drizzle-orm';
 import type { Locale } from '@/domain/vocabulary';
-import { isListedApplicantOf, isPartyToApplication } from '@/server/access/policy';
 import type { Actor } from '@/server/access/sessions';
 import type { Db } from '@/server/db/client';
 import { sessions, users } from '@/server/db/schema/accounts';
 import { applications } from '@/server/db/schema/applications';
 import { messages } from '@/server/db/schema/chat';
-import { jobs, swipes } from '@/server/db/schema/jobs';
+import { invitations } from '@/server/db/schema/invitations';
+import { swipes } from '@/server/db/schema/jobs';
 import { notices, pushTokens } from '@/server/db/schema/notifications';
-import { companies, logos } from '@/server/db/schema/profiles';
 import { moderationActions as actions, reports } from '@/server/db/schema/safety';
+import { savedJobs } from '@/server/db/schema/saved-jobs';
 import { columnsExcept, only } from '@/server/db/sql';
 import { readAccount } from '@/server/features/account/account';
-import { applicationFields } from '@/server/features/applications/application';
 import { listOwnApplications } from '@/server/features/applications/own-applications';
+import { canonicalAddress } from '@/server/features/auth/addresses';
 import { listConversations } from '@/server/features/chat/conversations';
 import { withSentencesIn } from '@/server/features/chat/ready-sentences';
-import { postingFields } from '@/server/features/jobs/postings';
 import { listPasskeys } from '@/server/features/passkeys/own-passkeys';
 import { listBlocks } from '@/server/features/safety/blocks';
 import { allItems, allRows } from './batches';
+import { employerData } from './export-employer';
 import { jsonText } from './json-text';
 
 function seekerData(db: Db, { id }: Actor): object {
@@ -31,6 +31,12 @@ function seekerData(db: Db, { id }: Actor): object {
       from: swipes,
       where: eq(swipes.seekerId, id),
       orderBy: [swipes.createdAt, swipes.id],
+    }),
+    savedJobs: allRows(db, {
+      select: columnsExcept(savedJobs, 'seekerId'),
+      from: savedJobs,
+      where: eq(savedJobs.seekerId, id),
+      orderBy: [savedJobs.jobId],
     }),
     applications: allItems((cursor) => listOwnApplications(db, id, cursor)),
     rankingForEmployers: allRows(db, {
@@ -47,32 +53,6 @@ function seekerData(db: Db, { id }: Actor): object {
       where: eq(applications.seekerId, id),
       orderBy: [applications.jobId],
     }),
-  };
-}
-
-async function employerData(db: Db, employer: Actor): Promise<object> {
-  const isOwnCompany = eq(companies.ownerUserId, employer.id);
-  const [own] = await db
-    .select({ company: companies, logo: logos.image })
-    .from(companies)
-    .leftJoin(logos, eq(logos.companyId, companies.id))
-    .where(isOwnCompany);
-  return {
-    company: own?.company ?? null,
-    jobs: allRows(db, {
-      select: { ...postingFields, deletedAt: jobs.deletedAt },
-      from: jobs,
-      where: eq(jobs.companyId, db.select({ id: companies.id }).from(companies).where(isOwnCompany)),
-      orderBy: [jobs.createdAt, jobs.id],
-    }),
-    // Without the seekers' profiles, as a file would outlast the right to read them.
-    applications: allRows(db, {
-      select: { ...applicationFields, remindedAt: applications.remindedAt },
-      from: applications,
-      where: and(isPartyToApplication(employer), isListedApplicantOf(employer.id)),
-      orderBy: [applications.createdAt, applications.id],
-    }),
-    logo: own?.logo ? `data:image/webp;base64,${own.logo.toString('base64')}` : null,
   };
 }
 
@@ -162,6 +142,12 @@ export async function exportAccount(db: Db, user: Actor): Promise<Readable> {
     user: { ...account, ...state },
     ...(user.role === 'seeker' ? { profile, ...seekerData(db, user) } : await employerData(db, user)),
     conversations: chats(db, user, account.locale),
+    invitations: allRows(db, {
+      select: columnsExcept(invitations, 'email'),
+      from: invitations,
+      where: eq(invitations.email, canonicalAddress(account.email)),
+      orderBy: [invitations.companyId],
+    }),
     ...safetyData(db, user),
     ...(await deviceData(db, user)),
   };

@@ -5,6 +5,7 @@ import { endExpiredSessions } from '@/server/access/sessions';
 import type { Context } from '@/server/context';
 import { deletedAddresses, passkeyChallenges, signInCodes } from '@/server/db/schema/accounts';
 import { rateLimits } from '@/server/db/schema/cluster';
+import { invitations } from '@/server/db/schema/invitations';
 import { swipes } from '@/server/db/schema/jobs';
 import { DAY_LOCK } from '@/server/features/auth/codes';
 import { purgeReports } from '@/server/features/safety/retention';
@@ -31,6 +32,7 @@ export async function purgeExpired(ctx: Context): Promise<void> {
     );
   await db.delete(passkeyChallenges).where(lte(passkeyChallenges.expiresAt, now.toISOString()));
   await db.delete(deletedAddresses).where(lte(deletedAddresses.expiresAt, now.toISOString()));
+  await db.delete(invitations).where(lte(invitations.expiresAt, now.toISOString()));
   await db.delete(rateLimits).where(lte(rateLimits.expire, now.getTime()));
   await transact(ctx, endExpiredSessions);
   await db

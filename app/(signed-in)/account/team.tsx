@@ -1,0 +1,3 @@
+import { screensChunk } from '@/components/navigation/screens-chunk';
+
+export default screensChunk.component((screens) => screens.TeamScreen);
