@@ -4,7 +4,8 @@ import { letTimePass } from '@/server/testing/background';
 import { tablesHolding } from '@/server/testing/database-dump';
 import { aCompany, newAddress, newEmployer, newSeeker, postJob, signIn } from '@/server/testing/people';
 import { testServer } from '@/server/testing/test-server';
-import { invite, join } from './testing/join';
+import { newMember } from '@/server/features/members/testing/new-member';
+import { invite } from './testing/invite';
 
 const server = testServer();
 const FORBIDDEN = { status: 403, code: 'forbidden' };
@@ -69,8 +70,8 @@ test('an invitation can be taken back, lasts a week, and then leaves no address 
 test('only the owner invites, twenty times a day', async () => {
   const owner = await newEmployer(server);
   const inviteSomeone = (user) => user.call('POST /me/company/invitations', { email: newAddress() });
-  expect(await inviteSomeone(await join(server, owner))).toMatchObject(FORBIDDEN);
-  for (let count = 1; count < 20; count++) expect(await inviteSomeone(owner)).toMatchObject({ status: 200 });
+  expect(await inviteSomeone(await newMember(server, owner))).toMatchObject(FORBIDDEN);
+  for (let count = 0; count < 20; count++) expect(await inviteSomeone(owner)).toMatchObject({ status: 200 });
   expect(await inviteSomeone(owner)).toMatchObject({ status: 429 });
 });
 

@@ -4,7 +4,8 @@ import { letTimePass } from '@/server/testing/background';
 import { tablesHolding } from '@/server/testing/database-dump';
 import { aCompany, applyTo, newEmployer, newSeeker, postJob, say, signIn } from '@/server/testing/people';
 import { testServer } from '@/server/testing/test-server';
-import { invite, join } from './testing/join';
+import { newMember } from '@/server/features/members/testing/new-member';
+import { invite } from './testing/invite';
 
 const server = testServer();
 const FORBIDDEN = { status: 403 };
@@ -12,7 +13,7 @@ const FORBIDDEN = { status: 403 };
 /** A member who has posted a job and is in a chat about it. */
 async function newTeam() {
   const [owner, seeker] = [await newEmployer(server), await newSeeker(server)];
-  const member = await join(server, owner);
+  const member = await newMember(server, owner);
   const job = await postJob(member);
   const { conversationId } = await member.ok(`POST /applications/${await applyTo(seeker, job)}/accept`);
   const words = `Words of ${member.id.replace(/\d/g, 'x')}`;
@@ -31,7 +32,7 @@ test('a removed member loses all access at once, and the owner carries their cha
   const { owner, member, job, conversationId } = await newTeam();
   const socket = await member.connect();
   const removal = `DELETE /me/company/members/${member.id}`;
-  expect(await (await join(server, owner)).call(removal)).toMatchObject(FORBIDDEN);
+  expect(await (await newMember(server, owner)).call(removal)).toMatchObject(FORBIDDEN);
   expect(await owner.call(`DELETE /me/company/members/${owner.id}`)).toMatchObject(FORBIDDEN);
   await owner.ok(removal);
 
@@ -99,7 +100,7 @@ test('an owner who hands over keeps their jobs, and the company and its blocks o
 
 test('suspending a member spares the company, and suspending the owner locks out all of it', async () => {
   const { owner, member, job, conversationId } = await newTeam();
-  const [colleague, visitor] = [await join(server, owner), await newSeeker(server)];
+  const [colleague, visitor] = [await newMember(server, owner), await newSeeker(server)];
   const measure = (name, { email }) => admin(server, name, email, '--reason', 'Checked');
   const jobPage = () => visitor.call(`GET /jobs/${job.id}/detail`);
 
@@ -113,6 +114,7 @@ test('suspending a member spares the company, and suspending the owner locks out
   await expect(again(colleague)).rejects.toThrow('account_suspended');
   await expect(measure('restore', colleague)).rejects.toThrow('Restore its owner');
 
+  server.advance({ minutes: 1 });
   await measure('restore', owner);
   expect(await jobPage()).toMatchObject({ status: 200 });
   expect(await again(colleague)).toMatchObject({ id: colleague.id });

@@ -2,7 +2,7 @@ import { text } from 'node:stream/consumers';
 import { drizzle } from 'drizzle-orm/node-postgres';
 import { beforeAll, expect, onTestFinished, test } from 'vitest';
 import { lockCaller } from '@/server/features/account/lock-users';
-import { join } from '@/server/features/colleagues/testing/join';
+import { newMember } from '@/server/features/members/testing/new-member';
 import { newMatch } from '@/server/testing/people';
 import { testServer } from '@/server/testing/test-server';
 import { transact } from '@/server/transaction';
@@ -82,7 +82,7 @@ function compare(missed, excuses) {
 
 beforeAll(async () => {
   const { seeker, employer } = await newMatch(server);
-  await join(server, employer);
+  await newMember(server, employer);
   for (const user of [seeker, employer])
     await transact(server.ctx, async (tx) => text(await exportAccount(watched(tx, noteExport), user)));
   for (const user of [employer, seeker]) {

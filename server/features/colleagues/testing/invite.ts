@@ -1,0 +1,1 @@
+export const invite = (owner, { email }) => owner.ok('POST /me/company/invitations', { email });
