@@ -26,11 +26,11 @@ async function eraseUnneededTitles({ db }: Transaction, jobIds: string[]): Promi
 
 export async function eraseSeeker(tx: Transaction, seekerId: string): Promise<void> {
   const { db, emit } = tx;
-  const { id, jobId, employerUserId } = changedApplicationFields;
+  const { id, jobId, teamIds } = changedApplicationFields;
   const erased = await db
     .delete(applications)
     .where(eq(applications.seekerId, seekerId))
-    .returning({ id, jobId, employerUserId });
+    .returning({ id, jobId, teamIds });
   await db.delete(swipes).where(eq(swipes.seekerId, seekerId));
   await db.delete(savedJobs).where(eq(savedJobs.seekerId, seekerId));
   await db.delete(seekerProfiles).where(eq(seekerProfiles.userId, seekerId));
@@ -39,7 +39,7 @@ export async function eraseSeeker(tx: Transaction, seekerId: string): Promise<vo
     erased.map((application) => application.jobId),
   );
 
-  const employerIds = [...new Set(erased.map((application) => application.employerUserId))].filter(Boolean);
+  const employerIds = [...new Set(erased.flatMap((application) => application.teamIds))];
   const applicationIds = erased.map((application) => application.id);
   await db
     .delete(notices)
