@@ -10,6 +10,8 @@ export { ProposeInterview } from '@/components/chat/interview/ProposeInterview';
 export { ChatsScreen } from '@/components/chat/list/ChatsScreen';
 export { ChatMenuSheet } from '@/components/chat/menu/ChatMenuSheet';
 export { NextStep } from '@/components/chat/next-step/NextStep';
+export { InvitationsScreen } from '@/components/colleagues/InvitationsScreen';
+export { TeamScreen } from '@/components/colleagues/TeamScreen';
 export { ApplicantsScreen } from '@/components/employer/applicants/ApplicantsScreen';
 export { JobApplicantsScreen } from '@/components/employer/applicants/JobApplicantsScreen';
 export { CompanyOnboardingScreen } from '@/components/employer/company/CompanyOnboardingScreen';

@@ -1,4 +1,5 @@
 import { applicants } from './screens/applicants';
+import { colleagues } from './screens/colleagues';
 import { company } from './screens/company';
 import { install } from './screens/install';
 import { jobEditor } from './screens/job-editor';
@@ -11,6 +12,7 @@ import { upload } from './screens/upload';
 /** What only the screens of `components/navigation/screens.ts` show. These texts load with them. */
 export const lateNamespaces = {
   applicants,
+  colleagues,
   company,
   install,
   jobEditor,
