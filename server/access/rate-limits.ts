@@ -13,6 +13,7 @@ export interface RateLimits {
   reportsOfUser: Spend;
   logosOfUser: Spend;
   exportsOfUser: Spend;
+  invitationsOfUser: Spend;
   /** Each route counts by itself, so that a classroom's logos do not use up its search for places. */
   requestsOfIp: (ip: string, endpoint?: string) => Promise<void>;
   codesOfIp: Spend;
@@ -27,6 +28,7 @@ const REPORTS_PER_HOUR = 30;
 const SITEMAPS_PER_MINUTE = 60;
 const LOGOS_PER_HOUR = 60;
 const EXPORTS_PER_HOUR = 5;
+const INVITATIONS_PER_DAY = 20;
 
 /** One IPv6 subscriber holds a whole /64. */
 function network(ip: string): string {
@@ -62,6 +64,7 @@ export function createRateLimits(pool: pg.Pool, keys: Keys, requestsPerMinute: n
     reportsOfUser: limit('reports', REPORTS_PER_HOUR, 3600),
     logosOfUser: limit('logos', LOGOS_PER_HOUR, 3600),
     exportsOfUser: limit('exports', EXPORTS_PER_HOUR, 3600),
+    invitationsOfUser: limit('invitations', INVITATIONS_PER_DAY, 24 * 3600),
     requestsOfIp: byIp(limit('public', requestsPerMinute, 60)),
     reportsOfIp: byIp(limit('visitor-reports', REPORTS_PER_HOUR, 3600)),
     sitemapsOfIp: byIp(limit('sitemaps', Math.min(SITEMAPS_PER_MINUTE, requestsPerMinute), 60)),

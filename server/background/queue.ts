@@ -15,6 +15,8 @@ export interface QueuedTasks {
   mail_job_alerts: { after: string };
   retry_job_alert: { userId: string };
   mail_still_open: { userId: string; jobIds: string[] };
+  mail_invitation: { invitationId: string };
+  mail_team_change: { userId: string; change: 'removed' | 'company_deleted' | 'made_owner' };
   mail_new_passkey: { userId: string };
   log_erasure: { erasedUserId: string; erasedAt: string };
 }
