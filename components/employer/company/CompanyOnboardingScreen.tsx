@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { InvitationBanner } from '@/components/colleagues/InvitationBanner';
 import { OnboardingMenu } from '@/components/settings/OnboardingMenu';
 import { Screen } from '@/components/shared/layout/Screen';
 import { CompanyForm } from './CompanyForm';
@@ -8,6 +9,7 @@ export function CompanyOnboardingScreen(): ReactElement {
   const { t } = useTranslation('company');
   return (
     <Screen title={t('title')} actions={<OnboardingMenu />}>
+      <InvitationBanner />
       <CompanyForm />
     </Screen>
   );

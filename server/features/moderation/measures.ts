@@ -15,6 +15,8 @@ import { findUserByAddress } from '@/server/features/auth/addresses';
 import { breakOff } from '@/server/features/applications/endings';
 import { updateLockedJob } from '@/server/features/jobs/edit-job';
 import { setOpenJobLimit } from '@/server/features/jobs/open-limits';
+import { lockTeam } from '@/server/features/colleagues/membership';
+import { handWorkOver } from '@/server/features/members/hand-over';
 import { eraseAccount } from '@/server/features/privacy/erase-account';
 import { exportAccount } from '@/server/features/privacy/export-account';
 import type { Transaction } from '@/server/transaction';
@@ -79,29 +81,35 @@ export async function takeDownJob(tx: OperatorTransaction, jobId: string, reason
   await recordAndMail(tx, { kind: 'take_down_job', targetUserId: owner.id, jobId, reason });
 }
 
-async function setSuspended({ db, now }: Transaction, userId: string, suspended: boolean): Promise<void> {
-  await db
-    .update(users)
-    .set({ suspendedAt: suspended ? now : null })
-    .where(eq(users.id, userId));
-  await db.update(jobs).set({ suspended }).where(ownsJob(userId));
-}
-
-/** Nobody is left waiting for a suspended user: their applications and chats end, as if they had ended them. */
+/**
+ * Nobody is left waiting for a suspended user. A member's work goes to the owner. Anyone else's applications and
+ * chats end, and an owner takes the whole company along.
+ */
 export async function suspendAccount(
   tx: OperatorTransaction,
   idOrAddress: string,
   reason: string,
 ): Promise<void> {
+  const { db, now } = tx;
   const user = await lockAccount(tx, idOrAddress);
   if (user.suspendedAt) throw new Error('This account is already suspended.');
-  await setSuspended(tx, user.id, true);
-  await endAllSessions(tx, user.id);
-  await breakOff(tx, user, 'suspension');
-  await tx.db.delete(notices).where(eq(notices.userId, user.id));
-  await recordAndMail(tx, { kind: 'suspend', targetUserId: user.id, reason });
+  const { owner = user, others } = await lockTeam(tx, user.id);
+  const isMember = owner.id !== user.id;
+  if (isMember) {
+    await handWorkOver(tx, user.id, owner.id);
+  } else {
+    await db.update(jobs).set({ suspended: true }).where(ownsJob(user.id));
+    await breakOff(tx, user, 'suspension');
+  }
+  for (const { id } of [user, ...others.filter(({ suspendedAt }) => !isMember && !suspendedAt)]) {
+    await db.update(users).set({ suspendedAt: now }).where(eq(users.id, id));
+    await endAllSessions(tx, id);
+    await db.delete(notices).where(eq(notices.userId, id));
+    await recordAndMail(tx, { kind: 'suspend', targetUserId: id, reason });
+  }
 }
 
+/** An owner brings back the members who were suspended along with them. */
 export async function restoreAccount(
   tx: OperatorTransaction,
   idOrAddress: string,
@@ -109,8 +117,18 @@ export async function restoreAccount(
 ): Promise<void> {
   const user = await lockAccount(tx, idOrAddress);
   if (!user.suspendedAt) throw new Error('This account is not suspended.');
-  await setSuspended(tx, user.id, false);
-  await recordAndMail(tx, { kind: 'restore', targetUserId: user.id, reason });
+  const { owner = user, others } = await lockTeam(tx, user.id);
+  const isMember = owner.id !== user.id;
+  if (isMember && owner.suspendedAt)
+    throw new Error(`The company is suspended. Restore its owner, ${owner.id}.`);
+  if (!isMember) await tx.db.update(jobs).set({ suspended: false }).where(ownsJob(user.id));
+  for (const { id } of [
+    user,
+    ...others.filter(({ suspendedAt }) => !isMember && suspendedAt === user.suspendedAt),
+  ]) {
+    await tx.db.update(users).set({ suspendedAt: null }).where(eq(users.id, id));
+    await recordAndMail(tx, { kind: 'restore', targetUserId: id, reason });
+  }
 }
 
 export async function allowOpenJobs(
