@@ -21,6 +21,8 @@ const ROUTES = {
   '(auth)/welcome': [undefined, /looking for work/],
   '(auth)/sign-in': [undefined, 'Send code'],
   '(signed-in)/account/blocks': [SEEKER, 'Unblock'],
+  '(signed-in)/account/invitations': [EMPLOYER, 'Invitations'],
+  '(signed-in)/account/team': [EMPLOYER, 'Team'],
   '(signed-in)/account/passkeys': [EMPLOYER, 'Pixel 9'],
   '(signed-in)/chat/[id]': [SEEKER, greeting.body],
   'seeker/onboarding': [{ ...SEEKER, profile: null }, SEEKER.email],
