@@ -13,7 +13,13 @@ import type {
   DeclineManyInput,
   SeenApplicants,
 } from './schemas/application';
-import type { CodeAnswer, CodeRequest, Confirmation, SignOutEverywhere } from './schemas/auth';
+import type {
+  CodeAnswer,
+  CodeRequest,
+  Confirmation,
+  InvitationInput,
+  SignOutEverywhere,
+} from './schemas/auth';
 import type { BranchInput } from './schemas/branch';
 import type { MessagesQuery, OutcomeInput } from './schemas/chat';
 import type { CompanyInput } from './schemas/company';
@@ -50,6 +56,7 @@ import type {
 } from './types/application';
 import type { Conversation, MessagePage } from './types/chat';
 import type { JobCard, JobDetail, JobPosting, Opportunities } from './types/job';
+import type { Invitation, SentInvitation } from './types/invitation';
 import type { List, Page } from './types/list';
 import type { PublicJob } from './types/public-job';
 import type { Member } from './types/member';
@@ -107,6 +114,13 @@ export interface Endpoints {
   'DELETE /me/company/branches/:id': { reply: Company };
   'PUT /me/company/logo': { body: ArrayBuffer; reply: Company };
   'DELETE /me/company/logo': { reply: Company };
+  'POST /me/company/invitations': { body: InvitationInput; reply: SentInvitation };
+  'GET /me/company/invitations': { reply: List<SentInvitation> };
+  'DELETE /me/company/invitations/:id': { reply: void };
+  'GET /me/invitations': { reply: List<Invitation> };
+  'POST /invitations/:id/accept': { reply: Account };
+  'DELETE /me/company/members/:id': { reply: void };
+  'PUT /me/company/owner': { body: { userId: string }; reply: void };
   'GET /me/passkeys': { reply: List<Passkey> };
   'POST /me/passkeys/options': { reply: PasskeyChallenge<PublicKeyCredentialCreationOptionsJSON> };
   'POST /me/passkeys': { body: NewPasskey; reply: Passkey };

@@ -2,6 +2,7 @@ import { accountRoutes } from './features/account/routes';
 import { applicationRoutes } from './features/applications/routes';
 import { authRoutes } from './features/auth/routes';
 import { chatEvents, chatRoutes } from './features/chat/routes';
+import { colleagueRoutes } from './features/colleagues/routes';
 import { companyRoutes } from './features/companies/routes';
 import { deviceRoutes } from './features/devices/routes';
 import { discoverRoutes } from './features/discover/routes';
@@ -37,6 +38,7 @@ export const ROUTES: Route[] = [
   ...companyRoutes,
   ...notificationRoutes,
   ...authRoutes,
+  ...colleagueRoutes,
   ...deviceRoutes,
   ...passkeyRoutes,
   ...privacyRoutes,

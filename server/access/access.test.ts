@@ -46,6 +46,10 @@ const FOR_ROLES = {
   'GET /me/export': ROLES,
   'GET /me/badges': ROLES,
   'GET /me/unseen': ROLES,
+  'GET /me/invitations': ROLES,
+  'POST /me/company/invitations': ['employer'],
+  'GET /me/company/invitations': ['employer'],
+  'PUT /me/company/owner': ['employer'],
   'GET /me/passkeys': ROLES,
   'POST /me/passkeys/options': ROLES,
   'POST /me/passkeys': ROLES,
@@ -87,6 +91,8 @@ const FOR_ROLES = {
 
 /** These name something that belongs to one side of a match, or to both. The first is the owner. */
 const FOR_SIDES = {
+  'DELETE /me/company/invitations/:id': ['employer'],
+  'DELETE /me/company/members/:id': ['employer'],
   'DELETE /me/passkeys/:id': ['seeker'],
   'DELETE /blocks/:id': ['seeker'],
   'POST /applications/:id/withdraw': ['seeker'],
@@ -118,6 +124,8 @@ const FOR_SIDES = {
   'message:send': ROLES,
   'message:read': ROLES,
 };
+
+const FOR_THE_INVITED = 'POST /invitations/:id/accept';
 
 const server = testServer({
   APPLE_APP_ID: 'TEAM123456.example.kannwas',
@@ -170,7 +178,7 @@ function expectNothingPrivate(answer, match, role) {
 const newPrivateMatch = () => newMatch(server, { profile: { placeLabel: 'Home of Mira', lat: 51.3456789 } });
 
 test('every route and socket event has one entry here', () => {
-  expect([...PUBLIC, ...Object.keys(FOR_ROLES), ...Object.keys(FOR_SIDES)].sort()).toEqual(
+  expect([FOR_THE_INVITED, ...PUBLIC, ...Object.keys(FOR_ROLES), ...Object.keys(FOR_SIDES)].sort()).toEqual(
     ROUTES_AND_EVENTS.toSorted(),
   );
 });
@@ -181,6 +189,14 @@ test.each(PUBLIC)('%s is open to all', async (name) => {
     const input = await validInput(name, { ...strangers, server, owner: seeker });
     expect(outcomeOf(await attempt(client, name, input)), who).toBe('allowed');
   }
+});
+
+test(`${FOR_THE_INVITED} is for the invited alone`, async () => {
+  const invited = await signIn(server, 'employer');
+  const input = await validInput(FOR_THE_INVITED, { ...strangers, owner: invited });
+  await expectSessionNeeded(FOR_THE_INVITED, input);
+  for (const user of [strangers.seeker, strangers.employer, await signIn(server, 'employer'), invited])
+    expect(outcomeOf(await attempt(user, FOR_THE_INVITED, input))).toBe(allowedIf(user === invited));
 });
 
 test.each(Object.entries(FOR_ROLES))('%s gives any of %j what is theirs', async (name, roles) => {

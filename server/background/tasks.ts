@@ -2,6 +2,7 @@ import type { Context } from '@/server/context';
 import { mailJobAlerts, retryJobAlert } from '@/server/features/alerts/job-alerts';
 import { askIfStillOpen, mailStillOpen } from '@/server/features/alerts/still-open';
 import { promptAboutInterviews } from '@/server/features/chat/interview-prompts';
+import { mailInvitation, mailTeamChange } from '@/server/features/colleagues/mails';
 import { rateReplySpeed, rateWaitingCompanies } from '@/server/features/companies/reply-speed';
 import { mailMeasure } from '@/server/features/moderation/measure-mail';
 import { mailNewPasskey } from '@/server/features/passkeys/passkey-mail';
@@ -26,6 +27,8 @@ export const QUEUED_TASKS: {
   mail_job_alerts: mailJobAlerts,
   retry_job_alert: retryJobAlert,
   mail_still_open: mailStillOpen,
+  mail_invitation: mailInvitation,
+  mail_team_change: mailTeamChange,
   mail_new_passkey: mailNewPasskey,
   log_erasure: logErasure,
 };

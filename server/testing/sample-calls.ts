@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { addDays } from 'date-fns/addDays';
 import { ERROR_STATUS } from '@/domain/errors';
+import { newMember } from '@/server/features/members/testing/new-member';
+import { invite } from '@/server/features/colleagues/testing/invite';
 import { unsubscribeUrls } from '@/server/features/notifications/unsubscribe';
 import { addPasskey, createAuthenticator } from '@/server/features/passkeys/testing/authenticator';
 import { ROUTES, SOCKET_EVENTS } from '@/server/routes';
@@ -96,6 +98,15 @@ const INPUTS = {
     return { body: { code: server.codeFor(email) } };
   },
   'POST /auth/sign-out-everywhere': () => ({ body: { removePasskeys: true } }),
+  'POST /me/company/invitations': () => ({ body: { email: newAddress() } }),
+  'DELETE /me/company/invitations/:id': async ({ employer }) => ({
+    id: (await invite(employer, { email: newAddress() })).id,
+  }),
+  'POST /invitations/:id/accept': async ({ employer, owner }) => ({ id: (await invite(employer, owner)).id }),
+  'DELETE /me/company/members/:id': async ({ server, employer }) => ({
+    id: (await newMember(server, employer)).id,
+  }),
+  'PUT /me/company/owner': ({ employer }) => ({ body: { userId: employer.id } }),
   'PATCH /me': () => ({ body: { locale: 'de', notifyMessages: false } }),
   'PUT /me/profile': () => ({ body: aProfile({ paused: false }) }),
   'PATCH /me/profile': () => ({ body: { skills: ['packing'], radiusKm: 15 } }),

@@ -17,6 +17,9 @@ export const errors = defineTexts({
     account_deleted: 'Dieses Konto wurde gelöscht.',
     account_suspended: 'Dieses Konto ist gesperrt.',
     sign_in_too_old: 'Bestätige zuerst mit einem Code, dass du es bist.',
+    employers_only: 'Dein Konto ist für die Jobsuche. Bitte um eine Einladung an eine andere E-Mail-Adresse.',
+    has_company:
+      'Dein Konto gehört schon zu einer Firma. Bitte um eine Einladung an eine andere E-Mail-Adresse.',
     profile_required: 'Lege zuerst dein Profil an.',
     company_required: 'Fülle zuerst dein Firmenprofil aus.',
     job_not_open: 'Dieser Job ist nicht mehr offen.',
@@ -55,6 +58,8 @@ export const errors = defineTexts({
     account_deleted: 'This account has been deleted.',
     account_suspended: 'This account is suspended.',
     sign_in_too_old: 'First confirm with a code that it is you.',
+    employers_only: 'Your account is for finding work. Ask for an invitation to another e-mail address.',
+    has_company: 'Your account is in a company already. Ask for an invitation to another e-mail address.',
     profile_required: 'Set up your profile first.',
     company_required: 'Complete your company profile first.',
     job_not_open: 'This job is no longer open.',
