@@ -2,4 +2,9 @@
 import type { LanguagePack } from './pack';
 
 export const PACKS = {
+  ar: {
+    ...{"name":"العربية","tag":"ar-SA","direction":"rtl"},
+    loadTexts: () => import('./ar/compiled/pack-ar-texts'),
+    loadWords: () => import('./ar/compiled/pack-ar-words'),
+  },
 } satisfies Record<string, LanguagePack>;
