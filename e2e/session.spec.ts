@@ -1,5 +1,6 @@
 import { newMatch, newSeeker, say } from '@/server/testing/people';
 import { createCable } from './support/cable';
+import { newDeck, topCard } from './support/deck';
 import { inspect } from './support/inspect';
 import { expect, test } from './support/test';
 
@@ -63,4 +64,16 @@ test('a chat that was never opened opens without a network', async ({ server, op
   await page.getByRole('link', { name: 'Auenlager GmbH' }).click();
   await expect(page.getByRole('textbox')).toBeEditable();
   await expect(page.getByRole('main').getByText('Come by on Monday')).toBeVisible();
+});
+
+test('a session opens while no further script can be downloaded', async ({ server, open }) => {
+  const { seeker } = await newDeck(server, ['Packer']);
+  const firstLoad = await (await fetch(server.url)).text();
+  const isLate = ({ pathname }) => pathname.startsWith('/_expo/') && !firstLoad.includes(pathname);
+  const page = await open('/', {
+    as: seeker,
+    prepare: (context) => context.route(isLate, (route) => route.abort()),
+  });
+  await page.waitForEvent('requestfailed');
+  await expect(topCard(page)).toContainText(/Packer.*Forklift/);
 });

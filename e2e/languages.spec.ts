@@ -1,0 +1,80 @@
+import { LANGUAGES } from '@/domain/languages/locales';
+import { PACKS } from '@/domain/languages/packs';
+import { addPack, createI18n } from '@/domain/texts/create-i18n';
+import { namespaces } from '@/lib/translations/resources';
+import { newAddress, newEmployer, postJob } from '@/server/testing/people';
+import { topCard } from './support/deck';
+import { inspect } from './support/inspect';
+import { answer, tap } from './support/onboarding';
+import { expect, SMALL_PHONE, test } from './support/test';
+
+const i18n = createI18n({ ...namespaces, skills: { de: {}, en: { forklift: 'Forklift' } } }, 'de');
+const german = i18n.getFixedT('de');
+const shown = (page, text) => expect(page.getByRole('main').getByText(text).first()).toBeVisible();
+
+for (const locale of ['en', ...Object.keys(PACKS)]) {
+  test(`${locale}: from Welcome to an interview with a German employer`, async ({ server, open }) => {
+    const pack = await addPack(i18n, locale);
+    const t = i18n.getFixedT(locale);
+    const employer = await newEmployer(server);
+    const job = await postJob(employer, { title: 'Staplerfahrer (m/w/d)', requiredSkills: ['forklift'] });
+
+    const page = await open('/', { locale: 'de-DE', viewport: SMALL_PHONE });
+    await tap(page, 'Deutsch');
+    await page.getByRole('radio', { name: LANGUAGES[locale].name }).click();
+    await expect(page.locator('html')).toHaveAttribute('dir', LANGUAGES[locale].direction);
+    await page.getByRole('button', { name: t('signIn:role.seeker') }).click();
+    const email = newAddress();
+    await page.getByRole('textbox', { name: t('signIn:email') }).fill(email);
+    await tap(page, t('signIn:sendCode'));
+    await page.getByRole('textbox', { name: t('signIn:code') }).fill(await server.codeFor(email));
+
+    await expect(page).toHaveURL('/seeker/onboarding');
+    await answer(page, 'Anna');
+    await answer(page, t('skills:forklift'));
+    await tap(page, t('next'));
+    await expect(page.getByRole('checkbox', { name: t('area.logistics') })).toBeChecked();
+    await tap(page, t('next'));
+    await tap(page, t('jobType.both'));
+    await answer(page, 'Leipzig');
+    await tap(page, /25/);
+
+    await expect(topCard(page)).toContainText(job.title);
+    if (pack) await expect(topCard(page)).toContainText(t('occupations:forklift-driver'));
+    await inspect(page, `${locale}-discover`);
+    await tap(page, t('discover:apply'));
+    const applicants = () => employer.items(`/jobs/${job.id}/applicants`);
+    await expect.poll(applicants).toHaveLength(1);
+    const { conversationId } = await employer.ok(`POST /applications/${(await applicants())[0].id}/accept`);
+
+    const desk = await open(`/chat/${conversationId}`, { as: employer, locale: 'de-DE' });
+    await page.goto(`/chat/${conversationId}`);
+    await tap(desk, 'Wann kannst du anfangen?');
+    await shown(page, t('sentences:say.ask_start'));
+    await tap(page, t('sentences:title'));
+    await inspect(page, `${locale}-sentences`);
+    await tap(page, t('sentences:say.start_now'));
+    await shown(desk, 'Ich kann sofort anfangen.');
+
+    await tap(desk, german('interview:propose'));
+    await tap(desk, german('interview:nextWeek'));
+    await desk.getByRole('radio', { name: 'Mittwoch' }).click();
+    await desk.getByRole('checkbox', { name: '10:00' }).click();
+    await tap(desk, german('interview:send'));
+    await tap(page, t('interview:confirm'));
+    await shown(page, t('interview:step.choice'));
+    await shown(desk, german('interview:step.choice'));
+    await inspect(page, `${locale}-interview`);
+
+    const bodies = (await employer.items(`/conversations/${conversationId}/messages`)).map(
+      ({ body }) => body,
+    );
+    const steps = [
+      'sentences:say.ask_start',
+      'sentences:say.start_now',
+      'interview:step.proposal',
+      'interview:step.choice',
+    ];
+    expect(bodies, "nothing gives the seeker's language away").toEqual(steps.map((key) => german(key)));
+  });
+}
