@@ -22,6 +22,8 @@ interface LazyChunk<Module> {
   component: <Props extends object>(
     pick: (module: Module) => ComponentType<Props>,
     Fallback?: ComponentType<NoInfer<Props> & FallbackProps>,
+    /** A part that can wait leaves the line to the screen around it, and comes with `BackgroundLoads`. */
+    options?: { canWait?: boolean },
   ) => ComponentType<Props>;
 }
 
@@ -60,12 +62,12 @@ export function lazyChunk<Module>(load: () => Promise<Module>): LazyChunk<Module
   return {
     preload,
     useIsLoading: () => useChunk(({ loading = false }) => loading),
-    component: (pick, Fallback = ScreenFallback) =>
+    component: (pick, Fallback = ScreenFallback, { canWait } = {}) =>
       function Lazy(props): ReactNode {
         const { module, error } = useChunk();
         useEffect(() => {
           if (module) return;
-          retry();
+          if (!canWait) retry();
           const timer = setInterval(preload, RETRY_MS);
           return () => clearInterval(timer);
         }, [module]);

@@ -15,6 +15,7 @@ function InterviewFallback({ onRetry }: FallbackProps): ReactElement {
 export const ProposeInterview = screensChunk.component(
   (screens) => screens.ProposeInterview,
   InterviewFallback,
+  { canWait: true },
 );
 
 export const DetailsPane = screensChunk.component((screens) => screens.DetailsPane, PaneFallback);

@@ -3,7 +3,7 @@ import { join } from 'node:path';
 import { build } from 'esbuild';
 import { getManifest } from 'workbox-build';
 
-// The others, such as crash reports and the spreadsheet reader, are of no use without a network.
+// The others, such as crash reports and the ad reader, serve few users, and tasks that need a network anyway.
 const OFFLINE_CHUNKS = ['entry', '__*', 'screens', 'ChatScreen', 'recogniser', 'pack'];
 
 /** Matches the addresses of the routes in app/, with or without a query, and nothing that the server answers itself. */
