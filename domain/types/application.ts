@@ -49,6 +49,9 @@ export interface Applicant extends Application, Partial<VisibleSeeker> {
   job?: Pick<JobPosting, 'title' | 'placeLabel' | 'requiredSkills' | 'niceSkills'>;
 }
 
+/** Counting further would make a large company's tabs slow. */
+export const MOST_COUNTED_APPLICANTS = 1000;
+
 export type ApplicantTotals = Partial<Record<ApplicantStatus, number>>;
 
 /** The jobs with applicants who wait for an answer, the most urgent first. */

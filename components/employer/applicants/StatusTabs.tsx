@@ -4,7 +4,7 @@ import { ScrollView, View } from 'react-native';
 import { Text } from '@/components/shared/content/Text';
 import { Touchable } from '@/components/shared/controls/Touchable';
 import { useIsWide } from '@/components/shared/layout/use-is-wide';
-import type { ApplicantTotals } from '@/domain/types/application';
+import { type ApplicantTotals, MOST_COUNTED_APPLICANTS as MOST } from '@/domain/types/application';
 import { APPLICANT_STATUSES, type ApplicantStatus } from '@/domain/vocabulary';
 import { useFormat } from '@/lib/translations/format';
 
@@ -17,6 +17,7 @@ interface StatusTabsProps {
 export function StatusTabs({ value, onChange, totals }: StatusTabsProps): ReactElement {
   const { t } = useTranslation('applicants');
   const { number } = useFormat();
+  const write = (total = 0): string => (total < MOST ? number(total) : `${number(MOST - 1)}+`);
   const spacing = useIsWide() ? 'px-3' : 'grow px-1';
 
   return (
@@ -33,7 +34,7 @@ export function StatusTabs({ value, onChange, totals }: StatusTabsProps): ReactE
             <Text variant="label" color={status === value ? 'action-ink' : 'muted'}>
               {t(`status.${status}`)}
               <Text variant="label" color="ink">
-                {totals[status] ? ` ${number(totals[status])}` : ''}
+                {totals[status] ? ` ${write(totals[status])}` : ''}
               </Text>
             </Text>
           </Touchable>

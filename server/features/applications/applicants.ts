@@ -1,11 +1,12 @@
-import { and, desc, eq, inArray, isNull, type SQL, sql } from 'drizzle-orm';
+import { and, desc, eq, inArray, isNotNull, notInArray, type SQL, sql } from 'drizzle-orm';
 import { rulesOf } from '@/domain/application-stage';
 import type { ApplicantsQuery, DeclineManyInput } from '@/domain/schemas/application';
 import type { Applicant, Application, VisibleSeeker } from '@/domain/types/application';
 import type { Page } from '@/domain/types/list';
-import type { ApplicantSort } from '@/domain/vocabulary';
+import type { ApplicantSort, ApplicantStatus } from '@/domain/vocabulary';
 import {
   applicationShowsProfile,
+  companyOf,
   isListedApplicantOf,
   isPartyToApplication,
   orForbidden,
@@ -46,13 +47,27 @@ const visibleSeekerFields = {
   ),
 };
 
-/** For applications joined with their jobs: those to one of the company's jobs, or to all of them. */
-export async function applicantsOf(db: Db, employerId: string, jobId?: string): Promise<SQL | undefined> {
+/** Gives the condition for the listed applicants of one of the company's jobs, or of all. */
+export async function applicantsOf(
+  db: Db,
+  employerId: string,
+  jobId?: string,
+): Promise<(status?: ApplicantStatus) => SQL | undefined> {
   if (jobId) await requireOwnJob(db, employerId, jobId);
   const scope = jobId
     ? eq(applications.jobId, jobId)
     : isPartyToApplication({ id: employerId, role: 'employer' });
-  return and(scope, isNull(jobs.deletedAt), isListedApplicantOf(employerId));
+  const deletedJobs = db
+    .select({ id: jobs.id })
+    .from(jobs)
+    .where(and(eq(jobs.companyId, companyOf(employerId)), isNotNull(jobs.deletedAt)));
+  const isListed = and(
+    isListedApplicantOf(employerId),
+    jobId ? undefined : notInArray(applications.jobId, deletedJobs),
+  );
+  // A block or a deletion leaves nobody pending, so those can be counted from an index alone.
+  return (status) =>
+    and(scope, status && eq(applications.status, status), status === 'pending' ? undefined : isListed);
 }
 
 export async function listApplicants(
@@ -76,8 +91,7 @@ export async function listApplicants(
     .innerJoin(seekerProfiles, eq(seekerProfiles.userId, applications.seekerId))
     .where(
       and(
-        which,
-        query.status && eq(applications.status, query.status),
+        which(query.status),
         query.skills && eq(applications.hasAllRequired, true),
         paging.after(query.cursor),
       ),

@@ -1,24 +1,25 @@
 import { and, count, desc, eq, sql } from 'drizzle-orm';
 import { PAGE_SIZE } from '@/domain/limits';
-import type { ApplicantTotals, WaitingJobs } from '@/domain/types/application';
+import { type ApplicantTotals, MOST_COUNTED_APPLICANTS, type WaitingJobs } from '@/domain/types/application';
+import { APPLICANT_STATUSES } from '@/domain/vocabulary';
 import { isPartyToApplication } from '@/server/access/policy';
 import type { Actor } from '@/server/access/sessions';
 import type { Db } from '@/server/db/client';
 import { applications } from '@/server/db/schema/applications';
 import { jobs } from '@/server/db/schema/jobs';
+import { only } from '@/server/db/sql';
 import { postingFields } from '@/server/features/jobs/postings';
 import { applicantsOf } from './applicants';
 import { isPending, isUnseenApplicant } from './application';
 
 export async function countApplicants(db: Db, employerId: string, jobId?: string): Promise<ApplicantTotals> {
   const which = await applicantsOf(db, employerId, jobId);
-  const totals = await db
-    .select({ status: applications.status, total: count() })
-    .from(applications)
-    .innerJoin(jobs, eq(jobs.id, applications.jobId))
-    .where(which)
-    .groupBy(applications.status);
-  return Object.fromEntries(totals.map(({ status, total }) => [status, total]));
+  const counts = APPLICANT_STATUSES.map(
+    (status) => sql`(select count(*)::int from (select from ${applications}
+      where ${which(status)} limit ${MOST_COUNTED_APPLICANTS}) counted) as ${sql.identifier(status)}`,
+  );
+  const { rows } = await db.execute<ApplicantTotals>(sql`select ${sql.join(counts, sql`, `)}`);
+  return Object.fromEntries(Object.entries(only(rows)).filter(([, total]) => total > 0));
 }
 
 /** Most urgent is the job with the most unseen applicants, then the one with the most who wait. */
