@@ -65,6 +65,7 @@ describe('the Arabic pack', () => {
     expect(arabic.readAreas('أي شيء إلا البناء', [])).not.toContain('trades');
     expect(arabic.readJobType('بدي شغل ثابت')).toBe('permanent');
     expect(arabic.readJobType('عملًا دائمًا')).toBe('permanent');
+    expect(arabic.readJobType('ما بدي ميني جوب')).toBe('permanent');
     expect(arabic.readJobType('الاتنين')).toBe('both');
     expect(arabic.readWishedHours('دوام جزئي في الصباح فقط', true)).toEqual({
       workloads: ['part_time'],

@@ -90,6 +90,8 @@ export function findStances<Named extends Thing>(things: Named[], text: Spoken[]
 
   for (const { role, position } of text) {
     if (!MARKERS.includes(role) || thingsAt(position).length > 0) continue;
+    // "Not want" refuses, so its wish must not undo the denial.
+    if (role === 'wish' && roleAt(position - 1) === 'not') continue;
     const [before, after] = [preceding(position), role === 'no' ? [] : following(position)];
     const object = text
       .slice(position + 1)
