@@ -79,10 +79,14 @@ test('a pasted ad goes to two saved branches, and its card keeps a skill with la
   expect(jobs).toMatchObject([{ branch: 'Südvorstadt' }, { branch: 'Altmarkt' }]);
   expect(await page.evaluate(() => navigator.clipboard.readText())).toBe(`${server.url}/j/${jobs[0].id}`);
 
-  await employer.ok(`PATCH /jobs/${jobs[0].id}`, { niceSkills: ['english', 'excel'] });
-  const seeker = await newSeeker(server, { skills: jobs[0].requiredSkills });
-  const deck = await open('/seeker/discover', { as: seeker });
-  await expect(topCard(deck)).toContainText(/Südvorstadt.*You have all it needs.*Part-time/);
+  const skills = ['inventory-software'];
+  await employer.ok(`PATCH /jobs/${jobs[0].id}`, {
+    requiredSkills: skills,
+    niceSkills: ['order-picking', 'stocktaking', 'english', 'excel'],
+  });
+  const seeker = await newSeeker(server, { skills });
+  const deck = await open('/seeker/discover', { as: seeker, viewport: { width: 320, height: 640 } });
+  await expect(topCard(deck)).toContainText(/You have all it needs.*Südvorstadt.*Part-time/);
   await deck.evaluate(() => (document.documentElement.style.fontSize = '200%'));
   const firstSkill = topCard(deck).locator('[role=img][aria-label]').first();
   await expect(topCard(deck).getByTestId('more-chips')).toHaveCSS('opacity', '1');

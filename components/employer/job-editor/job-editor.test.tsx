@@ -188,7 +188,7 @@ describe('unfinished jobs', () => {
     await screen.findByDisplayValue('Packer');
     await save();
     expect(patches()).toEqual([
-      { id: 'job', body: { address: '06108 Halle', requiredSkills: ['order-picking'] } },
+      { id: 'job', body: { branch: null, address: '06108 Halle', requiredSkills: ['order-picking'] } },
     ]);
   });
 
