@@ -7,4 +7,9 @@ export const PACKS = {
     loadTexts: () => import('./ar/compiled/pack-ar-texts'),
     loadWords: () => import('./ar/compiled/pack-ar-words'),
   },
+  ro: {
+    ...{"name":"Română","tag":"ro-RO","direction":"ltr"},
+    loadTexts: () => import('./ro/compiled/pack-ro-texts'),
+    loadWords: () => import('./ro/compiled/pack-ro-words'),
+  },
 } satisfies Record<string, LanguagePack>;
