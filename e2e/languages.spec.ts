@@ -1,3 +1,4 @@
+import { createRequire } from 'node:module';
 import { LANGUAGES } from '@/domain/languages/locales';
 import { PACKS } from '@/domain/languages/packs';
 import { addPack, createI18n } from '@/domain/texts/create-i18n';
@@ -7,6 +8,11 @@ import { topCard } from './support/deck';
 import { inspect } from './support/inspect';
 import { answer, tap } from './support/onboarding';
 import { expect, SMALL_PHONE, test } from './support/test';
+
+// Playwright compiles the TypeScript that is required, but not what a pack imports later.
+for (const [code, pack] of Object.entries(PACKS))
+  pack.loadTexts = async () =>
+    createRequire(__filename)(`../domain/languages/${code}/compiled/pack-${code}-texts`);
 
 const i18n = createI18n({ ...namespaces, skills: { de: {}, en: { forklift: 'Forklift' } } }, 'de');
 const german = i18n.getFixedT('de');
