@@ -141,13 +141,19 @@ test('installation is offered once, over the first application', async ({ server
 
 test('an iPhone is shown the steps to install', async ({ server, open }) => {
   const { employer } = await newApplication(server);
-  const page = await open('/', { as: employer, userAgent: devices['iPhone 15'].userAgent, locale: 'de-DE' });
+  const page = await open('/', {
+    as: employer,
+    userAgent: devices['iPhone 15'].userAgent,
+    locale: 'de-DE',
+    reducedMotion: 'reduce',
+  });
   await button(page, 'Installieren').click();
   await expect(page.getByRole('dialog').getByRole('listitem')).toHaveText([
     /Teilen/,
     /Home-Bildschirm/,
     /melde dich/,
   ]);
+  await expect(button(page, 'Verstanden')).toBeInViewport({ ratio: 1 });
   await inspect(page, 'install-steps');
 });
 
