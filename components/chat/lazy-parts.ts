@@ -5,6 +5,7 @@ import { screensChunk } from '@/components/navigation/screens-chunk';
 export const NextStep = screensChunk.component(
   (screens) => screens.NextStep,
   () => null,
+  { canWait: true },
 );
 
 export const ChatMenuSheet = screensChunk.component(
