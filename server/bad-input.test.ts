@@ -63,7 +63,7 @@ function badQueries(schema) {
     ...BAD_KEYS.map((key) => `?${key}=1`),
     ...Object.keys(schema.fields).flatMap((key) => [
       `?${key}=1&${key}=2`,
-      ...BAD_QUERY_ENDS.map((end) => `?${key}${end}`),
+      ...(key === 'search' ? ['=%00', `=${'x'.repeat(999)}`] : BAD_QUERY_ENDS).map((end) => `?${key}${end}`),
     ]),
   ];
 }

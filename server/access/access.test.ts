@@ -218,7 +218,12 @@ test.each(Object.entries(FOR_SIDES))('%s is for its own %j alone', async (name, 
 
   const unknownId = input.id
     ? { id: randomUUID() }
-    : { body: { ...input.body, conversationId: randomUUID() } };
+    : {
+        body: {
+          ...input.body,
+          ...(input.body.jobIds ? { jobIds: [randomUUID()] } : { conversationId: randomUUID() }),
+        },
+      };
   const unknown = await attempt(owner, name, { ...input, ...unknownId });
   expect(outcomeOf(unknown)).toBe('403 forbidden');
   for (const role of ROLES)

@@ -88,9 +88,10 @@ export function suggestForJob(
   );
 
   const told = withBroaderSkills([...demanded, ...tasks]).filter(isOfTrade);
+  const isBrief = new Set([...demanded, ...tasks].filter(isOfTrade)).size < FEWEST_SKILLS_TO_DOUBT;
   const toldJobs = passages.flatMap(({ titles }) => titles.filter(({ isGuessed }) => !isGuessed));
   const isBorneOut = (occupation: Occupation): boolean =>
-    told.length < FEWEST_SKILLS_TO_DOUBT ||
+    isBrief ||
     occupation.core.some((id) => told.includes(id)) ||
     toldJobs.some((found) => found.namesPerson && found.occupation === occupation);
   const isCertain = (occupation: Occupation): boolean =>
@@ -116,8 +117,7 @@ export function suggestForJob(
     occupations.length > 0 ? requiredFor(occupations) : described.filter(isOfTrade).filter(suits);
   // Beyond what a certain title vouches for, a full description has to name a skill.
   const vouched = occupations.some(isCertain) ? MOST_VOUCHED_FOR : 1;
-  const isNamed = (id: string): boolean =>
-    told.length < FEWEST_SKILLS_TO_DOUBT || (occupations.length > 0 && told.includes(id));
+  const isNamed = (id: string): boolean => isBrief || (occupations.length > 0 && told.includes(id));
   const essential = ofTrade
     .filter(
       (id, rank) => rank === 0 || ((rank < vouched || isNamed(id)) && ![...plus, ...waived].includes(id)),

@@ -41,6 +41,7 @@ test("a card holds the job's texts as written, and splits its skills into matche
       jobType: 'permanent',
       requiredSkills: job.requiredSkills,
       niceSkills: job.niceSkills,
+      branch: null,
       workloads: [],
       times: [],
       matchedSkills: ['order-picking', 'forklift', 'packing'],
