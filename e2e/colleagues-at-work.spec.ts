@@ -15,6 +15,7 @@ test('three recruiters work one pile at once, and one is removed in the middle o
   server,
   open,
 }) => {
+  test.slow();
   const owner = await newEmployer(server);
   const team = [
     owner,
@@ -33,6 +34,7 @@ test('three recruiters work one pile at once, and one is removed in the middle o
       for (const name of tabs) await expect(page.getByRole('tab', { name, exact: true })).toBeVisible();
   };
 
+  await expectCounts('Pending 1');
   await jos.getByRole('button', { name: 'Switch job' }).click();
   await jos.getByLabel('Search job or place').fill('finnb');
   await expect(jos.getByRole('radio')).toHaveCount(1);

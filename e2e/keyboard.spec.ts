@@ -56,8 +56,8 @@ test('the main job is done by keyboard alone, and each new screen takes the focu
   // A title that suggests skills would have the description reorder them in mid-tab.
   await type(his, 'Title', 'New colleague');
   await type(his, 'Description', 'You drive a forklift for us.');
+  await expect(his.getByRole('button', { name: 'Remove Forklift' })).toBeVisible();
   await press(his, 'radio', 'Warehouse & logistics');
-  await press(his, 'checkbox', 'Forklift');
   await expectFocusOn(his, 'New job');
   await press(his, 'button', 'Save');
   await expectFocusOn(his, 'My Jobs');
