@@ -1,0 +1,58 @@
+import type { Language } from '@/domain/recogniser/languages/language';
+import { plainSpelling, wordList } from '@/domain/recogniser/spelling';
+import { ANSWER_WORDS } from './answers';
+import { stem } from './stem';
+import { FAMILIES, LISTED_MARKS, RELATIVES, ROLES, STEM_KINDS } from './words';
+
+const RELATIVE = wordList(plainSpelling(RELATIVES)).join('|');
+
+/** The masculine of a job, a verb without the prefix of its aspect, and a German word without its Polish ending. */
+function baseForms(word: string): string[] {
+  return [
+    word.replace(/^(?!druk|kopar|tokar)(...+)ark[aei]$/, '$1arz'),
+    word.replace(/^(?:po|wy|za|na|u|z|s)(?=.{3,}[aiy](?:c|l[ae]m)$)/, ''),
+    word.replace(/(...(?:er|ung|schein))(?:ze|em|ie|ow|ach|[auy])$/, '$1'),
+  ];
+}
+
+export const language: Language = {
+  code: 'pl',
+  stem,
+  baseForms,
+  activityOf: (person) => person.replace(/acz(?:k[aei]|em|a)?$/, 'anie'),
+  soundOf: (word) => word.replace(/rz/g, 'z').replace(/ch/g, 'h').replace(/u/g, 'o'),
+  rewrites: [
+    [/\b(?:np|m\. ?in|itp|itd)\./g, ','],
+    [/\b(kat|ds)\./g, '$1 '],
+    [/\b([bc]) ?\+ ?e\b/g, '$1e'],
+    [/\b(?:nie tylko|(?:oprocz|poza) (?:tego|tym)|nie mam nic przeciwko)\b/g, ','],
+    [/[:?](?= ?(?:nie|brak) ?(?:[.,!]|$))/g, ' '],
+    // A plumber, not the German word for hydraulics.
+    [/\bhydraulik\b/g, 'instalator sanitarny'],
+    // What others do, the speaker's name and home, the way to work, and a firm's nationality.
+    [
+      new RegExp(
+        `\\b(?:${RELATIVE}) (?:jest|sa|to|byla?|ma|umie|jezdzi|robi|pracuj[ea]|pracowala?)\\b.*?(?=[.,;!?]|\\b(?:ja|a|ale)\\b|$)`,
+        'g',
+      ),
+      '.',
+    ],
+    [/\b(?:nazywam sie \w+(?: \w{3,}(?= i |[.,]|$))?|na imie \w+|z polski|dojezdzam \w+)/g, ','],
+    [
+      /\b(?:polsk|niemieck|wlosk|tureck|greck|chinsk|holendersk)\w+ (?=firm|restaurac|sklep|rodzin|agenc)/g,
+      '',
+    ],
+  ],
+  roles: ROLES,
+  marks: {
+    ...LISTED_MARKS,
+    verb: /(?:[aiy]c|uje|l[ae]m|...am)$/,
+    action: /(?:[aiy]c|uje|l[ae]m|...am|[ae]ni(?:[aeu]|em))$/,
+    past: /..[aeiy]l[ae]m$/,
+    person:
+      /^(?!komputer|skaner|stapler|sztapler|laser|lager|rower|kontener|traktor|ciagnik|kopark|tokark|zmywark|spawark|ladowark|klient|pacjent|dokument|element)(?:.{2,}(?:arz|ark|[ae]cz|erz|nik|niczk|[iy]st|er|or|[ae]nt|owiec|owc|[ae]wc|czyn|ciel|log|eut|usz|tyk)|elektryk|hydraulik|opiekun|ciesl|barman|dozorc|krawiec|krawcow|ksiegow|niani|pokojow|listonosz|szef|szewc|drwal|kowal)k?(?:i?em|[aeiy])?$/,
+  },
+  stemKinds: STEM_KINDS,
+  families: FAMILIES,
+  answers: ANSWER_WORDS,
+};

@@ -1,0 +1,76 @@
+import { describe, expect, it } from 'vitest';
+import { recogniserWith } from '@/domain/recogniser/recogniser';
+import * as pack from './compiled/pack-pl-words';
+
+const polish = recogniserWith(pack);
+
+describe('the Polish pack', () => {
+  it.each([
+    ['Umiem jeździć wózkiem widłowym', ['forklift']],
+    ['umiem jezdzic wozkiem widlowym', ['forklift']],
+    ['Gotuję, sprzątam i opiekuję się dziećmi', ['cooking', 'cleaning', 'childcare']],
+    ['sprzątałam biura i myłam okna', ['commercial-cleaning', 'window-cleaning']],
+    ['jeżdżę Staplerem i mam Führerschein', ['forklift', 'driving-licence-b']],
+    ['mam uprawnienia na wózki widłowe', ['forklift-licence']],
+    ['prawo jazdy kat. C+E', ['driving-licence-ce']],
+    ['kładłem płytki i malowałem ściany', ['tiling', 'painting']],
+    ['mówię po angielsku i trochę po niemiecku', ['english', 'german-basic']],
+  ])('reads the skills in %s', (text, skills) => {
+    expect(polish.recognise(text).stated).toEqual(skills);
+  });
+
+  it.each([
+    ['jestem kierowcą ciężarówki', 'truck-driver'],
+    ['pracowałam jako kucharka we włoskiej restauracji', 'cook'],
+    ['hydraulik', 'plumber'],
+    ['opiekunka dziecięca', 'childcare-assistant'],
+    ['pracowałem na magazynie', 'warehouse-worker'],
+    ['mój mąż jest stolarzem, a ja byłam kasjerką', 'cashier'],
+  ])('finds the job in %s', (text, id) => {
+    expect(polish.recognise(text).occupations[0]?.id).toBe(id);
+  });
+
+  it.each([
+    ['nie mam prawa jazdy', [], ['driving-licence-b']],
+    ['nie umiem gotować, ale umiem sprzątać', ['cleaning'], ['cooking']],
+    ['pakowanie tak, spawanie nie', ['packing'], ['welding']],
+  ])('hears the negation in %s', (text, stated, denied) => {
+    expect(polish.recognise(text)).toMatchObject({ stated, denied });
+  });
+
+  it.each(['cześć, co słychać', 'wczoraj poszedłem do fryzjera', 'nazywam się Jan Kowal', 'jestem z Polski'])(
+    'finds no skill in %s',
+    (text) => {
+      expect(polish.recognise(text)).toMatchObject({ stated: [], core: [] });
+    },
+  );
+
+  it.each([
+    ['tak, zgadza się', 'yes'],
+    ['nie', 'no'],
+    ['nie wiem', 'unsure'],
+  ])('takes %s as %s', (text, meaning) => {
+    expect(polish.readSmallWords(text)).toBe(meaning);
+  });
+
+  it('reads a first name', () => {
+    expect(polish.readFirstNames('Dzień dobry, mam na imię Łukasz')).toEqual(['Łukasz']);
+    expect(polish.readFirstNames('jestem Kasia z Poznania')).toEqual(['Kasia']);
+  });
+
+  it('reads areas, job type and hours', () => {
+    expect(polish.readAreas('magazyn albo gastronomia', [])).toEqual(['logistics', 'hospitality']);
+    expect(polish.readAreas('wszystko oprócz budowy', [])).toHaveLength(7);
+    expect(polish.readJobType('szukam stałej pracy')).toBe('permanent');
+    expect(polish.readJobType('obojętnie')).toBe('both');
+    expect(polish.readWishedHours('pół etatu, tylko rano', true)).toEqual({
+      workloads: ['part_time'],
+      times: ['morning'],
+    });
+  });
+
+  it('reads a place and a radius', () => {
+    expect(polish.readPlaceQuery('mieszkam w Köln')).toBe('Köln');
+    expect(polish.readRadiusKm('do dwudziestu pięciu kilometrów')).toBe(25);
+  });
+});

@@ -1,0 +1,58 @@
+import { plainSpelling, wordGroups } from '@/domain/recogniser/spelling';
+
+/** Forms whose root changes or is too short to cut, and words that would fall together with another. */
+const IRREGULAR_FORMS = `mycie mycia myciu myciem myć myję myłem myłam umyć, szycie szycia szyciu szyciem szyć szyję
+  szyłem szyłam uszyć, pranie prania praniu praniem prać piorę prałem prałam, cięcie cięcia cięciu cięciem ciąć tnę
+  ciąłem cięłam, gięcie gięcia gięciu giąć gnę giąłem, pieczenie pieczenia pieczeniu pieczeniem piec piekę piekłem
+  piekłam, dojenie dojenia dojeniu doić doję doiłem doiłam, krojenie krojenia krojeniu krojeniem kroić kroję kroiłem
+  kroiłam, dzieci dziecko dziecka dzieckiem dziećmi dzieciach dzieciom, ludzie ludzi ludźmi ludziom, konie koni końmi
+  koniach, psy pies psa psem psów psami, starsi starszy starsza starszej starszego starszych starszym starszymi,
+  pokój pokoje pokoi pokoju pokojach, pokojowa, salowa, wózkowy wózkowym, kadrowa, maszynistka, mama mamę mamie, las lesie lasu,
+  auto auta aut autem aucie autami autach, cieśla cieślę cieśli, metal metalu metalem metali metalach, szpital szpitala
+  szpitalu, materiał materiału materiałem materiały materiałów materiałami, lokal lokalu lokalem, detal detale detali,
+  terminal terminala terminalem, mail maile maili maila, kanał kanały kanałów, reklama reklam reklamy,
+  program programu programy programie programów programach programem, programowanie programowania programowaniu
+  programować programuję programowałem programowałam, prasa prasy pras prasie, kasowanie kasować kasuję kasowałem
+  kasowałam, tłumacz tłumaczem tłumaczka, robot robotów robotach roboty robota robocie robót, polska polsce polskę,
+  włochy włoszech, niemcy niemiec niemczech, czechy czechach, kosz kosze koszy, lekarz lekarza lekarzem lekarka`;
+
+/** Roots that alternate, in one form each. */
+const ALTERNATING_ROOTS = `jazda jeżdżę jeździć, czyszczenie czyścić, noszenie nosić, przenoszenie przenosić,
+  podnoszenie podnosić, roznoszenie roznosić, wnoszenie wnosić, koszenie kosić, sprzedaż sprzedawać sprzedaję,
+  podawanie podaję, wydawanie wydaję, strzyżenie strzygę strzyc strzygłem strzygłam, opieka opiece, apteka aptece,
+  fabryka fabryce, biblioteka bibliotece, logistyka logistyce, obsługa obsłudze, podłoga podłodze, montaż montować,
+  organizacja organizować, okna okien, kable kabel, meble mebel, handel handlu, ścielenie ścielić, lager lagrze,
+  pielęgnacja pielęgnować, sprzedawca sprzedawcę sprzedawczyni, kierowca kierowcę, krawiec krawcem, pomaganie pomoc`;
+
+const VERB_ENDING =
+  '(?:ow|[iy]w)?a(?:c|l(?:em|am|ismy|ysmy)|ni(?:[aeu]|em))|uj(?:e|emy)|[eiy](?:c|l(?:em|am))|eni(?:[aeu]|em)|am';
+const CASE_ENDING = '(?:ow)?i?(?:ami|ach|ego|emu|ej|[iy](?:ch|mi?)|[eo]m|[aeiouy])|i?ow';
+const ENDING = new RegExp(`^(.{3,}?)(?:${VERB_ENDING}|${CASE_ENDING})$`);
+
+function withoutEnding(word: string): string {
+  return (
+    word
+      .replace(/(w|n)iec$/, '$1ca')
+      .replace(/niczk(?:[aei])$|nicy$/, 'nik')
+      // The locative softens the last consonant: koparce, warsztacie.
+      .replace(/([^aeiouy])ce$/, '$1ka')
+      .replace(/(..[aeknors])cie$/, '$1t')
+      .replace(ENDING, '$1')
+      .replace(/(...)i$/, '$1')
+      .replace(/(..)rz$/, '$1r')
+      .replace(/(..)dz$/, '$1d')
+      // An "e" that only the form without an ending has: wózek, wózka.
+      .replace(/(...)ek$/, '$1k')
+      // The feminine of a job: kelnerka, opiekunka.
+      .replace(/(..(?:er|or|[iy]st|[ae]nt|acz|usz|eut|un|man))k$/, '$1')
+  );
+}
+
+const irregularForms = wordGroups(plainSpelling(IRREGULAR_FORMS));
+const alternatingRoots = wordGroups(plainSpelling(ALTERNATING_ROOTS), withoutEnding);
+
+/** Works on plain spelling, since many type Polish without its diacritics. */
+export function stem(word: string): string {
+  const root = withoutEnding(word);
+  return irregularForms.get(word) ?? alternatingRoots.get(root) ?? root;
+}
