@@ -37,6 +37,7 @@ const ROUTES = {
   'employer/onboarding': [{ ...EMPLOYER, company: null }, 'Company name'],
   'employer/company': [EMPLOYER, 'Company name'],
   'employer/job/new': [EMPLOYER, 'Save'],
+  'employer/job/upload': [EMPLOYER, 'Upload jobs'],
   'employer/job/[id]/edit': [EMPLOYER, JOB.title],
   'employer/job/[id]/applicants': [EMPLOYER, 'Mira'],
   'employer/(tabs)/jobs': [EMPLOYER, JOB.title],

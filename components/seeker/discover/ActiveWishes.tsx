@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { Icon } from '@/components/shared/content/Icon';
 import { Text } from '@/components/shared/content/Text';
 import { Touchable } from '@/components/shared/controls/Touchable';
@@ -11,7 +12,7 @@ import { useHoursText } from '@/lib/translations/hours-text';
 function WishBar({ wishes }: { wishes: string }): ReactElement {
   const { t } = useTranslation('discover');
   const count = useJobsHiddenByHours();
-  const hidden = count === undefined ? '' : t('wishes.hidden', { count });
+  const hidden = count ? t('wishes.hidden', { count }) : '';
   return (
     <Touchable
       href="/seeker/profile"
@@ -20,12 +21,14 @@ function WishBar({ wishes }: { wishes: string }): ReactElement {
     >
       <Column className="flex-row items-center gap-2 px-4">
         <Icon name="time-outline" size={18} color="action" />
-        <Text variant="label" numberOfLines={1} className="flex-1">
-          {wishes}
-        </Text>
-        <Text variant="small" color="muted" numberOfLines={1}>
-          {hidden}
-        </Text>
+        <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-2">
+          <Text variant="label" numberOfLines={1}>
+            {wishes}
+          </Text>
+          <Text variant="small" color="muted" numberOfLines={1}>
+            {hidden}
+          </Text>
+        </View>
         <Icon name="chevron-forward" size={18} />
       </Column>
     </Touchable>
