@@ -68,6 +68,9 @@ export const applications = pgTable(
       application.nearnessRank,
       application.id,
     ),
+    index('applications_waiting')
+      .on(application.companyId, application.jobId, application.seenAt)
+      .where(sql`${application.status} = 'pending'`),
     index('applications_unseen')
       .on(application.companyId)
       .where(sql`${application.status} = 'pending' and ${application.seenAt} is null`),

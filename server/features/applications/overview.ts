@@ -10,7 +10,7 @@ import { jobs } from '@/server/db/schema/jobs';
 import { only } from '@/server/db/sql';
 import { postingFields } from '@/server/features/jobs/postings';
 import { applicantsOf } from './applicants';
-import { isPending, isUnseenApplicant } from './application';
+import { isPending } from './application';
 
 export async function countApplicants(db: Db, employerId: string, jobId?: string): Promise<ApplicantTotals> {
   const which = await applicantsOf(db, employerId, jobId);
@@ -24,7 +24,7 @@ export async function countApplicants(db: Db, employerId: string, jobId?: string
 
 /** Most urgent is the job with the most unseen applicants, then the one with the most who wait. */
 export async function listWaitingJobs(db: Db, employer: Actor): Promise<WaitingJobs> {
-  const unseen = sql`count(*) filter (where ${isUnseenApplicant})`;
+  const unseen = sql`count(*) filter (where ${applications.seenAt} is null)`;
   const urgency = [desc(unseen), desc(count()), applications.jobId];
   const urgent = db
     .select({

@@ -1,0 +1,1 @@
+CREATE INDEX "applications_waiting" ON "applications" USING btree ("company_id","job_id","seen_at") WHERE "applications"."status" = 'pending';
