@@ -1,7 +1,7 @@
 import type { AnswerWords } from '@/domain/recogniser/answers/answer-words';
 
 export const ANSWER_WORDS: AnswerWords = {
-  yes: `tak, no tak, jasne, pewnie, dobrze, dobra, zgadza się, pasuje, okej, w porządku, oczywiście, dokładnie, dalej,
+  yes: `tak, no tak, no dobra, no dobrze, jasne, pewnie, dobrze, dobra, zgadza się, pasuje, okej, w porządku, oczywiście, dokładnie, dalej,
     gotowe, to wszystko, to tyle, wystarczy, może być, dziękuję, dzięki, proszę`,
   no: 'nie, źle, raczej nie, niestety nie, dziękuję, dzięki',
   unsure: `nie, wiem, mam, pojęcia, nic, niczego, nigdy, nigdzie, umiem, potrafię, jeszcze, doświadczenia, brak, żadnego,
@@ -20,10 +20,10 @@ export const ANSWER_WORDS: AnswerWords = {
   'area.hospitality': 'gastronomi*, hotel*',
   'area.retail': 'handel, handlu, sklep*, sprzedaż*',
   'area.office': 'biur*, administracj*',
-  'area.service': 'usług*',
+  'area.service': 'usług*, opieka, opiece, opiekę',
   'area.other': 'inne, innego',
   flexible: 'dorywcz*, dodatkowa, dodatkowej, tymczasow*, sezon*, elastyczn*, dorobić, fuch*, weekend*',
-  permanent: 'stała, stałej, stałe, stałego, na stałe, na dłużej, długotermin*',
+  permanent: 'stała, stałej, stałe, stałego, na stałe, na dłużej, długotermin*, umow* o pracę',
   full_time: 'pełny etat, pełen etat, cały etat, pełnego etatu, pełnym etacie, pełny wymiar',
   part_time: 'pół etatu, część etatu, niepełn* etat*, niepełny wymiar',
   mini_job: 'minijob*, mini job*',

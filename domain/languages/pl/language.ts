@@ -12,6 +12,8 @@ function baseForms(word: string): string[] {
     word.replace(/^(?!druk|kopar|tokar)(...+)ark[aei]$/, '$1arz'),
     word.replace(/^(?:po|wy|za|na|u|z|s)(?=.{3,}[aiy](?:c|l[ae]m)$)/, ''),
     word.replace(/(...(?:er|ung|schein))(?:ze|em|ie|ow|ach|[auy])$/, '$1'),
+    // Nasal vowels written by ear: "sprzontam".
+    word.replace(/o[mn](?=[^aeiouy])/, 'a').replace(/e[mn](?=[^aeiouy])/, 'e'),
   ];
 }
 

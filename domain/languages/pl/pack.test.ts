@@ -12,6 +12,8 @@ describe('the Polish pack', () => {
     ['sprzątałam biura i myłam okna', ['commercial-cleaning', 'window-cleaning']],
     ['jeżdżę Staplerem i mam Führerschein', ['forklift', 'driving-licence-b']],
     ['mam uprawnienia na wózki widłowe', ['forklift-licence']],
+    ['sprzontam biura', ['commercial-cleaning']],
+    ['wymieniam opony', ['tyre-fitting']],
     ['prawo jazdy kat. C+E', ['driving-licence-ce']],
     ['kładłem płytki i malowałem ściany', ['tiling', 'painting']],
     ['mówię po angielsku i trochę po niemiecku', ['english', 'german-basic']],

@@ -16,13 +16,16 @@ const IRREGULAR_FORMS = `mycie mycia myciu myciem myć myję myłem myłam umyć
   kasowałam, tłumacz tłumaczem tłumaczka, robot robotów robotach roboty robota robocie robót, polska polsce polskę,
   włochy włoszech, niemcy niemiec niemczech, czechy czechach, kosz kosze koszy, lekarz lekarza lekarzem lekarka`;
 
-/** Roots that alternate, in one form each. */
+/** Roots that alternate, verbs beside their nouns, and the German names of workplaces. */
 const ALTERNATING_ROOTS = `jazda jeżdżę jeździć, czyszczenie czyścić, noszenie nosić, przenoszenie przenosić,
   podnoszenie podnosić, roznoszenie roznosić, wnoszenie wnosić, koszenie kosić, sprzedaż sprzedawać sprzedaję,
   podawanie podaję, wydawanie wydaję, strzyżenie strzygę strzyc strzygłem strzygłam, opieka opiece, apteka aptece,
   fabryka fabryce, biblioteka bibliotece, logistyka logistyce, obsługa obsłudze, podłoga podłodze, montaż montować,
   organizacja organizować, okna okien, kable kabel, meble mebel, handel handlu, ścielenie ścielić, lager lagrze,
-  pielęgnacja pielęgnować, sprzedawca sprzedawcę sprzedawczyni, kierowca kierowcę, krawiec krawcem, pomaganie pomoc`;
+  pielęgnacja pielęgnować, sprzedawca sprzedawcę sprzedawczyni, kierowca kierowcę, krawiec krawcem, pomaganie pomoc,
+  wymiana wymieniać, zmiana zmieniać, zbiór zbierać, odbiór odbierać, wyrób wyrabiać, obróbka obrabiać, wysyłka wysyłać,
+  przyjęcie przyjmować, produkcja produkować, instalacja instalować, konserwacja konserwować, pomiar mierzyć,
+  rozładunek rozładowywać rozładować, załadunek załadowywać załadować, kuchnia küche, biuro büro, budowa baustelle`;
 
 const VERB_ENDING =
   '(?:ow|[iy]w)?a(?:c|l(?:em|am|ismy|ysmy)|ni(?:[aeu]|em))|uj(?:e|emy)|[eiy](?:c|l(?:em|am))|eni(?:[aeu]|em)|am';

@@ -50,7 +50,7 @@ export const STEM_KINDS: Language['stemKinds'] = {
 
 export const FAMILIES = `sprzątanie mycie czyszczenie pucowanie, montaż instalowanie zakładanie, naprawa reperowanie,
   kontrola sprawdzanie, układanie kładzenie kłaść kładę kładłem kładłam, robienie przygotowanie przygotowywanie
-  szykowanie wykonywanie, samochód auto pojazd, ciężarówka tir, paczka przesyłka, towar produkt, ubrania odzież ciuchy,
+  szykowanie przyrządzanie wykonywanie, samochód auto pojazd, ciężarówka tir, paczka przesyłka, towar produkt, ubrania odzież ciuchy,
   pracownik robotnik, kierownik menedżer menadżer manager, sprzedawca ekspedient, monter montażysta,
   uprawnienia papiery certyfikat licencja, zarządzanie kierowanie, śmieci odpady, sklep market`;
 
