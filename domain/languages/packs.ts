@@ -7,9 +7,19 @@ export const PACKS = {
     loadTexts: () => import('./ar/compiled/pack-ar-texts'),
     loadWords: () => import('./ar/compiled/pack-ar-words'),
   },
+  pl: {
+    ...{"name":"Polski","tag":"pl-PL","direction":"ltr"},
+    loadTexts: () => import('./pl/compiled/pack-pl-texts'),
+    loadWords: () => import('./pl/compiled/pack-pl-words'),
+  },
   ro: {
     ...{"name":"Română","tag":"ro-RO","direction":"ltr"},
     loadTexts: () => import('./ro/compiled/pack-ro-texts'),
     loadWords: () => import('./ro/compiled/pack-ro-words'),
+  },
+  uk: {
+    ...{"name":"Українська","tag":"uk-UA","direction":"ltr"},
+    loadTexts: () => import('./uk/compiled/pack-uk-texts'),
+    loadWords: () => import('./uk/compiled/pack-uk-words'),
   },
 } satisfies Record<string, LanguagePack>;

@@ -1,0 +1,66 @@
+import type { Language } from '@/domain/recogniser/languages/language';
+import { plainSpelling, wordList } from '@/domain/recogniser/spelling';
+import { ANSWER_WORDS } from './answers';
+import { stem } from './stem';
+import { FAMILIES, LISTED_MARKS, RELATIVES, ROLES, STEM_KINDS } from './words';
+
+const RELATIVE = wordList(plainSpelling(RELATIVES)).join('|');
+
+/** Its first group is what stands before the words. */
+const wholeWords = (pattern: string): RegExp => new RegExp(`(^|[^а-яіє])(?:${pattern})(?![а-яіє])`, 'g');
+
+/** Licence classes and language levels are typed in the Cyrillic letters that look or sound like them. */
+const LATIN_CLASSES = Object.entries({ се: 'ce', ве: 'be', а: 'a', в: 'b', б: 'b', с: 'c', д: 'd' }).flatMap(
+  ([cyrillic, latin]): Language['rewrites'] => [
+    [
+      wholeWords(
+        `(кат(?:егор\\S+)? (?:\\S{1,2},? (?:[іи] |та )?)*?)${cyrillic}(?! (?:укра|німеч|герман|польщ|польш))`,
+      ),
+      `$1$2${latin}`,
+    ],
+    [wholeWords(`${cyrillic}([12])`), `$1${latin}$2`],
+  ],
+);
+
+export const language: Language = {
+  code: 'uk',
+  stem,
+  baseForms: (word) => [word.replace(/^(?:по|при|за|на|ви|з)(?=.{3,}(?:ти|ть|[аи][вл]|ла)$)/, '')],
+  activityOf: (person) => person.replace(/альни(?:к|ком|ця|цею)$/, 'ання'),
+  soundOf: (word) => word.replace(/[іыеєэ]/g, 'и').replace(/о/g, 'а'),
+  rewrites: [
+    [/(^| )кат\. ?/g, '$1категорія '],
+    ...LATIN_CLASSES,
+    // A German word with a Ukrainian ending: "Staplerом".
+    [/([a-z]{3})-?[а-яіє]{1,3}(?![а-яіє])/g, '$1'],
+    [wholeWords('не (?:лише|тільки|только|проти|против)|(?:крім|кроме) того'), '$1,'],
+    [/[:?–](?= ?(?:ні|нет|немає?) ?(?:[.,!]|$))/g, ' '],
+    // What others do, the speaker's name, and a firm's nationality.
+    [
+      wholeWords(
+        `(?:(?:міи|моя|мои) (?:${RELATIVE})|(?:${RELATIVE}) (?:працю|работа)\\S+) .*?(?=[.,;!?]| (?:я|а|але|но) |$)`,
+      ),
+      '$1.',
+    ],
+    [wholeWords('(?:мене звати|мене звуть|меня зовут) [а-яіє]+(?: [а-яіє]{3,}(?=[.,]|$))?'), '$1,'],
+    [
+      wholeWords('\\S+[сц]ь?к(?:ому?|іи|ои) (ресторан[іе]|кафе|ф[іи]рм[іе]|компан[іи]+|готелі|отеле)'),
+      '$1$2',
+    ],
+    [wholeWords('(?:курс\\S*|вчу|вивчаю|учу) (?:німецьк|немецк)[а-яіє]+'), '$1трохи німецька'],
+    // Ukrainian has no "am", and without it a job after "I" would be read as a verb.
+    [wholeWords('я'), '$1я є'],
+  ],
+  roles: ROLES,
+  marks: {
+    ...LISTED_MARKS,
+    verb: /(?:т[иь]|[аую]ю|[аия](?:в|ла?))(?:с[яь])?$/,
+    action: /(?:т[иь]|[аую]ю|[аия](?:в|ла?)|нн[яі]м?|ни[еяи]м?)(?:с[яь])?$/,
+    past: /..[аия](?:в|ла?)(?:с[яь])?$/,
+    person:
+      /^(?!комп|сканер|штаплер|лазер|лагер|контеинер|конве|товар|трактор(?!ист)|навантажувач|погрузчик|номер|клі|пац|документ|інструмент)(?:.{2,}(?:[нщч][иі][кц]|[аяеєои]р|[иі]ст|[ае]нт|тел|ач|лог|[вн]е?ц)|[еэ]лектрик|воді|шве|швач|нян|медсестр|бармен|покоів|сидел|врач)к?(?:ь|[аяи]|[оеє][мюи])?$/,
+  },
+  stemKinds: STEM_KINDS,
+  families: FAMILIES,
+  answers: ANSWER_WORDS,
+};
