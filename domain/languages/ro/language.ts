@@ -52,6 +52,7 @@ export const language: Language = {
     // The register of occupations spells out what people leave unsaid.
     [/\bconducator auto\b/g, 'sofer'],
     [/\bnecalificata?(?= (?:in|la) )/g, ''],
+    [/\b(ajutor (?:in|la|de)) kue?che\b/g, '$1 bucatarie'],
     [/\bpentru ca\b/g, 'deoarece'],
     // What others do, the speaker's name and nationality, and the way to work.
     [

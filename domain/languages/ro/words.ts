@@ -76,4 +76,4 @@ export const IRREGULAR_FORMS = `muncă munci muncii muncit muncesc munceam lucru
   fabrică fabrici fabricii, contabil contabilă, medic medicul, medical medicală medicale, șantier șantiere șantierul,
   cameră camere camerele camerelor, container containere, sanitar sanitară sanitare, alimentar alimentară,
   birou biroul birouri birourile birourilor, ușă uși ușile, date datelor, tapițer, coafeză, brodeză, pază paza,
-  sudul, germania, românia, italia, turcia, rusia, grecia, cehia, franța, comisioane, mâncare mâncarea mâncăruri, mâncat`;
+  șape șapă șapele, sudul, germania, românia, italia, turcia, rusia, grecia, cehia, franța, comisioane, mâncare mâncarea mâncăruri, mâncat`;
