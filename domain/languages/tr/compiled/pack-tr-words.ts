@@ -1,0 +1,2 @@
+export { language } from '../language';
+export { default as words } from './words.json';
