@@ -17,6 +17,11 @@ export const PACKS = {
     loadTexts: () => import('./ro/compiled/pack-ro-texts'),
     loadWords: () => import('./ro/compiled/pack-ro-words'),
   },
+  tr: {
+    ...{"name":"Türkçe","tag":"tr-TR","direction":"ltr"},
+    loadTexts: () => import('./tr/compiled/pack-tr-texts'),
+    loadWords: () => import('./tr/compiled/pack-tr-words'),
+  },
   uk: {
     ...{"name":"Українська","tag":"uk-UA","direction":"ltr"},
     loadTexts: () => import('./uk/compiled/pack-uk-texts'),
