@@ -16,7 +16,7 @@ const IRREGULAR_FORMS = `mycie mycia myciu myciem myć myję myłem myłam umyć
   kasowałam, tłumacz tłumaczem tłumaczka, robot robotów robotach roboty robota robocie robót, polska polsce polskę,
   włochy włoszech, niemcy niemiec niemczech, czechy czechach, kosz kosze koszy, lekarz lekarza lekarzem lekarka`;
 
-/** Roots that alternate, verbs beside their nouns, and the German names of workplaces. */
+/** Roots that alternate, and verbs beside their nouns. */
 const ALTERNATING_ROOTS = `jazda jeżdżę jeździć, czyszczenie czyścić, noszenie nosić, przenoszenie przenosić,
   podnoszenie podnosić, roznoszenie roznosić, wnoszenie wnosić, koszenie kosić, sprzedaż sprzedawać sprzedaję,
   podawanie podaję, wydawanie wydaję, strzyżenie strzygę strzyc strzygłem strzygłam, opieka opiece, apteka aptece,
@@ -25,7 +25,7 @@ const ALTERNATING_ROOTS = `jazda jeżdżę jeździć, czyszczenie czyścić, nos
   pielęgnacja pielęgnować, sprzedawca sprzedawcę sprzedawczyni, kierowca kierowcę, krawiec krawcem, pomaganie pomoc,
   wymiana wymieniać, zmiana zmieniać, zbiór zbierać, odbiór odbierać, wyrób wyrabiać, obróbka obrabiać, wysyłka wysyłać,
   przyjęcie przyjmować, produkcja produkować, instalacja instalować, konserwacja konserwować, pomiar mierzyć,
-  rozładunek rozładowywać rozładować, załadunek załadowywać załadować, kuchnia küche, biuro büro, budowa baustelle`;
+  rozładunek rozładowywać rozładować, załadunek załadowywać załadować`;
 
 const VERB_ENDING =
   '(?:ow|[iy]w)?a(?:c|l(?:em|am|ismy|ysmy)|ni(?:[aeu]|em))|uj(?:e|emy)|[eiy](?:c|l(?:em|am))|eni(?:[aeu]|em)|am';

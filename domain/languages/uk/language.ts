@@ -25,7 +25,11 @@ const LATIN_CLASSES = Object.entries({ се: 'ce', ве: 'be', а: 'a', в: 'b',
 export const language: Language = {
   code: 'uk',
   stem,
-  baseForms: (word) => [word.replace(/^(?:по|при|за|на|ви|з)(?=.{3,}(?:ти|ть|[аи][вл]|ла)$)/, '')],
+  // A verb without the prefix of its aspect, and an unstressed и written by ear.
+  baseForms: (word) => [
+    word.replace(/^(?:по|при|за|на|ви|з)(?=.{3,}(?:ти|ть|[аи][вл]|ла)$)/, ''),
+    word.replace(/е(?=...)/, 'и'),
+  ],
   activityOf: (person) => person.replace(/альни(?:к|ком|ця|цею)$/, 'ання'),
   soundOf: (word) => word.replace(/[іыеєэ]/g, 'и').replace(/о/g, 'а'),
   rewrites: [

@@ -13,6 +13,8 @@ describe('the Ukrainian pack', () => {
     ['ложив плитку і красив стіни', ['tiling', 'painting']],
     ['їжджу Staplerом і маю Führerschein', ['forklift', 'driving-licence-b']],
     ['маю права на штаплер', ['forklift-licence']],
+    ['крив дахи', ['roofing']],
+    ['прибераня', ['cleaning']],
     ['права кат. СЕ', ['driving-licence-ce']],
     ['розмовляю англійською, німецька А2', ['english', 'german-basic']],
   ])('reads the skills in %s', (text, skills) => {
@@ -24,6 +26,7 @@ describe('the Ukrainian pack', () => {
     ['працювала кухаркою в італійському ресторані', 'cook'],
     ['працював на складі', 'warehouse-worker'],
     ['робив сварщиком', 'welder'],
+    ['допомагала в Küche', 'kitchen-assistant'],
     ['работала горничной', 'room-attendant'],
     ['мій чоловік столяр, а я була касиркою', 'cashier'],
   ])('finds the job in %s', (text, id) => {
