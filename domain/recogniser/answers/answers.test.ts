@@ -86,6 +86,7 @@ test.each([
   ['in der Nähe von Bad Tölz.', 'Bad Tölz'],
   ["I'm based in Vienna", 'Vienna'],
   ['meine PLZ ist 50667', '50667'],
+  ["Köln'de", 'Köln'],
   ['Frankfurt am Main', 'Frankfurt am Main'],
   ['Ingolstadt und Umgebung', 'Ingolstadt'],
   ['Weiden in der Oberpfalz', 'Weiden in der Oberpfalz'],

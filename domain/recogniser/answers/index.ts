@@ -104,7 +104,9 @@ export function answerReaders(languages: Language[], findMentions: MentionFinder
         .before(patterns.limiting)
         .before(patterns.able)
         .words.join(' ')
-        .replace(/[.,]$/, ''),
+        .replace(/[.,]$/, '')
+        // Turkish adds its endings to a name: "Köln'de".
+        .replace(/(\S{3})['’][a-zı]+/g, '$1'),
     readRadiusKm: (text) => readRadiusKm(text, patterns, answerWords),
   };
 }

@@ -16,7 +16,7 @@ function askedSkills(which: SQL): SQL<string[]> {
   return sql`array(select skill from unnest(${jobs.requiredSkills} || ${jobs.niceSkills}) skill where ${which})`;
 }
 
-export const cardFields = (userId: SQL | string) => ({
+export const cardFields = {
   ...jobSummaryFields,
   createdAt: sql<string>`to_char(${jobs.createdAt} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`,
   companyName: companies.name,
@@ -24,12 +24,17 @@ export const cardFields = (userId: SQL | string) => ({
   replySpeed: companies.replySpeed,
   score: score(),
   distanceKm: sql<number>`round(${MATCH.km} * 10) / 10`,
-  matchedSkills: askedSkills(sql`skill = any(${heldSkillsOf(userId)})`),
-  missingSkills: askedSkills(sql`skill <> all(${heldSkillsOf(userId)})`),
-});
+};
+
+export function skillFields(userId: SQL | string): Record<'matchedSkills' | 'missingSkills', SQL<string[]>> {
+  return {
+    matchedSkills: askedSkills(sql`skill = any(${heldSkillsOf(userId)})`),
+    missingSkills: askedSkills(sql`skill <> all(${heldSkillsOf(userId)})`),
+  };
+}
 
 const cardColumns = sql.join(
-  Object.entries({ ...cardFields(seekerId), score: sql`best.score` }).map(
+  Object.entries({ ...cardFields, ...skillFields(seekerId), score: sql`best.score` }).map(
     ([key, field]) => sql`${field} as ${sql.identifier(key)}`,
   ),
   sql`, `,

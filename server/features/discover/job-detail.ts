@@ -10,7 +10,7 @@ import { companies, seekerProfiles as seeker } from '@/server/db/schema/profiles
 import { jobDetailFields } from '@/server/features/jobs/postings';
 import { stageFacts } from '@/server/features/applications/stage';
 import { townsAround } from '@/server/features/places/geocoder';
-import { cardFields, suggestOtherJobsOfCompany } from './cards';
+import { cardFields, skillFields, suggestOtherJobsOfCompany } from './cards';
 import { MATCH, points, WEIGHTS } from './score';
 
 const MAP = { towns: 14, minReachKm: 15, maxReachKm: 150 };
@@ -19,7 +19,8 @@ export async function readJobDetail(ctx: Context, seekerId: string, jobId: strin
   const { earned, position, home, application, conversationId, ...job } = orForbidden(
     await ctx.db
       .select({
-        ...cardFields(seekerId),
+        ...cardFields,
+        ...skillFields(seekerId),
         ...jobDetailFields,
         companyDescription: companies.description,
         open: jobIsOpenTo(seekerId),

@@ -9,7 +9,7 @@ import { jobs } from '@/server/db/schema/jobs';
 import { companies, seekerProfiles } from '@/server/db/schema/profiles';
 import { savedJobs } from '@/server/db/schema/saved-jobs';
 import { Refusal } from '@/server/errors';
-import { cardFields } from '@/server/features/discover/cards';
+import { cardFields, skillFields } from '@/server/features/discover/cards';
 import type { Transaction } from '@/server/transaction';
 
 const latestFirst = keyset(savedJobs.createdAt, savedJobs.jobId);
@@ -28,7 +28,7 @@ export async function unsaveJob(db: Db, seekerId: string, jobId: string): Promis
 export async function listSavedJobs(db: Db, seekerId: string, cursor?: string): Promise<Page<JobCard>> {
   return toPage(
     await db
-      .select({ ...cardFields(seekerId), cursor: latestFirst.cursor })
+      .select({ ...cardFields, ...skillFields(seekerId), cursor: latestFirst.cursor })
       .from(savedJobs)
       .innerJoin(jobs, eq(jobs.id, savedJobs.jobId))
       .innerJoin(companies, eq(companies.id, jobs.companyId))
