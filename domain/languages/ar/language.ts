@@ -3,6 +3,7 @@ import type { Language } from '@/domain/recogniser/languages/language';
 import { plainSpelling, wordGroups, wordList } from '@/domain/recogniser/spelling';
 import { ANSWER_WORDS } from './answers';
 import { OWN_AL, OWN_ENDING, OWN_WAW, VARIANTS, VERBS } from './forms';
+import { TOWNS } from './towns';
 import { FAMILIES, LISTED_MARKS, PERSONS, RELATIVES, ROLES, STEM_KINDS, WORKPLACES } from './words';
 
 const anyOf = (words: string): string => `(?:${wordList(plainSpelling(words)).join('|')})`;
@@ -86,4 +87,5 @@ export const language: Language = {
   stemKinds: STEM_KINDS,
   families: FAMILIES,
   answers: ANSWER_WORDS,
+  towns: TOWNS,
 };

@@ -75,6 +75,8 @@ describe('the Arabic pack', () => {
 
   it('reads a place and a radius', () => {
     expect(arabic.readPlaceQuery('أنا ساكن في Köln')).toBe('Köln');
+    expect(arabic.readPlaceQuery('ساكن ببرلين')).toBe('Berlin');
+    expect(arabic.readPlaceQuery('في ميونخ')).toBe('München');
     expect(arabic.readRadiusKm('٣٠ كم')).toBe(30);
     expect(arabic.readRadiusKm('خمسة وعشرين كيلومتر')).toBe(25);
   });

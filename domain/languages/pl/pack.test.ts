@@ -73,6 +73,8 @@ describe('the Polish pack', () => {
 
   it('reads a place and a radius', () => {
     expect(polish.readPlaceQuery('mieszkam w Köln')).toBe('Köln');
+    expect(polish.readPlaceQuery('mieszkam w Monachium')).toBe('München');
+    expect(polish.readPlaceQuery('w Hamburgu')).toBe('Hamburg');
     expect(polish.readRadiusKm('do dwudziestu pięciu kilometrów')).toBe(25);
   });
 });

@@ -2,6 +2,7 @@ import { stemmer } from '@orama/stemmers/romanian';
 import type { Language } from '@/domain/recogniser/languages/language';
 import { plainSpelling, wordGroups, wordList } from '@/domain/recogniser/spelling';
 import { ANSWER_WORDS } from './answers';
+import { TOWNS } from './towns';
 import { FAMILIES, IRREGULAR_FORMS, LISTED_MARKS, PERSONS, ROLES, STEM_KINDS, THINGS } from './words';
 
 const anyOf = (words: string): string => `(?:${wordList(plainSpelling(words)).join('|')})`;
@@ -75,4 +76,5 @@ export const language: Language = {
   stemKinds: STEM_KINDS,
   families: FAMILIES,
   answers: ANSWER_WORDS,
+  towns: TOWNS,
 };

@@ -64,6 +64,7 @@ describe('the Romanian pack', () => {
       times: ['morning'],
     });
     expect(romanian.readPlaceQuery('locuiesc lângă Köln')).toBe('Köln');
+    expect(romanian.readPlaceQuery('stau în Viena')).toBe('Wien');
     expect(romanian.readRadiusKm('douăzeci și cinci de kilometri')).toBe(25);
   });
 });

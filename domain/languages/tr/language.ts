@@ -2,6 +2,7 @@ import type { Language } from '@/domain/recogniser/languages/language';
 import { plainSpelling, wordList } from '@/domain/recogniser/spelling';
 import { ANSWER_WORDS } from './answers';
 import { baseForms, stem, withoutUmlauts } from './forms';
+import { TOWNS } from './towns';
 import {
   FAMILIES,
   GERMAN_ENDS,
@@ -63,4 +64,6 @@ export const language: Language = {
   stemKinds: STEM_KINDS,
   families: FAMILIES,
   answers: ANSWER_WORDS,
+  towns: TOWNS,
+  townEnding: /(burg|berg|bach|dorf|heim|furt|gart|tmund)[dt][ae](?:n|y[ıi]m)?$/,
 };

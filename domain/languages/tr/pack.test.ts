@@ -68,6 +68,9 @@ describe('the Turkish pack', () => {
       times: ['morning'],
     });
     expect(turkish.readPlaceQuery('Köln civarında')).toBe('Köln');
+    expect(turkish.readPlaceQuery('Hagen’de oturuyorum')).toBe('Hagen');
+    expect(turkish.readPlaceQuery('Münih')).toBe('München');
+    expect(turkish.readPlaceQuery('Stade')).toBe('Stade');
     expect(turkish.readRadiusKm('yirmi beş kilometre')).toBe(25);
   });
 });

@@ -2,6 +2,7 @@ import type { Language } from '@/domain/recogniser/languages/language';
 import { plainSpelling, wordList } from '@/domain/recogniser/spelling';
 import { ANSWER_WORDS } from './answers';
 import { stem } from './stem';
+import { TOWNS } from './towns';
 import { FAMILIES, LISTED_MARKS, RELATIVES, ROLES, STEM_KINDS } from './words';
 
 const RELATIVE = wordList(plainSpelling(RELATIVES)).join('|');
@@ -67,4 +68,5 @@ export const language: Language = {
   stemKinds: STEM_KINDS,
   families: FAMILIES,
   answers: ANSWER_WORDS,
+  towns: TOWNS,
 };

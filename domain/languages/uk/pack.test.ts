@@ -76,6 +76,8 @@ describe('the Ukrainian pack', () => {
 
   it('reads a place and a radius', () => {
     expect(ukrainian.readPlaceQuery('я живу в Köln')).toBe('Köln');
+    expect(ukrainian.readPlaceQuery('живу в Берліні')).toBe('Berlin');
+    expect(ukrainian.readPlaceQuery('Відень')).toBe('Wien');
     expect(ukrainian.readRadiusKm('до двадцяти п’яти кілометрів')).toBe(25);
   });
 });

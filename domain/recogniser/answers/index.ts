@@ -7,6 +7,7 @@ import { answerPatterns } from './answer-words';
 import { choiceReader } from './choices';
 import { readFirstNames } from './first-name';
 import { type Hours, readHours, readWishedHours } from './hours';
+import { placeQueryReader } from './place';
 import { readRadiusKm } from './radius';
 import { SpokenWords } from './spoken-words';
 
@@ -97,16 +98,7 @@ export function answerReaders(languages: Language[], findMentions: MentionFinder
     readJobType,
     readHours: (text) => readHours(text, patterns, readChoices),
     readWishedHours: (text, wasAsked) => readWishedHours(text, wasAsked, patterns, readChoices),
-    readPlaceQuery: (text) =>
-      SpokenWords.of(text)
-        .without(patterns.greeting, patterns.beforePlace)
-        .before(patterns.afterPlace)
-        .before(patterns.limiting)
-        .before(patterns.able)
-        .words.join(' ')
-        .replace(/[.,]$/, '')
-        // Turkish adds its endings to a name: "Köln'de".
-        .replace(/(\S{3})['’][a-zı]+/g, '$1'),
+    readPlaceQuery: placeQueryReader(patterns, languages),
     readRadiusKm: (text) => readRadiusKm(text, patterns, answerWords),
   };
 }

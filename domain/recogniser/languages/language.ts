@@ -1,5 +1,5 @@
 import type { AdWords } from '../ads/ad-words';
-import type { AnswerWords } from '../answers/answer-words';
+import type { AnswerWords, Phrases } from '../answers/answer-words';
 
 /** What a small word does in a sentence. Every other word is `content`. */
 export type Role =
@@ -94,6 +94,10 @@ export interface Language {
   /** Groups of a skill id and the starts of compounds that are about it. */
   topics?: string;
   answers: AnswerWords;
+  /** For a big town's German name, the single words that this language has for it. */
+  towns?: Record<string, Phrases>;
+  /** A case ending on any town's name. Its first group is kept. */
+  townEnding?: RegExp;
   /** Only for the languages in which ads are written. */
   ads?: AdWords;
 }
