@@ -3,7 +3,7 @@ export const OPEN_JOBS = { perCompany: 1000, perTitleAndPlace: 5 } as const;
 
 const SPELLED_OUT: Record<string, string> = { Ä: 'AE', Ö: 'OE', Ü: 'UE', ẞ: 'SS' };
 
-function lettersOf(title: string): string {
+export function lettersOf(title: string): string {
   return title
     .normalize('NFKC')
     .toUpperCase()

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, onTestFinished, test } from 'vitest';
+import { newMember } from './features/members/testing/new-member';
 import { newAddress, newApplication, newMatch, newSeeker, say, swipe } from './testing/people';
 import { testCluster, via } from './testing/test-cluster';
 
@@ -46,6 +47,23 @@ describe('two processes behave as one', () => {
 
     expect(await elsewhere.call('GET /me')).toMatchObject({ status: 401 });
     await expect.poll(() => socket.connected).toBe(false);
+  });
+
+  test('a member who is removed on one loses chat and socket on the other, and the seeker there is told', async () => {
+    const { seeker, employer: owner, applicationId } = await newApplication(cluster.a);
+    const member = await newMember({ ...cluster.b, rows: cluster.rows }, owner);
+    const { conversationId } = await member.ok(`POST /applications/${applicationId}/accept`);
+    const [socket, seekerSocket] = [await member.connect(), await via(cluster.b, seeker).connect()];
+
+    await owner.ok(`DELETE /me/company/members/${member.id}`);
+    await say(seeker, conversationId, 'Still there?');
+
+    expect(await member.call(`GET /conversations/${conversationId}/messages`)).toMatchObject({ status: 401 });
+    await expect.poll(() => socket.connected).toBe(false);
+    await expect
+      .poll(() => seekerSocket.received('message:new'))
+      .toMatchObject([{ event: 'handed_over' }, { body: 'Still there?' }]);
+    expect(socket.received('message:new')).toEqual([]);
   });
 
   test('fifty wrong codes at once get five tries in all', async () => {

@@ -27,8 +27,13 @@ const EFFECTS_AT_ONCE = 10;
 async function attempt<T>(ctx: Context, task: Task<T>): Promise<{ result: T; effects: Effect[] }> {
   const effects: Effect[] = [];
   const afterCommit: Transaction['afterCommit'] = (effect) => effects.push(effect);
-  const emit: Transaction['emit'] = (userIds, event, payload) =>
-    afterCommit(() => ctx.realtime.emit(userIds, event, payload));
+  // Each job of a batch tells the apps to reload their list. Once is enough.
+  const emitted = new Set<string>();
+  const emit: Transaction['emit'] = (userIds, event, payload) => {
+    const key = JSON.stringify([userIds, event, payload]);
+    if (!emitted.has(key)) afterCommit(() => ctx.realtime.emit(userIds, event, payload));
+    emitted.add(key);
+  };
 
   // Drizzle's own transaction() never gives its connection back when BEGIN fails.
   const client = await ctx.pool.connect();

@@ -41,6 +41,11 @@ export function teamOf(companyId: UserId): SQL<string[]> {
     union all select joined.user_id from ${members} joined where joined.company_id = ${companyId})`);
 }
 
+/** True for this user and, if they work for a company, for all their colleagues. */
+export function isSelfOrColleague(candidate: SQLWrapper, userId: UserId): SQL {
+  return sql`${candidate} = any(${teamOf(companyOf(userId))} || ${userId}::uuid)`;
+}
+
 /** In a block, the owner stands for the whole company. Anyone without a company stands for themselves. */
 export function blockPartyOf(userId: UserId): SQL<string> {
   return subquery(sql`coalesce(
@@ -103,7 +108,7 @@ export function isPartyToConversation({ id, role }: { id: UserId; role: Role }):
 /** The chats that end with a seeker or with a whole company. */
 export function isOnSideOfConversation(user: { id: UserId; role: Role }): SQL {
   if (user.role === 'seeker') return isPartyToConversation(user);
-  return sql`${conversations.employerUserId} = any(${teamOf(companyOf(user.id))} || ${user.id}::uuid)`;
+  return isSelfOrColleague(conversations.employerUserId, user.id);
 }
 
 /** Whom a user may report or block: the other side of a chat, ended or not, or of an application that they can see. */

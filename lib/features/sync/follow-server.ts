@@ -33,7 +33,10 @@ export function catchUpWithServer(client: QueryClient): void {
 /** Keeps the cache in step with the server's events: patched at once where they tell enough, then loaded again. */
 export function followServer({ socket, userId, queryClient: client }: Session): void {
   socket.on('data:stale', ({ topic }) => {
-    if (topic === 'applications') forgetUnwatchedApplicants(client);
+    if (topic === 'applications') {
+      forgetUnwatchedApplicants(client);
+      refresh(client, CONVERSATIONS_KEY);
+    }
     // A newer server may name a topic that this version does not know.
     refresh(client, ...(STALE_KEYS[topic] ?? [EVERYTHING]));
   });

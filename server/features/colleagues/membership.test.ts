@@ -46,6 +46,31 @@ test('a removed member loses all access at once, and the owner carries their cha
   expect(await say(owner, conversationId, 'I am taking over')).toHaveProperty('message');
 });
 
+test('an invitation from before their removal does not let a member back in', async () => {
+  const { owner, member } = await newTeam();
+  const { id } = await invite(owner, member);
+  await owner.ok(`DELETE /me/company/members/${member.id}`);
+  expect(await (await again(member)).call(`POST /invitations/${id}/accept`)).toMatchObject(FORBIDDEN);
+});
+
+test("an applicant of whom a removed member was not yet mailed is in the owner's mail", async () => {
+  const { owner, member } = await newTeam();
+  await applyTo(await newSeeker(server), await postJob(member, { title: 'Packer' }));
+  await owner.ok(`DELETE /me/company/members/${member.id}`);
+  await letTimePass(server, { minutes: 20 });
+  const mails = server.mail.sent.filter(({ text }) => text.includes('New application: Packer'));
+  expect(mails.map(({ to }) => to)).toEqual([owner.email]);
+});
+
+test("both sides' devices hear at once when someone who had their chat before is deleted", async () => {
+  const { owner, member, seeker, conversationId } = await newTeam();
+  await member.ok(`POST /conversations/${conversationId}/hand-over`, { userId: owner.id });
+  const sockets = [await seeker.connect(), await owner.connect()];
+  await member.ok('DELETE /me');
+  for (const socket of sockets)
+    await expect.poll(() => socket.received('data:stale')).toContainEqual({ topic: 'applications' });
+});
+
 test("a removed member's own messages are in their export and go with their deletion", async () => {
   const { owner, member, words } = await newTeam();
   await owner.ok(`DELETE /me/company/members/${member.id}`);
@@ -71,7 +96,7 @@ test("an owner's deletion takes the company along, and the members are told", as
   const { owner, member, seeker } = await newTeam();
   await owner.ok('DELETE /me');
   expect(await seeker.items('/conversations')).toMatchObject([
-    { active: false, counterpart: { deleted: true } },
+    { active: false, counterpart: { deleted: true }, lastMessage: { event: null } },
   ]);
   expect(await subjectsTo(member)).toContain('Your company was deleted on Kannwas');
   expect(await (await again(member)).ok('GET /me')).toMatchObject({ company: null });

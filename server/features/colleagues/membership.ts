@@ -3,13 +3,16 @@ import { orForbidden, ownsCompany } from '@/server/access/policy';
 import { endAllSessions } from '@/server/access/sessions';
 import { enqueue, type QueuedTasks } from '@/server/background/queue';
 import type { Db } from '@/server/db/client';
+import { invitations } from '@/server/db/schema/invitations';
 import { jobs } from '@/server/db/schema/jobs';
 import { members } from '@/server/db/schema/members';
 import { companies } from '@/server/db/schema/profiles';
 import { type LiveUser, lockCaller, lockUsers } from '@/server/features/account/lock-users';
-import { handWorkOver } from '@/server/features/members/hand-over';
+import { canonicalAddress } from '@/server/features/auth/addresses';
+import { handWorkOver, moveChats } from '@/server/features/members/hand-over';
 import { assignJobs } from '@/server/features/members/responsibility';
 import { holdColleague, listTeam, responsibleFor, tellTeam } from '@/server/features/members/team';
+import { logHandOver } from '@/server/features/privacy/erasure-log';
 import { moveCompanyBlocks } from '@/server/features/safety/blocks';
 import type { Transaction } from '@/server/transaction';
 
@@ -51,12 +54,12 @@ async function dismiss(tx: Transaction, memberId: string, ownerId: string): Prom
 export async function removeMember(tx: Transaction, ownerId: string, memberId: string): Promise<void> {
   await lockCaller(tx, ownerId, memberId);
   const companyId = await requireOwnCompany(tx.db, ownerId);
-  orForbidden(
-    await tx.db
-      .select()
-      .from(members)
-      .where(and(eq(members.userId, memberId), eq(members.companyId, companyId))),
-  );
+  const team = await listTeam(tx.db, ownerId);
+  const { email } = orForbidden(team.filter(({ userId, isOwner }) => userId === memberId && !isOwner));
+  // An invitation that is still open would let them straight back in.
+  await tx.db
+    .delete(invitations)
+    .where(and(eq(invitations.companyId, companyId), eq(invitations.email, canonicalAddress(email))));
   await dismiss(tx, memberId, ownerId);
   await mailChange(tx, memberId, 'removed');
 }
@@ -77,6 +80,7 @@ export async function handCompanyOver(tx: Transaction, ownerId: string, heirId: 
   await moveCompanyBlocks(tx, ownerId, heirId);
   await tellTeam(tx, heirId, 'account');
   await mailChange(tx, heirId, 'made_owner');
+  tx.afterCommit(() => logHandOver(tx.ctx, ownerId, heirId));
 }
 
 /** Before a deletion: a member leaves their company, and an owner is left alone in theirs. */
@@ -84,6 +88,8 @@ export async function leaveColleagues(tx: Transaction, userId: string): Promise<
   const { owner, others } = await lockTeam(tx, userId);
   if (owner && owner.id !== userId) return dismiss(tx, userId, owner.id);
   for (const { id } of others) {
+    // These chats are about to end, so no seeker is told that a colleague takes over.
+    await moveChats(tx, id, userId);
     await dismiss(tx, id, userId);
     await mailChange(tx, id, 'company_deleted');
   }

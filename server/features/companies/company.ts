@@ -1,4 +1,4 @@
-import { and, eq, isNull, ne, not, or } from 'drizzle-orm';
+import { and, isNull, not } from 'drizzle-orm';
 import type { LockStrength } from 'drizzle-orm/pg-core';
 import type { CompanyInput } from '@/domain/schemas/company';
 import type { Company } from '@/domain/types/account';
@@ -7,7 +7,7 @@ import { jobs } from '@/server/db/schema/jobs';
 import { companies } from '@/server/db/schema/profiles';
 import { columnsExcept, only } from '@/server/db/sql';
 import { Refusal } from '@/server/errors';
-import { reviseDistances } from '@/server/features/applications/job-changes';
+import { moveJobs } from '@/server/features/jobs/move-jobs';
 import { tellTeam } from '@/server/features/members/team';
 import { locate } from '@/server/features/places/locate';
 import { screenPublished } from '@/server/features/safety/content-filter';
@@ -51,20 +51,8 @@ export async function saveCompany(
       .onConflictDoUpdate({ target: companies.ownerUserId, set: values })
       .returning(companyFields),
   );
-  const followsCompany = and(eq(jobs.companyId, company.id), isNull(jobs.address), isNull(jobs.deletedAt));
-  const moved = await db
-    .update(jobs)
-    .set({ placeLabel, lat, lng })
-    .where(and(followsCompany, or(ne(jobs.lat, lat), ne(jobs.lng, lng), ne(jobs.placeLabel, placeLabel))))
-    .returning({ id: jobs.id });
-  if (moved.length > 0) {
-    await reviseDistances(
-      tx,
-      moved.map(({ id }) => id),
-      company,
-    );
-    await tellTeam(tx, ownerUserId, 'jobs');
-  }
+  const moved = await moveJobs(tx, company.id, isNull(jobs.address), { placeLabel, lat, lng });
+  if (moved.length > 0) await tellTeam(tx, ownerUserId, 'jobs');
   await screenPublished(tx, { id: ownerUserId, role: 'employer' });
   await tellTeam(tx, ownerUserId, 'account');
   return company;

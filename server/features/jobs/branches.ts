@@ -1,18 +1,18 @@
 import { randomUUID } from 'node:crypto';
-import { and, eq, isNull } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import { type BranchInput, isNameTaken, MOST_BRANCHES } from '@/domain/schemas/branch';
 import type { Company } from '@/domain/types/account';
 import type { Branch } from '@/domain/types/job';
-import { orForbidden } from '@/server/access/policy';
+import { orForbidden, ownsCompany } from '@/server/access/policy';
 import { jobs } from '@/server/db/schema/jobs';
 import { companies } from '@/server/db/schema/profiles';
-import { reviseDistances } from '@/server/features/applications/job-changes';
 import { companyFields, lockCompany, refuseMember } from '@/server/features/companies/company';
 import { tellTeam } from '@/server/features/members/team';
 import { locate } from '@/server/features/places/locate';
 import { screenPublished } from '@/server/features/safety/content-filter';
 import type { Transaction } from '@/server/transaction';
 import { invalidInput } from '@/server/validate';
+import { moveJobs } from './move-jobs';
 
 function branchOf(company: Company, id: string, input: BranchInput): Branch {
   const { name, address } = input;
@@ -34,11 +34,7 @@ async function lockBranch(
   id: string,
 ): Promise<{ company: Company; branch: Branch; others: Branch[] }> {
   const company = orForbidden(
-    await db
-      .select(companyFields)
-      .from(companies)
-      .where(eq(companies.ownerUserId, ownerId))
-      .for('no key update'),
+    await db.select(companyFields).from(companies).where(ownsCompany(ownerId)).for('no key update'),
   );
   const branch = orForbidden(company.branches.filter((each) => each.id === id));
   return { company, branch, others: company.branches.filter((each) => each !== branch) };
@@ -61,23 +57,8 @@ export async function changeBranch(
   const { company, branch, others } = await lockBranch(tx, ownerId, id);
   const changed = branchOf(company, id, input);
   const { name, address, placeLabel, lat, lng } = changed;
-  const moved = await tx.db
-    .update(jobs)
-    .set({ branch: name, address, placeLabel, lat, lng })
-    .where(
-      and(
-        eq(jobs.companyId, company.id),
-        eq(jobs.branch, branch.name),
-        eq(jobs.address, branch.address),
-        isNull(jobs.deletedAt),
-      ),
-    )
-    .returning({ id: jobs.id, status: jobs.status });
-  await reviseDistances(
-    tx,
-    moved.map((job) => job.id),
-    changed,
-  );
+  const isAtBranch = and(eq(jobs.branch, branch.name), eq(jobs.address, branch.address));
+  const moved = await moveJobs(tx, company.id, isAtBranch, { branch: name, address, placeLabel, lat, lng });
   const shown = moved.find(({ status }) => status === 'open');
   if (shown) await screenPublished(tx, { id: ownerId, role: 'employer' }, shown.id);
   await tellTeam(tx, ownerId, 'jobs');

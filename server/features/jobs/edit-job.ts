@@ -103,12 +103,11 @@ export async function changeJob(
   const job = await requireOwnJob(tx.db, employerId, jobId, 'no key update');
   if (job.takenDown) throw new Refusal('job_taken_down');
 
-  const moves =
-    change.lat !== undefined ||
-    change.lng !== undefined ||
-    (change.address !== undefined && change.address !== job.address);
+  const leavesAddress = change.address !== undefined && change.address !== job.address;
+  const moves = leavesAddress || change.lat !== undefined || change.lng !== undefined;
   const codes = codesOf(tx, { ...job, ...change });
   const values = {
+    ...(leavesAddress && { branch: null }),
     ...change,
     ...codes,
     ...(moves && placeOf(change, company)),

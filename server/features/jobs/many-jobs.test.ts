@@ -118,6 +118,30 @@ describe('branches', () => {
     ]);
   });
 
+  test('a job that takes another address no longer names its branch', async () => {
+    const employer = await newEmployer(server);
+    const { id } = await postJob(employer, { branch: NORTH.name, address: NORTH.address });
+    const moveTo = (address) => employer.ok(`PATCH /jobs/${id}`, { address });
+    expect(await moveTo(NORTH.address)).toMatchObject({ branch: 'Nord' });
+    expect(await moveTo('80331 München')).toMatchObject({ branch: null });
+  });
+
+  test('moving a branch or the company piles up no more than five jobs of one title', async () => {
+    const employer = await newEmployer(server);
+    const [{ id }] = (await employer.ok('POST /me/company/branches', NORTH)).branches;
+    for (const place of [{}, { branch: NORTH.name, address: NORTH.address }])
+      for (let count = 0; count < 3; count++) await postJob(employer, { title: 'Packer', ...place });
+    const { name, description, address } = employer.company;
+    const changeBranch = (change) => employer.call(`PUT /me/company/branches/${id}`, { ...NORTH, ...change });
+
+    const REFUSED = { code: 'too_many_same_jobs' };
+    expect(await changeBranch({ address })).toMatchObject(REFUSED);
+    expect(
+      await employer.call('PUT /me/company', { name, description, address: NORTH.address }),
+    ).toMatchObject(REFUSED);
+    expect(await changeBranch({ address: '80331 München' })).toMatchObject({ status: 200 });
+  });
+
   test.each([
     [{ name: ' NORD ' }, { name: 'taken' }],
     [{ name: 'Ruf an: 0171 2345678' }, { name: 'phone_number' }],

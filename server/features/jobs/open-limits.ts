@@ -1,10 +1,11 @@
-import { and, between, eq, ne } from 'drizzle-orm';
-import { distanceKm, KM_PER_DEGREE_LAT } from '@/domain/geo';
-import { isSameTitle, OPEN_JOBS } from '@/domain/open-jobs';
+import { and, between, eq, not } from 'drizzle-orm';
+import { distanceKm, KM_PER_DEGREE_LAT, type Point } from '@/domain/geo';
+import { isSameTitle, lettersOf, OPEN_JOBS } from '@/domain/open-jobs';
+import { worksForCompany } from '@/server/access/policy';
 import type { Db } from '@/server/db/client';
 import { jobs } from '@/server/db/schema/jobs';
 import { companies } from '@/server/db/schema/profiles';
-import { only } from '@/server/db/sql';
+import { isAnyOf, only } from '@/server/db/sql';
 import { Refusal } from '@/server/errors';
 import type { JobRow } from './postings';
 
@@ -22,8 +23,15 @@ async function requireRoomInCompany(db: Db, companyId: string): Promise<void> {
   });
 }
 
-async function requireRoomAtPlace(db: Db, companyId: string, job: Listing, ownId?: string): Promise<void> {
+/** Jobs that are over the limit already can move together, but join no others of their title. */
+export async function requireRoomAtPlace(
+  db: Db,
+  companyId: string,
+  place: Point,
+  arriving: { id?: string; title: string }[],
+): Promise<void> {
   const reach = ONE_PLACE_KM / KM_PER_DEGREE_LAT;
+  const arrivingIds = arriving.flatMap(({ id }) => id ?? []);
   const others = await db
     .select({ title: jobs.title, lat: jobs.lat, lng: jobs.lng })
     .from(jobs)
@@ -31,14 +39,19 @@ async function requireRoomAtPlace(db: Db, companyId: string, job: Listing, ownId
       and(
         eq(jobs.companyId, companyId),
         eq(jobs.status, 'open'),
-        between(jobs.lat, job.lat - reach, job.lat + reach),
-        ownId ? ne(jobs.id, ownId) : undefined,
+        between(jobs.lat, place.lat - reach, place.lat + reach),
+        not(isAnyOf(jobs.id, arrivingIds)),
       ),
     );
-  const alike = others.filter(
-    (other) => distanceKm(other, job) < ONE_PLACE_KM && isSameTitle(other.title, job.title),
-  );
-  if (alike.length >= OPEN_JOBS.perTitleAndPlace) throw new Refusal('too_many_same_jobs');
+  const there = others
+    .filter((other) => distanceKm(other, place) < ONE_PLACE_KM)
+    .map(({ title }) => lettersOf(title));
+  const joining = arriving.map(({ title }) => lettersOf(title)).filter((title) => there.includes(title));
+  const together = [...there, ...joining];
+  if (
+    joining.some((title) => together.filter((other) => other === title).length > OPEN_JOBS.perTitleAndPlace)
+  )
+    throw new Refusal('too_many_same_jobs');
 }
 
 /**
@@ -54,14 +67,11 @@ export async function requireRoomFor(
   if (job.status !== 'open') return;
   if (before?.status !== 'open') await requireRoomInCompany(db, companyId);
   else if (before.lat === job.lat && before.lng === job.lng && isSameTitle(before.title, job.title)) return;
-  await requireRoomAtPlace(db, companyId, job, before?.id);
+  await requireRoomAtPlace(db, companyId, job, [{ id: before?.id, title: job.title }]);
 }
 
 /** Gives false if the user has no company. Jobs that are open stay open. */
 export async function setOpenJobLimit(db: Db, employerId: string, openJobLimit: number): Promise<boolean> {
-  const { rowCount } = await db
-    .update(companies)
-    .set({ openJobLimit })
-    .where(eq(companies.ownerUserId, employerId));
+  const { rowCount } = await db.update(companies).set({ openJobLimit }).where(worksForCompany(employerId));
   return rowCount === 1;
 }

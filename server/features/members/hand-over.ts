@@ -7,20 +7,24 @@ import { jobAssignments } from '@/server/db/schema/members';
 import { notices } from '@/server/db/schema/notifications';
 import { Refusal } from '@/server/errors';
 import { noteEvent, noticeInChat } from '@/server/features/chat/append-message';
-import { conversationRowFields, lockConversation } from '@/server/features/chat/lock-conversation';
+import {
+  type ConversationRow,
+  conversationRowFields,
+  lockConversation,
+} from '@/server/features/chat/lock-conversation';
 import { notify } from '@/server/features/notifications/notify';
 import type { Transaction } from '@/server/transaction';
 import { assignJobs } from './responsibility';
 import { holdColleague, tellTeam } from './team';
 
-/** An active chat gets a line that tells the seeker, and counts as unread for whoever has it now. */
-async function moveChats(
-  tx: Transaction,
+/** An active chat counts as unread for whoever has it now. */
+export function moveChats(
+  { db }: Transaction,
   fromId: string,
   toId: string,
   conversationId?: string,
-): Promise<void> {
-  const moved = await tx.db
+): Promise<ConversationRow[]> {
+  return db
     .update(conversations)
     .set({
       employerUserId: toId,
@@ -33,6 +37,16 @@ async function moveChats(
       ),
     )
     .returning(conversationRowFields);
+}
+
+/** An active chat gets a line that tells the seeker. */
+async function passChatsOn(
+  tx: Transaction,
+  fromId: string,
+  toId: string,
+  conversationId?: string,
+): Promise<void> {
+  const moved = await moveChats(tx, fromId, toId, conversationId);
   const active = moved.filter((chat) => chat.active);
   for (const chat of active) await noteEvent(tx, chat, 'handed_over');
   for (const { id } of moved) tx.emit([fromId], 'conversation:ended', { conversationId: id });
@@ -52,7 +66,7 @@ export async function handChatOver(
   await holdColleague(tx, employer.id, toId);
   const { active } = orForbidden(await lockConversation(tx.db, employer, conversationId));
   if (!active) throw new Refusal('conversation_ended');
-  if (toId !== employer.id) await moveChats(tx, employer.id, toId, conversationId);
+  if (toId !== employer.id) await passChatsOn(tx, employer.id, toId, conversationId);
 }
 
 /** Gives all chats and jobs of someone who leaves to a colleague. The caller holds the lock of the one who leaves. */
@@ -63,18 +77,22 @@ export async function handWorkOver(tx: Transaction, fromId: string, toId: string
     .from(jobAssignments)
     .where(eq(jobAssignments.userId, fromId));
   await assignJobs(tx, inArray(jobs.id, assigned), toId);
-  await moveChats(tx, fromId, toId);
+  await passChatsOn(tx, fromId, toId);
   await db.delete(notices).where(eq(notices.userId, fromId));
 }
 
 /** For chats that go on with a colleague after the messages of this user are erased. */
-export async function noteErasedSender({ db }: Transaction, userId: string): Promise<void> {
+export async function noteErasedSender({ db, emit }: Transaction, userId: string): Promise<void> {
   const writtenIn = db
     .select({ id: messages.conversationId })
     .from(messages)
     .where(eq(messages.senderId, userId));
-  await db
+  const changed = await db
     .update(conversations)
     .set({ erasedSenderIds: sql`${conversations.erasedSenderIds} || ${userId}::uuid` })
-    .where(inArray(conversations.id, writtenIn));
+    .where(inArray(conversations.id, writtenIn))
+    .returning();
+  const readers = new Set(changed.flatMap(({ seekerId, employerUserId }) => [seekerId, employerUserId]));
+  readers.delete(userId);
+  for (const id of readers) emit([id], 'data:stale', { topic: 'applications' });
 }

@@ -1,13 +1,33 @@
-import { and, eq, type SQL } from 'drizzle-orm';
+import { and, eq, inArray, or, type SQL } from 'drizzle-orm';
 import type { Colleague } from '@/domain/schemas/application';
-import { orForbidden, ownsJob } from '@/server/access/policy';
+import { isSelfOrColleague, orForbidden, ownsJob } from '@/server/access/policy';
 import type { Db } from '@/server/db/client';
+import { applications } from '@/server/db/schema/applications';
 import { jobs } from '@/server/db/schema/jobs';
 import { jobAssignments, members } from '@/server/db/schema/members';
+import { notices } from '@/server/db/schema/notifications';
 import { isAnyOf } from '@/server/db/sql';
 import { requireOwnJob } from '@/server/features/jobs/postings';
 import type { Transaction } from '@/server/transaction';
 import { holdColleague, responsibleFor, tellTeam } from './team';
+
+/** What is still to be mailed about these jobs goes to whoever has them now. */
+async function passNoticesOn(db: Db, jobIds: string[], userId: string): Promise<void> {
+  const applicationIds = db
+    .select({ id: applications.id })
+    .from(applications)
+    .where(isAnyOf(applications.jobId, jobIds));
+  const isAboutJobs = or(isAnyOf(notices.subjectId, jobIds), inArray(notices.subjectId, applicationIds));
+  const waiting = await db
+    .delete(notices)
+    .where(and(isSelfOrColleague(notices.userId, userId), isAboutJobs))
+    .returning();
+  if (waiting.length === 0) return;
+  await db
+    .insert(notices)
+    .values(waiting.map((notice) => ({ ...notice, userId })))
+    .onConflictDoNothing();
+}
 
 /** The owner has no row among the members, so for them this only takes the jobs from others. */
 export async function assignJobs({ db }: Transaction, which: SQL, userId: string): Promise<void> {
@@ -22,6 +42,7 @@ export async function assignJobs({ db }: Transaction, which: SQL, userId: string
         .innerJoin(members, eq(members.userId, userId))
         .where(isAnyOf(jobs.id, jobIds)),
     );
+  await passNoticesOn(db, jobIds, userId);
 }
 
 export async function readResponsible(db: Db, employerId: string, jobId: string): Promise<Colleague> {

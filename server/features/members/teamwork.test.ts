@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { admin } from '@/server/features/moderation/testing/admin';
 import { letTimePass } from '@/server/testing/background';
 import { allDelivered, pushKindsTo } from '@/server/testing/events';
 import {
@@ -47,6 +48,8 @@ test("colleagues see each other's jobs and answers live, and only the responsibl
     [`New application: ${job.title}`],
     [],
   ]);
+  expect(await member.items('/me/unseen')).toMatchObject([{ kind: 'application' }]);
+  expect(await owner.items('/me/unseen')).toEqual([]);
   await member.ok(`POST /applications/${id}/decline`);
   await allDelivered(server, socket);
   expect(socket.received('data:stale')).toContainEqual({ topic: 'jobs' });
@@ -131,3 +134,51 @@ test.each(['seeker', 'owner', 'member'])(
     expect(await swipe(seeker, another, 'right')).toMatchObject({ status: 200 });
   },
 );
+
+test("a report holds all of the seeker's chats with the company, and says which colleague wrote what", async () => {
+  const { seeker, owner, member, conversationId, chat } = await newMembersChat();
+  const successor = await newMember(server, owner);
+  const second = await owner.ok(`POST /applications/${await applyTo(seeker, await postJob(owner))}/accept`);
+  await say(owner, second.conversationId, 'Do as my colleague says');
+  await say(member, conversationId, 'Send me your passport');
+  await member.ok(`POST ${chat}/hand-over`, { userId: successor.id });
+
+  const { id } = await seeker.ok('POST /reports', { conversationId, reason: 'fake' });
+  const shown = await admin(server, 'report', id);
+  expect(shown).toContain(`colleague ${member.id}: Send me your passport`);
+  expect(shown).toContain(`colleague ${owner.id}: Do as my colleague says`);
+  expect(shown).toContain(`member, the owner is ${owner.id}`);
+});
+
+test('the filter does not report a colleague for reopening a job that it has reported', async () => {
+  const { owner, member } = await newTeam();
+  const { id } = await postJob(owner, { description: 'You pay a registration fee on your first day.' });
+  for (const status of ['draft', 'open']) await member.ok(`PATCH /jobs/${id}`, { status });
+  expect(await server.rows('select target_user_id as id from reports where job_id = $1', [id])).toEqual([
+    { id: owner.id },
+  ]);
+});
+
+test('a change to many jobs has colleagues reload their list once', async () => {
+  const { owner, member, job } = await newTeam();
+  const jobIds = [job.id, (await postJob(owner)).id];
+  const socket = await member.connect();
+  await owner.ok('PATCH /jobs', { jobIds, status: 'closed' });
+  await allDelivered(server, socket);
+  expect(socket.received('data:stale')).toEqual([{ topic: 'jobs' }]);
+});
+
+test("the operator can allow more jobs by a member's address", async () => {
+  const { owner, member } = await newTeam();
+  await admin(server, 'allow-jobs', member.email, '2000');
+  expect((await owner.ok('GET /me')).company).toMatchObject({ openJobLimit: 2000 });
+});
+
+test("a seeker's deletion reaches the lists of the whole team", async () => {
+  const { seeker, owner, member } = await newTeam();
+  const sockets = [await owner.connect(), await member.connect()];
+  await seeker.ok('DELETE /me');
+  await allDelivered(server, ...sockets);
+  for (const socket of sockets)
+    expect(socket.received('data:stale')).toContainEqual({ topic: 'applications' });
+});

@@ -3,6 +3,7 @@ import type { Db } from '@/server/db/client';
 import { users } from '@/server/db/schema/accounts';
 import { moderationActions, reports } from '@/server/db/schema/safety';
 import { only } from '@/server/db/sql';
+import { listTeam } from '@/server/features/members/team';
 import { erasedAt } from '@/server/features/safety/retention';
 import { anonymousReporter } from '@/server/features/safety/visitor-reports';
 
@@ -16,7 +17,9 @@ function quote(text: string): string {
 
 async function describeUser(db: Db, id: string): Promise<string> {
   const { role, email, locale, suspendedAt } = only(await db.select().from(users).where(eq(users.id, id)));
-  return `${id}  ${role}  ${email ? `${email}  ${locale}` : 'deleted'}${suspendedAt ? '  suspended' : ''}`;
+  const [owner] = await listTeam(db, id);
+  const membership = owner && owner.userId !== id ? `  member, the owner is ${owner.userId}` : '';
+  return `${id}  ${role}  ${email ? `${email}  ${locale}` : 'deleted'}${suspendedAt ? '  suspended' : ''}${membership}`;
 }
 
 export async function showReports(db: Db, resolvedToo: boolean): Promise<string> {

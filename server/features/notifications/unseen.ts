@@ -1,7 +1,7 @@
 import { and, count, eq, gt, isNotNull, isNull, lt, not, or, type SQL, sql } from 'drizzle-orm';
 import type { PushPayload } from '@/domain/events';
 import { type NoticeKind, OTHER_ROLE } from '@/domain/vocabulary';
-import { isPartyToConversation } from '@/server/access/policy';
+import { isPartyToApplication, isPartyToConversation } from '@/server/access/policy';
 import type { Actor } from '@/server/access/sessions';
 import type { Db } from '@/server/db/client';
 import { applications } from '@/server/db/schema/applications';
@@ -40,7 +40,13 @@ function unseenStatuses(db: Db, user: Actor): Promise<Unseen[]> {
     .innerJoin(applications, eq(applications.id, notices.subjectId))
     .innerJoin(jobs, eq(jobs.id, applications.jobId))
     .leftJoin(conversations, eq(conversations.applicationId, applications.id))
-    .where(and(eq(notices.userId, user.id), user.role === 'seeker' ? isUnseenAnswer : isUnseenApplicant));
+    .where(
+      and(
+        eq(notices.userId, user.id),
+        isPartyToApplication(user),
+        user.role === 'seeker' ? isUnseenAnswer : isUnseenApplicant,
+      ),
+    );
 }
 
 function unansweredReminders(db: Db, user: Actor): Promise<Unseen[]> {
@@ -49,7 +55,14 @@ function unansweredReminders(db: Db, user: Actor): Promise<Unseen[]> {
     .from(notices)
     .innerJoin(jobs, eq(jobs.id, notices.subjectId))
     .innerJoin(applications, eq(applications.jobId, jobs.id))
-    .where(and(eq(notices.userId, user.id), isPending, isNotNull(applications.remindedAt)))
+    .where(
+      and(
+        eq(notices.userId, user.id),
+        isPartyToApplication(user),
+        isPending,
+        isNotNull(applications.remindedAt),
+      ),
+    )
     .groupBy(...perNotice);
 }
 

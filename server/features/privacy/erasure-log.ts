@@ -6,19 +6,40 @@ export interface Erasure {
   erasedAt: string;
 }
 
-// Log collectors put their own text around a line, and may escape its quotes.
-const ERASURE_LINE = /erasedUserId\W+([\da-f-]{36})\W+erasedAt\W+([\dT:.-]+Z)/;
-
-/** The database cannot hold this, as a restored backup would forget it. So it is written at any log level. */
-export async function logErasure({ log }: Context, { erasedUserId, erasedAt }: Erasure): Promise<void> {
-  log.child({}, { level: 'info' }).info({ erasedUserId, erasedAt }, 'account erased');
+export interface LoggedErasure extends Erasure {
+  heirId?: string;
 }
 
-export async function* readErasures(logFiles: string[]): AsyncGenerator<Erasure> {
+// Log collectors put their own text around a line, and may escape its quotes.
+const ERASURE_LINE = /erasedUserId\W+([\da-f-]{36})\W+erasedAt\W+([\dT:.-]+Z)/;
+const HAND_OVER_LINE = /formerOwnerId\W+([\da-f-]{36})\W+heirId\W+([\da-f-]{36})/;
+
+/** The database cannot hold this, as a restored backup would forget it. So it is written at any log level. */
+function logForRestore({ log }: Context, facts: object, message: string): void {
+  log.child({}, { level: 'info' }).info(facts, message);
+}
+
+export async function logErasure(ctx: Context, { erasedUserId, erasedAt }: Erasure): Promise<void> {
+  logForRestore(ctx, { erasedUserId, erasedAt }, 'account erased');
+}
+
+export function logHandOver(ctx: Context, formerOwnerId: string, heirId: string): void {
+  logForRestore(ctx, { formerOwnerId, heirId }, 'company handed over');
+}
+
+/** Oldest first, each with whom the user had handed their company to. */
+export async function readErasures(logFiles: string[]): Promise<LoggedErasure[]> {
+  const erasures = new Map<string, string>();
+  const heirs = new Map<string, string>();
   for (const file of logFiles) {
     for await (const line of (await open(file)).readLines()) {
       const [, erasedUserId, erasedAt] = ERASURE_LINE.exec(line) ?? [];
-      if (erasedUserId && erasedAt) yield { erasedUserId, erasedAt };
+      if (erasedUserId && erasedAt) erasures.set(erasedUserId, erasedAt);
+      const [, formerOwnerId, heirId] = HAND_OVER_LINE.exec(line) ?? [];
+      if (formerOwnerId && heirId) heirs.set(formerOwnerId, heirId);
     }
   }
+  return [...erasures]
+    .map(([erasedUserId, erasedAt]) => ({ erasedUserId, erasedAt, heirId: heirs.get(erasedUserId) }))
+    .sort((a, b) => a.erasedAt.localeCompare(b.erasedAt));
 }

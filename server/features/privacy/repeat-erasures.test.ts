@@ -3,11 +3,13 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { expect, onTestFinished, test } from 'vitest';
 import { lockCaller } from '@/server/features/account/lock-users';
+import { handCompanyOver } from '@/server/features/colleagues/membership';
+import { newMember } from '@/server/features/members/testing/new-member';
 import { admin } from '@/server/features/moderation/testing/admin';
 import { createLogger } from '@/server/log';
 import { letTimePass } from '@/server/testing/background';
 import { tablesHolding } from '@/server/testing/database-dump';
-import { newSeeker, signIn } from '@/server/testing/people';
+import { newMatch, newSeeker, signIn } from '@/server/testing/people';
 import { testServer } from '@/server/testing/test-server';
 import { transact } from '@/server/transaction';
 import { eraseAccount } from './erase-account';
@@ -16,11 +18,13 @@ import { newBusyMatch } from './testing/busy-match';
 const server = testServer();
 
 /** Leaves what a restored backup does: the erasure's line in a log of errors only, and the account as it was. */
-async function eraseAndRestore(user) {
+async function eraseAndRestore(user, heir?) {
   const lines = [];
   const log = createLogger('error', { write: (line) => lines.push(line) });
   const erasing = transact({ ...server.ctx, log }, async (tx) => {
-    await eraseAccount({ ...tx, afterCommit: (effect) => effect() }, await lockCaller(tx, user.id));
+    const logging = { ...tx, afterCommit: (effect) => effect() };
+    if (heir) await handCompanyOver(logging, user.id, heir.id);
+    await eraseAccount(logging, await lockCaller(tx, user.id));
     throw new Error('Restored');
   });
   await expect(erasing).rejects.toThrow('Restored');
@@ -52,6 +56,17 @@ test('one command repeats the erasures of a log, and their bars end when they wo
   const afresh = await signIn(server, 'seeker', seeker.email);
   expect(await admin(server, 'repeat-erasures', ...files)).toContain('erased again: 0');
   expect(await afresh.call('GET /me')).toMatchObject({ status: 200 });
+});
+
+test('a company that was handed over since the backup outlives its former owner again', async () => {
+  const { employer, job } = await newMatch(server);
+  const heir = await newMember(server, employer);
+  const file = await logFile(await eraseAndRestore(employer, heir));
+
+  expect(await admin(server, 'repeat-erasures', file)).toContain('erased again: 1');
+  expect(await admin(server, 'repeat-erasures', file)).toContain('erased again: 0');
+  expect(await heir.items('/me/company/members')).toMatchObject([{ userId: heir.id, isOwner: true }]);
+  expect(await heir.items('/jobs')).toMatchObject([{ id: job.id, status: 'open' }]);
 });
 
 test("an erasure reaches the server's log, whether the user or the operator made it", async () => {

@@ -14,7 +14,6 @@ import { lockCaller } from '@/server/features/account/lock-users';
 import { breakOff } from '@/server/features/applications/endings';
 import { tellTeam } from '@/server/features/members/team';
 import type { Transaction } from '@/server/transaction';
-import { isBetween, pairOf } from './pair';
 import { targetOf } from './subject';
 
 const newestFirst = keyset(blocks.createdAt, blocks.id);
@@ -54,18 +53,25 @@ function nameOf(userId: string): SQL<string> {
 export async function block(tx: Transaction, user: Actor, subject: Subject): Promise<Block> {
   const { db, now } = tx;
   const targetId = await targetOf(db, user, subject);
-  const { seekerId, employerUserId } = pairOf(user, targetId);
-  await lockCaller(tx, user.id, targetId, await partyOf(db, employerUserId));
+  const [seekerId, employerId] = user.role === 'seeker' ? [user.id, targetId] : [targetId, user.id];
+  await lockCaller(tx, user.id, targetId, await partyOf(db, employerId));
 
   // Asked again, since the company may have changed hands until the lock was won.
-  const pair = { seekerId, employerUserId: await partyOf(db, employerUserId) };
+  const employerUserId = await partyOf(db, employerId);
   await db
     .insert(blocks)
-    .values({ ...pair, blockerId: blockPartyOf(user.id), name: nameOf(targetId), createdAt: now })
+    .values({
+      seekerId,
+      employerUserId,
+      blockerId: blockPartyOf(user.id),
+      name: nameOf(targetId),
+      createdAt: now,
+    })
     .onConflictDoNothing();
   await breakOff(tx, user, 'block', targetId);
   await tellTeam(tx, user.id, 'jobs', 'applications');
-  return only((await findBlocks(db, user, isBetween(blocks, pair))).items);
+  const isBetweenThem = and(eq(blocks.seekerId, seekerId), eq(blocks.employerUserId, employerUserId));
+  return only((await findBlocks(db, user, isBetweenThem)).items);
 }
 
 export async function unblock(tx: Transaction, user: Actor, id: string): Promise<void> {

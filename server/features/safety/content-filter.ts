@@ -1,5 +1,6 @@
 import { hash } from 'node:crypto';
-import { and, eq, isNotNull, isNull } from 'drizzle-orm';
+import { and, isNotNull, isNull } from 'drizzle-orm';
+import { isSelfOrColleague } from '@/server/access/policy';
 import { enqueue } from '@/server/background/queue';
 import { reports } from '@/server/db/schema/safety';
 import { only } from '@/server/db/sql';
@@ -7,11 +8,11 @@ import type { Transaction } from '@/server/transaction';
 import { type Author, jobText, publishedText, selfDescription } from './evidence';
 import { findSuspectPhrases } from './suspect-phrases';
 
-const MAX_OPEN_REPORTS_PER_USER = 10;
+const MAX_OPEN_REPORTS_PER_AUTHOR = 10;
 
 /**
  * Reports what a user has just published if it looks like abuse or a scam. It refuses nothing, and the user is not
- * told: a person decides. Call it after the row is stored.
+ * told: a person decides. Colleagues count as one author. Call it after the row is stored.
  */
 export async function screenPublished(tx: Transaction, author: Author, jobId?: string): Promise<void> {
   const { db, now } = tx;
@@ -25,9 +26,15 @@ export async function screenPublished(tx: Transaction, author: Author, jobId?: s
   const earlier = await db
     .select({ clientId: reports.clientId, outcome: reports.outcome })
     .from(reports)
-    .where(and(eq(reports.targetUserId, author.id), isNull(reports.reporterId), isNotNull(reports.clientId)));
+    .where(
+      and(
+        isSelfOrColleague(reports.targetUserId, author.id),
+        isNull(reports.reporterId),
+        isNotNull(reports.clientId),
+      ),
+    );
   if (earlier.some((report) => report.clientId === clientId && report.outcome !== 'upheld')) return;
-  if (earlier.filter(({ outcome }) => !outcome).length >= MAX_OPEN_REPORTS_PER_USER) return;
+  if (earlier.filter(({ outcome }) => !outcome).length >= MAX_OPEN_REPORTS_PER_AUTHOR) return;
 
   const evidence = await publishedText(db, author, jobId);
   const report = {

@@ -1,13 +1,12 @@
-import { desc, eq, ne } from 'drizzle-orm';
+import { and, desc, eq, ne } from 'drizzle-orm';
 import type { Subject } from '@/domain/schemas/safety';
 import { DELETED_USER, OTHER_ROLE } from '@/domain/vocabulary';
-import { worksForCompany } from '@/server/access/policy';
+import { isOnSideOfConversation, worksForCompany } from '@/server/access/policy';
 import type { Actor } from '@/server/access/sessions';
 import type { Db } from '@/server/db/client';
 import { conversations, messages } from '@/server/db/schema/chat';
 import { jobs } from '@/server/db/schema/jobs';
 import { companies, seekerProfiles } from '@/server/db/schema/profiles';
-import { isBetween, pairOf } from './pair';
 
 export type Author = Pick<Actor, 'id' | 'role'>;
 
@@ -81,15 +80,15 @@ async function chatsOfPair(
   targetId: string,
   reportedId?: string,
 ): Promise<string[]> {
-  const pair = pairOf(reporter, targetId);
-  // A chat can change hands, so each colleague's words count for the company's side.
-  const sideOf = (senderId: string): string =>
-    (senderId === pair.seekerId ? 'seeker' : 'employer') === reporter.role ? 'reporter' : 'reported';
+  const target = { id: targetId, role: OTHER_ROLE[reporter.role] };
+  // A chat can change hands, and nobody is to answer for a colleague's words.
+  const parties = { [reporter.id]: 'reporter', [targetId]: 'reported' };
+  const sideOf = (senderId: string): string => parties[senderId] ?? `colleague ${senderId}`;
   const chats = await db
     .select({ id: conversations.id, jobId: jobs.id, title: jobs.title })
     .from(conversations)
     .innerJoin(jobs, eq(jobs.id, conversations.jobId))
-    .where(isBetween(conversations, pair))
+    .where(and(isOnSideOfConversation(reporter), isOnSideOfConversation(target)))
     .orderBy(...(reportedId ? [ne(conversations.id, reportedId)] : []), desc(conversations.lastMessageAt))
     .limit(RECENT.chats);
   const lines: string[] = [];

@@ -31,19 +31,6 @@ export function referencedJobs(db: Db, employerId: string, reference?: string): 
     .orderBy(ne(jobs.status, 'closed'), jobs.createdAt, jobs.id);
 }
 
-/** Each job of a batch tells the apps to reload their list. Once is enough. */
-function withoutRepeatedEvents(tx: Transaction): Transaction {
-  const sent = new Set<string>();
-  return {
-    ...tx,
-    emit: (...event) => {
-      const key = JSON.stringify(event);
-      if (!sent.has(key)) tx.emit(...event);
-      sent.add(key);
-    },
-  };
-}
-
 async function saveByReference(
   tx: Transaction,
   employerId: string,
@@ -70,11 +57,10 @@ export async function uploadJobs(
   uploaded: UploadedJob[],
 ): Promise<RefusedJob[]> {
   const company = await lockCompany(tx, employerId, 'no key update');
-  const batch = withoutRepeatedEvents(tx);
   const refused: RefusedJob[] = [];
   for (const job of uploaded) {
     // A job is refused before anything of it is written.
-    await saveByReference(batch, employerId, company.id, job).catch((error: unknown) => {
+    await saveByReference(tx, employerId, company.id, job).catch((error: unknown) => {
       if (!(error instanceof Refusal)) throw error;
       refused.push({ reference: job.reference, error: error.details });
     });
@@ -87,8 +73,7 @@ export async function closeGoneJobs(
   employerId: string,
   references: string[],
 ): Promise<void> {
-  const batch = withoutRepeatedEvents(tx);
   for (const reference of references)
     for (const { id, status } of await referencedJobs(tx.db, employerId, reference))
-      if (status !== 'closed') await changeJob(batch, employerId, id, { status: 'closed' });
+      if (status !== 'closed') await changeJob(tx, employerId, id, { status: 'closed' });
 }
