@@ -1,6 +1,7 @@
 import { createCable } from './support/cable';
 import { appliedTitles, deckButton, dragCard, expectTopCard, newDeck, topCard } from './support/deck';
 import { inspect } from './support/inspect';
+import { otherScreensLoaded } from './support/other-screens';
 import { expect, test } from './support/test';
 
 const DISCOVER = '/seeker/discover';
@@ -14,6 +15,7 @@ test('acceptance 9: two swipes made offline become exactly two applications', as
   const { seeker, jobs } = await newDeck(server, ['Packer', 'Loader']);
   const page = await open(DISCOVER, { as: seeker });
   await expectStored(page, jobs[0].description);
+  await otherScreensLoaded(page);
 
   await page.context().setOffline(true);
   await expect(banner(page)).toBeVisible();

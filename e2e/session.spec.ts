@@ -2,6 +2,7 @@ import { newMatch, newSeeker, say } from '@/server/testing/people';
 import { createCable } from './support/cable';
 import { newDeck, topCard } from './support/deck';
 import { inspect } from './support/inspect';
+import { otherScreensLoaded } from './support/other-screens';
 import { expect, test } from './support/test';
 
 test('a dead session clears the token and leads to Welcome', async ({ server, open }) => {
@@ -55,9 +56,7 @@ test('a chat that was never opened opens without a network', async ({ server, op
   await say(employer, conversationId, 'Come by on Monday');
   const page = await open('/seeker/discover', { as: seeker });
   await expect.poll(() => page.evaluate(() => JSON.stringify(localStorage))).toContain('hasMore');
-  await page.waitForFunction(() =>
-    performance.getEntries().some(({ name }) => name.includes('/ChatScreen-')),
-  );
+  await otherScreensLoaded(page);
 
   await page.context().setOffline(true);
   await page.getByRole('tab', { name: 'Chats' }).click();

@@ -48,10 +48,6 @@ async function showSeeker(stage: Stage): Promise<void> {
   await save(page, 'discover');
 
   await page.getByRole('button', { name: 'Details' }).click();
-  await page.getByRole('heading', { name: 'So gut passt der Job' }).evaluate((heading) => {
-    heading.style.scrollMarginTop = '28px';
-    heading.scrollIntoView();
-  });
   await save(page, 'job-detail');
 
   await page.goto('/seeker/chats');

@@ -37,6 +37,8 @@ export function Transcript({ onboarding }: { onboarding: Onboarding }): ReactEle
     scroller.current?.scrollTo({ y: turn.top - GLIMPSE_OF_THE_ANSWER, animated: false });
   }, [turn]);
 
+  const scrollAgain = (): void => setTurn((same) => ({ ...same }));
+
   const bubble = (line: Line): ReactElement => {
     if (line.kind === 'said') return <OwnBubble text={line.said} />;
     if (line.kind !== 'answer') return <GuideBubble text={guideText(line)} latest={line === latest} />;
@@ -51,7 +53,9 @@ export function Transcript({ onboarding }: { onboarding: Onboarding }): ReactEle
       ref={scroller}
       {...scrollDefaults}
       contentContainerStyle={{ flexGrow: 1 }}
-      onLayout={() => setTurn((same) => ({ ...same }))}
+      onLayout={scrollAgain}
+      // The hours unfold below the question.
+      onContentSizeChange={() => step === 'jobType' && scrollAgain()}
     >
       <Column className="grow px-4 pb-3">
         <View className="max-w-md grow items-center justify-center gap-4 self-center px-2 py-8">

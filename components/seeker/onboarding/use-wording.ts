@@ -23,7 +23,7 @@ export function useAnswerTexts({
   return {
     firstName: firstName ?? '',
     skills: skills.map(skillLabel).join(', '),
-    areas: areas.map((area) => t(`area.${area}`)).join(', '),
+    areas: areas.map((area) => t(`area.${area}`)).join(' · '),
     jobType: jobType ? [t(`jobType.${jobType}`), hoursText(hours)].filter(Boolean).join(', ') : '',
     place: place?.label ?? '',
     radiusKm: radiusKm ? format.km(radiusKm) : '',
