@@ -62,22 +62,20 @@ export type ReplySpeed = (typeof REPLY_SPEEDS)[number];
 
 export const REPORT_REASONS = ['spam', 'abuse', 'fake', 'other'] as const;
 
-export const NOTICE_KINDS = [
-  'application',
-  'reminder',
-  'match',
-  'decline',
-  'job_closed',
-  'message',
-  'interview_move',
-  'interview_moved',
-  'interview_cancelled',
-  'interview_reminder',
-  'interview_outcome',
-  'hired',
-  'handover',
-] as const;
-export type NoticeKind = (typeof NOTICE_KINDS)[number];
+export type NoticeKind =
+  | 'application'
+  | 'reminder'
+  | 'match'
+  | 'decline'
+  | 'job_closed'
+  | 'message'
+  | 'interview_move'
+  | 'interview_moved'
+  | 'interview_cancelled'
+  | 'interview_reminder'
+  | 'interview_outcome'
+  | 'hired'
+  | 'handover';
 
 export const PLATFORMS = ['ios', 'android', 'web'] as const;
 export type DevicePlatform = (typeof PLATFORMS)[number];

@@ -15,9 +15,13 @@ export async function storedAccountIds(): Promise<Set<string>> {
   return new Set(keys.flatMap((key) => key.match(/^account:([^:]+):/)?.[1] ?? []));
 }
 
-export async function wipeAccount(userId: string): Promise<void> {
+export async function removeAccountKeys(userId: string): Promise<void> {
   const keys = await AsyncStorage.getAllKeys();
   await AsyncStorage.multiRemove(keys.filter((key) => key.startsWith(accountKey(userId, ''))));
+}
+
+export async function wipeAccount(userId: string): Promise<void> {
+  await removeAccountKeys(userId);
   if (useWantedScreen.getState().wanted?.userId === userId) forgetWantedPath();
 }
 

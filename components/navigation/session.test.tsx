@@ -4,6 +4,7 @@ import { AppState } from 'react-native';
 import { layOutChat } from '@/components/testing/lay-out-chat';
 import {
   arriveAt,
+  EMPLOYER,
   press,
   renderApp,
   restartApp,
@@ -27,8 +28,8 @@ async function signOut() {
   await arriveAt('/welcome');
 }
 
-async function typeDraftAndLoseSession(replies) {
-  const server = await renderApp(CHAT_PATH, { as: SEEKER, replies: { ...everyReply, ...replies } });
+async function typeDraftAndLoseSession(replies, as = SEEKER) {
+  const server = await renderApp(CHAT_PATH, { as, replies: { ...everyReply, ...replies } });
   await layOutChat();
   await waitFor(() => expect(screen.getByLabelText('Message')).toBeEnabled());
   fireEvent.changeText(screen.getByLabelText('Message'), 'Half a thought');
@@ -91,6 +92,13 @@ describe("an account's drafts", () => {
   test('go at once when it is deleted on another device', async () => {
     await typeDraftAndLoseSession({ 'POST /auth/account-status': { deleted: true } });
     expect(await storedText()).not.toContain('account:');
+  });
+
+  test('go when a removed member signs in again', async () => {
+    await typeDraftAndLoseSession({}, EMPLOYER);
+    expect(await storedText()).toContain('Half a thought');
+    await signInAs({ ...EMPLOYER, company: null });
+    await waitFor(async () => expect(await storedText()).not.toContain('Half a thought'));
   });
 
   test('outlive its session, and go when it is deleted later', async () => {

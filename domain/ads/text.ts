@@ -1,9 +1,7 @@
 import { BULLET } from './plain-text';
 
-export const LEFT_OUT_REASONS = ['contact', 'how_to_apply', 'too_long'] as const;
-
 export interface LeftOut {
-  reason: (typeof LEFT_OUT_REASONS)[number];
+  reason: 'contact' | 'how_to_apply' | 'too_long';
   text: string;
 }
 
@@ -14,8 +12,7 @@ const MOST_WORDS_OF_HEADING = 6;
 export const sentencesOf = (text: string): string[] =>
   text.split('\n').flatMap((line) => line.split(SENTENCE_END));
 
-export const withoutBullet = (line: string): string =>
-  line.startsWith(BULLET) ? line.slice(BULLET.length) : line;
+const withoutBullet = (line: string): string => (line.startsWith(BULLET) ? line.slice(BULLET.length) : line);
 
 export function isHeading(line: string): boolean {
   return line !== '' && !line.startsWith(BULLET) && line.split(' ').length <= MOST_WORDS_OF_HEADING;

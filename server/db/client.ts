@@ -12,7 +12,7 @@ export interface Timeouts {
 }
 
 /** The app waits 15 s for an answer. */
-export const REQUEST_TIMEOUTS: Timeouts = { lockMs: 3000, statementMs: 8000 };
+const REQUEST_TIMEOUTS: Timeouts = { lockMs: 3000, statementMs: 8000 };
 /** For background jobs and the operator's commands. */
 export const BATCH_TIMEOUTS: Timeouts = { lockMs: 5000, statementMs: 60_000 };
 

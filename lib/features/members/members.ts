@@ -6,7 +6,7 @@ import { api } from '@/lib/api/client';
 import { useSession } from '@/lib/core/session';
 import { ACCOUNT_KEY } from '@/lib/features/account/account';
 
-export const MEMBERS_KEY = [...ACCOUNT_KEY, 'members'];
+const MEMBERS_KEY = [...ACCOUNT_KEY, 'members'];
 
 /** The company's owner and members, the user among them. */
 export function useMembers(): UseQueryResult<List<Member>> {

@@ -12,7 +12,7 @@ import { eraseSavedFiles } from '@/lib/device/save-file';
 import { useToasts } from '@/lib/device/toast';
 import { clearToken, storeToken } from '@/lib/device/token-storage';
 import { restoreLanguage } from '@/lib/features/account/language';
-import { wipeAccount } from '@/stores/account-storage';
+import { removeAccountKeys, wipeAccount } from '@/stores/account-storage';
 import { type Credentials, type SessionEnd, useAuth } from '@/stores/auth';
 import { restorePendingSignIn } from '@/stores/pending-sign-in';
 import { restoreWantedJob } from '@/stores/wanted-job';
@@ -85,6 +85,8 @@ export function createSessionManager(): SessionManager {
 
   const beginSession: SessionManager['beginSession'] = ({ token, user }) =>
     inTurn(async () => {
+      // A removed member's drafts and queue must not follow them into another company.
+      if (user.role === 'employer' && !user.company) await removeAccountKeys(user.id).catch(reportCrash);
       await storeToken(token);
       await switchTo(credentialsOf(token), user);
     });

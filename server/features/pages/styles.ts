@@ -1,6 +1,6 @@
 import { colors } from '@/domain/look/colors';
 
-export const BASE_STYLES = `
+const BASE_STYLES = `
 *{box-sizing:border-box;margin:0}
 body{background:${colors.page};color:${colors.ink};font:1rem/1.5 system-ui,sans-serif;overflow-wrap:anywhere}
 a{color:${colors['action-ink']}}
