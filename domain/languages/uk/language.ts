@@ -15,7 +15,7 @@ const LATIN_CLASSES = Object.entries({ се: 'ce', ве: 'be', а: 'a', в: 'b',
   ([cyrillic, latin]): Language['rewrites'] => [
     [
       wholeWords(
-        `(кат(?:егор\\S+)? (?:\\S{1,2},? (?:[іи] |та )?)*?)${cyrillic}(?! (?:укра|німеч|герман|польщ|польш))`,
+        `((?:кат(?:егор\\S+)?|права(?= \\S{1,2}(?:[,.]|$| [іи] | та ))) (?:\\S{1,2},? (?:[іи] |та )?)*?)${cyrillic}(?! (?:укра|німеч|герман|польщ|польш))`,
       ),
       `$1$2${latin}`,
     ],
@@ -28,14 +28,25 @@ export const language: Language = {
   stem,
   // A verb without the prefix of its aspect, and an unstressed и written by ear.
   baseForms: (word) => [
-    word.replace(/^(?:по|при|за|на|ви|з)(?=.{3,}(?:ти|ть|[аи][вл]|ла)$)/, ''),
+    word.replace(/^(?:по|при|про|пере|за|на|ви|від|з|с)(?=.{3,}(?:ти|ть|[аи][вл]|ла)$)/, ''),
     word.replace(/е(?=...)/, 'и'),
   ],
-  activityOf: (person) => person.replace(/альни(?:к|ком|ця|цею)$/, 'ання'),
+  activityOf: (person) =>
+    person
+      .replace(/ир(?:ом|ка|кою|ша|шеи)?$/, 'а')
+      .replace(/в(?:ець?|ц[ео]м|чиня|чинею)$/, 'вати')
+      .replace(/альни(?:к|ком|ця|цею)$/, 'ання')
+      .replace(/щи(?:к|ком|ц[ая]|це[ию])$/, 'ка'),
   soundOf: (word) => word.replace(/[іыеєэ]/g, 'и').replace(/о/g, 'а'),
   rewrites: [
     [/(^| )кат\. ?/g, '$1категорія '],
+    [wholeWords('с ?[+,] ?е'), '$1се'],
     ...LATIN_CLASSES,
+    // The stemmer drops "-ся", and helping someone wash is not helping to wash up.
+    [wholeWords('(?:по)?м[иы]т[иь]с[яь]'), '$1купатися'],
+    [/чек[- ](?=[іи]н|аут)/g, 'чек'],
+    // In Surzhyk "робив на" also means "worked at".
+    [wholeWords('(роб(?:ив|ила|лю)) (на|в|у|з|зі)'), '$1$2 працював $3'],
     // A German word with a Ukrainian ending: "Staplerом".
     [/([a-z]{3})-?[а-яіє]{1,3}(?![а-яіє])/g, '$1'],
     [wholeWords('не (?:лише|тільки|только|проти|против)|(?:крім|кроме) того'), '$1,'],

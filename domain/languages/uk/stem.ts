@@ -12,13 +12,16 @@ function inSharedLetters(word: string): string {
     .replace(/([а-я])\1/g, '$1');
 }
 
+/** Endings that would leave a verb with a second stem: "обслуговую", "сканирую", "тягнула". */
+const LONG_ENDING = /(...)(?:ир|ов)ую$|(..н)у(?:ти?|л[аи]?)$/;
+
 /** What Snowball leaves of Ukrainian verbs, verbal nouns and cases. */
 const SUFFIX = /^(.{3,}?)(?:(?:ир)?[еиоую]в)?(?:[аия][влнт]|ен|[аеиоуюя]+)?$/;
 
 /** Snowball's Russian stemmer serves both languages. The Ukrainian one needs й and ї, which plain spelling lacks. */
 function rootOf(word: string): string {
   return (
-    snowball(inSharedLetters(word).replace(/ирую$/, 'ую'))
+    snowball(inSharedLetters(word).replace(LONG_ENDING, '$1$2ати'))
       .replace(SUFFIX, '$1')
       // A vowel that only one form has, and a softened к: посилок, продавець, фабриці, прибиральниця.
       .replace(/(...)(?:ок|ец)$/, '$1к')

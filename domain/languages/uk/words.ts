@@ -31,7 +31,7 @@ export const LISTED_MARKS: Language['marks'] = {
   ambiguous:
     'кара плитка салати бутерброди бургери торти десерти гардероб брови шаурма кебаб коктейлі букети',
   aboutWork: `робота роботу роботи працюю працював працювала працювати роблю робив робила вмію умію знаю досвід професія
-    фахом років роки работа работаю работал работала делаю умею опыт лет года`,
+    займався займалася займалась фахом років роки работа работаю работал работала делаю умею опыт лет года`,
   aboutTheDay: ABOUT_THE_DAY,
   trouble: 'проблема проблем аварій боюся боюсь',
   beforeOwnJob: `як как був була был была є працював працювала працюю работал работала работаю фахом професією освітою
@@ -49,9 +49,21 @@ export const STEM_KINDS: Language['stemKinds'] = {
   figurative: 'полірування',
 };
 
+/** German things that people name beside a Ukrainian verb, as in "мила Fenster". */
+const GERMAN_THINGS = `кухня Küche кюхе, сніданок Frühstück фрюштюк, посуд Geschirr, овочі Gemüse, салати Salat
+  Salate, їжа Essen, кава Kaffee, напої Getränke, гості Gäste, столи Tische, номери Zimmer, готель Hotel, ліжка
+  Betten, білизна Wäsche, вікна Fenster, офіс Büro Büros, туалети Toiletten WC, сходи Treppenhaus Treppen, школа
+  Schule, підлога Boden, товар Ware Waren, полиці Regal Regale регали, каса Kasse, клієнт Kunden кунди, посилки Paket
+  Pakete, палети Paletten, коробки Kartons картони, замовлення Bestellungen, контейнери Container, вантажівка LKW ЛКВ,
+  бус Sprinter Transporter, авто Auto PKW, шини Reifen, верстат Maschine Maschinen, деталі Teile, лінія Band, будова
+  Baustelle Bau, плитка Fliesen, стіни Wände, кабель Kabel, меблі Möbel, пенсіонери Senioren, бабуся Oma, пацієнти
+  Patienten Bewohner, діти Kinder, ліки Medikamente Tabletten, імейли Mails Mail Emails Email, рахунки Rechnungen
+  рехнунги, терміни Termine, телефон Telefon`;
+
 export const FAMILIES = `прибирання миття чистити, монтаж встановлювати монтувати, контроль перевірка,
   робити виготовлення виготовляти, авто машина, вантажівка фура, товар продукція, посвідчення сертифікат удостоверение,
-  клієнт покупець, керування водити, монтажник монтер установщик, складання збирати сборка`;
+  клієнт покупець, керування водити, монтажник монтер установщик, складання збирати сборка,
+  робота займатися заниматься, ${GERMAN_THINGS}`;
 
 export const RELATIVES = `чоловік дружина жінка брат сестра батько тато мати мама батьки син донька дочка дядько тітка друг
   подруга хлопець дівчина сусід муж жена отец папа родители сын дочь`;
