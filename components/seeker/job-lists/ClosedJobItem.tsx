@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { CompanyLine } from '@/components/jobs/CompanyLine';
+import { Card } from '@/components/shared/content/Card';
+import { Fact } from '@/components/shared/content/Fact';
+import { Text } from '@/components/shared/content/Text';
+import type { JobCard } from '@/domain/types/job';
+import { SaveButton } from './SaveButton';
+
+/** A saved job that has closed. It stays until the seeker removes it. */
+export function ClosedJobItem({ card }: { card: JobCard }): ReactElement {
+  const { t } = useTranslation('errors');
+  return (
+    <Card role="article" aria-label={card.title} className="grow gap-2">
+      <CompanyLine card={{ ...card, replySpeed: null }} />
+      <Text variant="cardTitle" color="muted" heading={2}>
+        {card.title}
+      </Text>
+      <View className="pb-2 pe-12">
+        <Fact icon="information-circle-outline" text={t('job_not_open')} />
+      </View>
+      <View className="absolute bottom-3 end-3">
+        <SaveButton card={card} saved />
+      </View>
+    </Card>
+  );
+}
