@@ -17,10 +17,10 @@ export function ClosedJobItem({ card }: { card: JobCard }): ReactElement {
       <Text variant="cardTitle" color="muted" heading={2}>
         {card.title}
       </Text>
-      <View className="pb-2 pe-12">
-        <Fact icon="information-circle-outline" text={t('job_not_open')} />
-      </View>
-      <View className="absolute bottom-3 end-3">
+      <View className="-mb-1 -me-1 mt-auto flex-row items-center gap-2">
+        <View className="flex-1">
+          <Fact icon="information-circle-outline" text={t('job_not_open')} />
+        </View>
         <SaveButton card={card} saved />
       </View>
     </Card>
