@@ -55,7 +55,7 @@ import type {
   WaitingJobs,
 } from './types/application';
 import type { Conversation, MessagePage } from './types/chat';
-import type { JobCard, JobDetail, JobPosting, Opportunities } from './types/job';
+import type { JobCard, JobDetail, JobPosting, Opportunities, SavedJob } from './types/job';
 import type { Invitation, SentInvitation } from './types/invitation';
 import type { List, Page } from './types/list';
 import type { PublicJob } from './types/public-job';
@@ -130,7 +130,7 @@ export interface Endpoints {
 
   'GET /jobs/suggested': { reply: List<JobCard> };
   'GET /jobs/:id/detail': { reply: JobDetail };
-  'GET /saved-jobs': { query: PageQuery; reply: Page<JobCard> };
+  'GET /saved-jobs': { query: PageQuery; reply: Page<SavedJob> };
   'PUT /saved-jobs/:id': { reply: void };
   'DELETE /saved-jobs/:id': { reply: void };
   'POST /swipes': { body: SwipeInput; reply: Swipe };

@@ -1,3 +1,5 @@
+import { withWesternDigits } from './digits';
+
 export interface PhoneNumber {
   /** As it is written: `text.slice(start, end)`. */
   written: string;
@@ -96,10 +98,9 @@ function isPhoneNumber(written: string, before: string): boolean {
 
 /** Plain digits, dashes and spaces, each at the place of the character that it stands for. */
 function simplify(text: string): string {
-  return text
+  return withWesternDigits(text)
     .replace(/[\u2010-\u2015\u2212]/g, '-')
     .replace(/[^\S\n]|[\u00ad\u200b-\u200f\u202a-\u202e\u2060\u20e3\ufe0f]/g, ' ')
-    .replace(/[\u0660-\u0669\u06f0-\u06f9]/g, (arabic) => String(arabic.charCodeAt(0) % 16))
     .replace(/[\u2460-\u24ff\uff01-\uff5e]|\ud835[\udfce-\udfff]/g, (styled) =>
       styled.normalize('NFKC').charAt(0).padStart(styled.length, '_'),
     );

@@ -72,7 +72,7 @@ export function JobOverview({ card, preview, children, ...size }: JobOverviewPro
           >
             {card.title}
           </Text>
-          <OccupationLine title={card.title} numberOfLines={fixedHeight ? 1 : undefined} />
+          <OccupationLine job={card} numberOfLines={fixedHeight ? 1 : undefined} />
         </View>
         {!preview && <Verdict card={card} />}
         <JobFacts

@@ -1,18 +1,22 @@
 import { type ReactElement, useMemo } from 'react';
 import { Text } from '@/components/shared/content/Text';
 import { packOf } from '@/domain/languages/locales';
+import type { JobSummary } from '@/domain/types/job';
 import { useRecogniser } from '@/lib/features/skills/recogniser';
 import { i18n, useLocale } from '@/lib/translations/i18n';
 
 interface Props {
-  title: string;
+  job: Pick<JobSummary, 'title' | 'requiredSkills' | 'niceSkills'>;
   numberOfLines?: number;
 }
 
-function RecognisedOccupation({ title, numberOfLines }: Props): ReactElement | null {
+function RecognisedOccupation({ job, numberOfLines }: Props): ReactElement | null {
   const locale = useLocale();
   const recogniser = useRecogniser();
-  const id = useMemo(() => recogniser?.occupationOf(title)?.id, [recogniser, title]);
+  const id = useMemo(
+    () => recogniser?.occupationOf(job.title, [...job.requiredSkills, ...job.niceSkills])?.id,
+    [recogniser, job],
+  );
   if (!id) return null;
   return (
     <Text variant="small" weight="medium" color="action-ink" numberOfLines={numberOfLines}>

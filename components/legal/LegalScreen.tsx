@@ -6,6 +6,7 @@ import { PushedScreen } from '@/components/navigation/PushedScreen';
 import { Section } from '@/components/shared/content/Section';
 import { Text } from '@/components/shared/content/Text';
 import { ChoiceChips } from '@/components/shared/forms/ChoiceChips';
+import { Direction } from '@/components/shared/layout/Direction';
 import { ScrollBody } from '@/components/shared/layout/ScrollBody';
 import { QueryState } from '@/components/shared/states/QueryState';
 import { Skeleton } from '@/components/shared/states/Skeleton';
@@ -72,9 +73,11 @@ export function LegalScreen(): ReactElement {
           />
         )}
         {page === 'imprint' && <OperatorCard />}
-        {DOCUMENTS[page][shown].map((section) => (
-          <SectionCard key={section.heading} {...section} />
-        ))}
+        <Direction value="ltr" className="gap-4">
+          {DOCUMENTS[page][shown].map((section) => (
+            <SectionCard key={section.heading} {...section} />
+          ))}
+        </Direction>
         {page !== 'imprint' && <OperatorCard />}
         <LegalLinks pages={LEGAL_PAGES.filter((other) => other !== page)} />
       </ScrollBody>

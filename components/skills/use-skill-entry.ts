@@ -5,6 +5,7 @@ import { readSkills, type SkillReading } from '@/lib/features/skills/read-skills
 import { loadRecogniser } from '@/lib/features/skills/recogniser';
 import { useSkillLabel } from '@/lib/features/skills/skill-label';
 import { useSkillReading } from '@/lib/features/skills/use-skill-reading';
+import { useFormat } from '@/lib/translations/format';
 import type { SkillSelection } from './SkillTicks';
 
 export interface SkillTarget extends Omit<SkillSelection, 'value'> {
@@ -34,7 +35,8 @@ export function useSkillEntry({ getValue, onChange, max, takesCoreSkills }: Skil
   const [problem, setProblem] = useState<string>();
   const [leftOver, setLeftOver] = useState<string[]>([]);
   const reading = useSkillReading(text);
-  const labelsOf = (skillIds: string[]): string => skillIds.map(labelOf).join(', ');
+  const { list } = useFormat();
+  const labelsOf = (skillIds: string[]): string => list(skillIds.map(labelOf));
 
   const setText = (typed: string): void => {
     setTyped(typed);

@@ -2,6 +2,7 @@ import germanWords from '@/domain/catalogue/compiled/words.de.json';
 import englishWords from '@/domain/catalogue/compiled/words.en.json';
 import { commonSkillsInArea, type Occupation, OCCUPATION_OUTLINES } from '@/domain/catalogue/outline';
 import type { PackWords } from '@/domain/languages/pack';
+import { agreesWith } from './ads/occupation';
 import { adPatterns } from './ads/passages';
 import { type JobSuggestions, occupationsIn, suggestForJob } from './ads/suggest-for-job';
 import { type AnswerReaders, answerReaders } from './answers';
@@ -18,7 +19,7 @@ import { Vocabulary } from './vocabulary/vocabulary';
 export interface Recogniser extends AnswerReaders {
   recognise: (text: string) => Recognition;
   suggestForJob: (title: string, description: string) => JobSuggestions;
-  occupationOf: (jobTitle: string) => Occupation | undefined;
+  occupationOf: (jobTitle: string, jobSkills: string[]) => Occupation | undefined;
   occupations: Occupation[];
   searchSkills: (query: string) => string[];
   areasForSkills: typeof areasForSkills;
@@ -40,7 +41,7 @@ function recogniserOf(vocabularies: Vocabulary[]): Recogniser {
     recognise: (text) => toRecognition(findMentions(text, 'answer')),
     searchSkills: (query) => searchSkills(query, vocabularies),
     suggestForJob: (title, description) => suggestForJob(title, description, findInAd, inAds),
-    occupationOf: (title) => occupationsIn(findInAd(title, 'title'))[0],
+    occupationOf: (title, skills) => occupationsIn(findInAd(title, 'title')).find(agreesWith(skills)),
     occupations: OCCUPATION_OUTLINES,
     areasForSkills,
     commonSkillsInArea,

@@ -43,6 +43,11 @@ export interface JobCard extends JobSummary {
   missingSkills: string[];
 }
 
+export interface SavedJob extends JobCard {
+  /** Unknown while the save waits in the outbox. */
+  closed?: boolean;
+}
+
 export interface ScorePart {
   points: number;
   outOf: number;

@@ -31,6 +31,8 @@ interface Format {
   /** The same between two places, or Same area */
   distance: (km: number) => string;
   number: (value: number) => string;
+  /** Forklift, Packing */
+  list: (items: string[]) => string;
   /** Keeps "04109 Leipzig" in its order inside a line that runs right to left. */
   inOwnDirection: (text: string) => string;
 }
@@ -43,6 +45,8 @@ function createFormat(language: Locale): Format {
   const locale = dateLocaleOf(language);
   const t = i18n.getFixedT(language);
   const numbers = new Intl.NumberFormat(`${LANGUAGES[language].tag}-u-nu-latn`, { maximumFractionDigits: 1 });
+  const rightToLeft = LANGUAGES[language].direction === 'rtl';
+  const comma = rightToLeft ? '، ' : ', ';
   const write = (moment: Moment, pattern: string): string => format(moment, pattern, { locale });
 
   const byAge = (moment: Moment, today: string, weekdayPattern: string, datePattern: string): string => {
@@ -62,7 +66,7 @@ function createFormat(language: Locale): Format {
     timestamp: (moment) => byAge(moment, write(moment, 'p'), 'ccc', 'P'),
     dateTime: (moment) => write(moment, 'PPPPp'),
     fullDate: (moment) => write(moment, 'PPPP'),
-    slot: (moment) => write(moment, language === 'de' ? 'ccc, d. MMM, p' : 'ccc d MMM, p'),
+    slot: (moment) => write(moment, language === 'de' ? 'ccc, d. MMM, p' : `ccc d MMM${comma}p`),
     weekday: (moment) => write(moment, 'cccccc'),
     ago: (moment) =>
       Date.now() - new Date(moment).getTime() < MINUTE_MS
@@ -71,7 +75,8 @@ function createFormat(language: Locale): Format {
     km,
     distance: (distance) => (distance <= SAME_AREA_KM ? t('sameArea') : km(distance)),
     number: (value) => numbers.format(value),
-    inOwnDirection: (text) => (LANGUAGES[language].direction === 'rtl' ? `\u2068${text}\u2069` : text),
+    list: (items) => items.join(comma),
+    inOwnDirection: (text) => (rightToLeft ? `\u2068${text}\u2069` : text),
   };
 }
 

@@ -73,6 +73,12 @@ export function jobIsReadableByApplicant(seekerId: UserId): SQL<boolean> {
     and ${jobIsOutside(eq(blocks.blockerId, seekerId))})`;
 }
 
+/** Also once it is closed, so that the seeker learns of that. A paused job is a draft, which is the company's own. */
+export function jobStaysSavedFor(seekerId: UserId): SQL {
+  return sql`(${jobs.status} <> 'draft' and ${jobs.deletedAt} is null and not ${jobs.takenDown}
+    and not ${jobs.suspended} and ${jobIsOutside(eq(blocks.seekerId, seekerId))})`;
+}
+
 function hasApplicationOf(seekerId: UserId): SQL {
   return sql`exists (select from ${applications}
     where ${applications.jobId} = ${jobs.id} and ${applications.seekerId} = ${seekerId})`;

@@ -3,6 +3,7 @@ import type { LayoutChangeEvent, NativeScrollEvent } from 'react-native';
 import type { Conversation, Message } from '@/domain/types/chat';
 import { unreadAmong } from '@/lib/features/chat/reading';
 import { NEAR_THE_END } from './list-props';
+import { END_PADDING } from './row-positions';
 import { type ListRef, type Row, useThreadGeometry } from './use-thread-geometry';
 
 interface Shown {
@@ -17,6 +18,7 @@ interface Shown {
 interface ThreadView {
   /** The other side's last message that has been on screen while somebody could see it. */
   seenUpTo: number;
+  /** Those below the screen. At the thread's end there are none, however late the list comes to rest. */
   unseenCount: number;
   /** The `seq` above which the "New messages" line is drawn. */
   newFrom: number | undefined;
@@ -34,6 +36,7 @@ interface ThreadView {
 /** Follows which messages the reader has seen, and takes them to where the unseen ones begin. */
 export function useThreadView(list: ListRef, { conversation, messages, rows, inView }: Shown): ThreadView {
   const [scrolledAway, setScrolledAway] = useState(false);
+  const [atTheEnd, setAtTheEnd] = useState(true);
   const [seenUpTo, setSeenUpTo] = useState(0);
   const [hadUnseen, setHadUnseen] = useState<boolean>();
   const [newFrom, setNewFrom] = useState<number>();
@@ -59,7 +62,7 @@ export function useThreadView(list: ListRef, { conversation, messages, rows, inV
 
   return {
     seenUpTo,
-    unseenCount: unseen.length,
+    unseenCount: atTheEnd || target ? 0 : unseen.length,
     newFrom,
     scrolledAway,
     showUnseen: () => setTarget(firstUnseen),
@@ -74,6 +77,7 @@ export function useThreadView(list: ListRef, { conversation, messages, rows, inV
       onScroll: ({ contentOffset }) => {
         geometry.onOffset(contentOffset.y);
         setScrolledAway(contentOffset.y > NEAR_THE_END);
+        setAtTheEnd(contentOffset.y <= END_PADDING);
       },
     },
   };

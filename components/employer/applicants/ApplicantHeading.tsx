@@ -23,7 +23,7 @@ export function ApplicantHeading({
   brief,
   ...wanted
 }: ApplicantHeadingProps): ReactElement {
-  const { t } = useTranslation(['applicants', 'common', 'interview']);
+  const { t } = useTranslation(['applicants', 'common', 'interview', 'profile']);
   const format = useFormat();
   const { firstName, status, distanceKm = 0, distanceMarginKm: margin, jobType, createdAt } = applicant;
   const { job, skills = [], interviewAt } = applicant;
@@ -62,7 +62,7 @@ export function ApplicantHeading({
             {` · ${distance}`}
           </Text>
           <Text variant="small" color="muted">
-            {`${jobType === 'both' ? t('anyJobType') : t(`common:jobType.${jobType}`)} · ${format.ago(createdAt)}`}
+            {`${jobType === 'both' ? t('profile:seenAs.anyJobType') : t(`common:jobType.${jobType}`)} · ${format.ago(createdAt)}`}
           </Text>
         </View>
       )}

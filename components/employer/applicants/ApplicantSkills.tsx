@@ -17,7 +17,7 @@ export function ApplicantSkills({
   others,
   whole,
 }: SkillComparison & { whole?: boolean }): ReactElement {
-  const { t } = useTranslation('applicants');
+  const { t } = useTranslation(['applicants', 'profile']);
   const labelOf = useSkillLabel();
   const [unfolded, setUnfolded] = useState(false);
   const skills = [...matched, ...others];
@@ -35,7 +35,11 @@ export function ApplicantSkills({
             compact
             variant="link"
             className="-mx-1.5 -my-[7px]"
-            label={unfolded ? t('fewerSkills') : t('moreSkills', { count: beyondFold })}
+            label={
+              unfolded
+                ? t('profile:seenAs.fewerSkills')
+                : t('profile:seenAs.moreSkills', { more: beyondFold })
+            }
             aria-expanded={unfolded}
             onPress={() => setUnfolded(!unfolded)}
           />

@@ -4,6 +4,7 @@ import { CompanyLine } from '@/components/jobs/CompanyLine';
 import { JobFacts } from '@/components/jobs/JobFacts';
 import { OccupationLine } from '@/components/jobs/OccupationLine';
 import { ScorePill } from '@/components/jobs/ScorePill';
+import { useHoursText } from '@/components/jobs/use-hours-text';
 import { Card } from '@/components/shared/content/Card';
 import { Text } from '@/components/shared/content/Text';
 import { Touchable } from '@/components/shared/controls/Touchable';
@@ -21,6 +22,7 @@ export const JobListItem = memo(function JobListItem({
   saved: boolean;
 }): ReactElement {
   const { distance, inOwnDirection } = useFormat();
+  const hours = useHoursText(card);
   return (
     <Card flush role="article" aria-label={card.title} className="grow">
       <Touchable href={jobPath(card.id)} className="grow gap-2 bg-surface p-4 web:-outline-offset-2">
@@ -33,12 +35,12 @@ export const JobListItem = memo(function JobListItem({
         <Text variant="cardTitle" heading={2}>
           {card.title}
         </Text>
-        <OccupationLine title={card.title} />
+        <OccupationLine job={card} />
         <View className="pe-12">
           <JobFacts
             pay={card.payText}
             place={`${distance(card.distanceKm)} · ${inOwnDirection(card.placeLabel)}`}
-            hours={card.hoursText}
+            hours={hours}
           />
         </View>
       </Touchable>

@@ -7,6 +7,7 @@ import { PagedList } from '@/components/shared/states/PagedList';
 import { itemsOf } from '@/lib/core/pages';
 import { useSavedJobs } from '@/lib/features/discover/saved-jobs';
 import { backToDiscover } from './back-to-discover';
+import { ClosedJobItem } from './ClosedJobItem';
 import { JobListItem } from './JobListItem';
 
 export function SavedJobsScreen(): ReactElement {
@@ -18,7 +19,9 @@ export function SavedJobsScreen(): ReactElement {
         query={saved}
         layout="grid"
         keyOf={({ id }) => id}
-        renderItem={(card) => <JobListItem card={card} saved />}
+        renderItem={(card) =>
+          card.closed ? <ClosedJobItem card={card} /> : <JobListItem card={card} saved />
+        }
         header={
           itemsOf(saved.data).length > 0 ? <Fact icon="eye-off-outline" text={t('saved.note')} /> : undefined
         }

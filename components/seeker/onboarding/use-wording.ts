@@ -22,9 +22,9 @@ export function useAnswerTexts({
   const hoursText = useHoursText();
   return {
     firstName: firstName ?? '',
-    skills: skills.map(skillLabel).join(', '),
+    skills: format.list(skills.map(skillLabel)),
     areas: areas.map((area) => t(`area.${area}`)).join(' · '),
-    jobType: jobType ? [t(`jobType.${jobType}`), hoursText(hours)].filter(Boolean).join(', ') : '',
+    jobType: jobType ? format.list([t(`jobType.${jobType}`), hoursText(hours)].filter(Boolean)) : '',
     place: place?.label ?? '',
     radiusKm: radiusKm ? format.km(radiusKm) : '',
   };

@@ -11,7 +11,7 @@ import type { ProfileInput } from '@/domain/schemas/profile';
 
 /** The profile as it is being edited, in the parts that an applicant's card is made of. */
 export function EmployerView({ control }: { control: Control<ProfileInput> }): ReactElement {
-  const { t } = useTranslation(['profile', 'applicants', 'common']);
+  const { t } = useTranslation(['profile', 'common']);
   const {
     firstName,
     skills = [],
@@ -21,7 +21,7 @@ export function EmployerView({ control }: { control: Control<ProfileInput> }): R
     start,
     experience,
   } = useWatch({ control });
-  const wanted = jobType === 'both' ? t('applicants:anyJobType') : t(`common:jobType.${jobType}`);
+  const wanted = jobType === 'both' ? t('seenAs.anyJobType') : t(`common:jobType.${jobType}`);
 
   return (
     <Section title={t('seenAs.title')} hint={t('seenAs.when')}>

@@ -17,10 +17,10 @@ export function OfferBanner({ text, accept, decline }: OfferBannerProps): ReactE
     <View className="bg-action-tint">
       <Column className="flex-row items-center pe-1 ps-4">
         <View className="flex-1 flex-row flex-wrap items-center justify-between">
-          <Text variant="small" className="min-w-24 flex-1 py-1">
+          <Text variant="small" className="min-w-24 flex-1 py-2 pe-3">
             {text}
           </Text>
-          <Button compact variant="link" {...accept} />
+          <Button compact variant="link" className="-ms-3" {...accept} />
         </View>
         <IconButton icon="close" {...decline} />
       </Column>

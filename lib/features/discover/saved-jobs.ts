@@ -1,6 +1,6 @@
 import { type QueryClient, useInfiniteQuery } from '@tanstack/react-query';
 import { useCallback } from 'react';
-import type { JobCard } from '@/domain/types/job';
+import type { SavedJob } from '@/domain/types/job';
 import { api } from '@/lib/api/client';
 import { isWaiting, type OutboxItem } from '@/lib/core/outbox/items';
 import { itemsOf, pagedOptions, type PagedQuery, type Pages } from '@/lib/core/pages';
@@ -10,7 +10,7 @@ import { SAVED_JOBS_KEY } from './keys';
 
 const listOptions = pagedOptions(SAVED_JOBS_KEY, (cursor) => api('GET /saved-jobs', { query: { cursor } }));
 
-function afterItem(data: Pages<JobCard>, item: OutboxItem): Pages<JobCard> {
+function afterItem(data: Pages<SavedJob>, item: OutboxItem): Pages<SavedJob> {
   if (item.kind === 'message') return data;
   const pages = data.pages.map((page, index) => {
     const others = page.items.filter(({ id }) => id !== item.card.id);
@@ -20,12 +20,12 @@ function afterItem(data: Pages<JobCard>, item: OutboxItem): Pages<JobCard> {
 }
 
 /** The list as it stands once everything in the outbox has arrived. */
-export function useSavedJobs(): PagedQuery<JobCard> {
+export function useSavedJobs(): PagedQuery<SavedJob> {
   const entries = useOutbox((outbox) => outbox.entries);
   return useInfiniteQuery({
     ...listOptions,
     select: useCallback(
-      (data: Pages<JobCard>) => entries.filter(isWaiting).reduce(afterItem, data),
+      (data: Pages<SavedJob>) => entries.filter(isWaiting).reduce(afterItem, data),
       [entries],
     ),
   });
@@ -35,12 +35,12 @@ export function useIsSaved(jobId: string): boolean {
   return itemsOf(useSavedJobs().data).some(({ id }) => id === jobId);
 }
 
-export function cachedSavedJobs(client: QueryClient): JobCard[] {
-  return itemsOf(client.getQueryData<Pages<JobCard>>(SAVED_JOBS_KEY));
+export function cachedSavedJobs(client: QueryClient): SavedJob[] {
+  return itemsOf(client.getQueryData<Pages<SavedJob>>(SAVED_JOBS_KEY)).filter(({ closed }) => !closed);
 }
 
 export function applyToSavedJobs(client: QueryClient, item: OutboxItem): void {
-  client.setQueryData<Pages<JobCard>>(SAVED_JOBS_KEY, (data) => data && afterItem(data, item));
+  client.setQueryData<Pages<SavedJob>>(SAVED_JOBS_KEY, (data) => data && afterItem(data, item));
   // A load under way may know nothing of it.
   if (client.isFetching({ queryKey: SAVED_JOBS_KEY })) refresh(client, SAVED_JOBS_KEY);
 }

@@ -17,7 +17,7 @@ async function newSavedJob() {
 test("a saved job moves from this seeker's deck to their list and back, however often that is sent", async () => {
   const { seeker, job, card, cardBefore, saved } = await newSavedJob();
   await seeker.ok(`PUT /saved-jobs/${job.id}`);
-  expect([await card(), await saved()]).toEqual([undefined, [cardBefore]]);
+  expect([await card(), await saved()]).toEqual([undefined, [{ ...cardBefore, closed: false }]]);
 
   const other = await newSeeker(server);
   await other.ok(`DELETE /saved-jobs/${job.id}`);
@@ -49,7 +49,15 @@ test('a late repeat does not list a job that the seeker has applied to', async (
   expect(await saved()).toEqual([]);
 });
 
-test('a job is listed, and can be saved, only while it is open to the seeker', async () => {
+test('a closed job stays on the list and says so, until it is deleted', async () => {
+  const { employer, job, saved } = await newSavedJob();
+  await employer.ok(`PATCH /jobs/${job.id}`, { status: 'closed' });
+  expect(await saved()).toMatchObject([{ id: job.id, closed: true }]);
+  await employer.ok(`DELETE /jobs/${job.id}`);
+  expect(await saved()).toEqual([]);
+});
+
+test('a job is neither listed nor saved while it is paused or blocked', async () => {
   const { seeker, employer, job, saved } = await newSavedJob();
   await employer.ok(`PATCH /jobs/${job.id}`, { status: 'draft' });
   expect(await saved()).toEqual([]);

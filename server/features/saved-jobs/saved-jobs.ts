@@ -1,7 +1,7 @@
-import { and, eq, isNull } from 'drizzle-orm';
-import type { JobCard } from '@/domain/types/job';
+import { and, eq, isNull, sql } from 'drizzle-orm';
+import type { SavedJob } from '@/domain/types/job';
 import type { Page } from '@/domain/types/list';
-import { jobIsOpenTo } from '@/server/access/policy';
+import { jobIsOpenTo, jobStaysSavedFor } from '@/server/access/policy';
 import type { Db } from '@/server/db/client';
 import { keyset, toPage } from '@/server/db/paging';
 import { applications } from '@/server/db/schema/applications';
@@ -24,11 +24,16 @@ export async function unsaveJob(db: Db, seekerId: string, jobId: string): Promis
   await db.delete(savedJobs).where(and(eq(savedJobs.seekerId, seekerId), eq(savedJobs.jobId, jobId)));
 }
 
-/** Only those that the seeker can still apply to. A paused job is back once it is open again. */
-export async function listSavedJobs(db: Db, seekerId: string, cursor?: string): Promise<Page<JobCard>> {
+/** Those that the seeker has not applied to. A paused job is back once it is open again. */
+export async function listSavedJobs(db: Db, seekerId: string, cursor?: string): Promise<Page<SavedJob>> {
   return toPage(
     await db
-      .select({ ...cardFields, ...skillFields(seekerId), cursor: latestFirst.cursor })
+      .select({
+        ...cardFields,
+        ...skillFields(seekerId),
+        closed: sql<boolean>`${jobs.status} = 'closed'`,
+        cursor: latestFirst.cursor,
+      })
       .from(savedJobs)
       .innerJoin(jobs, eq(jobs.id, savedJobs.jobId))
       .innerJoin(companies, eq(companies.id, jobs.companyId))
@@ -37,7 +42,7 @@ export async function listSavedJobs(db: Db, seekerId: string, cursor?: string): 
       .where(
         and(
           eq(savedJobs.seekerId, seekerId),
-          jobIsOpenTo(seekerId),
+          jobStaysSavedFor(seekerId),
           isNull(applications.id),
           latestFirst.after(cursor),
         ),
