@@ -60,6 +60,7 @@ export type StemKind =
   | 'anyWorker'
   /** A job that any other in the text describes better: "mechanic". */
   | 'vagueJob'
+  | 'goods'
   /** Names no skill of its own where it has an object: "Gemüse geschnitten und gewaschen". */
   | 'figurative'
   /** Never cut, and a part of compounds however short it is. */

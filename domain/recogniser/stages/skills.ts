@@ -1,6 +1,6 @@
 import { withBroaderSkills } from '@/domain/catalogue/broader-skills';
 import { occupationsUsing, SKILL_OUTLINES } from '@/domain/catalogue/outline';
-import { isGeneral } from '../vocabulary/lexicon';
+import { isGeneral, type Stem } from '../vocabulary/lexicon';
 import { findMatches, type Match } from './matches';
 import type { Title } from './titles';
 import { activityReadings, hasShape, type Word } from './words';
@@ -25,15 +25,22 @@ function standsAsVerb({ position }: Word, text: Word[]): boolean {
   );
 }
 
+/** Goods stand for selling them only in a text that names nothing else: "Bücher", not "Bücher verpackt". */
+function isOnlyGoods({ pieces }: Match, text: Word[]): boolean {
+  const isGoods = ({ kinds }: Stem): boolean => kinds.includes('goods');
+  const namesMore = ({ role, readings }: Word): boolean =>
+    role === 'content' && !readings.some(({ stems }) => stems.some(isGoods));
+  return pieces.every(isGoods) && text.some(namesMore);
+}
+
 /** A single word may only happen to share its stem with a phrase: "Mist" and "misten", "a ship" and "shipping". */
-function isChance(
-  { words, pieces, phrase, vocabulary, isVerbatim, isPartial }: Match,
-  text: Word[],
-): boolean {
+function isChance(match: Match, text: Word[]): boolean {
+  const { words, pieces, phrase, vocabulary, isVerbatim, isPartial } = match;
   const [[word], [piece]] = [words, pieces];
   const kind = SKILL_OUTLINES[phrase.meaning]?.kind;
   if (words.every(({ role }) => role !== 'content') || (isPartial && kind === 'licence' && words.length > 1))
     return true;
+  if (isOnlyGoods(match, text)) return true;
   if (!word || !piece || words.length > 1 || isVerbatim) return false;
   // An "italienisches Restaurant" says nothing of the language.
   if (word.is.everyday || (kind === 'language' && piece.reading.stems.length === 1)) return true;
@@ -42,7 +49,7 @@ function isChance(
   if (isPartial)
     return !compoundJoint || word.is.past || piece.text.length < SHORTEST_HEAD || isGeneral(piece);
   const namesAction = hasShape(phrase.words.join(''), 'action', vocabulary);
-  return namesAction && !word.is.action && !standsAsVerb(word, text);
+  return namesAction ? !word.is.action && !standsAsVerb(word, text) : Boolean(word.is.past);
 }
 
 /** A thing of a trade names its skill only if it is called by its own name and something is done with it. */

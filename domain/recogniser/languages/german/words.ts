@@ -65,8 +65,7 @@ export const LISTED_MARKS: Language['marks'] = {
     gehaelter wellness dement texten abschlusspruefung pfand kitten croissants knoedel spaetzle strudel
     krankenversicherung krankengeld newsletter rohrbruch mietvertrag computerprobleme internetprobleme
     salate cappuccino espresso heizkoerper rasieren rasiert hecken promotion regale ausfahren rasen deko
-    silikon tresor elektro stemmen mag
-    schuhe buecher moebel blumen kaffee tee kaese obst gemuese uhren schmuck zeitungen`,
+    silikon tresor elektro stemmen mag`,
   aboutWork: `kann konnte kenne kenn beherrsche spreche arbeite arbeiten gearbeitet jobbe gejobbt ausgeholfen
     taetig beschaeftigt angestellt zustaendig beruf beruflich job ausbildung lehre praktikum gelernt erfahrung
     gekuemmert kuemmere verantwortlich aufgaben kenntnisse jahr jahre jahren jahrelang monate frueher
@@ -97,6 +96,8 @@ export const STEM_KINDS: Language['stemKinds'] = {
     praktikant fachwirt beamte berater pfleger betreuer aufsicht junge profi assistenz`,
   vagueJob: `sachbearbeiter referent kaufmann mechaniker monteur fahrer agent pruefer ausbilder handwerker
     schlosser installateur`,
+  goods: `schuhe buecher fahrraeder moebel blumen kaffee tee kaese obst gemuese weine getraenke uhren schmuck
+    zeitungen lampen brillen teppiche gardinen matratzen`,
   figurative: `waschen pflegen drehen pressen trocknen mischen polieren kleben drucken reiben senken ausbauen
     verwalten fertigen fuettern zerlegen tippen steuern beschriften malen heften falzen bestuecken
     folieren grundieren abschreiben`,
