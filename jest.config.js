@@ -1,3 +1,5 @@
+const { transformIgnorePatterns } = require('jest-expo/jest-preset');
+
 const project = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
@@ -6,6 +8,9 @@ const project = (platform) => ({
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/components/testing/setup.ts'],
+  transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
+    pattern.replace('|expo|', '|expo|@exodus|'),
+  ),
   transform: {
     '\\.css$': '<rootDir>/components/testing/css-transform.js',
     '\\.[jt]sx?$': [

@@ -3,6 +3,7 @@ import { LIMITS } from '@/domain/limits';
 import type { ApplicantsQuery } from '@/domain/schemas/application';
 import type { JobPosting } from '@/domain/types/job';
 import type { ApplicantStatus } from '@/domain/vocabulary';
+import { useAuth } from '@/stores/auth';
 
 export type ApplicantFilter = Omit<ApplicantsQuery, 'cursor'>;
 
@@ -43,3 +44,9 @@ export type JobChoice = JobPosting | 'all';
 
 /** By employer: what their Applicants tab shows. */
 export const useChosenJobs = create<Partial<Record<string, JobChoice>>>(() => ({}));
+
+useAuth.subscribe(({ credentials }) => {
+  if (credentials) return;
+  useLists.setState({}, true);
+  useChosenJobs.setState({}, true);
+});

@@ -2,6 +2,7 @@ import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-
 import { ExpoSpeechRecognitionModule as speech } from 'expo-speech-recognition';
 import { useState } from 'react';
 import { Platform } from 'react-native';
+import '@/components/navigation/screens';
 import { DictatedField } from './DictatedField';
 
 const MIC = { name: 'Speak instead of typing' };

@@ -132,11 +132,11 @@ describe('a switch that fails late', () => {
 
   test('takes back only itself', async () => {
     const fail = await switchOffMessages();
-    await press(/e-mail/i, 'switch');
+    await press(/By e-mail/, 'switch');
     await fail();
     await twoSeconds();
     expect(screen.getByRole('switch', { name: /New messages/ })).toBeChecked();
-    expect(screen.getByRole('switch', { name: /e-mail/i })).not.toBeChecked();
+    expect(screen.getByRole('switch', { name: /By e-mail/ })).not.toBeChecked();
   });
 
   test('leaves the next account alone', async () => {
@@ -173,7 +173,7 @@ test('a share sheet that never reports back leaves the download usable', async (
 test("closing iOS's passkey sheet is no error", async () => {
   const error = new Error('Der Vorgang konnte nicht abgeschlossen werden.');
   passkeys.get.mockRejectedValueOnce(Object.assign(error, { code: 'ERR_USER_CANCELLED' }));
-  expect(await presentPasskey({})).toBeNull();
+  expect(await presentPasskey({})).toBe('cancelled');
 });
 
 test("dictation outlasts Android's permission dialog, and stops when the app is left", async () => {

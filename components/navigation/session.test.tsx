@@ -98,7 +98,7 @@ describe("an account's drafts", () => {
     await typeDraftAndLoseSession({}, EMPLOYER);
     expect(await storedText()).toContain('Half a thought');
     await signInAs({ ...EMPLOYER, company: null });
-    await waitFor(async () => expect(await storedText()).not.toContain('Half a thought'));
+    expect(await storedText()).not.toContain('Half a thought');
   });
 
   test('outlive its session, and go when it is deleted later', async () => {
