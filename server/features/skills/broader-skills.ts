@@ -14,8 +14,8 @@ export function encodeHeldSkills(codes: SkillCodes, ids: readonly string[]): num
 
 /** The ids of all skills that a seeker counts as having. */
 export function heldSkillsOf(userId: SQLWrapper | string): SQL<string[]> {
-  return sql`array(select skill_id from ${skillCodes}
-    where code = any((select skill_codes from ${seekerProfiles} own where own.user_id = ${userId})::int[]))`;
+  return sql`array(select (select skill_id from ${skillCodes} where code = held)
+    from ${seekerProfiles} own, unnest(own.skill_codes) held where own.user_id = ${userId})`;
 }
 
 /** Where the catalogue has changed what a skill implies, stored profiles and the order of applicants follow. */

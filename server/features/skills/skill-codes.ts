@@ -1,3 +1,4 @@
+import { withBroaderSkills } from '@/domain/catalogue/broader-skills';
 import { OCCUPATIONS } from '@/domain/catalogue/occupations';
 import { SKILLS } from '@/domain/catalogue/skills';
 import { Tally } from '@/domain/catalogue/tally';
@@ -17,7 +18,7 @@ export async function numberNewSkills(db: Db): Promise<void> {
   const known = await loadSkillCodes(db);
   const uses = new Tally<string>();
   SKILLS.forEach(({ id }) => uses.add(id, 0));
-  OCCUPATIONS.forEach(({ skills }) => skills.forEach((id) => uses.add(id, 1)));
+  OCCUPATIONS.forEach(({ skills }) => withBroaderSkills(skills).forEach((id) => uses.add(id, 1)));
   const added = uses
     .ranked()
     .reverse()
