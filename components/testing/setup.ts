@@ -69,3 +69,12 @@ jest.mock('@/lib/api/create-client', () => ({
 
 // In the app, the root layout does this.
 beforeAll(() => import('@/lib/translations/i18n'));
+
+// Phones have no Buffer. With Node's, the library would take Expo's TextDecoder for a complete one.
+jest.mock('@exodus/bytes/encoding-browser.js', () => {
+  const { Buffer } = globalThis;
+  globalThis.Buffer = undefined;
+  const asOnPhones = jest.requireActual('@exodus/bytes/encoding-browser.js');
+  globalThis.Buffer = Buffer;
+  return asOnPhones;
+});

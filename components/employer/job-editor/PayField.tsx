@@ -9,10 +9,11 @@ import type { SectionProps } from './job-form';
 import { usePlaceLabel } from './use-place-label';
 
 export function PayField({ form: { control } }: SectionProps): ReactElement {
-  const { t } = useTranslation('jobEditor');
+  const { t, i18n } = useTranslation('jobEditor');
   const [payText, workloads] = useWatch({ control, name: ['payText', 'workloads'] });
   const country = payCountryOf(usePlaceLabel(control));
   const hint = payHint({ payText, workloads }, country);
+  const wage = GERMAN_MINIMUM_WAGE.toLocaleString(i18n.language, { minimumFractionDigits: 2 });
 
   return (
     <View className="gap-1.5">
@@ -25,13 +26,7 @@ export function PayField({ form: { control } }: SectionProps): ReactElement {
         label={t('field.payText')}
         placeholder={t(`example.pay${country}`)}
       />
-      {hint && (
-        <Fact
-          icon="bulb-outline"
-          color="warning"
-          text={t(`payHint.${hint}`, { wage: GERMAN_MINIMUM_WAGE, minimumFractionDigits: 2 })}
-        />
-      )}
+      {hint && <Fact icon="bulb-outline" color="warning" text={t(`payHint.${hint}`, { wage })} />}
     </View>
   );
 }

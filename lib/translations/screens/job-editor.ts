@@ -64,11 +64,11 @@ export const jobEditor = defineTexts({
     niceCounts: 'Auch diese zählen: Wem sie fehlen, der sieht den Job später oder gar nicht.',
     payHint: {
       missingDE:
-        'Viele bewerben sich nur, wenn sie die Bezahlung kennen. Mindestlohn 2027: {{wage, number}}\u00a0€ pro Stunde.',
+        'Viele bewerben sich nur, wenn sie die Bezahlung kennen. Mindestlohn 2027: {{wage}}\u00a0€ pro Stunde.',
       missingAT:
         'In Österreich musst du das Mindestentgelt als Betrag nennen, und ob du mehr zahlen würdest.',
       missingCH: 'Viele bewerben sich nur, wenn sie den Lohn kennen. Nenne ihn in Franken.',
-      belowMinimum: 'Das liegt unter dem Mindestlohn von {{wage, number}}\u00a0€ pro Stunde (2027).',
+      belowMinimum: 'Das liegt unter dem Mindestlohn von {{wage}}\u00a0€ pro Stunde (2027).',
       notInFrancs: 'An diesem Ort zahlt man in Franken. Meinst du CHF?',
     },
     jobPerBranch: 'Jeder gewählte Standort bekommt einen eigenen Job.',
@@ -175,11 +175,10 @@ export const jobEditor = defineTexts({
       '{{count}} required skills hide the job: most people with just one of them will not see it. Require only what is needed from day one.',
     niceCounts: 'These count too: people who lack them see the job later, or not at all.',
     payHint: {
-      missingDE:
-        'Many people only apply when they know the pay. Minimum wage in 2027: €{{wage, number}} an hour.',
+      missingDE: 'Many people only apply when they know the pay. Minimum wage in 2027: €{{wage}} an hour.',
       missingAT: 'In Austria you must state the minimum pay as an amount, and whether you would pay more.',
       missingCH: 'Many people only apply when they know the pay. State it in francs.',
-      belowMinimum: 'This is below the minimum wage of €{{wage, number}} an hour (2027).',
+      belowMinimum: 'This is below the minimum wage of €{{wage}} an hour (2027).',
       notInFrancs: 'Pay at this place is in francs. Do you mean CHF?',
     },
     jobPerBranch: 'Each branch that you choose gets a job of its own.',
