@@ -1,4 +1,4 @@
-import { findMatches } from './stages/matches';
+import { findMatches, isPlace } from './stages/matches';
 import { findSkills, type NamedSkill, skillInTitle } from './stages/skills';
 import { findStances, type Stance } from './stages/stances';
 import { isBareTerm, skillOfTerm } from './stages/terms';
@@ -20,14 +20,20 @@ export type MentionFinder = (text: string, kind: TextKind) => Mentions;
 
 const LONGEST_SMALL_TALK = 14;
 
-/** "Anna Müller" and "Frau Koch" name no trade, unlike "erfahrener Koch" and "Küchenhelfer Koch". */
-function isSurname({ words, isGuessed }: Title, text: Word[], titles: Title[]): boolean {
-  const surname = words.find(({ is }) => is.surname);
+/** "Anna Müller" and "Frau Koch" name no trade, unlike "erfahrener Koch" and "in Syrien Schneider". */
+function isSurname(title: Title, text: Word[], titles: Title[], kind: TextKind): boolean {
+  const surname = title.words.find(({ is }) => is.surname);
   const before = surname && text[surname.position - 1];
-  if (before?.role !== 'content' || before.is.adjective || before.is.everyday || before.is.aboutWork)
-    return false;
-  if (before.is.beforeSomeone || before.isCorrected || isGuessed) return true;
-  return words.length === 1 && !titles.some((title) => title.namesPerson && title.words.includes(before));
+  if (before?.role !== 'content' || before.is.adjective || before.is.everyday) return false;
+  const others = titles.filter((other) => other !== title);
+  // "Bäckerei Müller sucht Verkäuferin"
+  const followsFirm = others.some(({ namesPerson, words }) => !namesPerson && words.includes(before));
+  if (followsFirm || kind !== 'answer') return followsFirm && others.some(({ namesPerson }) => namesPerson);
+  const isListed =
+    !before.isCorrected && before.readings.some(({ vocabulary }) => vocabulary.isListed(before.text));
+  return (
+    before.is.beforeSomeone || !(isListed || isPlace(before, text) || text.some(({ is }) => is.aboutWork))
+  );
 }
 
 /** "Beim Friseur" names at most a workplace. */
@@ -58,7 +64,7 @@ export function mentionFinder(vocabularies: Vocabulary[]): MentionFinder {
     const text = readWords(tokenise(typed), kind !== 'description');
     const matches = findMatches(text, vocabularies);
     const named = findTitles(matches, text, kind === 'title');
-    const surnames = named.filter((title) => isSurname(title, text, named));
+    const surnames = named.filter((title) => isSurname(title, text, named, kind));
     const skills = findSkills(matches, named, text).filter(
       (skill) => !surnames.some(({ words }) => skill.words.every((word) => words.includes(word))),
     );

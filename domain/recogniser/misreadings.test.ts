@@ -57,6 +57,9 @@ test.each(['Ich hatte nie einen Unfall mit dem Stapler', 'keine Probleme mit dem
 
 test.each([
   ['war bei Lidl', 'cash-register'],
+  ['war in Syrien Schneider', 'tailoring'],
+  ['bin momentan Koch', 'cooking'],
+  ['Kuchenhilfe', 'kitchen-help'],
   ['MFA in Teilzeit', 'treatment-assistance'],
   ['Ergotherapeut', 'occupational-therapy'],
   ['Mediengestalter', 'graphic-design'],

@@ -11,6 +11,7 @@ test.each([
   ['Ladenleitung', 'retail', 'store-management'],
   ['Restaurantmitarbeiter', 'hospitality', 'serving'],
   ['KOCH/KÖCHIN (m/w/d) im Pflegeheim', 'hospitality', 'cooking'],
+  ['Landgasthof sucht Koch', 'hospitality', 'cooking'],
   ['Helfer (m/w/d) Lager', 'logistics', 'warehouse-work'],
   ['Bäckerei Müller sucht Verkäufer*in', 'retail', 'selling'],
 ])('"%s" lies in %s and requires %s', (title, area, skill) => {

@@ -49,7 +49,9 @@ function isChance(match: Match, text: Word[]): boolean {
   if (isPartial)
     return !compoundJoint || word.is.past || piece.text.length < SHORTEST_HEAD || isGeneral(piece);
   const namesAction = hasShape(phrase.words.join(''), 'action', vocabulary);
-  return namesAction ? !word.is.action && !standsAsVerb(word, text) : Boolean(word.is.past);
+  if (namesAction) return !word.is.action && !standsAsVerb(word, text);
+  // "Gebucht" reaches "Bücher" only through its infinitive.
+  return Boolean(word.is.past) && piece.text !== vocabulary.language.stem(word.text);
 }
 
 /** A thing of a trade names its skill only if it is called by its own name and something is done with it. */

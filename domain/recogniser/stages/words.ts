@@ -17,6 +17,7 @@ export interface Word extends Token {
 }
 
 const LONGEST_WORD = 50;
+const SHORTEST_COMPOUND = 10;
 const REACH = 8;
 
 const isKnown = ({ stems }: Reading): boolean => stems.every(({ uses }) => uses > 0);
@@ -46,6 +47,15 @@ function knownReadings(text: string, vocabularies: Vocabulary[]): Reading[] {
     [text, ...(vocabulary.language.baseForms?.(text) ?? [])].some((form) => vocabulary.isListed(form)),
   );
   return (listing.length > 0 ? listing : vocabularies).flatMap((vocabulary) => readingsOf(text, vocabulary));
+}
+
+/** A "Kuchenhilfe" works in the Küche, although Kuchen is a word too. */
+function withItsUmlaut(text: string, vocabularies: Vocabulary[]): string | undefined {
+  const isListed = (word: string): boolean => vocabularies.some((vocabulary) => vocabulary.isListed(word));
+  if (text.length < SHORTEST_COMPOUND || isListed(text)) return undefined;
+  return [...text.matchAll(/[aou]/g)]
+    .map(({ index }) => `${text.slice(0, index + 1)}e${text.slice(index + 1)}`)
+    .find(isListed);
 }
 
 /** What a person does: "Walzer" as "walzen". */
@@ -120,6 +130,8 @@ export function wordReader(vocabularies: Vocabulary[]): (tokens: Token[], correc
     const { text, role } = token;
     if (text.length > LONGEST_WORD) return as(text, []);
     const known = as(text, knownReadings(text, vocabularies));
+    const dotted = role === 'content' && !known.is.everyday && withItsUmlaut(text, vocabularies);
+    if (dotted) return { ...as(dotted, knownReadings(dotted, vocabularies)), isCorrected: false };
     if (known.readings.length > 0 || known.is.everyday || role !== 'content') return known;
     for (const vocabulary of correctTypos ? vocabularies : []) {
       for (const form of new Set([text, ...(vocabulary.language.baseForms?.(text) ?? [])])) {

@@ -21,7 +21,8 @@ export const ROLES: Language['roles'] = {
     frueher zwei drei vier fuenf sechs sieben acht neun zehn zwanzig monate zuletzt vorher lang lange jahrelang
     jahr jahre jahren seit bisher eher richtig besonders halt eben also mehr alles alle ihn ihm ihr ihre ihren
     uns unser unsere unseren sich selbst jede jeden taeglich manchmal hauptsaechlich danach morgens mittags
-    abends lieber erfahrung erfahrungen ahnung kenntnisse lust gelernt anfangen gesucht`,
+    abends lieber erfahrung erfahrungen ahnung kenntnisse lust gelernt anfangen gesucht momentan aktuell derzeit
+    zurzeit jetzt damals zuvor nebenbei`,
 };
 
 const ABOUT_THE_DAY = `heute gestern morgen gleich nachher vorhin gerade grad moment kaputt lecker wetter regnet hunger
