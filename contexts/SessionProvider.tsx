@@ -13,15 +13,18 @@ export function SessionProvider({ children }: PropsWithChildren): ReactElement {
   const [manager] = useState(createSessionManager);
   const [signedOutClient] = useState(createQueryClient);
   const { restored, session } = useStore(manager.state);
+  // React runs the effects of a store's change before it paints. With state, the first screen shows ahead of them.
+  const [ready, setReady] = useState(false);
+  useEffect(() => setReady(restored), [restored]);
   useEffect(() => manager.start(), [manager]);
   useEffect(() => {
-    if (restored) SplashScreen.hide();
-  }, [restored]);
+    if (ready) SplashScreen.hide();
+  }, [ready]);
   return (
     <SessionManagerContext value={manager}>
       <SessionContext value={session}>
         <QueryClientProvider client={session?.queryClient ?? signedOutClient}>
-          {restored && children}
+          {ready && children}
         </QueryClientProvider>
       </SessionContext>
     </SessionManagerContext>

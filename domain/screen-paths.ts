@@ -2,6 +2,7 @@ import type { PushPayload } from './events';
 
 export const UNSUBSCRIBE_PATH = '/unsubscribe';
 export const MY_JOBS_PATH = '/employer/jobs';
+export const HOME_PATHS = { seeker: '/seeker/discover', employer: MY_JOBS_PATH };
 export const TEAM_PATH = '/account/team';
 export const INVITATIONS_PATH = '/account/invitations';
 export const PASSKEYS_PATH = '/account/passkeys';

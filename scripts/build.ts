@@ -14,8 +14,10 @@ async function exportApp(platforms: string[], directory: string): Promise<void> 
   // Hermes' compiler has no build for Linux on Arm.
   const bytecode = process.platform === 'linux' && process.arch === 'arm64' ? ['--no-bytecode'] : [];
   const sourceMaps = process.env.SENTRY_DSN ? ['--source-maps', 'external'] : [];
+  // For metro.config.js, which Expo does not tell.
+  const env = { EXPORT_PLATFORMS: platforms.join() };
   const [exitCode] = await once(
-    spawnExpo(['export', ...targets, ...bytecode, ...sourceMaps, '--output-dir', directory]),
+    spawnExpo(['export', ...targets, ...bytecode, ...sourceMaps, '--output-dir', directory], env),
     'exit',
   );
   if (exitCode !== 0) throw new Error(`The export for ${platforms.join(' and ')} failed.`);

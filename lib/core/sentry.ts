@@ -1,5 +1,7 @@
 import { captureException, type ErrorEvent, init } from '@sentry/react-native';
+import { Platform } from 'react-native';
 import { buildSettings } from './config';
+import { withDebugIds } from './debug-ids';
 
 /** Names what may leave and not what may not: an error's message can quote whatever a user typed. */
 function anonymous(event: ErrorEvent): ErrorEvent {
@@ -37,7 +39,7 @@ init({
   enableAutoPerformanceTracing: false,
   // Breadcrumbs hold URLs, console text and the labels of what was tapped.
   maxBreadcrumbs: 0,
-  beforeSend: anonymous,
+  beforeSend: Platform.OS === 'web' ? (event) => withDebugIds(event).then(anonymous) : anonymous,
   // What the native SDKs report by themselves does not pass through beforeSend, and names the installation.
   enableNativeCrashHandling: false,
   enableNdk: false,
