@@ -57,7 +57,7 @@ test('a page shows the job and its company in German, and nothing of a seeker, t
   const json = JSON.stringify(await server.nobody.ok(`GET /jobs/${job.id}/public`));
   for (const hidden of ['Mira', seeker.id, employer.id, employer.email, 'Markt 1', `${job.lng}}`])
     expect(text + json).not.toContain(hidden);
-  expect((await open(path, { 'accept-language': 'pl, en;q=0.5' })).text).toContain('Part-time');
+  expect((await open(path, { 'accept-language': 'fr, en;q=0.5' })).text).toContain('Part-time');
 });
 
 test.each([
