@@ -234,7 +234,8 @@ test('a chat opens where the unread messages begin, and only what was on screen 
 
   await setVisibility(page, 'hidden');
   for (let n = 93; n <= 120; n++) await say(employer, conversationId, `Number ${n}.`);
-  await expect(sign).toHaveText(/28 new messages/);
+  await expect(message(page, 'Number 120.')).toBeAttached();
+  expect(await readUpTo()).toBe(92);
   await setVisibility(page, 'visible');
   await expect(message(page, 'Number 93.')).toBeInViewport({ ratio: 1 });
   await expect.poll(readUpTo).toBeGreaterThan(95);
