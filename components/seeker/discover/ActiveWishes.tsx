@@ -7,7 +7,7 @@ import { Touchable } from '@/components/shared/controls/Touchable';
 import { Column } from '@/components/shared/layout/Column';
 import { useJobsHiddenByHours } from '@/lib/features/discover/hidden-by-hours';
 import { useProfile } from '@/lib/features/profile/profile';
-import { useHoursText } from '@/lib/translations/hours-text';
+import { useWishesText } from '@/lib/translations/wishes-text';
 
 function WishBar({ wishes }: { wishes: string }): ReactElement {
   const { t } = useTranslation('discover');
@@ -36,6 +36,6 @@ function WishBar({ wishes }: { wishes: string }): ReactElement {
 }
 
 export function ActiveWishes(): ReactElement | null {
-  const wishes = useHoursText()(useProfile());
+  const wishes = useWishesText()(useProfile());
   return wishes ? <WishBar wishes={wishes} /> : null;
 }

@@ -3,7 +3,7 @@ import { LANGUAGES } from '@/domain/languages/locales';
 import type { GuideLine } from '@/lib/features/onboarding/transcript';
 import { useSkillLabel } from '@/lib/features/skills/skill-label';
 import { useFormat } from '@/lib/translations/format';
-import { useHoursText } from '@/lib/translations/hours-text';
+import { useWishesText } from '@/lib/translations/wishes-text';
 import { useLocale } from '@/lib/translations/i18n';
 import type { Answers, Dialogue, Step } from '@/stores/onboarding-draft';
 
@@ -19,7 +19,7 @@ export function useAnswerTexts({
   const { t } = useTranslation();
   const skillLabel = useSkillLabel();
   const format = useFormat();
-  const hoursText = useHoursText();
+  const hoursText = useWishesText();
   return {
     firstName: firstName ?? '',
     skills: format.list(skills.map(skillLabel)),
@@ -33,7 +33,7 @@ export function useAnswerTexts({
 export function useGuideText({ answers, job }: Dialogue): (line: GuideLine) => string {
   const { firstName: name = '', place, ...hours } = answers;
   const { t } = useTranslation('onboarding');
-  const hoursText = useHoursText();
+  const hoursText = useWishesText();
   const locale = useLocale();
   const languages = { own: LANGUAGES[locale].name, other: LANGUAGES[locale === 'de' ? 'en' : 'de'].name };
   return (line) => {

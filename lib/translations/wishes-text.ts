@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import type { Hours } from '@/domain/recogniser/answers/hours';
 import { useFormat } from './format';
 
-export function useHoursText(): (hours: Partial<Hours>) => string {
+export function useWishesText(): (hours: Partial<Hours>) => string {
   const { t } = useTranslation();
   const { list } = useFormat();
   return ({ workloads = [], times = [] }) =>
