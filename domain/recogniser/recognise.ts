@@ -12,7 +12,7 @@ export interface Recognition {
   stated: string[];
   /** What the speaker says they lack or refuse. */
   denied: string[];
-  /** What else goes with the jobs that it names or wishes for, licences included. */
+  /** What else goes with the jobs that it names, licences included. */
   typical: string[];
   /** Those of them that the speaker all but surely has. */
   core: string[];

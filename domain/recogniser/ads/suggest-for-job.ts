@@ -60,6 +60,14 @@ function requiredFor(occupations: Occupation[]): string[] {
   return weights.ranked().filter((id) => weights.of(id) >= 1 || isCommon(id));
 }
 
+/** An apprenticeship requires only the will to learn. Where beginners are welcome, it stands beside the trade. */
+function easedForBeginners(wanted: string[], title: string, description: string, has: AdPatterns): string[] {
+  if (has.apprenticeship(title) && !has.training(title)) return [WILLING_TO_LEARN];
+  if (!has.beginnersWelcome(`${title}\n${description}`) || has.noBeginners(description)) return wanted;
+  const licences = wanted.filter((id) => isLicence(id) && id !== 'completed-training');
+  return [...wanted.slice(0, 1), WILLING_TO_LEARN, ...licences];
+}
+
 /** The area and the skills of a job, from its title and description. The title decides the trade. */
 export function suggestForJob(
   title: string,
@@ -125,17 +133,7 @@ export function suggestForJob(
     .slice(0, MOST_OF_THE_TRADE);
   const licences = [...inTitle, ...demanded].filter(isLicence);
   const wanted = [...essential.slice(0, 1), ...licences, ...essential];
-  const required = new Set(
-    has.apprenticeship(title) && !has.training(title)
-      ? [WILLING_TO_LEARN]
-      : has.beginnersWelcome(`${title}\n${description}`) && !has.noBeginners(description)
-        ? [
-            ...wanted.slice(0, 1),
-            WILLING_TO_LEARN,
-            ...wanted.filter((id) => isLicence(id) && id !== 'completed-training'),
-          ]
-        : wanted,
-  );
+  const required = new Set(easedForBeginners(wanted, title, description, has));
   const ticked = [...required].slice(0, MOST_REQUIRED);
   const covered = withBroaderSkills(ticked);
   const rest = (ids: string[]): string[] =>
