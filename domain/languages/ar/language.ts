@@ -4,7 +4,7 @@ import { plainSpelling, wordGroups, wordList } from '@/domain/recogniser/spellin
 import { ANSWER_WORDS } from './answers';
 import { OWN_AL, OWN_ENDING, OWN_WAW, VARIANTS, VERBS } from './forms';
 import { TOWNS } from './towns';
-import { FAMILIES, LISTED_MARKS, PERSONS, RELATIVES, ROLES, STEM_KINDS, WORKPLACES } from './words';
+import { FAMILIES, LISTED_MARKS, MACHINES, PERSONS, RELATIVES, ROLES, STEM_KINDS, WORKPLACES } from './words';
 
 const anyOf = (words: string): string => `(?:${wordList(plainSpelling(words)).join('|')})`;
 const END = '(?![ء-ي])';
@@ -35,13 +35,18 @@ function stem(typed: string): string {
 
 const VERB_PREFIXES = ['', ...wordList('ا ن ب با بن كن كان تن دا')];
 
-/** A verb's verbal noun, and a noun without its preposition or its "my". */
+/** A verb's verbal noun, and a noun without its preposition, its "my" or its plural ending. */
 function baseForms(word: string): string[] {
   const verbs = VERB_PREFIXES.filter((prefix) => word.startsWith(prefix))
     .map((prefix) => word.slice(prefix.length))
     .flatMap((rest) => [rest, rest.replace(/(?:ت|نا|ت?ها|ت?ه[من])$/, '')])
     .flatMap((core) => verbalNouns.get(core) ?? []);
-  return [...verbs, word.replace(/^[بكل](?=....)/, ''), word.replace(/(...)تي$/, '$1ه')];
+  return [
+    ...verbs,
+    word.replace(/^[بكل](?=....)/, ''),
+    word.replace(/(...)تي$/, '$1ه'),
+    word.replace(/(...)و$/, '$1'),
+  ];
 }
 
 export const language: Language = {
@@ -68,9 +73,16 @@ export const language: Language = {
       '$1ما $2',
     ],
     [wholeWords('(?:ليس|مش|مو) (?:فقط|بس)|لا باس'), '$1'],
-    [wholeWords('ما عدا|ماعدا|(?:من|ب) ?(?:غير|دون)'), '$1بدون'],
+    [wholeWords('ما عدا|ماعدا|من ?غير|(?:من|ب) ?دون'), '$1بدون'],
     [wholeWords('(?:ا|ب|با|ن|كن|دا)(?:بحث|دور|قلب|حوس|فتش) (?:عن|علي|ع)'), '$1اريد'],
     [wholeWords('[اب]حمل (رخصه|شهاده)'), '$1عندي $2'],
+    // Every operator runs machines, so the word after them names the trade.
+    [
+      wholeWords(`(مشغله?) ${anyOf(MACHINES)}(?= (?!${anyOf(Object.values(ROLES).join(' '))}${END})[ء-ي])`),
+      '$1$2',
+    ],
+    // Without an object these are virtues: honest, loyal, tidy.
+    [wholeWords('(?:امين|مخلص|منظم)ه?(?=$|[.,]| و | في | جدا)'), '$1'],
     // What others do, the way to work, and a firm's nationality.
     [wholeWords(`(?:^|و |[.,] )${anyOf(RELATIVES)} .*?(?=[.,;!?]| (?:انا|لكن|بس) |$)`), '$1.'],
     [wholeWords('(?:اروح|بروح|اجي|بجي|اذهب|اتي|جيت|رحت) في (?:باص|قطار|تاكسي|سياره)'), '$1'],
@@ -83,7 +95,7 @@ export const language: Language = {
     [wholeWords('انا|اني'), '$1انا اكون'],
   ],
   roles: ROLES,
-  marks: { ...LISTED_MARKS, person: new RegExp(`^ك?${anyOf(PERSONS)}(?:ه|ين|ون|ات)?$`) },
+  marks: { ...LISTED_MARKS, person: new RegExp(`^ك?${anyOf(PERSONS)}(?:ه|ين|ون?|ات)?$`) },
   stemKinds: STEM_KINDS,
   families: FAMILIES,
   answers: ANSWER_WORDS,

@@ -11,6 +11,8 @@ describe('the Arabic pack', () => {
     ['اجيد الاكسل والوورد وادخال البيانات', ['excel', 'word', 'data-entry']],
     ['بنضف مكاتب وشبابيك', ['commercial-cleaning', 'window-cleaning']],
     ['كنغسل الماعن', ['dishwashing']],
+    ['بغير الشراشف', ['bed-making']],
+    ['بنضف Fenster', ['window-cleaning']],
     ['بسوق الـStapler وعندي Führerschein', ['forklift', 'driving-licence-b']],
     ['عندي شهادة شتابلر', ['forklift-licence']],
     ['أحمل رخصة قيادة', ['driving-licence-b']],
@@ -27,6 +29,10 @@ describe('the Arabic pack', () => {
     ['اشتغلت باللاغر', 'warehouse-worker'],
     ['زوجي نجار وأنا ربة منزل', 'homemaker'],
     ['معلمة لغة عربية', 'tutor'],
+    ['مشغل آلة نقش', 'engraver'],
+    ['مصلح تدفئة', 'heating-installer'],
+    ['سائقو الشاحنات', 'truck-driver'],
+    ['بواب عمارة', 'caretaker'],
   ])('finds the job in %s', (text, id) => {
     expect(arabic.recognise(text).occupations[0]?.id).toBe(id);
   });
@@ -40,12 +46,17 @@ describe('the Arabic pack', () => {
     expect(arabic.recognise(text)).toMatchObject({ stated, denied });
   });
 
-  it.each(['مرحبا كيف حالك', 'رحت عند الحلاق مبارح', 'اسمي أحمد النجار', 'وصلت ألمانيا قبل سنتين'])(
-    'finds no skill in %s',
-    (text) => {
-      expect(arabic.recognise(text)).toMatchObject({ stated: [], core: [] });
-    },
-  );
+  it.each([
+    'مرحبا كيف حالك',
+    'رحت عند الحلاق مبارح',
+    'اسمي أحمد النجار',
+    'وصلت ألمانيا قبل سنتين',
+    'أنا أمين ومنظم',
+    'رئيس جامعة',
+    'عالم فلك',
+  ])('finds no skill in %s', (text) => {
+    expect(arabic.recognise(text)).toMatchObject({ stated: [], core: [] });
+  });
 
   it.each([
     ['أيوه، تمام', 'yes'],

@@ -1,6 +1,7 @@
 import type { Language } from '@/domain/recogniser/languages/language';
 import { plainSpelling, wordList } from '@/domain/recogniser/spelling';
 import { ANSWER_WORDS } from './answers';
+import { PERSON } from './persons';
 import { stem } from './stem';
 import { TOWNS } from './towns';
 import { FAMILIES, LISTED_MARKS, RELATIVES, ROLES, STEM_KINDS } from './words';
@@ -32,6 +33,10 @@ export const language: Language = {
     [/[:?](?= ?(?:nie|brak) ?(?:[.,!]|$))/g, ' '],
     // A plumber, not the German word for hydraulics.
     [/\bhydraulik\b/g, 'instalator sanitarny'],
+    // A wheelchair is no forklift.
+    [/\bwoze?k\w* (?=inwalidzk|dzieciec)/g, ''],
+    // Every operator runs machines, so the word after them names the trade.
+    [/\b(operator\w*) (?:maszyn i )?(?:maszyny?|urzadzen(?:ia)?) (?=do |\w+(?:[iy]ch|ej)\b)/g, '$1 '],
     // What others do, the speaker's name and home, the way to work, and a firm's nationality.
     [
       new RegExp(
@@ -52,8 +57,7 @@ export const language: Language = {
     verb: /(?:[aiy]c|uje|l[ae]m|...am)$/,
     action: /(?:[aiy]c|uje|l[ae]m|...am|[ae]ni(?:[aeu]|em))$/,
     past: /..[aeiy]l[ae]m$/,
-    person:
-      /^(?!komputer|skaner|stapler|sztapler|laser|lager|rower|kontener|traktor|ciagnik|kopark|tokark|zmywark|spawark|ladowark|klient|pacjent|dokument|element)(?:.{2,}(?:arz|ark|[ae]cz|erz|nik|niczk|[iy]st|er|or|[ae]nt|owiec|owc|[ae]wc|czyn|ciel|log|eut|usz|tyk)|elektryk|hydraulik|opiekun|ciesl|barman|dozorc|krawiec|krawcow|ksiegow|niani|pokojow|listonosz|szef|szewc|drwal|kowal)k?(?:i?em|[aeiy])?$/,
+    person: PERSON,
   },
   stemKinds: STEM_KINDS,
   families: FAMILIES,

@@ -14,6 +14,9 @@ describe('the Polish pack', () => {
     ['mam uprawnienia na wózki widłowe', ['forklift-licence']],
     ['sprzontam biura', ['commercial-cleaning']],
     ['wymieniam opony', ['tyre-fitting']],
+    ['pomagałam klientom', ['customer-advice']],
+    ['myłam Fenster', ['window-cleaning']],
+    ['szykowałam śniadania', ['breakfast-preparation']],
     ['prawo jazdy kat. C+E', ['driving-licence-ce']],
     ['kładłem płytki i malowałem ściany', ['tiling', 'painting']],
     ['mówię po angielsku i trochę po niemiecku', ['english', 'german-basic']],
@@ -25,6 +28,12 @@ describe('the Polish pack', () => {
     ['jestem kierowcą ciężarówki', 'truck-driver'],
     ['pracowałam jako kucharka we włoskiej restauracji', 'cook'],
     ['hydraulik', 'plumber'],
+    ['kierowczyni tira', 'truck-driver'],
+    ['suwnicowy', 'crane-operator'],
+    ['operator maszyn dziewiarskich', 'knitter'],
+    ['instalator okien', 'window-fitter'],
+    ['kierowca wozu z meblami', 'driver'],
+    ['byłam położną', 'midwife'],
     ['opiekunka dziecięca', 'childcare-assistant'],
     ['pracowałem na magazynie', 'warehouse-worker'],
     ['mój mąż jest stolarzem, a ja byłam kasjerką', 'cashier'],
@@ -40,12 +49,18 @@ describe('the Polish pack', () => {
     expect(polish.recognise(text)).toMatchObject({ stated, denied });
   });
 
-  it.each(['cześć, co słychać', 'wczoraj poszedłem do fryzjera', 'nazywam się Jan Kowal', 'jestem z Polski'])(
-    'finds no skill in %s',
-    (text) => {
-      expect(polish.recognise(text)).toMatchObject({ stated: [], core: [] });
-    },
-  );
+  it.each([
+    'cześć, co słychać',
+    'wczoraj poszedłem do fryzjera',
+    'nazywam się Jan Kowal',
+    'jestem z Polski',
+    'jeżdżę na wózku inwalidzkim',
+    'piłkarz',
+    'kierownik katedry',
+    'astronom',
+  ])('finds no skill in %s', (text) => {
+    expect(polish.recognise(text)).toMatchObject({ stated: [], core: [] });
+  });
 
   it.each([
     ['tak, zgadza się', 'yes'],

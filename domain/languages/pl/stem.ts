@@ -6,26 +6,31 @@ const IRREGULAR_FORMS = `mycie mycia myciu myciem myć myję myłem myłam umyć
   ciąłem cięłam, gięcie gięcia gięciu giąć gnę giąłem, pieczenie pieczenia pieczeniu pieczeniem piec piekę piekłem
   piekłam, dojenie dojenia dojeniu doić doję doiłem doiłam, krojenie krojenia krojeniu krojeniem kroić kroję kroiłem
   kroiłam, dzieci dziecko dziecka dzieckiem dziećmi dzieciach dzieciom, ludzie ludzi ludźmi ludziom, konie koni końmi
-  koniach, psy pies psa psem psów psami, starsi starszy starsza starszej starszego starszych starszym starszymi,
-  pokój pokoje pokoi pokoju pokojach, pokojowa, salowa, wózkowy wózkowym, kadrowa, maszynistka, mama mamę mamie, las lesie lasu,
-  auto auta aut autem aucie autami autach, cieśla cieślę cieśli, metal metalu metalem metali metalach, szpital szpitala
-  szpitalu, materiał materiału materiałem materiały materiałów materiałami, lokal lokalu lokalem, detal detale detali,
-  terminal terminala terminalem, mail maile maili maila, kanał kanały kanałów, reklama reklam reklamy,
+  koniach, psy pies psa psem psów psami, starsi starszy starsza starszej starszego starszych starszym starszymi, pokój
+  pokoje pokoi pokoju pokojach, pokojowa, salowa salowy, wózkowy wózkowym, kadrowa, maszynistka, mama mamę mamie, las
+  lesie lasu, auto auta aut autem aucie autami autach, cieśla cieślę cieśli, metal metalu metalem metali metalach,
+  szpital szpitala szpitalu, materiał materiału materiałem materiały materiałów materiałami, lokal lokalu lokalem, detal
+  detale detali, terminal terminala terminalem, mail maile maili maila, kanał kanały kanałów, reklama reklam reklamy,
   program programu programy programie programów programach programem, programowanie programowania programowaniu
   programować programuję programowałem programowałam, prasa prasy pras prasie, kasowanie kasować kasuję kasowałem
   kasowałam, tłumacz tłumaczem tłumaczka, robot robotów robotach roboty robota robocie robót, polska polsce polskę,
-  włochy włoszech, niemcy niemiec niemczech, czechy czechach, kosz kosze koszy, lekarz lekarza lekarzem lekarka`;
+  włochy włoszech, niemcy niemiec niemczech, czechy czechach, kosz kosze koszy, lekarz lekarza lekarzem lekarka,
+  jeździec, bagażowy bagażowym, wagowy wagowym, hakowy hakowym, piecowy piecowym, ciastowy ciastowym, aparatowy
+  aparatowym, dźwigowy dźwigowym, oddziałowa, porządkowa, dzielnicowy, strzałowy, gajowy, oborowy`;
 
 /** Roots that alternate, and verbs beside their nouns. */
 const ALTERNATING_ROOTS = `jazda jeżdżę jeździć, czyszczenie czyścić, noszenie nosić, przenoszenie przenosić,
-  podnoszenie podnosić, roznoszenie roznosić, wnoszenie wnosić, koszenie kosić, sprzedaż sprzedawać sprzedaję,
-  podawanie podaję, wydawanie wydaję, strzyżenie strzygę strzyc strzygłem strzygłam, opieka opiece, apteka aptece,
-  fabryka fabryce, biblioteka bibliotece, logistyka logistyce, obsługa obsłudze, podłoga podłodze, montaż montować,
-  organizacja organizować, okna okien, kable kabel, meble mebel, handel handlu, ścielenie ścielić, lager lagrze,
-  pielęgnacja pielęgnować, sprzedawca sprzedawcę sprzedawczyni, kierowca kierowcę, krawiec krawcem, pomaganie pomoc,
+  podnoszenie podnosić, roznoszenie roznosić, wnoszenie wnosić, koszenie kosić, sprzedaż sprzedawać sprzedaję, podawanie
+  podaję, wydawanie wydaję, strzyżenie strzygę strzyc strzygłem strzygłam, opieka opiece, apteka aptece, fabryka
+  fabryce, biblioteka bibliotece, logistyka logistyce, obsługa obsłudze, podłoga podłodze, montaż montować, organizacja
+  organizować, okna okien, kable kabel, meble mebel, handel handlu, ścielenie ścielić, lager lagrze, pielęgnacja
+  pielęgnować, sprzedawca sprzedawcę sprzedawczyni, kierowca kierowcę kierowczyni, krawiec krawcem, pomaganie pomoc,
   wymiana wymieniać, zmiana zmieniać, zbiór zbierać, odbiór odbierać, wyrób wyrabiać, obróbka obrabiać, wysyłka wysyłać,
-  przyjęcie przyjmować, produkcja produkować, instalacja instalować, konserwacja konserwować, pomiar mierzyć,
-  rozładunek rozładowywać rozładować, załadunek załadowywać załadować`;
+  przyjęcie przyjmować, produkcja produkować, instalacja instalować, konserwacja konserwować, pomiar mierzyć, rozładunek
+  rozładowywać rozładować, załadunek załadowywać załadować, pracownik pracownica, robotnik robotnica, pomocnik
+  pomocnica, mistrz mistrzyni, hydraulik hydrauliczka, dostawca dostawczyni, doradca doradczyni, zamówienia zamówień,
+  śniadania śniadań, urządzenia urządzeń, ubrania ubrań, mieszkania mieszkań, ubezpieczenia ubezpieczeń, opakowania
+  opakowań, zlecenia zleceń, spotkania spotkań, goście gości gośćmi, cegły cegieł`;
 
 const VERB_ENDING =
   '(?:ow|[iy]w)?a(?:c|l(?:em|am|ismy|ysmy)|ni(?:[aeu]|em))|uj(?:e|emy)|[eiy](?:c|l(?:em|am))|eni(?:[aeu]|em)|am';
@@ -37,7 +42,8 @@ function withoutEnding(word: string): string {
     word
       .replace(/(w|n)iec$/, '$1ca')
       .replace(/niczk(?:[aei])$|nicy$/, 'nik')
-      // The locative softens the last consonant: koparce, warsztacie.
+      // Some endings soften the last consonant: klienci, koparce, warsztacie.
+      .replace(/nci$/, 'nt')
       .replace(/([^aeiouy])ce$/, '$1ka')
       .replace(/(..[aeknors])cie$/, '$1t')
       .replace(ENDING, '$1')

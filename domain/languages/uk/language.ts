@@ -1,6 +1,7 @@
 import type { Language } from '@/domain/recogniser/languages/language';
 import { plainSpelling, wordList } from '@/domain/recogniser/spelling';
 import { ANSWER_WORDS } from './answers';
+import { PERSON } from './persons';
 import { stem } from './stem';
 import { TOWNS } from './towns';
 import { FAMILIES, LISTED_MARKS, RELATIVES, ROLES, STEM_KINDS } from './words';
@@ -73,8 +74,7 @@ export const language: Language = {
     verb: /(?:т[иь]|[аую]ю|[аия](?:в|ла?))(?:с[яь])?$/,
     action: /(?:т[иь]|[аую]ю|[аия](?:в|ла?)|нн[яі]м?|ни[еяи]м?)(?:с[яь])?$/,
     past: /..[аия](?:в|ла?)(?:с[яь])?$/,
-    person:
-      /^(?!комп|сканер|штаплер|лазер|лагер|контеинер|конве|товар|трактор(?!ист)|навантажувач|погрузчик|номер|клі|пац|документ|інструмент)(?:.{2,}(?:[нщч][иі][кц]|[аяеєои]р|[иі]ст|[ае]нт|тел|ач|лог|[вн]е?ц)|[еэ]лектрик|воді|шве|швач|нян|медсестр|бармен|покоів|сидел|врач)к?(?:ь|[аяи]|[оеє][мюи])?$/,
+    person: PERSON,
   },
   stemKinds: STEM_KINDS,
   families: FAMILIES,

@@ -39,6 +39,11 @@ describe('the Ukrainian pack', () => {
     ['робив сварщиком', 'welder'],
     ['працювала в Küche', 'kitchen-assistant'],
     ['работала горничной', 'room-attendant'],
+    ['зуборізальник', 'machinist'],
+    ['ремонтник ліфтів', 'lift-technician'],
+    ['машиніст пакувальної лінії', 'packaging-operator'],
+    ['слюсар-водопровідник', 'plumber'],
+    ['двірник', 'caretaker'],
     ['мій чоловік столяр, а я була касиркою', 'cashier'],
   ])('finds the job in %s', (text, id) => {
     expect(ukrainian.recognise(text).occupations[0]?.id).toBe(id);
@@ -57,6 +62,9 @@ describe('the Ukrainian pack', () => {
     'вчора ходила до перукаря',
     'чекаю на термін у Jobcenter',
     'мене звати Іван Коваль',
+    'іду в магазин',
+    'завідувач кафедри',
+    'астроном',
     'я з України, готова працювати',
   ])('finds no skill in %s', (text) => {
     expect(ukrainian.recognise(text)).toMatchObject({ stated: [], core: [] });
