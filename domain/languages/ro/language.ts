@@ -3,9 +3,20 @@ import type { Language } from '@/domain/recogniser/languages/language';
 import { plainSpelling, wordGroups, wordList } from '@/domain/recogniser/spelling';
 import { ANSWER_WORDS } from './answers';
 import { TOWNS } from './towns';
-import { FAMILIES, IRREGULAR_FORMS, LISTED_MARKS, PERSONS, ROLES, STEM_KINDS, THINGS } from './words';
+import {
+  FAMILIES,
+  IRREGULAR_FORMS,
+  LISTED_MARKS,
+  NUMBERS,
+  PERSONS,
+  ROLES,
+  STEM_KINDS,
+  THINGS,
+} from './words';
 
 const anyOf = (words: string): string => `(?:${wordList(plainSpelling(words)).join('|')})`;
+/** "-oare" is the feminine of a person and the plural of a thing. */
+const THING = anyOf(THINGS).replace(/or\b/g, 'o(?:r|are)');
 const irregularStems = wordGroups(plainSpelling(IRREGULAR_FORMS));
 
 /** Snowball would make one word of a baker (brutar) and a bakery (brutărie), and of a welder and welding. */
@@ -31,6 +42,7 @@ function stem(word: string): string {
 export const language: Language = {
   code: 'ro',
   stem,
+  activityOf: (person) => stem(person).replace(/([aiu]t)or$|ist$/, '$1'),
   soundOf: (word) =>
     word.replace(/sh/g, 's').replace(/tz/g, 't').replace(/k|ch/g, 'c').replace(/(.)\1/g, '$1'),
   rewrites: [
@@ -53,7 +65,12 @@ export const language: Language = {
     // The register of occupations spells out what people leave unsaid.
     [/\bconducator auto\b/g, 'sofer'],
     [/\bnecalificata?(?= (?:in|la) )/g, ''],
+    [/\b(operator|masinist) (?:la |pe |de )?(?:masin|instalati)\w+ (?:de|pentru) (?=\w)/g, '$1 '],
+    // An "assistant" of nothing else is a nurse.
+    [/(?:^|\b(?:ca|sunt|fost|eram) )asistenta(?= ?(?:$|[.,;]|si\b|(?:de )?\d))/g, '$& medicala'],
     [/\b(ajutor (?:in|la|de)) kue?che\b/g, '$1 bucatarie'],
+    // Without diacritics, "over" is also "fish".
+    [new RegExp(`\\bpeste (?=\\d|${anyOf(NUMBERS)}\\b|tot\\b|noapte\\b)`, 'g'), ''],
     [/\bpentru ca\b/g, 'deoarece'],
     // What others do, the speaker's name and nationality, and the way to work.
     [
@@ -70,7 +87,7 @@ export const language: Language = {
     verb: /...(?:ez|esc|[aiu]t|[ei]?am)$/,
     action: /...(?:ez|esc|[aiu]t|[ei]?am|[^o]area?|irea?)$/,
     person: new RegExp(
-      `^(?!${anyOf(THINGS)}(?:ul|a)?$|.*[ei]lor$)(?:.{2,}(?:[aeo]r|oare|ist|cian|giu)|${anyOf(PERSONS)})(?:a|ul|ita|easa)?$`,
+      `^(?!${THING}(?:ul|a)?$|.*[ei]lor$)(?:.{2,}(?:[aeo]r|oare|ist|cian|giu)|${anyOf(PERSONS)})(?:a|ul|ita|easa)?$`,
     ),
   },
   stemKinds: STEM_KINDS,

@@ -25,6 +25,12 @@ describe('the Romanian pack', () => {
     ['lucrez la Lager cu Stapler', 'warehouse-worker'],
     ['soțul meu e zidar iar eu sunt vânzătoare', 'sales-assistant'],
     ['femeie de serviciu', 'cleaner'],
+    ['sunt asistentă', 'nurse'],
+    ['asistentă de dentist', 'dental-assistant'],
+    ['mecanic de macarale', 'maintenance-technician'],
+    ['operator la mașini de cusut', 'sewer'],
+    ['îngrijitoare grădiniță', 'childcare-assistant'],
+    ['operator la fabricarea zahărului', 'sweets-technologist'],
   ])('finds the job in %s', (text, id) => {
     expect(romanian.recognise(text).occupations[0]?.id).toBe(id);
   });
@@ -37,12 +43,17 @@ describe('the Romanian pack', () => {
     expect(romanian.recognise(text)).toMatchObject({ stated, denied });
   });
 
-  it.each(['bună ziua, ce faci', 'ieri am fost la frizer', 'sunt din România și stau în Germania'])(
-    'finds no skill in %s',
-    (text) => {
-      expect(romanian.recognise(text)).toMatchObject({ stated: [], core: [] });
-    },
-  );
+  it.each([
+    'bună ziua, ce faci',
+    'ieri am fost la frizer',
+    'sunt din România și stau în Germania',
+    'sunt iubitor de animale',
+    'călător',
+    'număr de telefon',
+    'am fost șef peste zece oameni',
+  ])('finds no skill in %s', (text) => {
+    expect(romanian.recognise(text)).toMatchObject({ stated: [], core: [] });
+  });
 
   it.each([
     ['da, e bine', 'yes'],

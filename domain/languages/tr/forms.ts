@@ -14,7 +14,7 @@ export function stem(word: string): string {
     .replace(/(..[aeiou])s[iu]?$/, '$1')
     .replace(/(...)m[ae]k?$/, '$1')
     .replace(/(..)[iu]$/, '$1')
-    .replace(/[bdg]$/, (soft) => HARD[soft] ?? soft);
+    .replace(/(...)([bdg])$/, (_, start: string, soft: string) => start + HARD[soft]);
 }
 
 const NOUN_SUFFIXES =
@@ -36,5 +36,7 @@ export function baseForms(word: string): string[] {
     if (withoutUmlauts(root).length < 2) return [];
     return [...(NOUN_SUFFIXES.test(suffixes) ? [root] : []), ...verbalNouns(root, suffixes)];
   });
+  // Without its dots, "traktör" would be read as the German word.
+  if (word.endsWith('tor')) return [word.replace(/or$/, 'oer')];
   return forms.length > 0 ? forms.reverse() : [stemmer(word)].filter((form) => form.length > 3);
 }

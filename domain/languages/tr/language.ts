@@ -39,6 +39,10 @@ export const language: Language = {
     [everywhere(`(${anyOf(GERMAN_ENDS)})(?:d[ae]n?|y?[iu]m?)\\b`), '$1'],
     [everywhere(`\\bbas(?=${anyOf(PERSONS)})`), 'bas '],
     [/\bmakina/g, 'makine'],
+    // The register of occupations names the machine, where people name only the work.
+    [/\b(?!is )(\w+) (?:makine|tezgah|tesis)(?:s?i|l[ae]ri) (?=operat)/g, '$1 '],
+    // A "chief" of nothing else is a chef.
+    [/^sef(?:im)?$/, 'asci'],
     [/\b(almanca|ingilizce|tue?rkce|kue?rtce|arapca|rusca|fransizca)m\b/g, '$1'],
     [
       /\b(?:az|biraz|cat pat) (?:da )?almanca\b|\balmanca (?:cok |pek )?(?:az|biraz|zayif|iyi degil)\b/g,
@@ -46,7 +50,7 @@ export const language: Language = {
     ],
     [/\bcok iyi almanca\b|\balmanca cok iyi\b/g, 'almanca akici'],
     // "Waiterhood" and "I am a waiter" are both the waiter.
-    [everywhere(`\\b(${PERSON})l${I}(?:k|g${I})\\b`), '$1'],
+    [everywhere(`\\b(${PERSON})l${I}(?:k(?:t[ae]n?|l[ae])?|g${I}m?)\\b`), '$1'],
     [everywhere(`\\b(${PERSON}(?:s?${I})?)(?:y?[dt]?${I}m)\\b`), '$1 ;'],
     // A negated verb becomes the plain verb with its subject and "değil", and every verb ends its clause.
     [everywhere(`\\b${OWN_VERB}\\b|\\b(?:var|yok|degil(?:im)?|ama|fakat)\\b`), '$& ;'],

@@ -11,6 +11,7 @@ describe('the Turkish pack', () => {
     ['utu yaparim cocuklara bakarim', ['ironing', 'childcare']],
     ["Stapler sürüyorum, Führerschein'ım var", ['forklift', 'driving-licence-b']],
     ['kasada durdum, rafları dizdim', ['cash-register', 'stocking-shelves']],
+    ['çatıda çalıştım', ['roofing']],
     ['ofisleri temizliyorum', ['commercial-cleaning']],
     ['İngilizcem iyi, biraz Almanca biliyorum', ['english', 'german-basic']],
   ])('reads the skills in %s', (text, skills) => {
@@ -23,6 +24,12 @@ describe('the Turkish pack', () => {
     ['beş yıl garsonluk yaptım', 'waiter'],
     ['bir otelde aşçı olarak çalıştım', 'cook'],
     ["Lager'de çalışıyorum", 'warehouse-worker'],
+    ['garsonluktan anlarım', 'waiter'],
+    ['dokuma makinesi operatörü', 'weaver'],
+    ['iş makinesi operatörü', 'construction-plant-operator'],
+    ['vinç tamircisi', 'maintenance-technician'],
+    ['traktor tamircisi', 'farm-machinery-mechanic'],
+    ['dürüm ustası', 'snack-bar-worker'],
     ['eşim marangoz, ben ev hanımıyım', 'homemaker'],
   ])('finds the job in %s', (text, id) => {
     expect(turkish.recognise(text).occupations[0]?.id).toBe(id);
@@ -42,12 +49,18 @@ describe('the Turkish pack', () => {
     expect(turkish.recognise('elektrikçi olmak istiyorum').core).toEqual(['willing-to-learn']);
   });
 
-  it.each(['merhaba nasılsın', 'dün berbere gittim', 'adım Ali', 'iki yıl önce Almanya’ya geldim'])(
-    'finds no skill in %s',
-    (text) => {
-      expect(turkish.recognise(text)).toMatchObject({ stated: [], core: [] });
-    },
-  );
+  it.each([
+    'merhaba nasılsın',
+    'dün berbere gittim',
+    'adım Ali',
+    'iki yıl önce Almanya’ya geldim',
+    'yabancıyım',
+    'kalıcı iş',
+    'yolcu',
+    'orkestra şefi',
+  ])('finds no skill in %s', (text) => {
+    expect(turkish.recognise(text)).toMatchObject({ stated: [], core: [] });
+  });
 
   it.each([
     ['evet, tamam', 'yes'],
