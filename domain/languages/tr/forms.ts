@@ -1,12 +1,13 @@
 import { stemmer } from '@orama/stemmers/turkish';
 
 const HARD: Record<string, string> = { b: 'p', d: 't', g: 'k' };
+const IN_HARMONY: Record<string, string> = { a: 'e', o: 'ö', u: 'ü', g: 'ğ' };
 
 export const withoutUmlauts = (word: string): string => word.replace(/([ou])e/g, '$1');
 
 /**
- * Cuts only what the catalogue's own phrases carry: plural, possessive and the verbal noun. Snowball needs the vowel
- * harmony that plain spelling loses, and gives "makine" and "makinesi" different stems, so it only proposes base forms.
+ * Cuts only what the catalogue's own phrases carry: plural, possessive and the verbal noun. Snowball's stems cannot
+ * file them, since it gives "makine" and "makinesi" different ones.
  */
 export function stem(word: string): string {
   return withoutUmlauts(word)
@@ -17,8 +18,12 @@ export function stem(word: string): string {
     .replace(/(...)([bdg])$/, (_, start: string, soft: string) => start + HARD[soft]);
 }
 
-const NOUN_SUFFIXES =
-  /^(?:c[iu])?(?:l[ae]r)?(?:[iu]?m|s?[iu]n?)?(?:[dt][ae](?:n|ki)?|y?l[ae]|n?[iu]n|y?[aeiu])?(?:y?[iu]m|y?[dt][iu]m|[dt][iu]r)?$/;
+/** Snowball cuts only suffixes in vowel harmony, which plain spelling hides, so it gets the word in front vowels. */
+function withoutNounSuffixes(word: string): string {
+  return word.slice(0, stemmer(word.replace(/[aoug]/g, (letter) => IN_HARMONY[letter] ?? letter)).length);
+}
+
+/** Snowball leaves the suffixes of verbs on. */
 const VERB_SUFFIXES =
   /^(?:y?[ae]bil)?(?:(?:[iu]?yor|[aeiu]?r|m[iu]s|y?[ae]c[ae][gk])[dt]?[iu]m|[dt][iu][mk]|y?[iu]p|y?[ae]r[ae]k|m[ae]kt[ae]n?|y?[iu]c[iu](?:s[iu])?)$/;
 /** "-iyor" swallows the last vowel of its verb. */
@@ -29,14 +34,18 @@ function verbalNouns(root: string, suffixes: string): string[] {
   return ['ma', 'me', ...(/^[iu]yor/.test(suffixes) ? SWALLOWED : [])].map((ending) => root + ending);
 }
 
-/** Every start of the word whose rest is a chain of suffixes. */
+/** Snowball often cuts too far, so every start of the word from its stem on may be the noun. */
 export function baseForms(word: string): string[] {
-  const forms = [...word].flatMap((_, cut) => {
-    const [root, suffixes] = [word.slice(0, cut), withoutUmlauts(word.slice(cut))];
-    if (withoutUmlauts(root).length < 2) return [];
-    return [...(NOUN_SUFFIXES.test(suffixes) ? [root] : []), ...verbalNouns(root, suffixes)];
-  });
   // Without its dots, "traktör" would be read as the German word.
   if (word.endsWith('tor')) return [word.replace(/or$/, 'oer')];
-  return forms.length > 0 ? forms.reverse() : [stemmer(word)].filter((form) => form.length > 3);
+  const snowballed = withoutNounSuffixes(withoutUmlauts(word));
+  const forms = [...word].flatMap((_, cut) => {
+    const [root, suffixes] = [word.slice(0, cut), withoutUmlauts(word.slice(cut))];
+    const { length } = withoutUmlauts(root);
+    if (length < 2) return [];
+    // Snowball leaves the "-ci" of a person on, and "with" after a consonant.
+    const isNoun = /^(?:c[iu]?s?)?$/.test(snowballed.slice(length)) || /^l[ae]$/.test(suffixes);
+    return [...(isNoun ? [root] : []), ...verbalNouns(root, suffixes)];
+  });
+  return forms.reverse();
 }
