@@ -42,7 +42,7 @@ function stem(word: string): string {
 export const language: Language = {
   code: 'ro',
   stem,
-  activityOf: (person) => stem(person).replace(/([aiu]t)or$|ist$/, '$1'),
+  activityOf: (person) => stem(person).replace(/([aiu]t)or$/, '$1'),
   soundOf: (word) =>
     word.replace(/sh/g, 's').replace(/tz/g, 't').replace(/k|ch/g, 'c').replace(/(.)\1/g, '$1'),
   rewrites: [

@@ -49,6 +49,7 @@ describe('the Romanian pack', () => {
     'sunt din România și stau în Germania',
     'sunt iubitor de animale',
     'călător',
+    'sunt muncitor calificat',
     'număr de telefon',
     'am fost șef peste zece oameni',
   ])('finds no skill in %s', (text) => {

@@ -34,7 +34,10 @@ export const language: Language = {
   rewrites: [
     // What others do, the speaker's name, and where they went.
     [everywhere(`(?:^|[.,] ?)(?:benim )?${anyOf(RELATIVES)} .*?(?=[.,;!?]|\\b(?:ben|ama)\\b|$)`), '. '],
-    [/\b(?:adim|ismim) \w+|\b(?!temizlige|evlere)\w+[ae] (?:gittim|gidiyorum|geldim|geliyorum)\b/g, ','],
+    [
+      /\b(?:adim|ismim) \w+|\b(?!temizlige|evlere)\w+[ae] (?:gittim|gidiyorum|gidecegim|geldim|geliyorum)\b/g,
+      ',',
+    ],
     [/\b(?:ben|bende|benim)\b|\b(?:calisma|oturum|oturma) izn\w+(?: var| yok)?/g, ''],
     [everywhere(`(${anyOf(GERMAN_ENDS)})(?:d[ae]n?|y?[iu]m?)\\b`), '$1'],
     [everywhere(`\\bbas(?=${anyOf(PERSONS)})`), 'bas '],

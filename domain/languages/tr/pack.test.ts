@@ -57,6 +57,8 @@ describe('the Turkish pack', () => {
     'yabancıyım',
     'kalıcı iş',
     'yolcu',
+    'temiz bir işçiyim',
+    'sorumluluk sahibiyim',
     'orkestra şefi',
   ])('finds no skill in %s', (text) => {
     expect(turkish.recognise(text)).toMatchObject({ stated: [], core: [] });
