@@ -14,6 +14,8 @@ function baseForms(word: string): string[] {
     word.replace(/^(?!druk|kopar|tokar)(...+)ark[aei]$/, '$1arz'),
     word.replace(/^(?:po|wy|za|na|u|z|s)(?=.{3,}[aiy](?:c|l[ae]m)$)/, ''),
     word.replace(/(...(?:er|ung|schein))(?:ze|em|ie|ow|ach|[auy])$/, '$1'),
+    // Job ads avoid the gender: "osoba pakująca".
+    word.replace(/ujac[ay]$/, 'owanie').replace(/ajac[ay]$/, 'anie'),
     // Nasal vowels written by ear: "sprzontam".
     word.replace(/o[mn](?=[^aeiouy])/, 'a').replace(/e[mn](?=[^aeiouy])/, 'e'),
   ];
@@ -55,7 +57,7 @@ export const language: Language = {
   marks: {
     ...LISTED_MARKS,
     verb: /(?:[aiy]c|uje|l[ae]m|...am)$/,
-    action: /(?:[aiy]c|uje|l[ae]m|...am|[ae]ni(?:[aeu]|em))$/,
+    action: /(?:[aiy]c|uje|l[ae]m|...am|[ae]ni(?:[aeu]|em)|[au]jac[ay])$/,
     past: /..[aeiy]l[ae]m$/,
     person: PERSON,
   },

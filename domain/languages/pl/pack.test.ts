@@ -16,6 +16,7 @@ describe('the Polish pack', () => {
     ['wymieniam opony', ['tyre-fitting']],
     ['pomagałam klientom', ['customer-advice']],
     ['myłam Fenster', ['window-cleaning']],
+    ['osoba pakująca', ['packing']],
     ['szykowałam śniadania', ['breakfast-preparation']],
     ['prawo jazdy kat. C+E', ['driving-licence-ce']],
     ['kładłem płytki i malowałem ściany', ['tiling', 'painting']],
