@@ -17,6 +17,7 @@ describe('the Polish pack', () => {
     ['pomagałam klientom', ['customer-advice']],
     ['myłam Fenster', ['window-cleaning']],
     ['osoba pakująca', ['packing']],
+    ['jeżdżę busem', ['van-driving']],
     ['szykowałam śniadania', ['breakfast-preparation']],
     ['prawo jazdy kat. C+E', ['driving-licence-ce']],
     ['kładłem płytki i malowałem ściany', ['tiling', 'painting']],
