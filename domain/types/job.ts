@@ -44,8 +44,10 @@ export interface JobCard extends JobSummary {
 }
 
 export interface SavedJob extends JobCard {
-  /** Unknown while the save waits in the outbox. */
+  /** It takes no applications. Unknown while the save waits in the outbox. */
   closed?: boolean;
+  /** It is closed only for now. */
+  paused?: boolean;
 }
 
 export interface ScorePart {

@@ -73,10 +73,12 @@ export function jobIsReadableByApplicant(seekerId: UserId): SQL<boolean> {
     and ${jobIsOutside(eq(blocks.blockerId, seekerId))})`;
 }
 
-/** Also once it is closed, so that the seeker learns of that. A paused job is a draft, which is the company's own. */
+/** Also once its company has paused, closed or deleted it, so that the seeker learns of that. */
 export function jobStaysSavedFor(seekerId: UserId): SQL {
-  return sql`(${jobs.status} <> 'draft' and ${jobs.deletedAt} is null and not ${jobs.takenDown}
-    and not ${jobs.suspended} and ${jobIsOutside(eq(blocks.seekerId, seekerId))})`;
+  // A suspension does not mark the jobs that were deleted before it.
+  const hasOwnerInGoodStanding = sql`exists (select from ${companies} firm join ${users} on ${users.id} = firm.owner_user_id
+    where firm.id = ${jobs.companyId} and ${users.suspendedAt} is null)`;
+  return sql`(not ${jobs.takenDown} and ${hasOwnerInGoodStanding} and ${jobIsOutside(eq(blocks.seekerId, seekerId))})`;
 }
 
 function hasApplicationOf(seekerId: UserId): SQL {

@@ -50,3 +50,24 @@ test('a job that closed before it could be saved says so, and is not listed', as
   await press('Saved jobs', 'link');
   expect(await heading('Nothing saved yet')).toBeOnTheScreen();
 });
+
+test('saved jobs say that they are paused or gone, and removing one puts no card into the deck', async () => {
+  const saved = pageOf(
+    { ...card('Sorter'), closed: true, paused: true },
+    { ...card('Driver'), closed: true },
+  );
+  const server = await renderApp('/seeker/discover', {
+    as: SEEKER,
+    replies: { ...ONLINE, 'GET /saved-jobs': saved },
+  });
+  await heading('Packer');
+  await press('Saved jobs', 'link');
+  expect(await screen.findByLabelText('Sorter')).toHaveTextContent(/paused for now/);
+  expect(screen.getByLabelText('Driver')).toHaveTextContent(/no longer open/);
+
+  Object.assign(server.replies, OFFLINE);
+  await press('Remove from saved: Sorter');
+  await press('Remove from saved: Driver');
+  await press('Discover jobs');
+  expect(await heading('Packer')).toBeOnTheScreen();
+});

@@ -1,5 +1,5 @@
 import type { MessageInput } from '@/domain/schemas/chat';
-import type { JobCard } from '@/domain/types/job';
+import type { JobCard, SavedJob } from '@/domain/types/job';
 import type { SwipeDirection } from '@/domain/vocabulary';
 import type { FailureCode } from '@/lib/api/api-error';
 
@@ -8,7 +8,7 @@ import type { FailureCode } from '@/lib/api/api-error';
 export type OutboxItem =
   | { kind: 'swipe'; clientId: string; direction: SwipeDirection; card: JobCard }
   | { kind: 'undo'; clientId: string; swipeClientId: string; card: JobCard }
-  | { kind: 'save' | 'unsave'; clientId: string; card: JobCard }
+  | { kind: 'save' | 'unsave'; clientId: string; card: SavedJob }
   | ({ kind: 'message' } & MessageInput);
 
 export type OutboxEntry = OutboxItem & {
@@ -30,6 +30,6 @@ export function isApplication(entry: OutboxEntry): entry is QueuedSwipe & { dire
 }
 
 /** Every other item with a card takes that card out of the deck. */
-export function bringsCardBack({ kind }: OutboxItem): boolean {
-  return kind === 'undo' || kind === 'unsave';
+export function bringsCardBack(item: OutboxItem): boolean {
+  return item.kind === 'undo' || (item.kind === 'unsave' && !item.card.closed);
 }

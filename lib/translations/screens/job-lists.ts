@@ -9,7 +9,8 @@ export const jobLists = defineTexts({
     noLongerSaved: 'Nicht mehr gemerkt',
     saved: {
       title: 'Gemerkte Jobs',
-      note: 'Nur du siehst diese Liste. Ein Job bleibt hier, solange er offen ist.',
+      note: 'Nur du siehst diese Liste.',
+      paused: 'Der Job ist gerade pausiert.',
       empty: 'Noch nichts gemerkt',
       emptyText: 'Tippe bei einem Job auf „Merken“ und entscheide später. Die Firma erfährt nichts davon.',
     },
@@ -24,7 +25,8 @@ export const jobLists = defineTexts({
     noLongerSaved: 'No longer saved',
     saved: {
       title: 'Saved jobs',
-      note: 'Only you see this list. A job stays here as long as it is open.',
+      note: 'Only you see this list.',
+      paused: 'The job is paused for now.',
       empty: 'Nothing saved yet',
       emptyText: 'Tap “Save” on a job and decide later. The employer is not told.',
     },

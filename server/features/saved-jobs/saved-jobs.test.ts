@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { admin } from '@/server/features/moderation/testing/admin';
 import { newEmployer, newSeeker, postJob, swipe } from '@/server/testing/people';
 import { testServer } from '@/server/testing/test-server';
 
@@ -17,7 +18,10 @@ async function newSavedJob() {
 test("a saved job moves from this seeker's deck to their list and back, however often that is sent", async () => {
   const { seeker, job, card, cardBefore, saved } = await newSavedJob();
   await seeker.ok(`PUT /saved-jobs/${job.id}`);
-  expect([await card(), await saved()]).toEqual([undefined, [{ ...cardBefore, closed: false }]]);
+  expect([await card(), await saved()]).toEqual([
+    undefined,
+    [{ ...cardBefore, closed: false, paused: false }],
+  ]);
 
   const other = await newSeeker(server);
   await other.ok(`DELETE /saved-jobs/${job.id}`);
@@ -49,22 +53,39 @@ test('a late repeat does not list a job that the seeker has applied to', async (
   expect(await saved()).toEqual([]);
 });
 
-test('a closed job stays on the list and says so, until it is deleted', async () => {
-  const { employer, job, saved } = await newSavedJob();
-  await employer.ok(`PATCH /jobs/${job.id}`, { status: 'closed' });
-  expect(await saved()).toMatchObject([{ id: job.id, closed: true }]);
-  await employer.ok(`DELETE /jobs/${job.id}`);
-  expect(await saved()).toEqual([]);
+test.each([
+  ['paused', 'PATCH', { status: 'draft' }, true],
+  ['closed', 'PATCH', { status: 'closed' }, false],
+  ['deleted', 'DELETE', undefined, false],
+])('a %s job stays on the list and says so, but cannot be read or saved', async (_, method, body, paused) => {
+  const { seeker, employer, job, saved } = await newSavedJob();
+  await employer.ok(`${method} /jobs/${job.id}`, body);
+  expect(await saved()).toMatchObject([{ id: job.id, closed: true, paused }]);
+  expect(await seeker.call(`GET /jobs/${job.id}/detail`)).toMatchObject({ status: 403 });
+  expect(await seeker.call(`PUT /saved-jobs/${job.id}`)).toMatchObject({ status: 403, code: 'job_not_open' });
 });
 
-test('a job is neither listed nor saved while it is paused or blocked', async () => {
-  const { seeker, employer, job, saved } = await newSavedJob();
-  await employer.ok(`PATCH /jobs/${job.id}`, { status: 'draft' });
-  expect(await saved()).toEqual([]);
-  expect(await seeker.call(`PUT /saved-jobs/${job.id}`)).toMatchObject({ status: 403, code: 'job_not_open' });
+test('a paused job that is resumed is open on the list again', async () => {
+  const { employer, job, saved } = await newSavedJob();
+  for (const status of ['draft', 'open']) await employer.ok(`PATCH /jobs/${job.id}`, { status });
+  expect(await saved()).toMatchObject([{ closed: false, paused: false }]);
+});
 
-  await employer.ok(`PATCH /jobs/${job.id}`, { status: 'open' });
-  expect(await saved()).toHaveLength(1);
-  await seeker.ok('POST /blocks', { jobId: job.id });
-  expect(await saved()).toEqual([]);
+test.each([
+  ['a block', ({ seeker, job }) => seeker.ok('POST /blocks', { jobId: job.id })],
+  ["its employer's account", ({ employer }) => employer.ok('DELETE /me')],
+  ['a suspension', ({ employer }) => admin(server, 'suspend', employer.id, '--reason', 'Scam')],
+  [
+    'a takedown',
+    async ({ job }, deleted) => {
+      for (const { id } of [job, deleted]) await admin(server, 'take-down', id, '--reason', 'Scam');
+    },
+  ],
+])('a job leaves the list with %s, even if it was deleted before', async (_, withdraw) => {
+  const scene = await newSavedJob();
+  const deleted = await postJob(scene.employer);
+  await scene.seeker.ok(`PUT /saved-jobs/${deleted.id}`);
+  await scene.employer.ok(`DELETE /jobs/${deleted.id}`);
+  await withdraw(scene, deleted);
+  expect(await scene.saved()).toEqual([]);
 });

@@ -24,14 +24,15 @@ export async function unsaveJob(db: Db, seekerId: string, jobId: string): Promis
   await db.delete(savedJobs).where(and(eq(savedJobs.seekerId, seekerId), eq(savedJobs.jobId, jobId)));
 }
 
-/** Those that the seeker has not applied to. A paused job is back once it is open again. */
+/** Those that the seeker has not applied to. */
 export async function listSavedJobs(db: Db, seekerId: string, cursor?: string): Promise<Page<SavedJob>> {
   return toPage(
     await db
       .select({
         ...cardFields,
         ...skillFields(seekerId),
-        closed: sql<boolean>`${jobs.status} = 'closed'`,
+        closed: sql<boolean>`${jobs.status} <> 'open'`,
+        paused: sql<boolean>`${jobs.status} = 'draft'`,
         cursor: latestFirst.cursor,
       })
       .from(savedJobs)
