@@ -12,7 +12,7 @@ import { canonicalAddress } from '@/server/features/auth/addresses';
 import { handWorkOver, moveChats } from '@/server/features/members/hand-over';
 import { assignJobs } from '@/server/features/members/responsibility';
 import { holdColleague, listTeam, responsibleFor, tellTeam } from '@/server/features/members/team';
-import { logHandOver } from '@/server/features/privacy/erasure-log';
+import { logHandOver, logRemoval } from '@/server/features/privacy/erasure-log';
 import { moveCompanyBlocks } from '@/server/features/safety/blocks';
 import type { Transaction } from '@/server/transaction';
 
@@ -44,7 +44,7 @@ export async function lockTeam(
 }
 
 /** Ending the sessions also closes the member's sockets and makes their devices erase their caches. */
-async function dismiss(tx: Transaction, memberId: string, ownerId: string): Promise<void> {
+export async function dismiss(tx: Transaction, memberId: string, ownerId: string): Promise<void> {
   await handWorkOver(tx, memberId, ownerId);
   await tx.db.delete(members).where(eq(members.userId, memberId));
   await endAllSessions(tx, memberId);
@@ -62,6 +62,9 @@ export async function removeMember(tx: Transaction, ownerId: string, memberId: s
     .where(and(eq(invitations.companyId, companyId), eq(invitations.email, canonicalAddress(email))));
   await dismiss(tx, memberId, ownerId);
   await mailChange(tx, memberId, 'removed');
+  tx.afterCommit(() =>
+    logRemoval(tx.ctx, { removedUserId: memberId, removedBy: ownerId, removedAt: tx.now }),
+  );
 }
 
 /** The old owner stays as a member. Both keep their jobs and chats. */

@@ -140,7 +140,7 @@ export function adminCommands(run: RunCommand): Command {
 
   program
     .command('repeat-erasures')
-    .description('delete again the accounts that a restored backup has brought back')
+    .description('delete the accounts and remove the members that a restored backup has brought back')
     .argument('<log...>', "files with the server's log since that backup")
     .action((logFiles: string[]) => run((ctx) => repeatErasures(ctx, logFiles)));
 

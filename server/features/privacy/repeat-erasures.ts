@@ -2,9 +2,10 @@ import type { Context } from '@/server/context';
 import { Refusal } from '@/server/errors';
 import { lockUsers } from '@/server/features/account/lock-users';
 import { handCompanyOver } from '@/server/features/colleagues/membership';
+import { repeatRemoval } from '@/server/features/colleagues/repeat-removal';
 import { transact } from '@/server/transaction';
 import { eraseAccount } from './erase-account';
-import { type LoggedErasure, readErasures } from './erasure-log';
+import { type LoggedErasure, readErasureLog } from './erasure-log';
 
 /** Or the company would go with its former owner. It is refused where the backup has it already, or lacks the heir. */
 async function repeatHandOver(ctx: Context, ownerId: string, heirId: string): Promise<void> {
@@ -26,10 +27,15 @@ async function repeatErasure(
   });
 }
 
-/** Erases the accounts that a restored backup has brought back, and says how many they were. */
+/** Removes the members and erases the accounts that a restored backup has brought back, and says how many they were. */
 export async function repeatErasures(ctx: Context, logFiles: string[]): Promise<string> {
-  const logged = await readErasures(logFiles);
-  let repeated = 0;
-  for (const erasure of logged) if (await repeatErasure(ctx, erasure)) repeated++;
-  return `Erasures in the log: ${logged.length}. Accounts erased again: ${repeated}.`;
+  const { erasures, removals } = await readErasureLog(logFiles);
+  let removed = 0;
+  for (const removal of removals) if (await transact(ctx, (tx) => repeatRemoval(tx, removal))) removed++;
+  let erased = 0;
+  for (const erasure of erasures) if (await repeatErasure(ctx, erasure)) erased++;
+  return [
+    `Erasures in the log: ${erasures.length}. Accounts erased again: ${erased}.`,
+    `Removals in the log: ${removals.length}. Members removed again: ${removed}.`,
+  ].join('\n');
 }
