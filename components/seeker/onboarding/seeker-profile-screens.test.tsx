@@ -2,6 +2,7 @@ import * as Location from 'expo-location';
 import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
 import { ExpoSpeechRecognitionModule as speech } from 'expo-speech-recognition';
 import { renderApp, SEEKER } from '@/components/testing/render-app';
+import * as download from '@/lib/features/skills/recogniser';
 
 jest.mock('expo-location', () => ({
   Accuracy: jest.requireActual('expo-location').Accuracy,
@@ -89,6 +90,26 @@ test('onboarding with both permissions denied works by typing', async () => {
 
   await waitFor(() => expect(screen).toHavePathname('/seeker/discover'));
   expect(savedProfiles(server)).toMatchObject([{ lat: HALLE.lat, placeLabel: HALLE.label, radiusKm: 10 }]);
+});
+
+test('Retry repeats the very answer for which the recogniser could not be downloaded', async () => {
+  const notThere = jest.spyOn(download, 'useRecogniser').mockReturnValue(undefined);
+  const load = jest.spyOn(download, 'loadRecogniser');
+  await startOnboarding();
+  await type('Anna');
+  await screen.findByText('Anna');
+
+  load.mockRejectedValueOnce(new Error('No network'));
+  await type('forklift');
+  await press('Retry');
+  await screen.findByRole('button', { name: 'Remove Forklift' });
+
+  load.mockRejectedValueOnce(new Error('No network'));
+  await press('Continue');
+  await press('Retry');
+  expect(await screen.findByRole('checkbox', { name: /Logistics/i, checked: true })).toBeOnTheScreen();
+  await screen.unmountAsync();
+  notThere.mockRestore();
 });
 
 test('the profile editor saves a dictated skill, also without an installed language', async () => {

@@ -35,6 +35,8 @@ export interface Onboarding {
   save: () => void;
 }
 
+type Turn = (loaded: Recogniser) => void;
+
 const UNDERSTOOD: Reply[] = ['skillsStated', 'skillsOfJob', 'skillsDenied'];
 
 const latest = (): Dialogue => useOnboardingDraft.getState().dialogue ?? NEW_DIALOGUE;
@@ -45,7 +47,7 @@ export function useOnboarding(): Onboarding {
   const step = openStep(dialogue);
   const client = useQueryClient();
   const recogniser = useRecogniser();
-  const loading = useMutation({ mutationFn: loadRecogniser });
+  const loading = useMutation<Recogniser, Error, Turn>({ mutationFn: loadRecogniser });
   const finding = useFindPlaces();
   const locating = useLocateDevice();
   const saving = useSaveProfile();
@@ -63,8 +65,8 @@ export function useOnboarding(): Onboarding {
   };
 
   /** Runs at once, or as soon as the recogniser has come. */
-  const withRecogniser = (turn: (loaded: Recogniser) => void): void =>
-    recogniser ? turn(recogniser) : loading.mutate(undefined, { onSuccess: turn });
+  const withRecogniser = (turn: Turn): void =>
+    recogniser ? turn(recogniser) : loading.mutate(turn, { onSuccess: turn });
 
   const hearUnsent = (loaded: Recogniser): void => {
     const said = useOnboardingDraft.getState().unsent.trim();
@@ -118,7 +120,11 @@ export function useOnboarding(): Onboarding {
   }, [client]);
 
   const calls = [
-    { name: 'recogniser', call: loading, retry: send },
+    {
+      name: 'recogniser',
+      call: loading,
+      retry: () => loading.variables && withRecogniser(loading.variables),
+    },
     { name: 'place', call: finding, retry: send },
     { name: 'position', call: locating, retry: locate },
     { name: 'save', call: saving, retry: save },
