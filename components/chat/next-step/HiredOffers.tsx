@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/shared/controls/Button';
 import { Dialog } from '@/components/shared/overlays/Dialog';
@@ -8,6 +8,22 @@ import { useCloseAsFilled } from '@/lib/features/applications/overview';
 import { usePosting } from '@/lib/features/jobs/postings';
 import { useChangeProfile, useProfile } from '@/lib/features/profile/profile';
 import { StepBar } from './StepBar';
+
+interface OfferProps {
+  title: string;
+  text: string;
+  action: { label: string; busy?: boolean; onPress: () => void };
+  children?: ReactNode;
+}
+
+function Offer({ title, text, action, children }: OfferProps): ReactElement {
+  return (
+    <StepBar icon="sparkles" tone="success" title={title} text={text}>
+      <Button compact className="grow" variant="tinted" {...action} />
+      {children}
+    </StepBar>
+  );
+}
 
 export function PauseProfileOffer(): ReactElement | null {
   const { t } = useTranslation('interview');
@@ -20,16 +36,11 @@ export function PauseProfileOffer(): ReactElement | null {
       onError: showFailure,
     });
   return (
-    <StepBar icon="sparkles" tone="success" title={t('pause.title')} text={t('pause.text')}>
-      <Button
-        compact
-        className="grow"
-        variant="tinted"
-        label={t('pause.action')}
-        busy={change.isPending}
-        onPress={pause}
-      />
-    </StepBar>
+    <Offer
+      title={t('pause.title')}
+      text={t('pause.text')}
+      action={{ label: t('pause.action'), busy: change.isPending, onPress: pause }}
+    />
   );
 }
 
@@ -41,14 +52,11 @@ export function CloseJobOffer({ jobId }: { jobId: string }): ReactElement | null
   if (!job || isError || job.status === 'closed' || closing.isSuccess) return null;
 
   return (
-    <StepBar icon="sparkles" tone="success" title={t('filled.title')} text={t('filled.offer')}>
-      <Button
-        compact
-        className="grow"
-        variant="tinted"
-        label={t('filled.action')}
-        onPress={() => setAsking(true)}
-      />
+    <Offer
+      title={t('filled.title')}
+      text={t('filled.offer')}
+      action={{ label: t('filled.action'), onPress: () => setAsking(true) }}
+    >
       <Dialog
         visible={asking}
         icon="lock-closed-outline"
@@ -70,6 +78,6 @@ export function CloseJobOffer({ jobId }: { jobId: string }): ReactElement | null
           />
         )}
       </Dialog>
-    </StepBar>
+    </Offer>
   );
 }

@@ -66,19 +66,23 @@ function unansweredReminders(db: Db, user: Actor): Promise<Unseen[]> {
     .groupBy(...perNotice);
 }
 
-function unreadMessages(db: Db, user: Actor): Promise<Unseen[]> {
-  return db
+const chatNotices = (db: Db, fields: { count: SQL<number>; since: SQL<string> | typeof notices.createdAt }) =>
+  db
     .select({
       ...noticeFields,
       conversationId: conversations.id,
-      count: count(),
-      // A chat has one notice, and the message that made it may have been read since.
-      since: sql`greatest(${notices.createdAt}, min(${messages.sentAt}))`.mapWith(notices.createdAt),
+      interviewAt: conversations.interviewAt,
+      ...fields,
     })
     .from(notices)
     .innerJoin(conversations, eq(conversations.id, notices.subjectId))
     .innerJoin(jobs, eq(jobs.id, conversations.jobId))
-    .leftJoin(applications, eq(applications.id, conversations.applicationId))
+    .leftJoin(applications, eq(applications.id, conversations.applicationId));
+
+function unreadMessages(db: Db, user: Actor): Promise<Unseen[]> {
+  // A chat has one notice, and the message that made it may have been read since.
+  const since = sql`greatest(${notices.createdAt}, min(${messages.sentAt}))`.mapWith(notices.createdAt);
+  return chatNotices(db, { count: count(), since })
     .innerJoin(messages, eq(messages.conversationId, conversations.id))
     .where(
       and(
@@ -108,19 +112,13 @@ function chatNews(db: Db, user: Actor, now: string): Promise<Unseen[]> {
     hired: and(unread, active),
     handover: and(unread, active),
   };
-  return db
-    .select({ ...noticeFields, interviewAt, conversationId: conversations.id, count: sql<number>`1` })
-    .from(notices)
-    .innerJoin(conversations, eq(conversations.id, notices.subjectId))
-    .innerJoin(jobs, eq(jobs.id, conversations.jobId))
-    .leftJoin(applications, eq(applications.id, conversations.applicationId))
-    .where(
-      and(
-        eq(notices.userId, user.id),
-        isPartyToConversation(user),
-        or(...Object.entries(holds).map(([kind, stillSo]) => sql`${notices.kind} = ${kind} and ${stillSo}`)),
-      ),
-    );
+  return chatNotices(db, { count: sql`1`, since: notices.createdAt }).where(
+    and(
+      eq(notices.userId, user.id),
+      isPartyToConversation(user),
+      or(...Object.entries(holds).map(([kind, stillSo]) => sql`${notices.kind} = ${kind} and ${stillSo}`)),
+    ),
+  );
 }
 
 /** Those of a user's notices that the state of things shows to be unseen, oldest first. */
