@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { LeftOut } from '@/domain/ads/read-ad';
 import type { JobFieldName, JobInput } from '@/domain/schemas/job';
 import { accountKey } from './account-storage';
+import { type FormDraft, loadDraft, parsedDrafts, removeDraft, storeDraft } from './form-drafts';
 
 /** The fields that the editor fills from a job's texts. */
 export const TICKED_FIELDS = ['area', 'requiredSkills', 'niceSkills'] as const;
@@ -28,13 +29,10 @@ export interface DraftOrigin {
 }
 
 /** What was typed into the Job Editor and has not been saved. */
-export interface JobDraft extends DraftOrigin {
+export interface JobDraft extends DraftOrigin, FormDraft<JobInput> {
   id: string;
   /** A new job is sent under it, so that a second Save posts no second job unasked. */
   clientId: string;
-  values: Partial<JobInput>;
-  /** Only these are laid over a stored job, which may have changed since. */
-  changed: JobFieldName[];
   choices: OwnChoices;
   ad?: PastedAd;
   /** The branches that get a job of their own, beside the one in `values`. */
@@ -43,29 +41,21 @@ export interface JobDraft extends DraftOrigin {
 }
 
 // A key for each draft, so that two browser tabs never write over each other.
-const keyOf = (userId: string, draftId: string): string => accountKey(userId, `job-draft:2:${draftId}`);
-
-function parsed<T>(stored: string | null): T[] {
-  try {
-    return stored ? [JSON.parse(stored)] : [];
-  } catch {
-    return [];
-  }
-}
+const nameOf = (draftId: string): string => `job-draft:2:${draftId}`;
 
 export function storeJobDraft(userId: string, draft: JobDraft): Promise<void> {
-  return AsyncStorage.setItem(keyOf(userId, draft.id), JSON.stringify(draft));
+  return storeDraft(userId, nameOf(draft.id), draft);
 }
 
 export function removeJobDraft(userId: string, draftId: string): Promise<void> {
-  return AsyncStorage.removeItem(keyOf(userId, draftId));
+  return removeDraft(userId, nameOf(draftId));
 }
 
 /** Version 1 held a single new job, in zustand's envelope. */
 async function migrateSingleDraft(userId: string): Promise<void> {
-  const key = accountKey(userId, 'job-draft');
-  const [stored] = parsed<{ state?: { job: (Partial<JobInput> & { clientId: string }) | null } }>(
-    await AsyncStorage.getItem(key),
+  const stored = await loadDraft<{ state?: { job: (Partial<JobInput> & { clientId: string }) | null } }>(
+    userId,
+    'job-draft',
   );
   if (!stored?.state?.job) return;
   const { clientId, ...values } = stored.state.job;
@@ -78,14 +68,16 @@ async function migrateSingleDraft(userId: string): Promise<void> {
     choices: { fields: TICKED_FIELDS.filter((name) => values[name]?.length), removedSkills: [] },
     changedAt: new Date().toISOString(),
   });
-  await AsyncStorage.removeItem(key);
+  await removeDraft(userId, 'job-draft');
 }
 
 /** The latest first. */
 export async function loadJobDrafts(userId: string): Promise<JobDraft[]> {
   await migrateSingleDraft(userId);
-  const keys = (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(keyOf(userId, '')));
+  const keys = (await AsyncStorage.getAllKeys()).filter((key) =>
+    key.startsWith(accountKey(userId, nameOf(''))),
+  );
   return (await AsyncStorage.multiGet(keys))
-    .flatMap(([, stored]) => parsed<JobDraft>(stored))
+    .flatMap(([, stored]) => parsedDrafts<JobDraft>(stored))
     .sort((a, b) => b.changedAt.localeCompare(a.changedAt));
 }

@@ -2,7 +2,15 @@ import { ImageManipulator } from 'expo-image-manipulator';
 import { launchImageLibraryAsync } from 'expo-image-picker';
 import * as Notifications from 'expo-notifications';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
-import { arriveAt, EMPLOYER, pageOf, press, renderApp } from '@/components/testing/render-app';
+import {
+  arriveAt,
+  EMPLOYER,
+  pageOf,
+  press,
+  renderApp,
+  restartApp,
+  storedText,
+} from '@/components/testing/render-app';
 import { APPLICANT, JOB } from '@/components/testing/samples';
 import { ApiError } from '@/lib/api/api-error';
 
@@ -38,6 +46,33 @@ test('onboarding saves the company, then a big photo shrunk to a logo', async ()
   await arriveAt('/employer/jobs');
   expect(ImageManipulator.manipulate().resize).toHaveBeenCalledWith({ height: 384 });
   expect([...new Uint8Array(server.inputsOf('PUT /me/company/logo')[0].body)]).toEqual([1, 2, 3]);
+});
+
+test('onboarding keeps what was typed over a restart, and no longer once it is saved', async () => {
+  await renderApp('/employer/onboarding', { as: { ...EMPLOYER, company: null } });
+  await type('Company name', 'Auenlager GmbH');
+  await type('Address', '04109 Leipzig');
+  const server = await restartApp('/employer/onboarding', {
+    'PUT /me/company': EMPLOYER.company,
+    'GET /jobs': pageOf(),
+  });
+  await screen.findByDisplayValue('Auenlager GmbH');
+  await press('Continue');
+
+  await arriveAt('/employer/jobs');
+  expect(server.inputsOf('PUT /me/company')).toMatchObject([{ body: { address: '04109 Leipzig' } }]);
+  expect(await storedText()).not.toContain('form-draft');
+});
+
+test("signing out erases the company's unsaved text", async () => {
+  await renderApp('/employer/company', { as: EMPLOYER });
+  await type('Company name', 'Geheimlager');
+  await restartApp('/employer/settings');
+  expect(await storedText()).toContain('Geheimlager');
+  await press('Sign out');
+  await press('Sign out');
+  await arriveAt('/welcome');
+  expect(await storedText()).not.toContain('Geheimlager');
 });
 
 test('the company profile explains a refused picker and a huge file, and keeps a logo that failed to upload', async () => {

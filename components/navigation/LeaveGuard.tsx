@@ -5,7 +5,7 @@ import { Platform } from 'react-native';
 import { Dialog } from '@/components/shared/overlays/Dialog';
 
 /** Asks before a screen with unsaved changes is left. To leave after a save, render it inactive first. */
-export function LeaveGuard({ active }: { active: boolean }): ReactElement {
+export function LeaveGuard({ active, onDiscard }: { active: boolean; onDiscard?: () => void }): ReactElement {
   const { t } = useTranslation(['navigation', 'common']);
   const navigation = useNavigation();
   const [held, setHeld] = useState<NavigationAction | null>(null);
@@ -20,6 +20,7 @@ export function LeaveGuard({ active }: { active: boolean }): ReactElement {
 
   const leave = (): void => {
     setHeld(null);
+    onDiscard?.();
     if (held) navigation.dispatch(held);
   };
 

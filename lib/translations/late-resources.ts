@@ -1,6 +1,7 @@
 import { applicants } from './screens/applicants';
 import { colleagues } from './screens/colleagues';
 import { company } from './screens/company';
+import { drafts } from './screens/drafts';
 import { install } from './screens/install';
 import { jobEditor } from './screens/job-editor';
 import { myJobs } from './screens/my-jobs';
@@ -14,6 +15,7 @@ export const lateNamespaces = {
   applicants,
   colleagues,
   company,
+  drafts,
   install,
   jobEditor,
   myJobs,

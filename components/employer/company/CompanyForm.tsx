@@ -1,5 +1,5 @@
 import { yupResolver } from '@hookform/resolvers/yup';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useMemo, useState } from 'react';
 import { useForm, type UseFormReturn, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -10,6 +10,7 @@ import { Card } from '@/components/shared/content/Card';
 import { Headline } from '@/components/shared/content/Headline';
 import { Button } from '@/components/shared/controls/Button';
 import { FormTextField } from '@/components/shared/forms/FormTextField';
+import { ResumedNotice } from '@/components/shared/forms/ResumedNotice';
 import { useFormField } from '@/components/shared/forms/use-form-field';
 import { ScrollBody } from '@/components/shared/layout/ScrollBody';
 import { ErrorNotice } from '@/components/shared/states/ErrorNotice';
@@ -22,7 +23,10 @@ import { logoUri } from '@/lib/core/config';
 import type { PickedLogo } from '@/lib/device/pick-logo';
 import { showToast } from '@/lib/device/toast';
 import { useSaveCompany } from '@/lib/features/company/company';
+import { useFormDraft } from '@/lib/features/drafts/use-form-draft';
 import { LogoField } from './LogoField';
+
+const PLACE_FIELDS = ['address', 'lat', 'lng'] as const;
 
 function companyInput({
   name = '',
@@ -66,24 +70,29 @@ export function CompanyForm({ company }: { company?: Company }): ReactElement {
   const { t } = useTranslation(['company', 'common']);
   const saving = useSaveCompany(() => showToast('error', t('logo.notSaved')));
   const [logo, setLogo] = useState<PickedLogo | null>();
-  const { control, formState, handleSubmit, reset, setError, setValue } = useForm<CompanyInput>({
+  const values = useMemo(() => companyInput(company), [company]);
+  const form = useForm<CompanyInput>({
     resolver: yupResolver(companySchema),
-    values: companyInput(company),
+    values,
     resetOptions: { keepDirtyValues: true },
+  });
+  const { control, formState, handleSubmit, reset, setError, setValue } = form;
+  const draft = useFormDraft(form, {
+    record: `company:${company?.id ?? 'new'}`,
+    saved: values,
+    placeFields: PLACE_FIELDS,
   });
   const shownAtFields = saving.error instanceof ApiError && saving.error.fields;
 
   const save = handleSubmit((details) =>
-    saving.mutate(
-      { details, logo: logo && logo.bytes },
-      {
-        onSuccess: (saved) => {
-          reset(companyInput(saved), { keepDirtyValues: false });
-          setLogo(undefined);
-          if (company) showToast('success', t('common:saved'));
-        },
-        onError: (failure) => showFieldErrors(failure, setError),
+    saving.mutateAsync({ details, logo: logo && logo.bytes }).then(
+      (saved) => {
+        reset(companyInput(saved), { keepDirtyValues: false });
+        draft.forget();
+        setLogo(undefined);
+        if (company) showToast('success', t('common:saved'));
       },
+      (failure: unknown) => showFieldErrors(failure, setError),
     ),
   );
 
@@ -101,6 +110,7 @@ export function CompanyForm({ company }: { company?: Company }): ReactElement {
   return (
     <>
       <ScrollBody footer={footer}>
+        {company && draft.resumed && <ResumedNotice onDiscard={draft.discard} />}
         {!company && (
           <View className="py-2">
             <Headline title={t('welcome')} text={t('welcomeText')} />
@@ -133,7 +143,7 @@ export function CompanyForm({ company }: { company?: Company }): ReactElement {
           />
         </Card>
       </ScrollBody>
-      <LeaveGuard active={formState.isDirty || logo !== undefined} />
+      <LeaveGuard active={formState.isDirty || logo !== undefined} onDiscard={draft.forget} />
     </>
   );
 }

@@ -1,9 +1,10 @@
 import { useLocalSearchParams } from 'expo-router';
-import { type ReactElement, useEffect } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { pick } from '@/domain/objects';
 import type { JobInput } from '@/domain/schemas/job';
 import type { JobPosting } from '@/domain/types/job';
+import { useResumedChanges } from '@/lib/features/drafts/use-form-draft';
 import { changedFields } from '@/lib/features/jobs/job-changes';
 import { jobInput } from '@/lib/features/jobs/job-input';
 import { useChangeJob } from '@/lib/features/jobs/postings';
@@ -20,10 +21,7 @@ function SavedJob({ job, resumed }: { job: JobPosting; resumed?: JobDraft }): Re
   const stored = jobInput(job);
   // What another device changes meanwhile flows into the fields that were not touched here.
   const form = useJobForm({ values: stored, resetOptions: { keepDirtyValues: true } });
-  const { setValue } = form;
-  useEffect(() => {
-    resumed?.changed.forEach((name) => setValue(name, resumed.values[name], { shouldDirty: true }));
-  }, [resumed, setValue]);
+  useResumedChanges(form, resumed);
   const editing = useEditing({ form, origin: { kind: 'edit', jobId: job.id }, base: stored, resumed });
 
   const save = (input: JobInput): Promise<JobPosting> =>

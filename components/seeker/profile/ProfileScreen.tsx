@@ -1,5 +1,5 @@
 import { yupResolver } from '@hookform/resolvers/yup';
-import type { ReactElement } from 'react';
+import { type ReactElement, useMemo } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -8,6 +8,7 @@ import { PushedScreen } from '@/components/navigation/PushedScreen';
 import { Opportunities } from '@/components/seeker/discover/Opportunities';
 import { DataCard } from '@/components/settings/DataCard';
 import { Button } from '@/components/shared/controls/Button';
+import { ResumedNotice } from '@/components/shared/forms/ResumedNotice';
 import { ScrollBody } from '@/components/shared/layout/ScrollBody';
 import { useIsWide } from '@/components/shared/layout/use-is-wide';
 import { ErrorNotice } from '@/components/shared/states/ErrorNotice';
@@ -18,10 +19,13 @@ import { pick } from '@/domain/objects';
 import { PROFILE_FIELD_NAMES, type ProfileInput, profileSchema } from '@/domain/schemas/profile';
 import { showFieldErrors } from '@/lib/api/field-errors';
 import { showFailure, showToast } from '@/lib/device/toast';
+import { useFormDraft } from '@/lib/features/drafts/use-form-draft';
 import { useChangeProfile, useProfile } from '@/lib/features/profile/profile';
 import { EmployerView } from './EmployerView';
 import { PauseCard } from './PauseCard';
 import { ProfileFields } from './ProfileFields';
+
+const PLACE_FIELDS = ['placeLabel', 'lat', 'lng'] as const;
 
 /** A place is chosen from the server's own, and the pause is a switch that saves itself. */
 const FIELDS_THAT_CAN_BE_WRONG = PROFILE_FIELD_NAMES.filter(
@@ -47,11 +51,13 @@ export function ProfileScreen(): ReactElement {
   const saving = useChangeProfile();
   const adding = useChangeProfile();
   const pendingInput = usePendingInput();
+  const values = useMemo(() => profileInput(profile), [profile]);
   const form = useForm<ProfileInput>({
     resolver: yupResolver(profileSchema),
-    values: profileInput(profile),
+    values,
     resetOptions: { keepDirtyValues: true },
   });
+  const draft = useFormDraft(form, { record: 'profile', saved: values, placeFields: PLACE_FIELDS });
   const { errors, dirtyFields } = form.formState;
   const wrong = FIELDS_THAT_CAN_BE_WRONG.filter((name) => errors[name]).map((name) => t(`field.${name}`));
 
@@ -102,6 +108,7 @@ export function ProfileScreen(): ReactElement {
   return (
     <PushedScreen over="settings" title={t('title')} width={wide ? 'wide' : 'narrow'}>
       <ScrollBody footer={footer}>
+        {draft.resumed && <ResumedNotice onDiscard={draft.discard} />}
         <View className={wide ? 'flex-row items-start gap-4' : 'gap-4'}>
           <View className={wide ? 'flex-1 gap-4' : 'gap-4'}>
             <ProfileFields form={form} pendingInput={pendingInput} />
@@ -117,7 +124,7 @@ export function ProfileScreen(): ReactElement {
           </View>
         </View>
       </ScrollBody>
-      <LeaveGuard active={Object.keys(dirtyFields).length > 0} />
+      <LeaveGuard active={Object.keys(dirtyFields).length > 0} onDiscard={draft.forget} />
     </PushedScreen>
   );
 }

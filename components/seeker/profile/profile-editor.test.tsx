@@ -1,5 +1,5 @@
 import { act, fireEvent, screen } from 'expo-router/testing-library';
-import { press, renderApp, SEEKER } from '@/components/testing/render-app';
+import { press, renderApp, restartApp, SEEKER, storedText } from '@/components/testing/render-app';
 
 const THIRTY_SKILLS = Array.from({ length: 30 }, (_, index) => `skill-${index}`);
 
@@ -74,4 +74,44 @@ test.each([15, 70])('a radius of %i km is shown and kept', async (radiusKm) => {
   await press('Save');
   await screen.findByText('Saved');
   expect(saved()).toMatchObject([{ radiusKm }]);
+});
+
+describe('unsaved changes', () => {
+  async function editAndRestart(changedElsewhere) {
+    const saved = await openProfile();
+    const name = await screen.findByLabelText('First name');
+    await act(async () => fireEvent.changeText(name, 'Mirjam'));
+    await press('Remove Forklift');
+    const profile = { ...SEEKER.profile, ...changedElsewhere };
+    await restartApp('/seeker/profile', {
+      'GET /me': { ...SEEKER, profile },
+      'PATCH /me/profile': ({ body }) => ({ ...profile, ...body }),
+    });
+    await screen.findByDisplayValue('Mirjam');
+    return saved;
+  }
+
+  test("outlive a restart beside another device's changes, until they are saved", async () => {
+    const saved = await editAndRestart({ radiusKm: 50 });
+    await screen.findByText(/not saved yet/);
+    await press('Save');
+    expect(await storedText()).not.toContain('form-draft');
+    expect(saved()).toMatchObject([
+      { firstName: 'Mirjam', skills: ['order-picking', 'packing'], radiusKm: 50 },
+    ]);
+    expect(screen.queryByText(/not saved yet/)).toBeNull();
+  });
+
+  test('go unasked if only the answer to their Save was lost', async () => {
+    await editAndRestart({ firstName: 'Mirjam', skills: ['order-picking', 'packing'] });
+    expect(await storedText()).not.toContain('form-draft');
+    expect(screen.queryByText(/not saved yet/)).toBeNull();
+  });
+
+  test.each([[['Discard changes']], [['Back', 'Discard']]])('go with %j', async (buttons) => {
+    await editAndRestart();
+    for (const name of buttons) await press(name);
+    expect(await storedText()).not.toContain('Mirjam');
+    expect(screen.queryByDisplayValue('Mirjam')).toBeNull();
+  });
 });
