@@ -7,6 +7,8 @@ export interface Config {
   databaseUrl: string;
   poolSize: number;
   smtpUrl: string;
+  /** How many job alerts a process sends at a time. */
+  alertConnections: number;
   mailFrom: string;
   secret: string;
   /** The origin at which users open the app. */
@@ -110,6 +112,7 @@ const environmentSchema = yup.object({
   HOST: yup.string().trim(),
   PORT: count(0).max(65535),
   DATABASE_POOL_SIZE: count(2).default(10),
+  SMTP_ALERT_CONNECTIONS: count(1).default(20),
   RATE_LIMIT_PER_MINUTE: count(1).default(600),
   TRUSTED_PROXIES: yup
     .string()
@@ -156,6 +159,7 @@ export function readConfig(environment: Record<string, string | undefined>): Con
     databaseUrl: env.DATABASE_URL,
     poolSize: env.DATABASE_POOL_SIZE,
     smtpUrl: env.SMTP_URL,
+    alertConnections: env.SMTP_ALERT_CONNECTIONS,
     mailFrom: env.MAIL_FROM,
     secret: env.APP_SECRET,
     publicUrl: publicUrl.origin,

@@ -5,6 +5,8 @@ export interface Mail {
   html: string;
   /** Takes a POST that turns mails of this kind off. */
   oneClickUnsubscribeUrl?: string;
+  /** One of many, which no other mail waits behind. */
+  bulk?: boolean;
 }
 
 export interface Mailer {

@@ -20,8 +20,9 @@ const MAIL = {
   html: '<p>Schön</p>',
 };
 
-const send = (smtpUrl, fields = {}) =>
-  createSmtpMailer({ smtpUrl, mailFrom: 'Kannwas <post@kannwas.example>' }).send({ ...MAIL, ...fields });
+const mailerFor = (smtpUrl) =>
+  createSmtpMailer({ smtpUrl, mailFrom: 'Kannwas <post@kannwas.example>', alertConnections: 20 });
+const send = (smtpUrl, fields = {}) => mailerFor(smtpUrl).send({ ...MAIL, ...fields });
 
 async function delivered(fields) {
   const inbox = await startSmtpInbox();
@@ -148,11 +149,51 @@ test('a message that is refused after its text is refused for good', async () =>
 test('two processes share a mail server that allows three connections', async () => {
   const inbox = await startSmtpInbox({ maxClients: 3 });
   onTestFinished(inbox.close);
-  const mailers = [1, 2].map(() =>
-    createSmtpMailer({ smtpUrl: inbox.url, mailFrom: 'post@kannwas.example' }),
-  );
+  const mailers = [1, 2].map(() => mailerFor(inbox.url));
   await Promise.all(Array.from({ length: 30 }, (_, index) => mailers[index % 2].send(MAIL)));
   expect(inbox.mails).toHaveLength(30);
+});
+
+const sendInBulk = (mailer, length) =>
+  Promise.all(Array.from({ length }, () => mailer.send({ ...MAIL, to: 'many@kannwas.example', bulk: true })));
+
+test('bulk mails leave twenty at a time, and another mail passes them while they stall', async () => {
+  const stalled = [];
+  const inbox = await startSmtpInbox({
+    onRcptTo: ({ address }, _session, answer) =>
+      address === MAIL.to || inbox.mails.length > 0 ? answer() : stalled.push(answer),
+  });
+  onTestFinished(inbox.close);
+  const mailer = mailerFor(inbox.url);
+  const bulk = sendInBulk(mailer, 30);
+  await expect.poll(() => stalled.length).toBe(20);
+  await mailer.send(MAIL);
+  expect(stalled).toHaveLength(20);
+
+  stalled.forEach((answer) => answer());
+  await bulk;
+  expect(inbox.mails).toHaveLength(31);
+});
+
+test('bulk mails leave a connection free at a mail server that allows only three', async () => {
+  const stalled = [];
+  let passed = false;
+  const inbox = await startSmtpInbox({
+    maxClients: 3,
+    onRcptTo: ({ address }, _session, answer) =>
+      address === MAIL.to || passed || inbox.mails.length < 10 ? answer() : stalled.push(answer),
+  });
+  onTestFinished(inbox.close);
+  const mailer = mailerFor(inbox.url);
+  const bulk = sendInBulk(mailer, 30);
+  await expect.poll(() => stalled.length, { timeout: 10_000 }).toBe(2);
+  await mailer.send(MAIL);
+  await send(inbox.url);
+
+  passed = true;
+  stalled.forEach((answer) => answer());
+  await bulk;
+  expect(inbox.mails).toHaveLength(32);
 });
 
 test.each([

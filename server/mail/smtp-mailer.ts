@@ -1,10 +1,14 @@
+import { clearTimeout, setTimeout } from 'node:timers';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { createTransport, type NodemailerError, type SendMailOptions } from 'nodemailer';
 import { encodeWord } from 'nodemailer/lib/mime-funcs';
+import pLimit, { type LimitFunction } from 'p-limit';
 import { type Config, isLoopback } from '@/server/config';
 import { type Mail, type Mailer, MailRefused } from './mailer';
 
+// Beside those for bulk mail. Background jobs take two at most, so one is always left to sign-in codes.
 const CONNECTIONS = 3;
+const HELD_BACK = { connections: 2, forMs: 60_000 };
 // Providers count connections across all our processes, so an idle one soon makes room.
 const IDLE_CONNECTION_MS = 1000;
 const CONNECT_TIMEOUT_MS = 6000;
@@ -39,7 +43,11 @@ function isRefusedForGood({ command, responseCode = 0 }: NodemailerError): boole
   return (command === 'RCPT TO' || command === 'DATA') && (responseCode === 501 || responseCode >= 550);
 }
 
-export function createSmtpMailer({ smtpUrl, mailFrom }: Pick<Config, 'smtpUrl' | 'mailFrom'>): Mailer {
+export function createSmtpMailer({
+  smtpUrl,
+  mailFrom,
+  alertConnections,
+}: Pick<Config, 'smtpUrl' | 'mailFrom' | 'alertConnections'>): Mailer {
   const url = new URL(smtpUrl);
   const local = isLoopback(url);
   // Not handed over as a URL, whose query could switch TLS off.
@@ -53,7 +61,7 @@ export function createSmtpMailer({ smtpUrl, mailFrom }: Pick<Config, 'smtpUrl' |
       ? { user: decodeURIComponent(url.username), pass: decodeURIComponent(url.password) }
       : undefined,
     pool: true,
-    maxConnections: CONNECTIONS,
+    maxConnections: CONNECTIONS + alertConnections,
     idleTimeout: IDLE_CONNECTION_MS,
     dnsTimeout: CONNECT_TIMEOUT_MS,
     connectionTimeout: CONNECT_TIMEOUT_MS,
@@ -61,17 +69,38 @@ export function createSmtpMailer({ smtpUrl, mailFrom }: Pick<Config, 'smtpUrl' |
     socketTimeout: REPLY_TIMEOUT_MS,
   });
 
-  async function submit(message: SendMailOptions): Promise<void> {
-    await transport.sendMail(message).catch(async (error: NodemailerError) => {
+  const ordinaryLane = pLimit(CONNECTIONS);
+  const bulkLane = pLimit(alertConnections);
+  let recovery: NodeJS.Timeout | undefined;
+
+  /** A provider that limits connections or mails would otherwise have none left for sign-in codes. */
+  function holdBulkBack(): void {
+    bulkLane.concurrency = Math.min(alertConnections, HELD_BACK.connections);
+    clearTimeout(recovery);
+    recovery = setTimeout(() => (bulkLane.concurrency = alertConnections), HELD_BACK.forMs).unref();
+  }
+
+  const attempt = (message: SendMailOptions): Promise<unknown> =>
+    transport.sendMail(message).catch((error: NodemailerError) => {
       if (isRefusedForGood(error)) throw new MailRefused();
+      if (error.command !== 'RCPT TO' || error.responseCode === BUSY.responseCode) holdBulkBack();
+      throw error;
+    });
+
+  async function submit(lane: LimitFunction, message: SendMailOptions): Promise<void> {
+    await lane(attempt, message).catch(async (error: NodemailerError) => {
       if (error.responseCode !== BUSY.responseCode) throw error;
       await sleep(BUSY.pauseMs);
-      await submit(message);
+      await submit(lane, message);
     });
   }
 
   return {
-    send: (mail) =>
-      submit({ ...toMessage(mail), from: mailFrom, signal: AbortSignal.timeout(SEND_TIMEOUT_MS) }),
+    send: ({ bulk, ...mail }) =>
+      submit(bulk ? bulkLane : ordinaryLane, {
+        ...toMessage(mail),
+        from: mailFrom,
+        signal: AbortSignal.timeout(SEND_TIMEOUT_MS),
+      }),
   };
 }

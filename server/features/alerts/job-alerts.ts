@@ -16,8 +16,6 @@ import { newCards } from './new-cards';
 // Short of a day, so that a run that is a little faster than the last one skips nobody.
 const HOURS_BETWEEN_ALERTS = 22;
 const SEEKERS_PER_JOB = 200;
-// Leaves one of the mailer's connections to sign-in codes.
-const MAILS_AT_ONCE = 2;
 
 interface Subscriber {
   id: string;
@@ -72,6 +70,7 @@ async function alert(ctx: Context, { id, lastJobAlertAt, since }: Subscriber): P
   try {
     await sendQueuedMail(ctx, {
       to: seeker.email,
+      bulk: true,
       oneClickUnsubscribeUrl: oneClick,
       ...layOut(letter, config.operator),
     });
@@ -94,7 +93,7 @@ export async function retryJobAlert(ctx: Context, { userId }: { userId: string }
 export async function mailJobAlerts(ctx: Context, { after }: { after?: string } = {}): Promise<void> {
   const subscribers = await findDue(ctx, after ? gt(users.id, after) : undefined);
   const failed: string[] = [];
-  await pLimit(MAILS_AT_ONCE).map(subscribers, (subscriber) =>
+  await pLimit(ctx.config.alertConnections).map(subscribers, (subscriber) =>
     alert(ctx, subscriber).catch((err: unknown) => {
       ctx.log.warn({ err }, 'job alert not sent');
       failed.push(subscriber.id);
