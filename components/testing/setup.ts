@@ -67,6 +67,9 @@ jest.mock('@/lib/api/create-client', () => ({
   createClient: () => jest.requireActual('./fake-server').answer,
 }));
 
+// React records a stack for each element that it makes, and Jest would have those a hundred frames deep.
+Error.stackTraceLimit = 10;
+
 // In the app, the root layout does this.
 beforeAll(() => import('@/lib/translations/i18n'));
 

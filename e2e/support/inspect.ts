@@ -1,7 +1,14 @@
-import AxeBuilder from '@axe-core/playwright';
+import { readFileSync } from 'node:fs';
 import { expect } from '@playwright/test';
 
+const AXE = readFileSync(require.resolve('axe-core/axe.min.js'), 'utf8');
 const WCAG_22_AA = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
+
+/** Runs in the page. */
+async function accessFaults(tags) {
+  const { violations } = await window.axe.run({ runOnly: tags, resultTypes: ['violations'] });
+  return violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
+}
 
 /** Runs in the page. */
 function layoutFaults() {
@@ -33,10 +40,10 @@ function layoutFaults() {
  */
 export async function inspect(page, name) {
   if (process.env.SCREENSHOTS) await page.screenshot({ path: `${process.env.SCREENSHOTS}/${name}.png` });
+  if (!(await page.evaluate(() => 'axe' in window))) await page.evaluate(AXE);
   // A fade that is still under way reads as low contrast, so a finding has to last.
   await expect(async () => {
-    const { violations } = await new AxeBuilder({ page }).withTags(WCAG_22_AA).setLegacyMode().analyze();
-    const findings = violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
+    const findings = await page.evaluate(accessFaults, WCAG_22_AA);
     expect([...findings, ...(await page.evaluate(layoutFaults))], name).toEqual([]);
   }).toPass({ timeout: 10_000 });
 }

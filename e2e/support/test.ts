@@ -15,6 +15,11 @@ export const LAPTOP = { width: 1280, height: 800 };
 const NETWORK_NOISE =
   /^(Failed to load resource|WebSocket connection to|WebSocket is already in CLOSING|Refused to execute .* MIME type)/;
 
+// One statement, so that foreign keys are checked at its end. Truncating would write a new file for each table and index.
+const WRITE_DELETION = `
+  select 'with ' || string_agg(format('%1$I as (delete from %1$I)', tablename), ', ') || ' select' as statement
+  from pg_tables where schemaname = 'public' and tablename not like 'skill%'`;
+
 export const test = base.extend({
   /** The production build, on a database and a mail inbox of this worker's own. */
   production: [
@@ -40,7 +45,8 @@ export const test = base.extend({
 
   /** The server without any users. The helpers of server/testing/people.ts take it. */
   server: async ({ production }, provide) => {
-    await expect(() => production.rows('truncate users, rate_limits, sign_in_codes cascade')).toPass();
+    const [{ statement }] = await production.rows(WRITE_DELETION);
+    await expect(() => production.rows(statement)).toPass();
     production.inbox.mails.length = 0;
     await provide(production);
   },
@@ -50,7 +56,6 @@ export const test = base.extend({
     const contexts = [];
     const errors = [];
     await provide(async (path, { as, prepare, mayThrow, baseURL = server.url, ...options } = {}) => {
-      const localStorage = as ? [{ name: 'token', value: as.token }] : [];
       const context = await browser.newContext({
         baseURL,
         viewport: PHONE,
@@ -58,7 +63,6 @@ export const test = base.extend({
         timezoneId: 'Europe/Berlin',
         // It would answer in place of a test's own routes, and download the whole app for each device.
         serviceWorkers: options.permissions?.includes('notifications') ? 'allow' : 'block',
-        storageState: { cookies: [], origins: [{ origin: baseURL, localStorage }] },
         ...options,
       });
       contexts.push(context);
@@ -71,7 +75,10 @@ export const test = base.extend({
       }
       await prepare?.(context);
       const page = await context.newPage();
+      // For this one load. Playwright's storageState would open a further page for it.
+      const signIn = as && (await page.addInitScript((token) => (localStorage.token = token), as.token));
       await page.goto(path);
+      await signIn?.dispose();
       return page;
     });
     await Promise.all(contexts.map((context) => context.close()));
