@@ -7,6 +7,7 @@ import { EndJobDialog } from '@/components/employer/jobs/EndJobDialog';
 import { LeaveGuard } from '@/components/navigation/LeaveGuard';
 import { Text } from '@/components/shared/content/Text';
 import { Button } from '@/components/shared/controls/Button';
+import { AfterPaint } from '@/components/shared/layout/AfterPaint';
 import { Column } from '@/components/shared/layout/Column';
 import { scrollDefaults } from '@/components/shared/layout/scroll-defaults';
 import { ScrollBody, type ScrollBodyRef } from '@/components/shared/layout/ScrollBody';
@@ -141,10 +142,12 @@ export function JobEditor({ editing, saved, jobCount = 1, onSave }: JobEditorPro
           pendingInput={pendingInput}
           onAreaLayout={({ nativeEvent }) => setAreaTop(nativeEvent.layout.y)}
         />
-        <OfferSection form={form} />
-        {kind !== 'copy' && <PlaceSection editing={editing} />}
-        <StatusSection form={form} wasPublished={saved?.wasPublished ?? false} />
-        {!wide && <CardPreview form={form} />}
+        <AfterPaint>
+          <OfferSection form={form} />
+          {kind !== 'copy' && <PlaceSection editing={editing} />}
+          <StatusSection form={form} wasPublished={saved?.wasPublished ?? false} />
+          {!wide && <CardPreview form={form} />}
+        </AfterPaint>
       </ScrollBody>
       {wide && (
         <View className="w-[390px] border-l border-hairline">

@@ -8,6 +8,7 @@ import { Screen } from '@/components/shared/layout/Screen';
 import { useIsWide } from '@/components/shared/layout/use-is-wide';
 import { EmptyState } from '@/components/shared/states/EmptyState';
 import { useDebounced } from '@/lib/core/use-debounced';
+import { useWaitingJobs } from '@/lib/features/applications/overview';
 import { useUnfinishedJobs } from '@/lib/features/jobs/drafts';
 import { type JobFilter, usePostings } from '@/lib/features/jobs/postings';
 import { useJustPublished } from '@/lib/features/jobs/sharing';
@@ -27,6 +28,8 @@ export function MyJobsScreen(): ReactElement {
   const latest = usePostings().data?.pages[0]?.items;
   const query = usePostings({ ...filter, search: useDebounced(filter.search ?? '') });
   const drafts = useUnfinishedJobs(latest);
+  // The Applicants tab needs them to know whose applicants to ask for.
+  useWaitingJobs();
   const { jobId } = useJustPublished();
   const published = latest?.find(({ id, status }) => id === jobId && status === 'open');
   const filtered = Boolean(filter.search || filter.state);

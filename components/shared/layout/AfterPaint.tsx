@@ -1,0 +1,6 @@
+import { type PropsWithChildren, type ReactNode, useDeferredValue } from 'react';
+
+/** For what is out of sight at first: the rest of the screen shows without waiting for it. */
+export function AfterPaint({ children }: PropsWithChildren): ReactNode {
+  return useDeferredValue(true, false) && children;
+}
