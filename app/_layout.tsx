@@ -1,4 +1,6 @@
 import './global.css';
+// Starts loading the icons' font.
+import '@/components/shared/content/Glyph';
 import { Stack } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
@@ -6,6 +8,7 @@ import { BackgroundLoads } from '@/components/navigation/BackgroundLoads';
 import { preloadFirstScreen } from '@/components/navigation/preload-first-screen';
 import { stackOptions } from '@/components/navigation/stack-options';
 import { SyncBanner } from '@/components/navigation/SyncBanner';
+import { AfterPaint } from '@/components/shared/layout/AfterPaint';
 import { Direction } from '@/components/shared/layout/Direction';
 import { KeyboardProvider } from '@/components/shared/layout/keyboard';
 import { ScreenBannerContext } from '@/components/shared/layout/Screen';
@@ -34,9 +37,11 @@ export default function RootLayout(): ReactElement {
               <Stack screenOptions={stackOptions} />
             </ScreenBannerContext>
           </NotificationsProvider>
-          <BackgroundLoads />
+          <AfterPaint>
+            <BackgroundLoads />
+            <ToastHost />
+          </AfterPaint>
         </SessionProvider>
-        <ToastHost />
       </Direction>
     </KeyboardProvider>
   );

@@ -22,7 +22,7 @@
       body {
         overflow: hidden;
         /* Shows until the scripts have run and the first screen covers it. */
-        background: url(/splash.svg) center no-repeat;
+        background: url(/splash.png) center / 72px no-repeat;
       }
       #root {
         display: flex;

@@ -1,4 +1,3 @@
-import { writeFile } from 'node:fs/promises';
 import sharp from 'sharp';
 import { MARK } from '@/domain/look/shapes';
 import { colors } from '@/components/shared/theme/colors';
@@ -18,6 +17,7 @@ const ARTWORK: Record<string, Artwork> = {
   'assets/splash': { pixels: 1024, scale: 1, groundRadius: MARK.cornerRadius },
   'assets/favicon': { pixels: 96, scale: 1.1, groundRadius: MARK.cornerRadius },
   'assets/notification-icon': { pixels: 96, scale: 1.3, monochrome: true },
+  'public/splash': { pixels: 216, scale: 1, groundRadius: MARK.cornerRadius },
   'public/icons/192': { pixels: 192, scale: 1, groundRadius: MARK.cornerRadius },
   'public/icons/512': { pixels: 512, scale: 1, groundRadius: MARK.cornerRadius },
   'public/icons/maskable': { pixels: 512, scale: 0.72, groundRadius: 0 },
@@ -45,7 +45,6 @@ async function main(): Promise<void> {
     if (artwork.groundRadius === 0) image.removeAlpha();
     await image.png({ compressionLevel: 9, palette: name.startsWith('public/') }).toFile(`${name}.png`);
   }
-  await writeFile('public/splash.svg', draw({ pixels: 72, scale: 1, groundRadius: MARK.cornerRadius }));
 }
 
 void main();

@@ -2,11 +2,11 @@ import { BASE_LOCALES, type BaseLocale, type Locale } from '@/domain/vocabulary'
 import type { LanguagePack } from './pack';
 import { PACKS } from './packs';
 
-type Description = Pick<LanguagePack, 'name' | 'tag' | 'direction'>;
+type Description = Pick<LanguagePack, 'name' | 'tag' | 'direction' | 'decimalMark'>;
 
 export const LANGUAGES: Record<Locale, Description> = {
-  de: { name: 'Deutsch', tag: 'de-DE', direction: 'ltr' },
-  en: { name: 'English', tag: 'en-US', direction: 'ltr' },
+  de: { name: 'Deutsch', tag: 'de-DE', direction: 'ltr', decimalMark: ',' },
+  en: { name: 'English', tag: 'en-US', direction: 'ltr', decimalMark: '.' },
   ...PACKS,
 };
 

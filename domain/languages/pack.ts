@@ -25,6 +25,7 @@ export interface LanguagePack {
   /** For dictation and numbers. */
   tag: string;
   direction: 'ltr' | 'rtl';
+  decimalMark: ',' | '.';
   loadTexts: () => Promise<PackTexts>;
   loadWords: () => Promise<PackWords>;
 }

@@ -2,6 +2,7 @@ import { createInstance, type i18n as I18n } from 'i18next';
 import { packOf } from '@/domain/languages/locales';
 import type { PackTexts, Texts } from '@/domain/languages/pack';
 import { BASE_LOCALES, type BaseLocale, type Locale } from '@/domain/vocabulary';
+import { formatNumber } from './format-number';
 
 const WORD_JOINER = '\u2060';
 const RIGHT_TO_LEFT_MARK = '\u200f';
@@ -22,11 +23,7 @@ export function createI18n(namespaces: Record<string, Record<BaseLocale, object>
     // Markup is escaped where it is written. What is left is a user's "{{name}}", which i18next would take for a placeholder.
     interpolation: { escape: (value) => value.replace(/\{(?=\{)/g, `{${WORD_JOINER}`) },
   });
-  // Western digits in every language, as on German signs and payslips.
-  i18n.services.formatter?.addCached(
-    'number',
-    (language) => new Intl.NumberFormat(`${language}-u-nu-latn`).format,
-  );
+  i18n.services.formatter?.add('number', (value, language) => formatNumber(value, language as Locale));
   return i18n;
 }
 

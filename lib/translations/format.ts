@@ -2,6 +2,7 @@ import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
 import { formatDistanceToNowStrict } from 'date-fns/formatDistanceToNowStrict';
 import { LANGUAGES } from '@/domain/languages/locales';
+import { formatNumber } from '@/domain/texts/format-number';
 import type { Locale } from '@/domain/vocabulary';
 import { dateLocaleOf, i18n, useLocale } from './i18n';
 
@@ -44,7 +45,7 @@ const SAME_AREA_KM = 1;
 function createFormat(language: Locale): Format {
   const locale = dateLocaleOf(language);
   const t = i18n.getFixedT(language);
-  const numbers = new Intl.NumberFormat(`${LANGUAGES[language].tag}-u-nu-latn`, { maximumFractionDigits: 1 });
+  const number = (value: number): string => formatNumber(value, language);
   const rightToLeft = LANGUAGES[language].direction === 'rtl';
   const comma = rightToLeft ? '، ' : ', ';
   const write = (moment: Moment, pattern: string): string => format(moment, pattern, { locale });
@@ -57,7 +58,7 @@ function createFormat(language: Locale): Format {
   };
 
   const km = (distance: number): string =>
-    t('km', { distance: numbers.format(distance < 10 ? distance : Math.round(distance)) });
+    t('km', { distance: number(distance < 10 ? distance : Math.round(distance)) });
 
   return {
     time: (moment) => write(moment, 'p'),
@@ -74,7 +75,7 @@ function createFormat(language: Locale): Format {
         : formatDistanceToNowStrict(moment, { locale, addSuffix: true, roundingMethod: 'floor' }),
     km,
     distance: (distance) => (distance <= SAME_AREA_KM ? t('sameArea') : km(distance)),
-    number: (value) => numbers.format(value),
+    number,
     list: (items) => items.join(comma),
     inOwnDirection: (text) => (rightToLeft ? `\u2068${text}\u2069` : text),
   };

@@ -2,12 +2,12 @@ import './plural-rules';
 import type { Locale as DateLocale } from 'date-fns';
 import { de } from 'date-fns/locale/de';
 import { enGB } from 'date-fns/locale/en-GB';
-import { getLocales } from 'expo-localization';
 import { initReactI18next, useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { LANGUAGES } from '@/domain/languages/locales';
 import { addPack, createI18n } from '@/domain/texts/create-i18n';
 import { BASE_LOCALES, type Locale, LOCALES } from '@/domain/vocabulary';
+import { deviceLanguages } from '@/lib/device/languages';
 import { namespaces } from './resources';
 
 function firstAmong<Known extends Locale>(known: readonly Known[], wanted: (string | null)[]): Known | 'en' {
@@ -15,10 +15,7 @@ function firstAmong<Known extends Locale>(known: readonly Known[], wanted: (stri
 }
 
 export function deviceLocale<Known extends Locale>(known: readonly Known[]): Known | 'en' {
-  return firstAmong(
-    known,
-    getLocales().map(({ languageCode }) => languageCode),
-  );
+  return firstAmong(known, deviceLanguages());
 }
 
 export function useLocale(): Locale {

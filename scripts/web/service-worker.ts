@@ -25,7 +25,12 @@ async function appPaths(): Promise<RegExp> {
 export async function buildServiceWorker(directory: string): Promise<void> {
   const { manifestEntries, warnings } = await getManifest({
     globDirectory: directory,
-    globPatterns: ['**/*.{html,css,ttf,svg,ico}', 'manifest.json', `_expo/**/{${OFFLINE_CHUNKS}}-*.js`],
+    globPatterns: [
+      '**/*.{html,css,ttf,ico}',
+      'splash.png',
+      'manifest.json',
+      `_expo/**/{${OFFLINE_CHUNKS}}-*.js`,
+    ],
     dontCacheBustURLsMatching: /^(_expo|assets)\//,
     maximumFileSizeToCacheInBytes: 5_000_000,
   });

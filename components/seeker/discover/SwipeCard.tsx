@@ -6,6 +6,7 @@ import Swiper from 'react-native-deck-swiper';
 import { JobCardView } from '@/components/jobs/JobCardView';
 import { useDecide } from '@/components/seeker/job/use-decide';
 import { useSave } from '@/components/seeker/job-lists/use-save';
+import { AfterPaint } from '@/components/shared/layout/AfterPaint';
 import { useReducedMotion } from '@/components/shared/theme/use-reduced-motion';
 import { jobPath } from '@/domain/screen-paths';
 import type { JobCard } from '@/domain/types/job';
@@ -101,9 +102,11 @@ export const SwipeCard = memo(function SwipeCard({ card, roomy, hold, ref }: Pro
             <JobCardView {...face} fixedHeight>
               {face.roomy && <Teaser jobId={card.id} />}
             </JobCardView>
-            {SWIPE_DIRECTIONS.map((direction) => (
-              <Stamp key={direction} direction={direction} pull={pull} />
-            ))}
+            <AfterPaint>
+              {SWIPE_DIRECTIONS.map((direction) => (
+                <Stamp key={direction} direction={direction} pull={pull} />
+              ))}
+            </AfterPaint>
           </Animated.View>
         </TapArea>
       )}

@@ -1,18 +1,12 @@
-import createIconSet from '@expo/vector-icons/createIconSet';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
-import glyphs from '@/assets/icons.json';
 import { useIsRightToLeft } from '@/components/shared/layout/Direction';
 import { colors } from '@/components/shared/theme/colors';
 import type { ColorName } from '@/components/shared/theme/tones';
+import { Glyph } from './Glyph';
+import type { GlyphProps } from './glyph-props';
 
 /** For another of the Ionicons, write its name where it is needed and run `npm run icons:build`. */
-export type IconName = keyof typeof glyphs;
-
-const Ionicons = createIconSet(glyphs, 'icons', require('@/assets/icons.ttf'));
-
-// Ahead of the first icon. If this fails, that icon asks again.
-Ionicons.loadFont().catch(() => {});
+export type IconName = GlyphProps['name'];
 
 // These point along the text, and turn with it.
 const POINTING = /^(arrow|chevron)-(back|forward|undo)|^(send|log-out)/;
@@ -24,15 +18,6 @@ interface IconProps {
 }
 
 export function Icon({ name, size = 20, color = 'muted' }: IconProps): ReactElement {
-  const transform = useIsRightToLeft() && POINTING.test(name) ? [{ scaleX: -1 }] : [];
-  // The box holds the icon's place while its font loads.
-  return (
-    <View
-      aria-hidden
-      className="items-center justify-center"
-      style={{ width: size, height: size, transform }}
-    >
-      <Ionicons name={name} size={size} color={colors[color]} style={{ lineHeight: size }} />
-    </View>
-  );
+  const mirrored = useIsRightToLeft() && POINTING.test(name);
+  return <Glyph name={name} size={size} color={colors[color]} mirrored={mirrored} />;
 }

@@ -1,5 +1,6 @@
 import {
   type QueryClient,
+  queryOptions,
   useMutation,
   type UseMutationResult,
   useQuery,
@@ -13,8 +14,10 @@ import { api } from '@/lib/api/client';
 export const ACCOUNT_KEY = ['account'];
 export const BADGES_KEY = ['badges'];
 
+export const accountOptions = queryOptions({ queryKey: ACCOUNT_KEY, queryFn: () => api('GET /me') });
+
 export function useAccountQuery(): UseQueryResult<Account> {
-  return useQuery({ queryKey: ACCOUNT_KEY, queryFn: () => api('GET /me') });
+  return useQuery(accountOptions);
 }
 
 /** For what renders below a guard, which waits for the account. */

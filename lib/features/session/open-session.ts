@@ -8,7 +8,7 @@ import { createQueryClient } from '@/lib/core/query-client';
 import type { Session } from '@/lib/core/session';
 import { openSocket } from '@/lib/core/socket';
 import { watchConnection } from '@/lib/core/watch-connection';
-import { ACCOUNT_KEY } from '@/lib/features/account/account';
+import { ACCOUNT_KEY, accountOptions, cachedAccount } from '@/lib/features/account/account';
 import { followAccountLanguage } from '@/lib/features/account/language';
 import { followOutbox } from '@/lib/features/sync/follow-outbox';
 import { catchUpWithServer, followServer } from '@/lib/features/sync/follow-server';
@@ -53,5 +53,7 @@ export async function openSession(credentials: Credentials, account?: Account): 
   // If the queue cannot be read just now, flushing tries again.
   await outbox.load().catch(reportCrash);
   outbox.flush();
+  // Every screen waits for it, and would ask only once the navigators have rendered.
+  if (!cachedAccount(queryClient)) void queryClient.prefetchQuery(accountOptions);
   return session;
 }
