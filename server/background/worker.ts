@@ -1,3 +1,4 @@
+import { setTimeout } from 'node:timers/promises';
 import { run, type TaskList } from 'graphile-worker';
 import type { Context } from '@/server/context';
 import { BATCH_TIMEOUTS, createPool, dbOf } from '@/server/db/client';
@@ -45,6 +46,8 @@ export async function startWorker(serverContext: Context): Promise<() => Promise
   });
   return async () => {
     await runner.stop();
+    // An ending pool serves nobody who still waits, and a job whose end is not recorded would run again.
+    while (pgPool.waitingCount > 0) await setTimeout(10);
     await pgPool.end();
     process.off('unhandledRejection', surviveOutage);
   };
