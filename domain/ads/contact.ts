@@ -1,19 +1,25 @@
 import { containsPhoneNumber, findPhoneNumbers, withoutPhoneNumbers } from '@/domain/phone';
 import { BULLET } from './plain-text';
-import { isHeading, type LeftOut, sentencesOf } from './text';
+import { anySpelling, isHeading, type LeftOut, sentencesOf } from './text';
 
 const EMAIL = /[\p{L}\d._+-]{1,64}(?: ?@ ?| ?[([]at[)\]] ?)[\p{L}\d-]{1,63}(?:\.[\p{L}\d-]{2,63})+/giu;
-const HOW_TO_APPLY = new RegExp(
-  [
+const HOW_TO_APPLY = anySpelling({
+  source: [
     String.raw`bewirb|\bbewerben\b|bewerbung(?:en|sunterlagen|sschreiben|smappe|sformular|sportal|slink|sfrist|sschluss)?\b`,
     String.raw`lebenslauf|motivationsschreiben|terminvereinbarung (?:bei|unter|mit)|kontaktier(?:e|en sie) (?:uns|mich)`,
     String.raw`\bruf(?:e|en sie)? (?:uns|mich|einfach|gerne?) .{0,40}\ban\b|\bmelde(?:n sie sich| dich) |\bschreib(?:e|en sie)? uns`,
     String.raw`(?:bei|für) (?:\S+ ){0,2}(?:rück)?(?:fragen|auskünfte)\b.{0,120}(?:wenden?|verfügung|erreich|kontakt)`,
     String.raw`auskünfte (?:erteilt|gibt|erhalten)|gerne auskunft`,
-    String.raw`^(?:• )?(?:ansprech(?:partner|person)\S*|kontakt\S*|tel\S*|fax|mobil|e-?mail|web|homepage) ?:`,
+    String.raw`^(?:• )?(?:ansprech(?:partner|person)\S*|fax|mobil|e-?mail|web|homepage) ?:`,
+    String.raw`^(?:• )?kontakt(?:e|(?:daten|person|aufnahme|adresse|info|möglich|[/-])\S*)? ?:`,
+    String.raw`^(?:• )?tel(?:e(?:fon|phone|fax))?(?:isch|(?:nummer|nr|[./-])\S*)? ?:`,
     String.raw`\bapply (?:now|online|via|at|by|here|today)|\bto apply\b|your (?:application|cv|resume)\b|contact us`,
   ].join('|'),
-  'iu',
+  flags: 'iu',
+});
+/** Tasks that sound alike: screening applications, and being there for the guests' questions. */
+const A_TASK = anySpelling(
+  /\b(?:sicht(?:est|ung)|vorauswahl) (?:\S+ ){0,2}bewerbung|bewerbung\S* sichten|\bsteh(?:st|en) (?:\S+ ){0,2}(?:gästen|kund)/i,
 );
 const OPENS_CONTACT =
   /^(?:(?:ihre?|deine?|unser|your) )?(?:kontakt(?:daten|person|informationen)?|ansprech(?:partner|person)\S*|contact|interessiert|interesse geweckt|noch fragen)[:?]?$|(?:interesse(?: geweckt)?|interessant|neugierig geworden)\?$/iu;
@@ -37,7 +43,7 @@ export function withoutContactDetails(text: string): { text: string; leftOut: Le
 }
 
 function reasonToLeaveOut(sentence: string): LeftOut['reason'] | undefined {
-  const isApplying = HOW_TO_APPLY.test(sentence) || OPENS_CONTACT.test(sentence);
+  const isApplying = (HOW_TO_APPLY.test(sentence) && !A_TASK.test(sentence)) || OPENS_CONTACT.test(sentence);
   if (/\d/.test(sentence) && /€|\b(?:eur|euro|chf)\b/i.test(sentence)) return undefined;
   if (hasContactDetails(sentence)) return isApplying || !ABOUT_THE_JOB.test(sentence) ? 'contact' : undefined;
   return isApplying ? 'how_to_apply' : undefined;

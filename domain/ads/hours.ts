@@ -2,7 +2,7 @@ import { LIMITS } from '@/domain/limits';
 import type { Hours } from '@/domain/recogniser/answers/hours';
 import type { Recogniser } from '@/domain/recogniser/recogniser';
 import type { JobType } from '@/domain/vocabulary';
-import { labelled, sentencesOf } from './text';
+import { anySpelling, labelled, sentencesOf } from './text';
 
 const LABELS = 'arbeitszeit(?:en)?|dienstzeit(?:en)?|pensum|beschäftigungsausmaß|working hours|hours';
 const TO = ' ?(?:[-–]|bis|to) ?';
@@ -10,10 +10,11 @@ const COUNT = String.raw`\d\d?(?:[.,]\d\d?)?`;
 const CLOCK = String.raw`\d\d?(?:[:.]\d\d)?`;
 const DAY = String.raw`(?:(?:mon|diens|donners|frei|sams|sonn)tags?|mittwochs?|(?:mo|di|mi|do|fr|sa|so)\b\.?|(?:mon|fri|satur|sun)day)`;
 
-const WORKLOAD =
-  /\b(?:voll|teil)(?:zeit|(?=-? ?(?:oder|und|bis|\/|o\.|u\.) ?(?:voll|teil)zeit))|\bmini-?job|\bgeringfügig|\b(?:full|part)[- ]time/gi;
+const WORKLOAD = anySpelling(
+  /\b(?:voll|teil)(?:zeit|(?=-? ?(?:oder|und|bis|\/|o\.|u\.) ?(?:voll|teil)zeit))|\bmini-?job|\bgeringfügig|\b(?:full|part)[- ]time/gi,
+);
 const WEEKLY = new RegExp(
-  String.raw`(?:\b(?:ab|bis zu|mind\.|max\.) )?(?<![\d.,])${COUNT}(?:h?(?:${TO}| oder | und )${COUNT})?[ -]?(?:wochenst(?:unden|d)|wstd|(?:stunden|std\.?|h|hours) ?(?:[/-]|pro|in der|die|je|per|a)? ?(?:woche|wo\b|wöchentlich|week)|(?<=(?:zeit.{0,25}\d|\b[34])\d(?:,\d)? ?)(?:stunden|std\b|h\b)(?!.{0,8}(?:monat|tag)))`,
+  String.raw`(?:\b(?:ab|bis zu|mind\.|max\.) )?(?<![\d.,])${COUNT}(?:h?(?:${TO}| oder | und )${COUNT})?[ -]?(?:wochenst(?:unden|d)|wstd|(?:stunden|std\.?|h|hours) ?(?:[/-]|pro|in der|die|je|per|a)? ?(?:woche|wo\b|wöchentlich|week)|(?<=(?:(?:zeit|ausma).{0,25}\d|\b[34])\d(?:,\d)? ?)(?:stunden|std\b|h\b)(?!.{0,8}(?:monat|tag)))`,
   'i',
 );
 const PERCENT = new RegExp(String.raw`\b(?:[1-9][05](?: ?%)?${TO})?(?:[1-9][05]|100) ?%`);
@@ -32,19 +33,25 @@ const ON_TOP = /bereit|\bauch\b|gelegentlich|wochenend|inkl|flexib/i;
 const BASIS_OF_PAY =
   /(?:entgelt|entlohnung|gehalt|lohn)\b.*(?:basis|bezieht|bei voll).*|(?:basis|bei voll).*(?:gehalt|lohn).*/i;
 /** Hours that are not the job's: when the office answers, what is free or earns a bonus. */
-const OTHER_HOURS =
-  /brutto|entgelt|entlohnung|basis|erreichbar|öffnungszeit|geöffnet|zuschl[aä]g|zulage|ruhetag|\bfreie?[sn]?\b|\bkeine?n?\b|\bohne\b|aussicht|teilzeit\S*modell|beginn\S* zwischen|start\S* zwischen|rabatt|home-?office/i;
+const OTHER_HOURS = anySpelling(
+  /brutto|entgelt|entlohnung|basis|erreichbar|öffnungszeit|geöffnet|zuschlag|zuschläg|zulage|ruhetag|\bfreie?[sn]?\b|\bkeine?n?\b|\bohne\b|aussicht|teilzeit\S*modell|beginn\S* zwischen|start\S* zwischen|rabatt|home-?office/i,
+);
 const APPRENTICESHIP =
   /azubi|auszubildende|lehrling|lehrstelle|lernende|^(?:ausbildung|lehre)|(?:ausbildung|lehre) (?:zu[mr]|als|20)|apprentice/i;
-const FLEXIBLE =
-  /aushilf|nebenjob|ferien|saison|werkstud|studenti?s|praktik|stundenlohn|auf abruf|temporär|\bbefristet|seasonal|temporary|internship/i;
+const FLEXIBLE = anySpelling(
+  /aushilf|nebenjob|ferien|saison|werkstud|studenti?s|praktik|stundenlohn|auf abruf|temporär|\bbefristet|seasonal|temporary|internship/i,
+);
 const FLEXIBLE_TERMS = /(?:sommer|winter)saison|saisonstelle|als aushilfe|nebenjob|ferienjob/i;
-const PERMANENT = /unbefristet|festanstellung|jahres(?:an)?stell|dauerstell|ganzjährig|permanent/i;
+const PERMANENT = anySpelling(
+  /unbefristet|festanstellung|jahres(?:an)?stell|dauerstell|ganzjährig|permanent/i,
+);
 const CONTRACT_LABELS = 'anstellung(?:sart)?|beschäftigungsart|vertragsart|befristung|job type';
 
 export interface AdHours extends Hours {
   hoursText?: string;
 }
+
+const contractOf = (ad: string): string => labelled(ad, CONTRACT_LABELS) ?? '';
 
 function workloadsIn(text: string): string[] {
   const words = (text.match(WORKLOAD) ?? []).map((word) => {
@@ -85,7 +92,7 @@ export function findHours(title: string, ad: string, { readHours }: Recogniser):
   );
   return {
     hoursText: (saysAll && stated) || summary || undefined,
-    workloads: APPRENTICESHIP.test(title)
+    workloads: [title, contractOf(ad)].some((text) => APPRENTICESHIP.test(text))
       ? ['apprenticeship']
       : readHours(
           workloads || (amount ?? '').replace(/\D+$/, (unit) => (unit.includes('%') ? unit : ' Stunden')),
@@ -96,7 +103,9 @@ export function findHours(title: string, ad: string, { readHours }: Recogniser):
 
 /** A job is permanent unless its ad says otherwise. */
 export function findJobType(title: string, ad: string, { workloads }: Hours): JobType {
-  const stated = `${title} ${labelled(ad, CONTRACT_LABELS) ?? ''}`;
+  const contract = contractOf(ad);
+  if (/^flexib(?:el|le)$/i.test(contract)) return 'flexible';
+  const stated = `${title} ${contract}`;
   if (PERMANENT.test(stated) || (workloads.length > 1 && FLEXIBLE.test(stated) && !FLEXIBLE.test(title)))
     return 'permanent';
   const isMiniJob = workloads.length === 1 && workloads[0] === 'mini_job';

@@ -4,9 +4,10 @@ const LABELS = 'arbeitsort|dienstort|einsatzort|standort|ort|location';
 const NAME = String.raw`\p{Lu}\p{L}{1,30}(?:-\p{L}{1,30}){0,3}`;
 const TOWN = String.raw`(?:(?:Bad|Sankt|St\.) ?)?${NAME}(?: (?:am|an der|im|ob der) ${NAME})?`;
 const STREET = String.raw`(?:${NAME}er )?${NAME}\.? \d{1,3} ?[a-z]?`;
+const COUNTED = String.raw`(?:Euro?|EURO?|CHF|Franken|Brutto|Netto)\b|Mitarbeite|Kolleg`;
 /** A year is followed by a capital as often as a postcode is, so 20xx counts only after a street. */
 const POSTAL = new RegExp(
-  String.raw`(?:(${STREET})(?:, |\n+| )|(?:^|, |\bin |• )(?!20[23]\d))(?:(?:A|D|CH)-)?(\d{4,5} ${TOWN})`,
+  String.raw`(?:(${STREET})(?:, |\n+| )|(?:^|, |\bin |• )(?!20[23]\d))(?:(?:A|D|CH)-)?(\d{4,5} (?!${COUNTED})${TOWN})`,
   'gmu',
 );
 const WORKPLACE =
@@ -17,6 +18,13 @@ const OUR_WORKPLACE_IN = new RegExp(
 );
 const NO_TOWN =
   /^(?:voll|teil|fest|früh|spät|nacht|[vt]z\b|deutschland|österreich|schweiz|home|remote|ihre|deine|unser|hotel|restaurant|region|(?:de[rm]|die|das|raum|wir|in|im)\b)|(?:ung|schicht|dienst|arbeit|ort|basis|nähe|schaft|stra(?:ß|ss)e)$/i;
+const POSTCODE_AS_TYPED = /^\d{4,5}(?: \p{L}+)?$/u;
+const RIVER = '(?:Oder|Main|Saale|Donau|Lahn|Rhein|Ruhr|Neckar|Elbe|Weser)';
+/** With the river that tells it from a namesake. */
+const TOWN_AT_START = new RegExp(
+  String.raw`^${TOWN}(?![\p{L}-]| \p{Lu}| (?:und|oder) \p{Lu})(?: \(${RIVER}\)|/${RIVER}\b)?`,
+  'u',
+);
 const LINES_OF_HEADER = 4;
 
 interface Address {
@@ -33,7 +41,7 @@ function postalAddresses(text: string): Address[] {
 }
 
 function townAtStart(text = ''): string | undefined {
-  const town = new RegExp(String.raw`^${TOWN}(?![\p{L}-]| \p{Lu}| (?:und|oder) \p{Lu})`, 'u').exec(text)?.[0];
+  const town = TOWN_AT_START.exec(text)?.[0];
   return town && !NO_TOWN.test(town) ? town : undefined;
 }
 
@@ -42,6 +50,7 @@ export function findPlace(title: string, ad: string): string | undefined {
   const stated = labelled(ad, LABELS) ?? '';
   const [statedAddress] = postalAddresses(stated);
   if (statedAddress) return statedAddress.whole;
+  if (POSTCODE_AS_TYPED.test(stated)) return stated;
 
   const addresses = postalAddresses(ad);
   const town = [stated, / in (.+)/.exec(title)?.[1], OUR_WORKPLACE_IN.exec(ad)?.[1]]

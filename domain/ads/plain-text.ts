@@ -8,6 +8,9 @@ const INVISIBLE = /(?![\t\n\u200d])[\p{Cc}\p{Cf}\p{Cs}\ufffd]/gu;
 const ANY_BULLET =
   /^(?:[•·▪■●○◦►▶➢➤✓✔\ue000-\uf8ff]\ufe0f?|[-–—*+>](?=\s|$)|[-*](?=\p{L}[^*]*$)|[o§Øü](?=\t))\s*/u;
 const TAG = /<\/?[a-z][a-z\d:]*(?:\s[^<>]*)?\/?>/i;
+const SIGN_OF_HTML = /<(?:\/[a-z]|!|(?:br|hr|p|li)\b|[a-z][^<>]*=)/i;
+const HOTEL_STARS = /(?<!\*)\*{3,5}(?!\*)/g;
+const BOLD_OR_DIVIDER = /(?<!\*)(?:\*\*(?!\*)|(\*{3,})[^*]+\1(?![*\p{L}]))|^\*+$/u;
 
 /** Pairing marks up takes quadratic time, so any further ones stay as they are. */
 const MOST_MARKS = 300;
@@ -27,9 +30,10 @@ const htmlToText = compile({
 
 /** Ads mix tags with typed line breaks, and put addresses in angle brackets. */
 function withoutHtml(text: string): string {
-  const html = text
+  const markup = SIGN_OF_HTML.test(text) ? text : text.replaceAll('<', '&lt;');
+  const html = markup
     .replace(/\n+/g, (breaks, at: number) => {
-      const isBesideTag = text[at - 1] === '>' && TAG.test(text.slice(text.lastIndexOf('<', at), at));
+      const isBesideTag = markup[at - 1] === '>' && TAG.test(markup.slice(markup.lastIndexOf('<', at), at));
       return isBesideTag ? '<div></div>' : '<br>'.repeat(breaks.length);
     })
     .replace(/<(?=[^\s<>@]+@|https?:|www\.)/g, '&lt;');
@@ -40,9 +44,12 @@ function withoutMarkdown(text: string): string {
   const markdown = text
     .split('\n')
     .map((line) => line.trim().replace(ANY_BULLET, BULLET))
+    .map((line) =>
+      BOLD_OR_DIVIDER.test(line) ? line : line.replace(HOTEL_STARS, (stars) => '&#42;'.repeat(stars.length)),
+    )
     .join('\n')
-    // Not Markdown: the star of "Kolleg*innen", and "3. Oktober", which a list would renumber.
-    .replace(/(?<=[\p{L}\d])\*(?=[\p{L}\d])|(?<=^\d{1,9})[.)]|[<~]/gmu, '\\$&');
+    // Not Markdown: "Kolleg*innen", "gibt`s", and "3. Oktober", which a list would renumber.
+    .replace(/(?<=[\p{L}\d])[*`](?=[\p{L}\d])|(?<=^\d{1,9})[.)]|[<~]/gmu, '\\$&');
   // Editors leave spaces inside bold marks, where Markdown no longer reads them.
   const unbold = markdown.replace(/\*{2,}/g, '');
   let marks = 0;
@@ -57,6 +64,7 @@ export function toPlainText(pasted: string): string {
   const lines = pasted.replace(/\r\n|[\r\v\f\u2028\u2029]/g, '\n');
   return withoutMarkdown(withoutHtml(lines).replace(INVISIBLE, ''))
     .replace(INVISIBLE, '')
+    .replace(/\p{L}\p{M}/gu, (accented) => accented.normalize())
     .replace(/[^\S\n]+/g, ' ')
     .replace(/^ | $|^• ?$/gm, '')
     .replace(/\n{2,}(?=•)/g, '\n')

@@ -56,9 +56,33 @@ test.each([
     'Du bist Ansprechpartner und magst Kontakt mit Gästen.',
     'Du bist Ansprechpartner und magst Kontakt mit Gästen.',
   ],
+  ['***Wichtig***\n**Gut ****und** frisch\n*****\n**********', 'Wichtig\nGut und frisch'],
   ['Bewirb dich jetzt!\n\nDas bekommst du\n- Ein Jobrad', 'Das bekommst du\n• Ein Jobrad'],
 ])('the description of %j is %j', (body, description) => {
   expect(cook(body).fields.description).toBe(description);
+});
+
+test.each([
+  'Unser 4**** Hotel und das ***Haus am See',
+  '****S Hotel Post',
+  'So geht`s los, da gibt`s viel',
+  'Köche <m/w/d> für ein Team <klein aber fein>',
+  'Telefondienst: Anrufe annehmen\nAblage',
+  'Kontaktfreude: Du gehst auf Gäste zu',
+  'Du stehst unseren Gästen bei Fragen zur Verfügung.',
+  'Du sichtest Bewerbungen und führst Gespräche.',
+])('%j stays as it was typed', (body) => {
+  expect(cook(body).fields.description).toBe(body);
+});
+
+test.each([
+  ['decomposed', (text) => text.normalize('NFD'), 'Köln'],
+  ['spelled out', (text) => text.replace(/[äöüÖ]/g, (umlaut) => `${umlaut.normalize('NFD')[0]}e`), 'Koeln'],
+])('umlauts may be %s', (_, spell, address) => {
+  const ad = 'Arbeitsort: Köln\nGeringfügig\nVergütung 6000 Euro jährlich\nÖffnungszeiten 18 bis 23 Uhr';
+  const { fields } = cook(spell(ad));
+  expect(fields).toMatchObject({ address, workloads: ['mini_job'], payText: '6000 Euro/Jahr' });
+  expect(fields.times).toBeUndefined();
 });
 
 describe('the title', () => {
@@ -102,6 +126,14 @@ test.each([
   ["Lohn\nCHF 4'800.– pro Monat", "CHF 4'800.–/Monat"],
   ['Du verdienst bis zu 30 € pro Stunde plus Zuschläge', 'bis zu 30 €/Stunde'],
   ['- 50 € Gutschein monatlich\n- 35.000–45.000 € Jahresgehalt', '35.000–45.000 €/Jahr'],
+  ['Jahresgehalt 42.000 € plus 13. Monatsgehalt', '42.000 €/Jahr'],
+  ['Stundenlohn 14 € (max. 556 € im Monat)', '14 €/Stunde'],
+  ['Stundenlohn 15 €, monatliche Auszahlung', '15 €/Stunde'],
+  ['Gehalt 3.000 € und 30 Tage Urlaub im Jahr', '3.000 €'],
+  ['Gehalt: € 2.400 und 14 Gehälter', '€ 2.400'],
+  ['Lohn € 15 - 20 Wochenstunden', '€ 15'],
+  ['Gehalt zwischen € 2.400 und 2.800', '€ 2.400 – 2.800'],
+  ['Gehalt bis €55k', 'bis €55k'],
   ['Gehalt: nach Tarif', 'nach Tarif'],
   ['Gutes Gehalt und ein Zuschuss von 50 € im Monat', undefined],
   ['Mittagessen für CHF 12.00', undefined],
@@ -118,6 +150,7 @@ test.each([
     '80% - 100%\n5 oder 6-Tage-Woche, viele Teilzeitmodelle',
     { hoursText: '80% - 100%, 5 oder 6-Tage-Woche' },
   ],
+  ['BESCHÄFTIGUNGSAUSMASS: 20 Stunden', { hoursText: '20 Stunden', workloads: ['part_time'] }],
   ['Anstellungsart: Aushilfe', { jobType: 'flexible' }],
   [
     '20 Wochenstunden. Das Mindestentgelt beträgt 2.100 EUR auf Basis Vollzeit. Wir sind von 8 bis 12 Uhr erreichbar.',
@@ -143,6 +176,10 @@ test.each([
   ['Häuser in 10115 Berlin und in 50667 Köln', undefined],
   ['Für unser Restaurant in Köln suchen wir dich.', 'Köln'],
   ['Du kochst.\nDu backst.\nDu planst.\nKontakt:\nRing 1, 28329 Bremen', undefined],
+  ['Arbeitsort: 50667', '50667'],
+  ['arbeitsort: 50667 köln', '50667 köln'],
+  ['Arbeitsort: Frankfurt (Oder)', 'Frankfurt (Oder)'],
+  ['• 1500 Euro Prämie', undefined],
   ['Start in 2027 Anfang Mai', undefined],
 ])('the place in %j is %j', (body, address) => {
   expect(cook(body).fields.address).toBe(address);

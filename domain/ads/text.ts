@@ -18,12 +18,22 @@ export function isHeading(line: string): boolean {
   return line !== '' && !line.startsWith(BULLET) && line.split(' ').length <= MOST_WORDS_OF_HEADING;
 }
 
+const SPELLED_OUT: Record<string, string> = { ä: 'ae', ö: 'oe', ü: 'ue', ß: 'ss' };
+
+/** Lets a pattern's "ü" find "ue" too. The pattern may have no umlaut in square brackets. */
+export function anySpelling({ source, flags }: Pick<RegExp, 'source' | 'flags'>): RegExp {
+  return new RegExp(
+    source.replace(/[äöüß]/g, (umlaut) => `(?:${umlaut}|${SPELLED_OUT[umlaut]})`),
+    flags,
+  );
+}
+
 /** What follows a label such as "Arbeitsort", on its line or the next. */
 export function labelled(text: string, labels: string): string | undefined {
-  const found = new RegExp(
-    `(?:^(?:${BULLET})?(?:${labels})(?: ?[:?]|$)|\\b(?:${labels}):)\\s*(.+)`,
-    'imu',
-  ).exec(text);
+  const found = anySpelling({
+    source: `(?:^(?:${BULLET})?(?:${labels})(?: ?[:?]|$)|\\b(?:${labels}):)\\s*(.+)`,
+    flags: 'imu',
+  }).exec(text);
   return found?.[1] && withoutBullet(found[1]);
 }
 
