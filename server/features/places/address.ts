@@ -22,6 +22,15 @@ const COUNTRY_NAMES: [Country, RegExp][] = [
   ['CH', /\b(?:(?<!sche[nr]? )schweiz|switzerland|suisse)\b|\bch(?=\W*(?:\d{4}|$))/g],
   ['LI', /\b(?:furstentum )?liechtenstein\b(?![ -]?(?:str|gasse|platz))|\b(?:fl|li)(?=\W*(?:\d{4}|$))/g],
 ];
+/** As a table's column of countries holds them. */
+const COUNTRY_CODES: Record<string, string> = {
+  d: 'de',
+  deu: 'de',
+  a: 'at',
+  aut: 'at',
+  che: 'ch',
+  lie: 'li',
+};
 /** "Wien, 10. Bezirk", "10. Bezirk Wien" or "Wien 10". */
 const NUMBERED_DISTRICT =
   /\b\d\d?(?:\.|ten?|ter)? ?(?:wiener )?(?:gemeinde)?bez(?:irk)?\b|\b\d\d?\w\w district\b|(?<=(?:wien|bezirk)\W+)\d\d?\.?(?=,|$)/;
@@ -64,8 +73,10 @@ export function parseAddress(query: string): Address {
     .slice(0, MAX_LENGTH)
     .normalize()
     .replace(VICINITY, ',');
-  const folded = withoutDistrictNumber(fold(typed).trim())
+  // Folding spells some characters out as whole phrases.
+  const folded = withoutDistrictNumber(fold(typed).slice(0, MAX_LENGTH).trim())
     .replace(NO_NAME, '')
+    .replace(/(?<=, ?)[a-z]{1,3}$/, (code) => COUNTRY_CODES[code] ?? code)
     .replace(/\bnrw\b/, 'westfalen')
     .replace(/^(\d\d) (\d{3})\b/, '$1$2');
   const [country, countryName] = COUNTRY_NAMES.find(([, name]) => folded.match(name)) ?? [];

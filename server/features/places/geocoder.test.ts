@@ -3,6 +3,7 @@ import { describe, expect, it } from 'vitest';
 
 import { distanceKm } from '@/domain/geo';
 
+import { parseAddress } from './address';
 import { geocode, nearestPlace, searchPlaces, townsAround } from './geocoder';
 
 const marienplatz = { lat: 48.1374, lng: 11.5755 };
@@ -49,7 +50,7 @@ const WAYS_TO_WRITE = {
   'Rothenburg ob der Tauber': ['Rothenburg o.d.T.'],
   'Garmisch-Partenkirchen': ['Garmisch'],
   'Wien (AT)': ['Wien', 'Vienna', 'Wien, Österreich'],
-  '1010 Wien (AT)': ['A-1010', 'AT 1010', 'Stephansplatz 3/12, 1010 Wien'],
+  '1010 Wien (AT)': ['A-1010', 'AT 1010', '1010, A', '1010, AUT', 'Stephansplatz 3/12, 1010 Wien'],
   '8001 Zürich (CH)': ['CH-8001', 'Bahnhofstrasse 1, 8001 Zürich', 'bahnhofstrasse 1 a 8001 zuerich'],
   '8010 Graz (AT)': ['Herrengasse 16, 8010 Graz'],
   '1100 Wien (AT)': [
@@ -65,6 +66,8 @@ const WAYS_TO_WRITE = {
   '04109 Leipzig': [
     '4109 Leipzig',
     '4109, Deutschland',
+    'Markt 1, 4109, Deutschland',
+    '4109, DEU',
     'Hotel Stadt Hamburg, 04109 Leipzig',
     'Hotel Stadt Hamburg, Markt 1, 04109',
   ],
@@ -165,6 +168,10 @@ describe('geocode', () => {
     'constructor',
   ])('finds nothing for %j', (query) => {
     expect(geocode(query)).toEqual([]);
+  });
+
+  it('looks at no more words than were typed, although one character can fold into four', () => {
+    expect(parseAddress('\ufdfa'.repeat(200)).tokens.length).toBeLessThan(200);
   });
 
   it('finds a postcode whatever follows it', () => {

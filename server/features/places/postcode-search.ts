@@ -52,7 +52,8 @@ export function findPostcodes(
       ...postcodesWithCode(`0${text}`).filter(
         (postcode) =>
           liesByAny(postcode, mentioned) ||
-          (tokens.length === 1 && (country === 'DE' || (!country && postcodesWithCode(text).length === 0))),
+          (country === 'DE' && startsPhrase && !namesTown) ||
+          (tokens.length === 1 && !country && postcodesWithCode(text).length === 0),
       ),
     ];
   });
