@@ -4,25 +4,25 @@ import type { Column } from './job-table';
 const HEADERS: [Column, RegExp][] = [
   [
     'reference',
-    /^(?:(?:job|stellen?|anzeigen?|requisition)?(?:id|nr|nummer|number|no)|ref(?:erenz|erence)?(?:nr|nummer|number|no|code)?|kenn(?:ziffer|ung|zahl))$/,
+    /^(?:(?:job|stellen?|anzeigen?|requisition)?(?:id|nr|nummer|number|no)|ref(?:erenz|erence)?(?:nr|nummer|number|no|code|id)?|(?:stellen)?kenn(?:ziffer|ung|zahl|nummer))$/,
   ],
   [
     'title',
-    /^(?:(?:job|stellen|berufs|positions?)?(?:titel|title|bezeichnung)|stelle|position|job|jobname|beruf|funktion|role|vakanz)$/,
+    /^(?:(?:job|stellen|berufs|positions?)?(?:titel|title|bezeichnung)|stelle|position|job|(?:job|stellen)name|beruf|funktion|role|vakanz)$/,
   ],
   [
     'description',
-    /beschreibung|description|^(?:anzeigen?|stellen)?text$|^(?:stellen)?anzeige$|aufgaben|tatigkeit|anforderung|profil|wirbieten|benefits|tasks|requirements|responsibilities/,
+    /beschreibung|description|^(?:anzeigen?|stellen)?text$|^(?:stellen)?anzeige$|aufgaben|tatigkeit(?!sort)|anforderung|voraussetzung|profil|wirbieten|bietenwir|benefits|tasks|requirements|responsibilities/,
   ],
-  ['street', /^(?:strasse|street|adresse|address|anschrift|haus(?:nr|nummer))/],
+  ['street', /^(?:strasse|str(?:nr)?$|street|adresse|address|anschrift|haus(?:nr|nummer))/],
   ['postcode', /^(?:plz|postleitzahl|post(?:al)?code|zip)/],
-  ['town', /^(?:(?:arbeits|einsatz|stand|dienst)?ort|stadt|city|town|(?:job)?location|office)$/],
+  ['town', /^(?:(?:arbeits|einsatz|stand|dienst|tatigkeits)?ort|stadt|city|town|(?:job)?location|office)$/],
   ['country', /^(?:land|country)$/],
   ['pay', /gehalt|lohn|vergutung|bezahlung|entgelt|verdienst|salar|wage|^pay/],
   ['hours', /arbeitszeit|stunden|schicht|pensum|umfang|hours|schedule|shift|workload/],
   [
     'contract',
-    /^(?:(?:anstellung|beschaftigung|vertrag)s?(?:art|form)?|(?:job|stellen)?(?:art|typ)|(?:job|employment|contract)?type|contract)$/,
+    /^(?:(?:anstellung|beschaftigung|vertrag)s?(?:art|form|verhaltnis)?|artde(?:sjobs|rstelle|ranstellung)|(?:job|stellen)?(?:art|typ)|(?:job|employment|contract)?type|contract)$/,
   ],
   ['area', /^(?:bereich|branche|berufsfeld|area|sector)$/],
   ['niceSkills', /vonvorteil|wunschenswert|nicetohave|niceskills/],
@@ -39,10 +39,17 @@ function lettersOf(header: string): string {
 }
 
 const MAX_HEADER_LENGTH = 50;
+/** These hold a known word, but are not for seekers to read unless the employer says so. */
+const PRIVATE = /\bintern(?:e[rs]?|al)?\b|vertraulich|confidential|notiz|kosten|budget|payroll|profilbild/i;
+
+function columnOf(header: string, name: string): Column | null {
+  const column = HEADERS.find(([, pattern]) => pattern.test(name))?.[0] ?? null;
+  return column === 'reference' || !PRIVATE.test(header.replaceAll('_', ' ')) ? column : null;
+}
 
 export function guessColumns(headers: string[]): (Column | null)[] {
   const names = headers.map((header) => (header.length > MAX_HEADER_LENGTH ? '' : lettersOf(header)));
-  const columns = names.map((name) => HEADERS.find(([, pattern]) => pattern.test(name))?.[0] ?? null);
+  const columns = headers.map((header, at) => columnOf(header, names[at] ?? ''));
   // "Name" may be a contact's, and a plain "Nr." may only count the rows: as a reference it would overwrite other jobs.
   if (!columns.includes('title') && names.includes('name')) columns[names.indexOf('name')] = 'title';
   const reference = columns.findIndex(

@@ -22,6 +22,8 @@ export interface TableRow {
   /** As a spreadsheet counts it. In a feed, the job's position. */
   number: number;
   cells: string[];
+  /** A stray quotation mark or delimiter has shifted its cells, or has drawn further rows into it. */
+  isBroken?: true;
 }
 
 /** A file of any format. Several columns can hold the same thing, and null marks one that is not used. */

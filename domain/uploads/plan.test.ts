@@ -1,4 +1,4 @@
-import { expect, it } from 'vitest';
+import { describe, expect, it } from 'vitest';
 import { recogniser } from '@/domain/recogniser/recogniser';
 import { planUpload, review } from './plan';
 import { readJobFile } from './read-job-file';
@@ -32,6 +32,111 @@ it('fills a job from its columns, and leaves contact details out', async () => {
     requiredSkills: ['packing'],
   });
   expect(row.leftOut.join()).toContain('0341 1234567');
+});
+
+it.each([
+  ['Stundenlohn', 13.9 * 1.1, { payText: 'Stundenlohn: 15.29' }],
+  ['Gehalt', '2.500', { payText: 'Gehalt: 2.500' }],
+  ...['-', 'k.A.', 'n/a', 'NULL', '#NV', '#DIV/0!', '0,00 €'].map((cell) => [
+    'Gehalt',
+    cell,
+    { payText: null },
+  ]),
+  ['Benefits', '–', { description: TEXT }],
+  ['Ort', '-', { address: null }],
+  ['Ort', 'Köln\u001a', { address: 'Köln' }],
+  ['Pensum', 0.6, { hoursText: '60 %', workloads: ['part_time'] }],
+  ['Pensum', 100, { hoursText: '100 %', workloads: ['full_time'] }],
+  ['Wochenstunden', '38,5', { hoursText: 'Wochenstunden: 38,5', workloads: ['full_time'] }],
+  ['Stunden im Monat', 40, { workloads: [] }],
+  ['Arbeitszeit', 'TZ', { workloads: ['part_time'] }],
+  ['Arbeitszeit', 'FULL_TIME', { hoursText: null, workloads: ['full_time'] }],
+  ['Anstellungsart', 'Ausbildung', { workloads: ['apprenticeship'] }],
+  ...['Flexibel', 'intern', 'working_student', 'temporaer'].map((cell) => [
+    'Job type',
+    cell,
+    { jobType: 'flexible' },
+  ]),
+])('reads %s: %j', async (header, cell, fields) => {
+  const [row] = await rowsOf(`Titel;Beschreibung;${header}`, `Koch;${TEXT};${cell}`);
+  expect(row.checked.valid).toMatchObject(fields);
+});
+
+describe('a second upload finds each job again', () => {
+  const line = (reference, place, more = '', title = 'Koch') =>
+    `${reference};${title};${TEXT}${more};${place}`;
+  const [early, late, night] = [' Früh.', ' Spät.', ' Nachts.'].map((shift) => line('', 'Köln', shift));
+  const LABELS = { Köln: 'Köln', KOELN: 'Köln', Bonn: 'Bonn', '04109 Leipzig': 'L', '4109 Leipzig': 'L' };
+  const places = new Map(Object.entries(LABELS).map(([address, label]) => [address, { items: [{ label }] }]));
+  const file = (lines) => rowsOf('Ref;Titel;Beschreibung;Ort', ...lines);
+
+  it.each([
+    ['rows of one title and place are sorted', [early, late], [late, early], ['unchanged', 'unchanged'], []],
+    ['the first of them is gone', [early, late], [late], ['unchanged'], [0]],
+    ['another comes before them', [early], [night, early], ['create', 'unchanged'], []],
+    ['one of them moves up and changes', [early, late], [night, early], ['update 1', 'unchanged'], []],
+    [
+      'a job loses a place',
+      [line('R', 'Bonn'), line('R', 'Köln')],
+      [line('R', 'Köln', '!')],
+      ['update 1'],
+      [0],
+    ],
+    [
+      'a job gains a place',
+      [line('R', 'Köln')],
+      [line('R', 'Bonn', '!'), line('R', 'Köln', '!')],
+      ['create', 'update 0'],
+      [],
+    ],
+    ['a job gets a reference', [line('', 'Köln')], [line('R', 'Köln')], ['update 0'], []],
+    ['a job moves', [line('R', 'Köln')], [line('R', 'Bonn')], ['update 0'], []],
+    [
+      'Excel drops zeros',
+      [line('007', 'Bonn'), line('', '04109 Leipzig')],
+      [line('7', 'Bonn'), line('', '4109 Leipzig')],
+      ['update 0', 'update 1'],
+      [],
+    ],
+    ['its spelling changes', [line('', 'Köln')], [line('', 'KOELN', '', 'koch')], ['update 0'], []],
+    ['another has a similar reference', [line('1-11', 'Köln')], [line('11-1', 'Köln')], ['create'], [0]],
+  ])('when %s', async (_, before, after, steps, gone) => {
+    const jobs = planUpload(await file(before), [], places).rows.map(({ send, placeLabel }) => ({
+      ...send,
+      placeLabel,
+    }));
+    const plan = planUpload(await file(after), jobs, places);
+    const overwritten = (send) => [...jobs.keys()].filter((at) => jobs[at].reference === send?.reference);
+
+    expect(plan.rows.map(({ step, send }) => [step, ...overwritten(send)].join(' '))).toEqual(steps);
+    expect(plan.gone).toEqual(gone.map((at) => jobs[at]));
+  });
+
+  it('when its columns have moved, or release 2.0 has saved it', async () => {
+    const [first] = await rowsOf('Titel;Beschreibung;Ort', `Koch;${TEXT};Köln`);
+    const rows = await rowsOf('Ort;Titel;Beschreibung', `Köln;Koch;${TEXT}`);
+    for (const job of [stored(first), stored(first, { clientId: 'upload:1sxyc0z-gqrlyr' })])
+      expect(planUpload(rows, [job], places).rows).toMatchObject([{ step: 'unchanged' }]);
+  });
+});
+
+it.each([
+  ['a quotation mark that is not closed', `A;Koch;"${TEXT}`],
+  ['a quoted name at the start of a cell', `A;Koch;"Zum Löwen" sucht dich. ${TEXT}`],
+  ['a delimiter in its text', `A;Koch;${TEXT} Du backst; du planst.`],
+])('sends no row with %s, and offers to close no job', async (_, broken) => {
+  const rows = await rowsOf(
+    'Ref;Titel;Beschreibung',
+    `C;Koch;"Das "Lamm" sucht. ${TEXT}"`,
+    broken,
+    `B;Koch;${TEXT}`,
+  );
+  const plan = planUpload(rows, [{ reference: 'B', status: 'open' }], new Map());
+  expect(plan.rows.slice(0, 2)).toMatchObject([
+    { step: 'create' },
+    { number: 3, problem: { isBroken: true } },
+  ]);
+  expect(plan.gone).toEqual([]);
 });
 
 it('knows a row without a reference again, wherever it stands', async () => {

@@ -1,13 +1,15 @@
 import { ValidationError } from 'yup';
 import type { ErrorCode, ErrorDetails } from '@/domain/errors';
 import type { FoundPlaces } from '@/domain/geo';
-import { OPEN_JOBS } from '@/domain/open-jobs';
+import { lettersOf, OPEN_JOBS } from '@/domain/open-jobs';
 import { jobSchema } from '@/domain/schemas/job';
 import type { UploadedJob } from '@/domain/schemas/upload';
 import type { ReferencedJob } from '@/domain/types/upload';
+import { fingerprintsOf, matchJobs } from './match-jobs';
 import type { UploadRow } from './read-rows';
 
-export type RowProblem = { field: string; problem: string } | { code: ErrorCode } | { sameAsRow: number };
+export type RowProblem =
+  { field: string; problem: string } | { code: ErrorCode } | { sameAsRow: number } | { isBroken: true };
 
 /** A row, and what has happened to it in the preview. */
 export interface ReviewedRow extends UploadRow {
@@ -67,23 +69,33 @@ export function planUpload(
   places: Map<string, FoundPlaces>,
 ): UploadPlan {
   const storedByReference = new Map(stored.map((job) => [job.reference, job]));
+  const foundFor = ({ checked }: ReviewedRow): FoundPlaces | undefined =>
+    'valid' in checked ? places.get(checked.valid.address ?? '') : undefined;
+  const placeLabelOf = (row: ReviewedRow): string | undefined =>
+    foundFor(row)?.items.find(({ lat }, _, all) => all.length === 1 || lat === row.job.lat)?.label;
+  const savedUnder = matchJobs(
+    reviewed,
+    [...storedByReference.values()],
+    (row, { placeLabel }) => !row.job.address || placeLabelOf(row) === placeLabel,
+  );
   const firstRows = new Map<string | null, number>();
   const listings = new Map<string, number>();
 
   const rows = reviewed.map((row): PlannedRow => {
     const { job, checked, refusal } = row;
-    const known = storedByReference.get(job.reference);
-    const found = 'valid' in checked ? places.get(checked.valid.address ?? '') : undefined;
-    const placeLabel = found?.items.find(({ lat }, _, all) => all.length === 1 || lat === job.lat)?.label;
+    const reference = savedUnder.get(job.reference) ?? job.reference;
+    const known = storedByReference.get(reference);
+    const [found, placeLabel] = [foundFor(row), placeLabelOf(row)];
     const refuse = (problem: RowProblem): PlannedRow => ({ ...row, placeLabel, step: 'problem', problem });
 
-    const sameAsRow = firstRows.get(job.reference);
+    const sameAsRow = firstRows.get(reference);
     if (sameAsRow) return refuse({ sameAsRow });
-    firstRows.set(job.reference, row.number);
+    firstRows.set(reference, row.number);
     // It stays as it is, with whatever was changed in the app since.
-    if (known?.clientId === job.clientId && known.status !== 'closed' && !row.corrected)
+    if (known && fingerprintsOf(row).includes(known.clientId) && known.status !== 'closed' && !row.corrected)
       return { ...row, placeLabel: known.placeLabel, step: 'unchanged' };
     if (known?.takenDown) return refuse({ code: 'job_taken_down' });
+    if (row.isBroken && !row.corrected) return refuse({ isBroken: true });
     if ('problem' in checked) return refuse(checked.problem);
     if (found && !placeLabel) return refuse(placeProblem(found));
     if (refusal) return refuse(refusalProblem(refusal));
@@ -93,15 +105,14 @@ export function planUpload(
     // A job may have been closed because it is filled, so it opens again only on request.
     if (!(row.ticked ?? step !== 'reopen')) return { ...row, placeLabel, step };
 
-    const listing = `${checked.valid.title.toLowerCase()}\n${placeLabel}`;
+    const listing = `${lettersOf(checked.valid.title)}\n${placeLabel}`;
     const alike = listings.get(listing) ?? 0;
     if (alike >= OPEN_JOBS.perTitleAndPlace) return refuse({ code: 'too_many_same_jobs' });
     listings.set(listing, alike + 1);
-    return { ...row, placeLabel, step, send: checked.valid };
+    return { ...row, placeLabel, step, send: { ...checked.valid, reference } };
   });
 
-  return {
-    rows,
-    gone: stored.filter(({ reference, status }) => status === 'open' && !firstRows.has(reference)),
-  };
+  const mayLackRows = rows.some(({ problem }) => problem && 'isBroken' in problem);
+  const gone = stored.filter(({ reference, status }) => status === 'open' && !firstRows.has(reference));
+  return { rows, gone: mayLackRows ? [] : gone };
 }

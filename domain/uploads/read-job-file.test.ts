@@ -31,6 +31,8 @@ it.each([
   ['a byte order mark', Buffer.from(`\ufeff${csv(';')}`)],
   ['Windows-1252', windows1252fromString(csv(';'))],
   ['tabs in UTF-16', Buffer.from(`\ufeff${csv('\t')}`, 'utf16le')],
+  ['a million empty rows', Buffer.from(csv(';') + '\r\n;;;;;'.repeat(1_000_000))],
+  ['UTF-8 with a damaged character', Buffer.from(`\ufffd${csv(';')}`)],
   ["Excel's second sheet", readFileSync('domain/uploads/testing/jobs.xlsx')],
 ])('finds the same table under its title in %s', async (_, bytes) => {
   expect(await readJobFile(bytes)).toEqual({
@@ -48,6 +50,27 @@ it('knows English headers, and takes neither a row count nor a contact for somet
     'No.,Name,JOB TITLE,Job description,Zip code,Salary (gross)\n1,Ann,Cook,You cook.,10115,15',
   );
   expect(columns).toEqual([null, null, 'title', 'description', 'postcode', 'pay']);
+});
+
+it('uses no column that is meant for the firm alone', async () => {
+  const { columns } = await read(
+    'Titel (intern);Titel;Interne Beschreibung;Gehaltsband_intern;Lohnkosten;Tätigkeitsort\na;b;c;d;e;f',
+  );
+  expect(columns).toEqual([null, 'title', null, null, null, 'town']);
+});
+
+it('keeps the order of words in HTML that a feed has not escaped', async () => {
+  const html = '<p>Du kochst <b>keine</b> Fertigware &amp; backst.</p><ul><li>Brot</li></ul><p>Ende</p>';
+  for (const written of [
+    html,
+    `<![CDATA[${html}]]>`,
+    html.replaceAll('&', '&amp;').replaceAll('<', '&lt;'),
+  ]) {
+    const feed = await read(
+      `<source><job><title>Koch</title><description>${written}</description></job></source>`,
+    );
+    expect(firstJob(feed).description).toBe(html);
+  }
 });
 
 it("reads Personio's and Indeed's XML", async () => {

@@ -2,75 +2,62 @@ import { readAd } from '@/domain/ads/read-ad';
 import { LIMITS } from '@/domain/limits';
 import type { Recogniser } from '@/domain/recogniser/recogniser';
 import type { JobInput } from '@/domain/schemas/job';
+import { addressesOf, type Cell, cellsOf, lineOf } from './cells';
+import { rowIdentifier, type RowIdentity } from './identify-rows';
 import type { Column, JobTable, TableRow } from './job-table';
 
-export interface UploadRow {
-  number: number;
-  /** Its `clientId` is a fingerprint of the row, which tells the next upload whether the row has changed. */
-  job: Partial<JobInput> & { reference: string; clientId: string };
+export interface UploadRow extends Omit<TableRow, 'cells'>, Pick<RowIdentity, 'earlier'> {
+  job: Partial<JobInput> & Pick<RowIdentity, 'reference' | 'clientId'>;
   /** The passages of the description that are not published. */
   leftOut: string[];
 }
 
-interface Cell {
-  header: string;
-  text: string;
-}
-
-const REFERENCE_LENGTH = 100;
 /** A card shows these as `workloads`, in the seeker's language. */
-const WORKLOAD_CODES = /^(?:(?:full|part)-time\W*)+$/;
-const BARE_NUMBER = /^[\d.,' –-]+$/;
+const WORKLOAD_CODES = /^(?:(?:full|part)-time\W*)+$/i;
+const BARE_NUMBER = /^[\d.,'’ –-]+$/;
+const ZERO = /^[0.,€\s]+$/;
+const SHARE_OF_FULL_TIME = /pensum|workload|%/i;
+const WEEKLY_HOURS = /^(?!.*(?:monat|month|tag|day)).*(?:stunden|hours|woche)/i;
 
-/** Two rounds of FNV-1a. */
-function fingerprint(text: string): string {
-  const hashFrom = (seed: number): number =>
-    [...text].reduce((hash, sign) => Math.imul(hash ^ sign.charCodeAt(0), 0x01000193) >>> 0, seed);
-  return [0x811c9dc5, text.length].map((seed) => hashFrom(seed).toString(36)).join('-');
-}
+/** A bare number means nothing without its header: "Stundenlohn: 15". A formula's result comes unrounded. */
+const statementOf = ({ header, text }: Cell): string =>
+  BARE_NUMBER.test(text)
+    ? `${header}: ${text.replace(/^\d+\.\d{4,}$/, (exact) => Number(exact).toFixed(2))}`
+    : lineOf([{ text }]);
 
-function cellsOf({ headers, columns }: JobTable, { cells }: TableRow, column: Column): Cell[] {
-  return cells.flatMap((text, at) =>
-    text && columns[at] === column ? { header: headers[at] ?? '', text } : [],
-  );
-}
-
-const lineOf = (cells: Cell[]): string =>
+const statementsOf = (cells: Cell[]): string =>
   cells
-    .map(({ text }) => text)
-    .join(' ')
-    .replace(/\s+/g, ' ')
-    .normalize();
-
-/** A bare number means nothing without its header: "Stundenlohn: 15". */
-const statementOf = (cells: Cell[]): string =>
-  cells
-    .map((cell) => (BARE_NUMBER.test(cell.text) ? `${cell.header}: ${cell.text}` : lineOf([cell])))
+    .filter(({ text }) => !ZERO.test(text))
+    .map(statementOf)
     .join(', ');
 
-const hasGermanPostcodes = (table: JobTable): boolean =>
-  table.rows.some((row) => /^\d{5}$/.test(lineOf(cellsOf(table, row, 'postcode'))));
-
-function addressOf(table: JobTable, row: TableRow): string {
-  const [street, postcode, town, country] = (['street', 'postcode', 'town', 'country'] as const).map(
-    (column) => lineOf(cellsOf(table, row, column)),
-  );
-  // With a town or a country, the geocoder tells a lost zero from an Austrian or Swiss postcode.
-  const lostItsZero = !town && !country && /^\d{4}$/.test(postcode ?? '') && hasGermanPostcodes(table);
-  const parts = [street, `${lostItsZero ? 0 : ''}${postcode} ${town}`.trim()].filter(Boolean);
-  return (parts.length > 0 && country ? [...parts, country] : parts).join(', ');
+/** Excel stores 80 % as 0.8. */
+function withPercentSign(cell: Cell): Cell {
+  const share = Number(cell.text.replace(',', '.'));
+  if (!share || !SHARE_OF_FULL_TIME.test(cell.header) || WEEKLY_HOURS.test(cell.header)) return cell;
+  return { ...cell, text: `${Math.round(share <= 1 ? share * 100 : share)} %` };
 }
 
-/** Feeds write "fulltime" and "full-or-part-time". */
+const withHoursUnit = (cell: Cell): Cell =>
+  /^[\d.,]+$/.test(cell.text) && WEEKLY_HOURS.test(cell.header)
+    ? { ...cell, text: `${cell.text} Wochenstunden` }
+    : cell;
+
+/** The codes of feeds and the short forms of tables, as an ad would say them. */
 const inWords = (text: string): string =>
-  text.replace(/full-or-part-time/i, 'full-time, part-time').replace(/\b(full|part)[_ ]?time/gi, '$1-time');
+  text
+    .replace(/full-or-part-time/i, 'full-time, part-time')
+    .replace(/\b(full|part)[_ ]?time/gi, '$1-time')
+    .replace(/\bVZ\b/, 'Vollzeit')
+    .replace(/\bTZ\b/, 'Teilzeit')
+    .replace(/^intern$/i, 'internship')
+    .replace(/^(?:working[_ -]student|fixed[_ -]term)$/i, 'temporary');
 
 function readJob(
-  table: JobTable,
-  row: TableRow,
+  cells: (column: Column) => Cell[],
+  address: string,
   recogniser: Recogniser,
 ): { job: Partial<JobInput>; leftOut: string[] } {
-  const cells = (column: Column): Cell[] => cellsOf(table, row, column);
   const title = lineOf(cells('title'));
   const parts = cells('description');
   const description = parts
@@ -78,10 +65,11 @@ function readJob(
     .join('\n\n');
   const { fields, leftOut } = readAd(description, recogniser, { title: title || undefined });
 
-  const [pay, hours] = [statementOf(cells('pay')), inWords(statementOf(cells('hours')))];
+  const hourCells = cells('hours').map(withPercentSign);
+  const [pay, hours] = [statementsOf(cells('pay')), inWords(statementsOf(hourCells))];
   const facts = Object.entries({
     Gehalt: pay,
-    Arbeitszeit: hours,
+    Arbeitszeit: inWords(statementsOf(hourCells.map(withHoursUnit))),
     Anstellungsart: inWords(lineOf(cells('contract'))),
   })
     .flatMap(([label, text]) => (text ? `${label}: ${text}` : []))
@@ -106,42 +94,19 @@ function readJob(
     hoursText: textFor('hoursText', WORKLOAD_CODES.test(hours) ? '' : hours),
     workloads: stated.workloads?.length ? stated.workloads : (fields.workloads ?? []),
     times: stated.times?.length ? stated.times : (fields.times ?? []),
-    address: addressOf(table, row) || fields.address || null,
+    address: address || fields.address || null,
   } satisfies Partial<JobInput>;
   return { job, leftOut: leftOut.map(({ text }) => text) };
 }
 
-/**
- * What the next upload knows each row by. Without a reference that is its title and place, and feeds repeat one
- * reference for each place of a job.
- */
-function referencesOf(table: JobTable): string[] {
-  const given = table.rows.map((row) => lineOf(cellsOf(table, row, 'reference')));
-  const versions = new Map<string, string[]>();
-  return table.rows.map((row, at) => {
-    const own = given[at] ?? '';
-    const isUnique = own && given.indexOf(own) === given.lastIndexOf(own);
-    const name = isUnique
-      ? own
-      : [own || lineOf(cellsOf(table, row, 'title')), addressOf(table, row)].filter(Boolean).join(' · ');
-    const known = [...new Set([...(versions.get(name) ?? []), row.cells.join()])];
-    versions.set(name, known);
-    const version = own ? 1 : known.indexOf(row.cells.join()) + 1;
-    const reference = version > 1 || !name ? `${name} (${version})`.trim() : name;
-    return reference.length > REFERENCE_LENGTH ? fingerprint(reference) : reference;
-  });
-}
-
 /** One job for each row. It reads a row only when asked, so that a caller can show progress. */
 export function* readRows(table: JobTable, recogniser: Recogniser): Generator<UploadRow> {
-  const references = referencesOf(table);
+  const addresses = addressesOf(table);
+  const identify = rowIdentifier(table);
   for (const [at, row] of table.rows.entries()) {
-    const reference = references[at] ?? '';
-    const used = table.columns.flatMap((column, index) =>
-      column && row.cells[index] ? [column, row.cells[index]] : [],
-    );
-    const clientId = `upload:${fingerprint([reference, ...used].join('\n'))}`;
-    const { job, leftOut } = readJob(table, row, recogniser);
-    yield { number: row.number, job: { ...job, reference, clientId }, leftOut };
+    const address = addresses[at] ?? '';
+    const { earlier, ...identity } = identify(row, address);
+    const { job, leftOut } = readJob((column) => cellsOf(table, row, column), address, recogniser);
+    yield { number: row.number, isBroken: row.isBroken, job: { ...job, ...identity }, earlier, leftOut };
   }
 }

@@ -28,6 +28,7 @@ function Problem({ problem }: { problem: RowProblem }): ReactElement {
   const [errorText, problemText] = [useErrorText(), useProblemText()];
   const text = (): string => {
     if ('sameAsRow' in problem) return t('sameAsRow', { number: problem.sameAsRow });
+    if ('isBroken' in problem) return t('brokenRow');
     if ('code' in problem) return errorText(problem);
     const field = FIELD_ORDER.find((name) => problem.field.startsWith(name));
     return `${field ? t(`jobEditor:field.${field}`) : t('column.reference')}: ${problemText(problem.problem)}`;

@@ -26,8 +26,9 @@ export function withCorrection(
 
 export function withAnswers(rows: ReviewedRow[], sent: UploadedJob[], refused: RefusedJob[]): ReviewedRow[] {
   return rows.map((row) => {
-    if (!sent.some(({ reference }) => reference === row.job.reference)) return row;
-    const refusal = refused.find(({ reference }) => reference === row.job.reference)?.error;
+    const job = sent.find(({ clientId }) => clientId === row.job.clientId);
+    if (!job) return row;
+    const refusal = refused.find(({ reference }) => reference === job.reference)?.error;
     return refusal ? { ...row, refusal } : { ...row, corrected: false };
   });
 }

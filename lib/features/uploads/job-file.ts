@@ -42,7 +42,9 @@ async function readTable({ size, read }: PickedFile): Promise<JobTable | FilePro
 /** Rows are read afresh under other columns, but what the employer corrected or unticked stays. */
 function keepingChoices(fresh: ReviewedRow, before: ReviewedRow | undefined): ReviewedRow {
   const { reference, clientId } = fresh.job;
-  const row = before?.corrected ? review({ ...before, job: { ...before.job, reference, clientId } }) : fresh;
+  const row = before?.corrected
+    ? review({ ...before, earlier: fresh.earlier, job: { ...before.job, reference, clientId } })
+    : fresh;
   return { ...row, ticked: before?.ticked };
 }
 

@@ -1,5 +1,7 @@
 import { expect, it } from 'vitest';
 import { recogniser } from '@/domain/recogniser/recogniser';
+import { guessColumns } from '@/domain/uploads/guess-columns';
+import { COLUMNS } from '@/domain/uploads/job-table';
 import { review } from '@/domain/uploads/plan';
 import { readJobFile } from '@/domain/uploads/read-job-file';
 import { readRows } from '@/domain/uploads/read-rows';
@@ -14,3 +16,10 @@ it.each(Object.entries(upload))('the template in %s can be uploaded as it is', a
     },
   ]);
 });
+
+it.each(Object.entries(upload))(
+  'a column is known by the name that the app gives it in %s',
+  (_, { column }) => {
+    expect(guessColumns(COLUMNS.map((name) => column[name]))).toEqual(COLUMNS);
+  },
+);

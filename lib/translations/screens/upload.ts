@@ -46,6 +46,8 @@ export const upload = defineTexts({
     },
     reopens: 'Mit Haken wird der Job wieder geöffnet.',
     sameAsRow: 'Dieser Job steht schon in Zeile {{number, number}}.',
+    brokenRow:
+      'Hier stimmt ein Anführungs- oder Trennzeichen nicht, und Zeilen darunter können fehlen. Korrigiere die Datei.',
     leftOut: 'Aus der Anzeige weggelassen',
     check: 'Bitte prüfe: {{field}}',
     apply: 'Übernehmen',
@@ -131,6 +133,8 @@ export const upload = defineTexts({
     },
     reopens: 'Tick it to open the job again.',
     sameAsRow: 'This job is already in row {{number, number}}.',
+    brokenRow:
+      'A quotation mark or separator is wrong here, and rows below may be missing. Correct the file.',
     leftOut: 'Left out of the ad',
     check: 'Please check: {{field}}',
     apply: 'Apply',

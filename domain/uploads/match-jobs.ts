@@ -1,0 +1,59 @@
+import type { ReferencedJob } from '@/domain/types/upload';
+import { spellingOf } from './identify-rows';
+import type { UploadRow } from './read-rows';
+
+export const fingerprintsOf = ({ job, earlier }: UploadRow): (string | null)[] => [
+  job.clientId,
+  earlier.clientId,
+];
+
+/**
+ * Maps each row's reference to the one that it is saved under: that of its stored job, or else a free one. No row
+ * takes over another row's job, since the applicants would stay with it.
+ */
+export function matchJobs<Row extends UploadRow>(
+  rows: Row[],
+  stored: ReferencedJob[],
+  isAtPlaceOf: (row: Row, job: ReferencedJob) => boolean,
+): Map<string, string> {
+  const byFingerprint = new Map(stored.map((job) => [job.clientId, job]));
+  const byReference = new Map(stored.map((job) => [job.reference, job]));
+  const bySpelling = new Map(stored.map((job) => [spellingOf(job.reference ?? ''), job]));
+  const named = (row: Row): ReferencedJob[] => [byReference.get(row.job.reference) ?? []].flat();
+  const namedAlike = (row: Row): ReferencedJob[] =>
+    row.earlier.spellings
+      .flatMap((spelling) => bySpelling.get(spelling) ?? [])
+      .filter((job) => isAtPlaceOf(row, job));
+  const isLive = ({ status }: ReferencedJob): boolean => status !== 'closed';
+  const surestFirst: ((row: Row) => ReferencedJob[])[] = [
+    (row) => fingerprintsOf(row).flatMap((clientId) => byFingerprint.get(clientId) ?? []),
+    (row) => named(row).filter(isLive),
+    (row) => namedAlike(row).filter(isLive),
+    named,
+    namedAlike,
+  ];
+
+  const savedUnder = new Map<string, string>();
+  const taken = new Set<string | null>();
+  function takeFirstFree({ job }: Row, references: (string | null)[]): void {
+    const free = references.find((reference) => !taken.has(reference));
+    if (!free || savedUnder.has(job.reference)) return;
+    savedUnder.set(job.reference, free);
+    taken.add(free);
+  }
+  const unmatched = (): Row[] => rows.filter(({ job }) => !savedUnder.has(job.reference));
+
+  for (const jobsFor of surestFirst)
+    for (const row of unmatched())
+      takeFirstFree(
+        row,
+        jobsFor(row).map(({ reference }) => reference),
+      );
+  for (const row of unmatched()) takeFirstFree(row, [row.job.reference]);
+  for (const row of unmatched())
+    takeFirstFree(
+      row,
+      [...row.earlier.references, row.job.clientId].filter((reference) => !byReference.has(reference)),
+    );
+  return savedUnder;
+}
