@@ -92,11 +92,12 @@ export function findHours(title: string, ad: string, { readHours }: Recogniser):
   );
   return {
     hoursText: (saysAll && stated) || summary || undefined,
-    workloads: [title, contractOf(ad)].some((text) => APPRENTICESHIP.test(text))
-      ? ['apprenticeship']
-      : readHours(
-          workloads || (amount ?? '').replace(/\D+$/, (unit) => (unit.includes('%') ? unit : ' Stunden')),
-        ).workloads,
+    workloads:
+      APPRENTICESHIP.test(title) || /^(?:ausbildung|lehre|apprenticeship)$/i.test(contractOf(ad))
+        ? ['apprenticeship']
+        : readHours(
+            workloads || (amount ?? '').replace(/\D+$/, (unit) => (unit.includes('%') ? unit : ' Stunden')),
+          ).workloads,
     times: readHours([title, ...shifts, ...clocks].join('\n')).times,
   };
 }

@@ -14,6 +14,8 @@ const BOLD_OR_DIVIDER = /(?<!\*)(?:\*\*(?!\*)|(\*{3,})[^*]+\1(?![*\p{L}]))|^\*+$
 
 /** Pairing marks up takes quadratic time, so any further ones stay as they are. */
 const MOST_MARKS = 300;
+/** The search for its end takes cubic time. */
+const UNCLOSED_LINK = /(?<=\])\((?![^()\n]*(?:\([^()\n]*\)[^()\n]*)?\))/g;
 
 const htmlToText = compile({
   wordwrap: false,
@@ -49,7 +51,8 @@ function withoutMarkdown(text: string): string {
     )
     .join('\n')
     // Not Markdown: "Kolleg*innen", "gibt`s", and "3. Oktober", which a list would renumber.
-    .replace(/(?<=[\p{L}\d])[*`](?=[\p{L}\d])|(?<=^\d{1,9})[.)]|[<~]/gmu, '\\$&');
+    .replace(/(?<=[\p{L}\d])[*`](?=[\p{L}\d])|(?<=^\d{1,9})[.)]|[<~]/gmu, '\\$&')
+    .replace(UNCLOSED_LINK, '\\(');
   // Editors leave spaces inside bold marks, where Markdown no longer reads them.
   const unbold = markdown.replace(/\*{2,}/g, '');
   let marks = 0;

@@ -165,7 +165,8 @@ test('shifts that come on top of the usual hours are not on offer', () => {
   expect(cook('Du arbeitest in der Nachtschicht.').fields.times).toEqual(['night']);
 });
 
-test('only a title makes a job an apprenticeship', () => {
+test('only a title or the contract makes a job an apprenticeship', () => {
+  expect(cook('Anstellungsart: Vollzeit, du leitest Azubis an').fields.workloads).toEqual(['full_time']);
   expect(read('Ausbildung zum Koch').fields.workloads).toEqual(['apprenticeship']);
   expect(cook('Du hast eine Ausbildung und arbeitest in Vollzeit.').fields.workloads).toEqual(['full_time']);
 });
@@ -183,6 +184,10 @@ test.each([
   ['Start in 2027 Anfang Mai', undefined],
 ])('the place in %j is %j', (body, address) => {
   expect(cook(body).fields.address).toBe(address);
+});
+
+test('thousands of links that never close do not hold the reader up', () => {
+  expect(cook('[a]('.repeat(10_000)).fields.description).toMatch(/^\[a\]\(/);
 });
 
 test('whatever is pasted, no field breaks a rule other than by being too short', () => {
