@@ -7,6 +7,7 @@ export interface Cell {
 
 /** What people and programs write where there is nothing to say. */
 const PLACEHOLDER = /^(?:[^\p{L}\p{N}]*|n\/a|k\. ?a\.?|null|nan|#(?:nv|n\/a|name\?|div\/0!|\p{L}+!))$/iu;
+const POSTCODE_IN_THOUSANDS = /^(\d\d?)[.,'’ ](\d{3})$/;
 
 export function cellsOf({ headers, columns }: JobTable, { cells }: TableRow, column: Column): Cell[] {
   return cells.flatMap((text, at) =>
@@ -25,7 +26,9 @@ export const lineOf = (cells: Pick<Cell, 'text'>[]): string =>
 /** One for each row. */
 export function addressesOf(table: JobTable): string[] {
   const rows = table.rows.map((row) =>
-    (['street', 'postcode', 'town', 'country'] as const).map((column) => lineOf(cellsOf(table, row, column))),
+    (['street', 'postcode', 'town', 'country'] as const).map((column) =>
+      lineOf(cellsOf(table, row, column)).replace(POSTCODE_IN_THOUSANDS, '$1$2'),
+    ),
   );
   const hasGermanPostcodes = rows.some(([, postcode = '']) => /^\d{5}$/.test(postcode));
   return rows.map(([street, postcode = '', town, country]) => {

@@ -43,6 +43,7 @@ it.each([
     { payText: null },
   ]),
   ['Benefits', '–', { description: TEXT }],
+  ['PLZ', '50.667', { address: '50667' }],
   ['Ort', '-', { address: null }],
   ['Ort', 'Köln\u001a', { address: 'Köln' }],
   ['Pensum', 0.6, { hoursText: '60 %', workloads: ['part_time'] }],
