@@ -12,8 +12,6 @@ export interface RowIdentity {
     references: string[];
     /** Of these and its own, see `spellingOf`. */
     spellings: string[];
-    /** The fingerprint of release 2.0, which depends on the reference and on the order of the columns. */
-    clientId: string;
   };
 }
 
@@ -80,11 +78,7 @@ export function rowIdentifier(table: JobTable): (row: TableRow, address: string)
     return {
       reference,
       clientId: clientIdOf([content, String(versionOfContent(content, row))]),
-      earlier: {
-        references,
-        spellings: [reference, ...references].map(spellingOf),
-        clientId: clientIdOf([reference, ...used.flat()]),
-      },
+      earlier: { references, spellings: [reference, ...references].map(spellingOf) },
     };
   };
 }

@@ -2,11 +2,6 @@ import type { ReferencedJob } from '@/domain/types/upload';
 import { spellingOf } from './identify-rows';
 import type { UploadRow } from './read-rows';
 
-export const fingerprintsOf = ({ job, earlier }: UploadRow): (string | null)[] => [
-  job.clientId,
-  earlier.clientId,
-];
-
 /**
  * Maps each row's reference to the one that it is saved under: that of its stored job, or else a free one. No row
  * takes over another row's job, since the applicants would stay with it.
@@ -26,7 +21,7 @@ export function matchJobs<Row extends UploadRow>(
       .filter((job) => isAtPlaceOf(row, job));
   const isLive = ({ status }: ReferencedJob): boolean => status !== 'closed';
   const surestFirst: ((row: Row) => ReferencedJob[])[] = [
-    (row) => fingerprintsOf(row).flatMap((clientId) => byFingerprint.get(clientId) ?? []),
+    (row) => [byFingerprint.get(row.job.clientId) ?? []].flat(),
     (row) => named(row).filter(isLive),
     (row) => namedAlike(row).filter(isLive),
     named,

@@ -113,11 +113,10 @@ describe('a second upload finds each job again', () => {
     expect(plan.gone).toEqual(gone.map((at) => jobs[at]));
   });
 
-  it('when its columns have moved, or release 2.0 has saved it', async () => {
+  it('when its columns have moved', async () => {
     const [first] = await rowsOf('Titel;Beschreibung;Ort', `Koch;${TEXT};Köln`);
     const rows = await rowsOf('Ort;Titel;Beschreibung', `Köln;Koch;${TEXT}`);
-    for (const job of [stored(first), stored(first, { clientId: 'upload:1sxyc0z-gqrlyr' })])
-      expect(planUpload(rows, [job], places).rows).toMatchObject([{ step: 'unchanged' }]);
+    expect(planUpload(rows, [stored(first)], places).rows).toMatchObject([{ step: 'unchanged' }]);
   });
 });
 

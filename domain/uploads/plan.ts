@@ -5,7 +5,7 @@ import { lettersOf, OPEN_JOBS } from '@/domain/open-jobs';
 import { jobSchema } from '@/domain/schemas/job';
 import type { UploadedJob } from '@/domain/schemas/upload';
 import type { ReferencedJob } from '@/domain/types/upload';
-import { fingerprintsOf, matchJobs } from './match-jobs';
+import { matchJobs } from './match-jobs';
 import type { UploadRow } from './read-rows';
 
 export type RowProblem =
@@ -92,7 +92,7 @@ export function planUpload(
     if (sameAsRow) return refuse({ sameAsRow });
     firstRows.set(reference, row.number);
     // It stays as it is, with whatever was changed in the app since.
-    if (known && fingerprintsOf(row).includes(known.clientId) && known.status !== 'closed' && !row.corrected)
+    if (known?.clientId === row.job.clientId && known.status !== 'closed' && !row.corrected)
       return { ...row, placeLabel: known.placeLabel, step: 'unchanged' };
     if (known?.takenDown) return refuse({ code: 'job_taken_down' });
     if (row.isBroken && !row.corrected) return refuse({ isBroken: true });
