@@ -1,7 +1,7 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
 import { formatDistanceToNowStrict } from 'date-fns/formatDistanceToNowStrict';
-import { LANGUAGES } from '@/domain/languages/locales';
+import { commaOf, inOwnDirection } from '@/domain/languages/direction';
 import { formatNumber } from '@/domain/texts/format-number';
 import type { Locale } from '@/domain/vocabulary';
 import { dateLocaleOf, i18n, useLocale } from './i18n';
@@ -46,8 +46,7 @@ function createFormat(language: Locale): Format {
   const locale = dateLocaleOf(language);
   const t = i18n.getFixedT(language);
   const number = (value: number): string => formatNumber(value, language);
-  const rightToLeft = LANGUAGES[language].direction === 'rtl';
-  const comma = rightToLeft ? '، ' : ', ';
+  const comma = commaOf(language);
   const write = (moment: Moment, pattern: string): string => format(moment, pattern, { locale });
 
   const byAge = (moment: Moment, today: string, weekdayPattern: string, datePattern: string): string => {
@@ -77,7 +76,7 @@ function createFormat(language: Locale): Format {
     distance: (distance) => (distance <= SAME_AREA_KM ? t('sameArea') : km(distance)),
     number,
     list: (items) => items.join(comma),
-    inOwnDirection: (text) => (rightToLeft ? `\u2068${text}\u2069` : text),
+    inOwnDirection: (text) => inOwnDirection(text, language),
   };
 }
 

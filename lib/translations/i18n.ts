@@ -25,6 +25,10 @@ export function useLocale(): Locale {
 export const i18n = createI18n(namespaces, deviceLocale(BASE_LOCALES));
 initReactI18next.init(i18n);
 
+export function currentLocale(): Locale {
+  return firstAmong(LOCALES, [i18n.language]);
+}
+
 /** Those of the languages that are loaded. */
 const dateLocales = new Map<Locale, DateLocale | undefined>([
   ['de', de],

@@ -25,9 +25,9 @@ export interface Letter {
 const BLUE = 'rgb(37,99,235)';
 const STYLE = {
   page: 'margin:0;padding:24px 12px;background:rgb(249,250,251);color:rgb(17,24,39);font:16px/1.5 system-ui,sans-serif',
-  column: 'max-width:480px;margin:0 auto',
+  column: 'max-width:480px;margin:0 auto;overflow-wrap:anywhere',
   wordmark: `margin:0 0 16px;color:${BLUE};font-size:24px;font-weight:800`,
-  card: 'padding:24px 24px 8px;border:1px solid rgb(229,231,235);border-radius:16px;background:white',
+  card: 'padding:20px 16px 4px;border:1px solid rgb(229,231,235);border-radius:16px;background:white',
   paragraph: 'margin:0 0 16px;white-space:pre-line',
   code: 'margin:0 0 16px;font-size:36px;font-weight:700;letter-spacing:6px',
   link: 'display:block;margin:0 0 16px;padding:12px 16px;border-radius:12px;background:rgb(219,234,254);color:rgb(29,78,216);font-weight:600;text-decoration:none',

@@ -1,5 +1,6 @@
 import { AppState, Platform } from 'react-native';
 import type { PushPayload } from '@/domain/events';
+import { inOwnDirection } from '@/domain/languages/direction';
 import { noticePath } from '@/domain/screen-paths';
 import type { DevicePlatform } from '@/domain/vocabulary';
 import { api } from '@/lib/api/client';
@@ -12,7 +13,7 @@ import { notifier } from '@/lib/device/notifications';
 import { showToast } from '@/lib/device/toast';
 import { MATCH_CELEBRATION } from '@/lib/features/applications/news';
 import { CHAT_LIST } from '@/lib/features/chat/in-view';
-import { i18n } from '@/lib/translations/i18n';
+import { currentLocale, i18n } from '@/lib/translations/i18n';
 import { usePreferences } from '@/stores/preferences';
 
 const REGISTER_AGAIN_MS = 5000;
@@ -45,7 +46,7 @@ async function showPush(userId: string, payload: PushPayload): Promise<void> {
     await notifier.show(notification);
   } else if (AppState.currentState === 'active') {
     if (kind === 'match' && (await isInView(MATCH_CELEBRATION))) return;
-    const text = `${notification.title}: ${notification.body}`;
+    const text = `${notification.title}: ${inOwnDirection(notification.body, currentLocale())}`;
     // A toast would cover the very row that it tells of.
     if (conversationId && (await isInView(CHAT_LIST))) announce(text);
     else showToast('info', text, notification.target.path);

@@ -1,3 +1,4 @@
+import { inOwnDirection } from '@/domain/languages/direction';
 import { DECK_SIZE } from '@/domain/limits';
 import { jobPath } from '@/domain/screen-paths';
 import type { Locale } from '@/domain/vocabulary';
@@ -13,8 +14,8 @@ export function alertLetter(
   const t = i18n.getFixedT(locale, 'mail', 'alert');
   const total = cards[0]?.total ?? 0;
   const links = cards.map(({ id, title, companyName, placeLabel, payText }) => ({
-    label: title,
-    detail: [companyName, placeLabel, payText].filter(Boolean).join(' · '),
+    label: inOwnDirection(title, locale),
+    detail: inOwnDirection([companyName, placeLabel, payText].filter(Boolean).join(' · '), locale),
     url: urls.app + jobPath(id),
   }));
   return {

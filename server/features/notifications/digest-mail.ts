@@ -13,6 +13,8 @@ const WHEN = {
   month: 'short',
   hour: '2-digit',
   minute: '2-digit',
+  hourCycle: 'h23',
+  numberingSystem: 'latn',
 } as const;
 
 function lineOf({ kind, count, jobTitle: job, interviewAt }: Unseen, locale: Locale): string {

@@ -15,10 +15,11 @@ const OTHER_JOBS_SHOWN = 3;
 
 function overview(job: PublicJob, locale: Locale): Markup {
   const t = pageTexts(locale);
+  const employer = html`<bdi>${dotted(job.companyName, job.branch)}</bdi>`;
   return html`<div class="card">
     ${pictureHead(job, chips([t(`common:area.${job.area}`), ...kindLabels(job, locale)]))}
     <div class="stack">
-      ${companyLine(job, [dotted(job.companyName, job.branch), replySpeedLine(job, locale)])}
+      ${companyLine(job, [employer, replySpeedLine(job, locale)])}
       <h1>${job.title}</h1>
       ${facts(job, locale, t('noPay'))}
     </div>
@@ -55,6 +56,7 @@ export async function jobPage(visit: Visit & { id: string }): Promise<FileReply>
   const description = `${dotted(job.placeLabel, ...kindLabels(job, locale), job.payText)}. ${t('promise')}`;
   const posted = new Date(job.createdAt).toLocaleDateString(locale, {
     dateStyle: 'long',
+    numberingSystem: 'latn',
     timeZone: 'Europe/Berlin',
   });
 

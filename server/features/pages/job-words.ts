@@ -1,4 +1,5 @@
 import { findSkills } from '@/domain/catalogue/skills';
+import { commaOf, inOwnDirection } from '@/domain/languages/direction';
 import type { PublicJob } from '@/domain/types/public-job';
 import type { Locale } from '@/domain/vocabulary';
 import { i18n } from '@/server/i18n';
@@ -21,5 +22,6 @@ export function kindLabels({ jobType, workloads }: PublicJob, locale: Locale): s
 }
 
 export function hoursOf({ times, hoursText }: PublicJob, locale: Locale): string {
-  return dotted(times.map((time) => pageTexts(locale)(`common:time.${time}`)).join(', '), hoursText);
+  const labels = times.map((time) => pageTexts(locale)(`common:time.${time}`));
+  return dotted(labels.join(commaOf(locale)), hoursText && inOwnDirection(hoursText, locale));
 }

@@ -1,3 +1,4 @@
+import { inOwnDirection } from '@/domain/languages/direction';
 import { jobPagePath } from '@/domain/page-paths';
 import type { PublicJob } from '@/domain/types/public-job';
 import type { Locale } from '@/domain/vocabulary';
@@ -62,7 +63,8 @@ export function jobList(jobs: PublicJob[], locale: Locale): Markup {
         <a class="row" href="${jobPagePath(job.id)}">
           <div>
             <b>${job.title}</b>
-            <p class="muted">${dotted(job.placeLabel, ...kindLabels(job, locale), job.payText)}</p>
+            <p class="muted">${dotted(inOwnDirection(job.placeLabel, locale), ...kindLabels(job, locale))}</p>
+            ${job.payText && html`<p class="muted"><bdi>${job.payText}</bdi></p>`}
           </div>
           ${icon('next')}
         </a>

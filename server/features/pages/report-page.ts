@@ -23,7 +23,7 @@ export async function reportForm(visit: Visit & { id: string }): Promise<FileRep
   );
   const content = html`<form class="card stack" method="post">
       <h1>${t('report.title')}</h1>
-      <p class="muted">${dotted(job.title, job.companyName)}</p>
+      <p class="muted"><bdi>${dotted(job.title, job.companyName)}</bdi></p>
       <fieldset class="list">
         <legend>${t('report.why')}</legend>
         ${reasons}

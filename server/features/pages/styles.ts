@@ -23,6 +23,7 @@ export const PAGE_STYLES = `${BASE_STYLES}
 html{scroll-padding-bottom:8rem}
 body{display:flex;flex-direction:column;min-height:100dvh}
 h1{font-size:1.5rem}
+.row h1{font-size:1.25rem}
 h2{font-size:1.125rem}
 h3,legend,label[for]{font-size:1rem;font-weight:600}
 header,.action{background:${colors.surface};box-shadow:0 0 0 1px ${colors.hairline}}
@@ -36,10 +37,10 @@ main.column{flex:1;display:grid;grid-template-columns:100%;align-content:start;g
 .head li{background:${colors.surface};font-size:.75rem;font-weight:600}
 .picture{width:100%;height:clamp(104px,22vw,150px);margin-top:8px}
 .prose{white-space:pre-line}
-.prose,h1,b{unicode-bidi:plaintext}
-[dir=rtl] .card :is(h1,b){text-align:right}
+.prose,h1,b,textarea{unicode-bidi:plaintext}
+[dir=rtl] .card :is(h1,b,bdi){text-align:right}
 [dir=rtl] .list .icon{scale:-1 1}
-.map{width:100%;height:200px;border-radius:12px;background:${colors.fill};fill:${colors.muted};font-size:11px;text-anchor:middle}
+.map{width:100%;height:200px;border-radius:12px;background:${colors.fill};fill:${colors.muted};font-size:11px;text-anchor:middle;direction:ltr}
 .map .area{fill:${colors['action-tint']};stroke:${colors.action}}
 .map .spot{fill:${colors.action}}
 .map .place{fill:${colors.ink};font-weight:700}
@@ -53,7 +54,7 @@ input:checked{background:radial-gradient(${colors.surface} 4px,${colors.action} 
 @media(forced-colors:active){input{appearance:auto}}
 textarea{padding:12px;border:1px solid ${colors.outline};border-radius:12px;font:inherit;resize:vertical}
 .link{justify-self:center;padding:12px;font-weight:600;text-decoration:none}
-.notice{margin:12vh auto;max-width:400px;text-align:center}
+.notice{margin:12vh auto;max-width:400px;padding-inline:0;text-align:center;text-wrap:balance}
 .action{position:sticky;bottom:0;padding:12px 0 max(8px,env(safe-area-inset-bottom));text-align:center}
 .action p{margin-top:6px;font-size:.75rem;text-wrap:balance}
 footer{display:flex;flex-wrap:wrap;justify-content:center;padding-bottom:8px}
