@@ -18,12 +18,27 @@ const i18n = createI18n({ ...namespaces, skills: { de: {}, en: { forklift: 'Fork
 const german = i18n.getFixedT('de');
 const shown = (page, text) => expect(page.getByRole('main').getByText(text).first()).toBeVisible();
 
+/** Runs in the page. */
+function hasInSight(line, words) {
+  const range = new Range();
+  const start = line.textContent.indexOf(words);
+  range.setStart(line.firstChild, start);
+  range.setEnd(line.firstChild, start + words.length);
+  const [part, box] = [range.getBoundingClientRect(), line.closest('[dir]').getBoundingClientRect()];
+  return part.left >= box.left && part.right <= box.right && part.bottom <= box.bottom;
+}
+
 for (const locale of ['en', ...Object.keys(PACKS)]) {
   test(`${locale}: from Welcome to an interview with a German employer`, async ({ server, open }) => {
     const pack = await addPack(i18n, locale);
     const t = i18n.getFixedT(locale);
     const employer = await newEmployer(server);
-    const job = await postJob(employer, { title: 'Staplerfahrer (m/w/d)', requiredSkills: ['forklift'] });
+    const job = await postJob(employer, {
+      title: 'Staplerfahrer (m/w/d)',
+      requiredSkills: ['forklift'],
+      times: ['night'],
+      hoursText: '22–6 Uhr, Montag bis Freitag, Samstag nach Absprache',
+    });
 
     const page = await open('/', { locale: 'de-DE', viewport: SMALL_PHONE });
     await tap(page, 'Deutsch');
@@ -47,6 +62,8 @@ for (const locale of ['en', ...Object.keys(PACKS)]) {
 
     await expect(topCard(page)).toContainText(job.title);
     if (pack) await expect(topCard(page)).toContainText(t('occupations:forklift-driver'));
+    const hours = topCard(page).getByText(job.hoursText);
+    expect(await hours.evaluate(hasInSight, '22–6 Uhr'), 'a long text is cut at its end').toBe(true);
     await inspect(page, `${locale}-discover`);
     await tap(page, t('discover:apply'));
     const applicants = () => employer.items(`/jobs/${job.id}/applicants`);

@@ -3,6 +3,7 @@ import { Platform, Text as NativeText, type TextProps as NativeTextProps } from 
 import { useIsRightToLeft } from '@/components/shared/layout/Direction';
 import { colors } from '@/components/shared/theme/colors';
 import type { ColorName } from '@/components/shared/theme/tones';
+import { isMixedLine, MixedLine } from './MixedLine';
 
 const WEIGHTS = {
   regular: 'font-normal',
@@ -22,8 +23,12 @@ const VARIANTS = {
   micro: { size: 'text-[11px]/[14px]', weight: 'medium' },
 } as const;
 
-// A label in another direction still lines up with those around it. On phones, "left" turns with the layout.
-const ALIGN_RIGHT_TO_LEFT = Platform.OS === 'web' ? 'text-right' : 'text-left';
+/** A label in another direction still lines up with those around it. On phones, "left" turns with the layout. */
+function alignRightToLeft({ numberOfLines = 1 }: NativeTextProps): string {
+  if (Platform.OS !== 'web') return 'text-left';
+  // A browser would put the ellipsis of a right-aligned German line outside the box.
+  return numberOfLines > 1 ? 'web:w-fit' : 'text-right';
+}
 
 interface TextProps extends NativeTextProps {
   variant?: keyof typeof VARIANTS;
@@ -43,7 +48,9 @@ export function Text({
   ...props
 }: TextProps): ReactElement {
   const align =
-    useIsRightToLeft() && !props.selectable && !className.includes('text-center') ? ALIGN_RIGHT_TO_LEFT : '';
+    useIsRightToLeft() && !props.selectable && !className.includes('text-center')
+      ? alignRightToLeft(props)
+      : '';
   return (
     <NativeText
       role={heading && 'heading'}
@@ -51,6 +58,10 @@ export function Text({
       className={`min-w-0 max-w-full shrink ${VARIANTS[variant].size} ${WEIGHTS[weight]} ${align} ${className}`}
       style={[{ color: colors[color] }, style]}
       {...props}
+      {...(isMixedLine(props) && {
+        numberOfLines: undefined,
+        children: <MixedLine>{props.children}</MixedLine>,
+      })}
     />
   );
 }
