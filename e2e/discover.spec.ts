@@ -34,7 +34,7 @@ test('acceptance 2: an empty deck offers a wider radius, and what else would ope
   await expect(emptyState(page)).toBeVisible();
 
   await deckButton(page, 'Widen radius').click();
-  await expect(page.getByText('50 km around Leipzig')).toBeVisible();
+  await expect(page.getByText('Leipzig + 50 km')).toBeVisible();
   expect((await seeker.ok('GET /me')).profile.radiusKm).toBe(50);
 
   await deckButton(page, 'Widen radius').click();

@@ -15,7 +15,7 @@ export function ChosenRole({ role, onChange }: { role: Role; onChange: (role: Ro
   return (
     <View className="flex-row items-center gap-3 rounded-xl border border-hairline bg-surface py-1 pe-1 ps-3">
       <IconDisc {...ROLE_DISCS[role]} size={32} />
-      <View className="flex-1" aria-live="polite">
+      <View className="flex-1 py-1.5" aria-live="polite">
         <Text weight="semibold">{t(`role.${role}`)}</Text>
         {!localesFor(role).includes(locale) && (
           <Text variant="caption" color="muted">

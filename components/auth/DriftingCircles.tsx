@@ -6,9 +6,9 @@ import { colors } from '@/components/shared/theme/colors';
 import { useReducedMotion } from '@/components/shared/theme/use-reduced-motion';
 
 const CIRCLES = [
-  { size: 320, place: { top: -110, left: -120 }, color: colors['action-tint'], travel: 28 },
-  { size: 200, place: { top: '34%', right: -90 }, color: colors['selected-tint'], travel: -36 },
-  { size: 260, place: { bottom: -120, left: '12%' }, color: colors['action-tint'], travel: -22 },
+  { size: 320, place: { top: -110, start: -120 }, color: colors['action-tint'], travel: 28 },
+  { size: 200, place: { top: '34%', end: -90 }, color: colors['selected-tint'], travel: -36 },
+  { size: 260, place: { bottom: -120, start: '12%' }, color: colors['action-tint'], travel: -22 },
 ] as const;
 
 const ROUND_TRIP_MS = 14_000;

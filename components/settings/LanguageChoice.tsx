@@ -1,7 +1,6 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
 import { Button } from '@/components/shared/controls/Button';
 import { ChoiceChips, type Choices } from '@/components/shared/forms/ChoiceChips';
 import { RadioList } from '@/components/shared/forms/RadioList';
@@ -56,9 +55,7 @@ export function LanguageButton(): ReactElement {
         onPress={() => setOpen(true)}
       />
       <Sheet visible={open} title={field.label} onClose={close}>
-        <ScrollView contentContainerClassName="p-4">
-          <RadioList {...field} />
-        </ScrollView>
+        <RadioList {...field} />
       </Sheet>
     </>
   );

@@ -14,7 +14,7 @@ import { useFormat } from '@/lib/translations/format';
 const EDITORS = { seeker: '/seeker/profile', employer: '/employer/company' };
 
 export function ProfileCard(): ReactElement {
-  const { t } = useTranslation('settings');
+  const { t } = useTranslation(['settings', 'discover']);
   const format = useFormat();
   const { role, email, profile, company } = useAccount();
   const mayEdit = useOwnsCompany() || role === 'seeker';
@@ -34,7 +34,13 @@ export function ProfileCard(): ReactElement {
       </View>
       <View className="flex-row flex-wrap items-center justify-between gap-2">
         {profile && (
-          <Fact icon="location-outline" text={`${profile.placeLabel} · ${format.km(profile.radiusKm)}`} />
+          <Fact
+            icon="location-outline"
+            text={t('discover:searchArea', {
+              place: profile.placeLabel,
+              radius: format.km(profile.radiusKm),
+            })}
+          />
         )}
         {profile?.paused && <Pill tone="warning" icon="pause" label={t('paused')} />}
         {company && <Fact icon="location-outline" text={company.address} />}

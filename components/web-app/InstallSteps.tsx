@@ -27,8 +27,8 @@ export function InstallSteps({ visible, onClose }: { visible: boolean; onClose: 
         {STEPS.map(({ name, picture }, index) => (
           <View key={name} role="listitem" className="flex-row items-center gap-4">
             {picture}
-            <View className="flex-1 flex-row gap-1.5">
-              <Text weight="bold">{`${index + 1}.`}</Text>
+            <View className="flex-1 flex-row gap-2">
+              <Text weight="bold">{index + 1}</Text>
               <Text className="flex-1">{t(`steps.${name}`)}</Text>
             </View>
           </View>

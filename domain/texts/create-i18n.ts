@@ -7,6 +7,7 @@ import { formatNumber } from './format-number';
 const WORD_JOINER = '\u2060';
 const RIGHT_TO_LEFT_MARK = '\u200f';
 const STARTS_LEFT_TO_RIGHT = /^[^\u0590-\u08ff]*[a-z]/i;
+const IS_ALL_LEFT_TO_RIGHT = /^[^\u0590-\u08ff{]*$/;
 
 /** An i18next with German and English. */
 export function createI18n(namespaces: Record<string, Record<BaseLocale, object>>, lng: BaseLocale): I18n {
@@ -30,7 +31,7 @@ export function createI18n(namespaces: Record<string, Record<BaseLocale, object>
 /** A sentence runs right to left whatever it starts with, and each value in it keeps a direction of its own. */
 function rightToLeft(texts: Texts): Texts {
   const mark = (text: string): string =>
-    (STARTS_LEFT_TO_RIGHT.test(text) ? RIGHT_TO_LEFT_MARK : '') +
+    (STARTS_LEFT_TO_RIGHT.test(text) && !IS_ALL_LEFT_TO_RIGHT.test(text) ? RIGHT_TO_LEFT_MARK : '') +
     text.replace(/\{\{(?!count\b|code\b)\w+\}\}/g, '\u2068$&\u2069');
   return Object.fromEntries(
     Object.entries(texts).map(([key, text]) => [

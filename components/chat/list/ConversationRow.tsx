@@ -92,9 +92,11 @@ export const ConversationRow = memo(function ConversationRow({
           >
             {preview}
           </Text>
-          <Text variant="caption" color="muted" className="ps-1">
-            {time}
-          </Text>
+          <View className="ps-1">
+            <Text variant="caption" color="muted">
+              {time}
+            </Text>
+          </View>
         </View>
       </View>
     </Touchable>

@@ -48,16 +48,16 @@ export function ApplicationFrame({
           </Text>
         )}
       </ChipRow>
-      <View className="flex-row items-center gap-3">
-        <Avatar name={companyName} uri={logoUri(logoUrl)} />
-        <View className="flex-1">
-          <Text variant="small" color="muted">
+      <View className="gap-2">
+        <View className="flex-row items-center gap-2">
+          <Avatar name={companyName} uri={logoUri(logoUrl)} size={32} />
+          <Text variant="small" weight="medium" color="muted">
             {companyName}
           </Text>
-          <Text variant="cardTitle" heading={2}>
-            {title}
-          </Text>
         </View>
+        <Text variant="cardTitle" heading={2}>
+          {title}
+        </Text>
       </View>
       {children}
     </Card>

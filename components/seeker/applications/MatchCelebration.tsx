@@ -60,7 +60,7 @@ function MatchBanner({
             </View>
             <View className="flex-1">
               <Text variant="cardTitle">{t('match.title')}</Text>
-              <Text variant="small" color="muted" numberOfLines={2}>
+              <Text variant="small" color="muted" numberOfLines={4}>
                 {text}
               </Text>
               <Text variant="label" color="action-ink" className="pt-1">

@@ -18,7 +18,7 @@ import { Opportunities } from './Opportunities';
 
 export function NoJobs(): ReactElement {
   const { t } = useTranslation('discover');
-  const { km } = useFormat();
+  const { km, list } = useFormat();
   const { radiusKm, jobType } = useProfile();
   const change = useChangeProfile();
   const addSkill = useAddSkill().add;
@@ -50,12 +50,12 @@ export function NoJobs(): ReactElement {
         </View>
         <Opportunities
           searches={searches?.map(({ jobs, ...wider }) => ({
-            name: [
-              jobType !== 'both' && wider.jobType === 'both' && t(`opportunities.besides.${jobType}`),
-              wider.radiusKm > radiusKm && t('opportunities.within', { radius: km(wider.radiusKm) }),
-            ]
-              .filter(Boolean)
-              .join(', '),
+            name: list(
+              [
+                jobType !== 'both' && wider.jobType === 'both' && t(`opportunities.besides.${jobType}`),
+                wider.radiusKm > radiusKm && t('opportunities.within', { radius: km(wider.radiusKm) }),
+              ].filter((part) => part !== false),
+            ),
             jobs,
             onAdd: () => change.mutate(() => wider),
           }))}

@@ -73,11 +73,13 @@ export function JobActions({ job, onDecided }: Props): ReactElement {
         <ButtonRow>
           <Button
             variant="secondary"
+            className="!px-2"
             label={t('discover:skip')}
             busy={choice?.direction === 'left'}
             onPress={() => void choose('left')}
           />
           <Button
+            className="!px-2"
             label={t('discover:apply')}
             busy={choice?.direction === 'right'}
             onPress={() => void choose('right')}

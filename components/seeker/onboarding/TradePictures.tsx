@@ -30,6 +30,8 @@ const TRADES: [skillId: string, area: Area][] = [
   ['hair-styling', 'service'],
 ];
 
+const LONG_WORD = /\S{17}/;
+
 /** For someone whose words were not understood. A picture stands for its trade's broadest skill. */
 export function TradePictures({ value, max, onChange }: SkillSelection): ReactElement {
   const { t } = useTranslation('onboarding');
@@ -53,7 +55,11 @@ export function TradePictures({ value, max, onChange }: SkillSelection): ReactEl
               <Picture {...scene} />
               {ticked && <Icon name="checkmark-circle" color="action" />}
             </View>
-            <Text variant="label" className="px-2 py-2 text-center">
+            <Text
+              variant={LONG_WORD.test(labelOf(id)) ? 'caption' : 'label'}
+              weight="semibold"
+              className="my-auto px-2 py-2 text-center"
+            >
               {labelOf(id)}
             </Text>
           </Touchable>

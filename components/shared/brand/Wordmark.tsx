@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
+import { Direction } from '@/components/shared/layout/Direction';
 import { colors } from '@/components/shared/theme/colors';
 import { Mark } from './Mark';
 import { LETTERING } from '@/domain/look/shapes';
@@ -11,7 +11,8 @@ export function Wordmark({ height }: { height: number }): ReactElement {
   const scale = (height * 0.62) / LETTERING.height;
 
   return (
-    <View
+    <Direction
+      value="ltr"
       accessible
       role="img"
       aria-label={t('appName')}
@@ -33,6 +34,6 @@ export function Wordmark({ height }: { height: number }): ReactElement {
           strokeLinejoin="round"
         />
       </Svg>
-    </View>
+    </Direction>
   );
 }

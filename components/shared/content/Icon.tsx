@@ -9,7 +9,7 @@ import type { GlyphProps } from './glyph-props';
 export type IconName = GlyphProps['name'];
 
 // These point along the text, and turn with it.
-const POINTING = /^(arrow|chevron)-(back|forward|undo)|^(send|log-out)/;
+const POINTING = /^(arrow|chevron)-(back|forward|undo)|^(send|log-out|list)/;
 
 interface IconProps {
   name: IconName;

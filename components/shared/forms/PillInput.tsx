@@ -34,7 +34,7 @@ export function PillInput({
 
   return (
     <View
-      className={`flex-1 flex-row items-end rounded-[22px] border ${disabled ? 'bg-fill' : 'bg-surface'}`}
+      className={`flex-1 flex-row items-end rounded-[22px] border ps-3 ${trailing ? '' : 'pe-3'} ${disabled ? 'bg-fill' : 'bg-surface'}`}
       style={{
         borderColor: disabled ? colors.hairline : border,
         boxShadow: `0 0 0 ${focused ? 1 : 0}px ${border}`,
@@ -46,7 +46,7 @@ export function PillInput({
         aria-invalid={invalid}
         multiline
         placeholderTextColor={colors.placeholder}
-        className={`-my-px max-h-[140px] min-h-11 min-w-0 flex-1 py-2.5 ps-4 text-base text-ink web:outline-none web:[field-sizing:content] ${trailing ? 'pe-1' : 'pe-4'}`}
+        className="-my-px max-h-[140px] min-h-11 min-w-0 flex-1 px-1 py-2.5 text-base text-ink web:outline-none web:[field-sizing:content]"
         onFocus={() => setFocused(true)}
         onBlur={() => setFocused(false)}
         {...(Platform.OS === 'web' && { numberOfLines: 1, enterKeyHint: 'send', onKeyPress })}

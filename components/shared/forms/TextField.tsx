@@ -72,7 +72,7 @@ export function TextField({
         style={{ borderColor, boxShadow: `0 0 0 ${focused ? 1.5 : 0}px ${borderColor}` }}
       >
         {icon && (
-          <View className="ps-3">
+          <View className="-me-1 ps-3">
             <Icon name={icon} />
           </View>
         )}
@@ -94,6 +94,8 @@ export function TextField({
             onBlur?.(event);
           }}
           {...input}
+          // Without one, a browser puts the cursor of an empty field on the left in every language.
+          placeholder={input.placeholder ?? ''}
         />
         {trailing ? <View className="flex-row items-center self-end p-0.5">{trailing}</View> : null}
       </View>

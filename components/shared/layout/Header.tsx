@@ -61,7 +61,7 @@ export function Header({
             </Text>
           ) : null}
         </View>
-        {actions ? <View className="-me-2 flex-row items-center gap-1">{actions}</View> : null}
+        {actions ? <View className="-mx-2 flex-row items-center gap-1">{actions}</View> : null}
       </Column>
     </View>
   );

@@ -2,7 +2,7 @@ import { defineTexts } from '@/lib/translations/define-texts';
 
 export const discover = defineTexts({
   de: {
-    searchArea: '{{radius}} um {{place}}',
+    searchArea: '{{place}} + {{radius}}',
     editSearch: 'Suche anpassen',
     apply: 'Bewerben',
     skip: 'Überspringen',
@@ -45,7 +45,7 @@ export const discover = defineTexts({
     },
   },
   en: {
-    searchArea: '{{radius}} around {{place}}',
+    searchArea: '{{place}} + {{radius}}',
     editSearch: 'Adjust search',
     apply: 'Apply',
     skip: 'Skip',

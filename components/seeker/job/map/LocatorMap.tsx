@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import Svg, { Circle, Line } from 'react-native-svg';
 import { Icon } from '@/components/shared/content/Icon';
 import { Text } from '@/components/shared/content/Text';
+import { Direction } from '@/components/shared/layout/Direction';
 import { colors } from '@/components/shared/theme/colors';
 import type { ColorName } from '@/components/shared/theme/tones';
 import { useFormat } from '@/lib/translations/format';
@@ -110,12 +111,13 @@ function Drawing({ width, ...places }: MapProps & { width: number }): ReactEleme
 export function LocatorMap(places: MapProps): ReactElement {
   const [width, setWidth] = useState(0);
   return (
-    <View
+    <Direction
+      value="ltr"
       className="bg-mist"
       style={{ height: MAP_HEIGHT }}
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
     >
       {width > 0 && <Drawing width={width} {...places} />}
-    </View>
+    </Direction>
   );
 }

@@ -45,6 +45,19 @@ test('of two towns on one spot the first is named, with north up and east to the
   expect(layout.towns[0].y).toBeLessThan(layout.home.y);
 });
 
+test('the line to the job crosses no name', () => {
+  const towns = [
+    { lat: 51.4, lng: 12.36, label: 'Breitenfeld' },
+    { lat: 51.38, lng: 12.49, label: 'Taucha' },
+  ];
+  const places = {
+    job: { lat: 51.45, lng: 12.37, label: 'Rackwitz' },
+    home: { lat: 51.34, lng: 12.37 },
+    towns,
+  };
+  expect(layOutMap(places, 360, 'You').towns.map(({ label }) => label)).toEqual(['Taucha']);
+});
+
 test.each([0, 0.004, -0.01])('the two pins do not touch when they are %d° apart', (degrees) => {
   const point = { lat: 51.34, lng: 12.37 };
   const { job, home } = layOutMap(

@@ -26,6 +26,7 @@ export const LEGEND_HEIGHT = 24;
 
 const MARGIN = 56;
 const MIN_PIN_GAP = (PIN_SIZE + HOME_SIZE) / 2 + 4;
+const LINE_CLEARANCE = 2;
 const MAX_POINTS_PER_KM = 14;
 const SCALE_STEPS_KM = [500, 200, 100, 50, 20, 10, 5, 2];
 const MAX_SCALE_WIDTH = 50;
@@ -44,6 +45,14 @@ const overlap = (a: Box, b: Box): boolean =>
   b.left < a.left + a.width &&
   a.top < b.top + b.height &&
   b.top < a.top + a.height;
+
+function lineBoxes(from: Spot, to: Spot): Box[] {
+  const [dx, dy] = [to.x - from.x, to.y - from.y];
+  const length = Math.ceil(Math.hypot(dx, dy) / LINE_CLEARANCE);
+  return Array.from({ length }, (_, step) =>
+    square({ x: from.x + (dx * step) / length, y: from.y + (dy * step) / length }, LINE_CLEARANCE),
+  );
+}
 
 function labelBoxes({ x, y }: Spot, label: string, gap: number): Record<'below' | 'above', Box> {
   const width = label.length * LABEL.letterWidth + LABEL.padding;
@@ -89,7 +98,7 @@ export function layOutMap(places: MapProps, width: number, homeLabel: string): M
   const homeBox = labelBoxes(home, homeLabel, 9)[homeSide];
   const jobBox = within(width, labelBoxes(job, places.job.label, job.radius + 1)[jobSide]);
 
-  const taken = [square(job, job.radius), square(home, 9), homeBox, jobBox];
+  const taken = [square(job, job.radius), square(home, 9), homeBox, jobBox, ...lineBoxes(home, job)];
   const isFree = (box: Box): boolean =>
     box.left >= 0 &&
     box.top >= 0 &&
