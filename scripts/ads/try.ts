@@ -1,13 +1,12 @@
 import { createInterface } from 'node:readline';
-import { readAd } from '@/domain/ads/read-ad';
-import { recogniser } from '@/domain/recogniser/recogniser';
+import { answerLine } from './answer-line';
 import { printJobFile } from './print-job-file';
 
 function printAd(line: string): void {
   if (line.trim() === '') return;
-  const ad: unknown = JSON.parse(line);
-  if (typeof ad !== 'string') throw new Error('Each line must be one JSON string.');
-  console.log(JSON.stringify({ requiredSkills: [], niceSkills: [], ...readAd(ad, recogniser).fields }));
+  const answer = answerLine(line);
+  if ('error' in answer) process.exitCode = 1;
+  console.log(JSON.stringify(answer));
 }
 
 const [file] = process.argv.slice(2);
