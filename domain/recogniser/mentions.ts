@@ -1,3 +1,4 @@
+import type { Language } from './languages/language';
 import { findMatches, isPlace } from './stages/matches';
 import { findSkills, type NamedSkill, skillInTitle } from './stages/skills';
 import { findStances, type Stance } from './stages/stances';
@@ -42,11 +43,13 @@ function isSomeoneElse({ words }: Title, text: Word[]): boolean {
 }
 
 /** Tells "Computer und Kasse" from "mein Computer ist kaputt". */
-function isAboutWork(text: Word[], skills: NamedSkill[], titles: Title[]): boolean {
+function isAboutWork(text: Word[], skills: NamedSkill[], titles: Title[], languages: Language[]): boolean {
   const findings = [...skills, ...titles];
   if (new Set(findings.map(({ words }) => words.at(-1))).size > 1) return true;
   const isShort = text.length <= LONGEST_SMALL_TALK;
   if (text.some(({ is }) => is.aboutWork)) return true;
+  const line = text.map((word) => word.text).join(' ');
+  if (isShort && languages.some(({ smallTalk }) => smallTalk?.test(line))) return false;
   const rest = text.filter(
     (word) => word.role === 'content' && !findings.some(({ words }) => words.includes(word)),
   );
@@ -57,7 +60,8 @@ function isAboutWork(text: Word[], skills: NamedSkill[], titles: Title[]): boole
 
 /** Runs the stages in their order: tokens, words, matches, titles, skills, stances. */
 export function mentionFinder(vocabularies: Vocabulary[]): MentionFinder {
-  const tokenise = tokeniser(vocabularies.map(({ language }) => language));
+  const languages = vocabularies.map(({ language }) => language);
+  const tokenise = tokeniser(languages);
   const readWords = wordReader(vocabularies);
 
   return (typed, kind) => {
@@ -82,7 +86,7 @@ export function mentionFinder(vocabularies: Vocabulary[]): MentionFinder {
       kind !== 'description' && isBareTerm(text) && !titles.some(({ namesPerson }) => namesPerson);
     const guessed = isTerm && skills.length + titles.length === 0 && skillOfTerm(text);
     if (guessed) skills.push({ id: guessed, words: text, isSure: false });
-    if (kind === 'answer' && !isTerm && !isAboutWork(text, skills, titles))
+    if (kind === 'answer' && !isTerm && !isAboutWork(text, skills, titles, languages))
       return { skills: [], titles: [], isBareTerm: false };
 
     const stanceOf = findStances<NamedSkill | Title>([...skills, ...titles], text);

@@ -14,6 +14,40 @@ describe('misspellings and dialect', () => {
   });
 });
 
+describe('a phrase that mixes German and English', () => {
+  testSkills({
+    'ich habe furniture aufgebaut und trucks geladen': 'furniture-assembly loading-unloading',
+    'I repaired Waschmaschinen': 'appliance-repair',
+    'ich habe Autos gefixt': 'vehicle-repair',
+  });
+});
+
+describe('the rest of a statement gives a word its meaning', () => {
+  testSkills({
+    'ich habe für die Buchhaltung Belege eingescannt': 'scanning-copying',
+    'I wrote reports for the sales team': 'reporting',
+    'ich war für die Buchhaltung zuständig': 'bookkeeping',
+    'ich habe Computer verpackt': 'packing',
+    'ich montiere Einbauküchen': 'kitchen-fitting',
+    'Regale aufgefüllt und Kartons gepresst': 'stocking-shelves',
+    'Lkw und Auflieger repariere ich': 'commercial-vehicle-repair',
+    'ich stand an der Spritzgussmaschine': 'injection-moulding',
+    'ich binde Blumensträuße und berate Kunden': 'floristry customer-advice',
+    'ich habe jede Arbeit gemacht, auch gespült': 'dishwashing',
+    'ich habe in der Schule die Hefte kontrolliert': '',
+    'I answered phones in an office': 'phone-handling',
+    'Geschirr und Topf waschen ein Jahr': 'dishwashing',
+  });
+});
+
+describe('a career changer keeps the skills of unrelated trades', () => {
+  testSkills({
+    'Stapler, Pflege, Kasse': 'forklift nursing-care cash-register',
+    'ich koche und schweiße': 'cooking welding',
+    'I cook and weld': 'cooking welding',
+  });
+});
+
 describe('things without a listed verb', () => {
   testSkills({
     'Gerüstbretter hochgegeben': 'scaffolding',
@@ -35,6 +69,11 @@ test.each([
   'Mein Cousin ist Schweißer',
   'meine beste Freundin arbeitet als Köchin',
   'my uncle drives a lorry',
+  'Ein Freund von mir legt Fliesen',
+  'my flatmate does food delivery',
+  'sprichst du Englisch',
+  'ich muss noch die Wäsche aufhängen',
+  'ich habe ein Foto gemacht',
   'Ich fahre mit dem Zug zur Arbeit',
   'ich kann mit dem Auto zur Arbeit kommen',
   'nur Frühschicht',
@@ -60,6 +99,12 @@ test.each([
   ['war in Syrien Schneider', 'tailoring'],
   ['bin momentan Koch', 'cooking'],
   ['Kuchenhilfe', 'kitchen-help'],
+  ['Sargtischler', 'woodworking'],
+  ['Steuerberatergehilfin', 'tax-returns'],
+  ['Bauleitungssekräterin', 'office-organisation'],
+  ['Einzelhandelskfm.', 'selling'],
+  ['Innenausbau', 'woodworking'],
+  ['Meine Mutter hat mir das Nähen beigebracht', 'sewing'],
   ['MFA in Teilzeit', 'treatment-assistance'],
   ['Ergotherapeut', 'occupational-therapy'],
   ['Mediengestalter', 'graphic-design'],

@@ -6,6 +6,7 @@ import { areasForSkills } from './areas';
 import type { Mentions } from './mentions';
 import type { Stance } from './stages/stances';
 import { mostTelling } from './stages/titles';
+import type { Word } from './stages/words';
 
 export interface Recognition {
   /** What the text says outright. */
@@ -60,13 +61,18 @@ export function toRecognition({ skills, titles, isBareTerm }: Mentions): Recogni
   const denied = idsOf('denied').filter((id) => !stated.includes(id));
   const ofTrade = withBroaderSkills(stated).filter((id) => !outlineOf(id)?.kind);
 
+  const tellsOfOtherWork = (place: Word[]): boolean =>
+    withStance(skills, 'claimed').some(
+      ({ id, words }) => ofTrade.includes(id) && !words.every((word) => place.includes(word)),
+    );
+
   const claimed = withStance(titles, 'claimed');
   // Whoever cleaned in a restaurant was no waiter, and whoever was at the doctor's no doctor.
   const held = mostTelling(claimed)
     .filter(
       ({ namesPerson, occupation, words }) =>
         namesPerson ||
-        (ofTrade.length === 0 && !words.some(({ is }) => is.person)) ||
+        (!tellsOfOtherWork(words) && !words.some(({ is }) => is.person)) ||
         ofTrade.some((id) => occupation.core.includes(id)),
     )
     .map(({ occupation }) => occupation);

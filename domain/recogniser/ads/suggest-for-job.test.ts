@@ -13,6 +13,14 @@ test.each([
   ['KOCH/KÖCHIN (m/w/d) im Pflegeheim', 'hospitality', 'cooking'],
   ['Landgasthof sucht Koch', 'hospitality', 'cooking'],
   ['Helfer (m/w/d) Lager', 'logistics', 'warehouse-work'],
+  ['Kaufmann (m/w/d) im Einzelhandel', 'retail', 'selling'],
+  ['Servicefachkraft - Dialogmarketing', 'service', 'phone-handling'],
+  ['Monteur (m/w/d) im Bereich Metallbau', 'trades', 'metal-construction'],
+  ['Kaufleute für Büromanagement', 'office', 'correspondence'],
+  ['Wir suchen Lageristen', 'logistics', 'warehouse-work'],
+  ['Kantinenleitung', 'hospitality', 'restaurant-management'],
+  ['Fahrer für Kantinenbetrieb', 'logistics', 'professional-driving'],
+  ['Lager- / Produktionsmitarbeiter', 'logistics', 'warehouse-work'],
   ['Bäckerei Müller sucht Verkäufer*in', 'retail', 'selling'],
 ])('"%s" lies in %s and requires %s', (title, area, skill) => {
   expect(suggestForJob(title, '')).toMatchObject({

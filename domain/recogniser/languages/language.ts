@@ -47,6 +47,8 @@ export type Mark =
   | 'beforeOwnJob'
   /** Another person follows: "to the". */
   | 'beforeSomeone'
+  /** What follows is the purpose, source or topic of some work: "for", "about". */
+  | 'beforeAside'
   /** A trade that is a common surname too. */
   | 'surname';
 
@@ -63,6 +65,10 @@ export type StemKind =
   | 'goods'
   /** Names no skill of its own where it has an object: "Gemüse geschnitten und gewaschen". */
   | 'figurative'
+  /** Adds nothing to an object that names a skill: "Einbauküchen montiert". */
+  | 'broad'
+  /** Takes no skill with its object: who sold tiles laid none. */
+  | 'handling'
   /** Never cut, and a part of compounds however short it is. */
   | 'whole';
 
@@ -87,11 +93,15 @@ export interface Language {
   particles?: string;
   /** Replaces idioms by plain words, and cuts what says nothing of the speaker's skills. */
   rewrites: [RegExp, string][];
+  /** How a question to the app or a word on one's errands starts. */
+  smallTalk?: RegExp;
   roles: Partial<Record<Role, string>>;
   marks: Partial<Record<Mark, string | RegExp>>;
   stemKinds: Partial<Record<StemKind, string>>;
   /** Groups of words that stand in for each other inside a phrase. */
   families?: string;
+  /** Groups whose first word the others stand for inside a phrase: its kinds, its dialect forms, its translations. */
+  standIns?: string;
   /** Groups of a skill id and the starts of compounds that are about it. */
   topics?: string;
   answers: AnswerWords;

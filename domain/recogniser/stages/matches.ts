@@ -1,3 +1,4 @@
+import { SKILL_OUTLINES } from '@/domain/catalogue/outline';
 import type { Stem } from '../vocabulary/lexicon';
 import { AND, type Phrase, type Vocabulary } from '../vocabulary/vocabulary';
 import { joinsItems } from './tokens';
@@ -24,6 +25,8 @@ export interface Match {
   isVerbatim: boolean;
   /** It leaves the start of a compound unexplained: "schweißen" in "Titanschweißen". */
   isPartial: boolean;
+  /** It takes a word for another one: "Mühle" for "Maschine". */
+  isLoose: boolean;
   /** It reaches over an "and" or a comma: "putze … Fenster" in "putze Büros und Fenster". */
   spansList: boolean;
 }
@@ -31,15 +34,20 @@ export interface Match {
 const MOST_WORDS_APART = 8;
 const MOST_CONTENT_BETWEEN = 3;
 const PENALTY = {
-  relatedWord: 0.3,
+  related: 0.3,
+  loose: 0.4,
   content: 0.25,
   distance: 0.02,
   reordered: 0.15,
   partial: 0.35,
   pair: 0.03,
 };
+type Doubts = typeof PENALTY;
+const DOUBTS = Object.keys(PENALTY) as (keyof Doubts)[];
 const CLAUSE_OPENERS = ['subject', 'auxiliary', 'wish'];
 const BONUS = { verbatim: 0.2, word: 0.05 };
+
+export const skillOf = ({ phrase }: Match): string => SKILL_OUTLINES[phrase.meaning]?.id ?? '';
 
 function precedes(a: Piece, b: Piece): boolean {
   return a.word === b.word ? a.at < b.at : a.word.position < b.word.position;
@@ -68,11 +76,14 @@ function placements({ parts }: Phrase, pieces: Piece[]): Piece[][] {
   return found;
 }
 
-/** A compound is what its head says: a Kassenzettel is no Kasse. */
-function coversHeads(pieces: Piece[]): boolean {
+/** A compound is what its head says: a Kassenzettel is no Kasse. A Hausmeistergehilfe, though, shares that trade. */
+function coversHeads({ kind }: Phrase, pieces: Piece[]): boolean {
+  const namesTrade = kind === 'title' && pieces.length > 1;
+  const addsNothing = ({ kinds }: Stem): boolean =>
+    kinds.includes('empty') || (namesTrade && kinds.includes('anyWorker'));
   return pieces.every(
     ({ word, reading, at }) =>
-      reading.stems.slice(at + 1).every(({ kinds }) => kinds.includes('empty')) ||
+      reading.stems.slice(at + 1).every(addsNothing) ||
       pieces.some((other) => other.word === word && other.at > at),
   );
 }
@@ -81,53 +92,72 @@ export function isPlace({ position }: Word, text: Word[]): boolean {
   return text[position - (text[position - 1]?.role === 'link' ? 2 : 1)]?.role === 'place';
 }
 
-/** "Werkzeuge an der Maschine" are no Werkzeugmaschinen, and Maschinenbau is not Baumaschinen. */
+/**
+ * Maschinenbau is not Baumaschinen, "Arbeit gemacht" is no Fertigungsarbeit, and "Werkzeuge an der Maschine" are no
+ * Werkzeugmaschinen.
+ */
 function breaksCompound({ parts }: Phrase, pieces: Piece[], text: Word[]): boolean {
   return pieces.some((piece, at) => {
     const next = pieces[at + 1];
     if (!next || parts[at]?.word !== parts[at + 1]?.word) return false;
     return next.word === piece.word
       ? !precedes(piece, next)
-      : precedes(piece, next) && isPlace(next.word, text);
+      : Boolean(piece.word.is.past) || (precedes(piece, next) && isPlace(next.word, text));
   });
+}
+
+/** The "in" of "check in" follows its verb, and opens no place: "checked the doors in a school". */
+function misplacesParticle(pieces: Piece[], text: Word[]): boolean {
+  const [verb, particle] = pieces.slice(-2).map(({ word }) => word);
+  if (!verb || particle?.role !== 'place' || particle.position === verb.position + 1) return false;
+  return particle.position < verb.position || text[particle.position + 1]?.role === 'link';
+}
+
+/** A bracket starts no new item, nor does a dash in a title: "Einräumen (Regale)", "Kaufmann - Einzelhandel". */
+function reachesOverList(phrase: Phrase, words: Word[], between: Word[]): boolean {
+  if (phrase.words.includes(AND) && between.every(({ role }) => role !== 'content')) return false;
+  const isOneTitle = phrase.kind === 'title' && words[0]?.is.person && !words.at(-1)?.is.person;
+  return between.some((word) => joinsItems(word) && word.text !== '(' && !(isOneTitle && word.text === '–'));
+}
+
+function doubtsAbout(phrase: Phrase, pieces: Piece[], words: Word[], between: Word[]): Doubts {
+  const lacksStart = ({ word, at }: Piece): boolean =>
+    at > 0 && !pieces.some((other) => other.word === word && other.at === at - 1);
+  return {
+    related: pieces.filter((piece, at) => piece.text !== phrase.parts[at]?.text).length,
+    loose: words.filter((word) => pieces.some(({ reading }) => word.looseReadings.includes(reading))).length,
+    content: between.filter(({ role }) => role === 'content').length,
+    distance: between.length,
+    reordered: Number(pieces.some((piece, at) => precedes(piece, pieces[at - 1] ?? piece))),
+    partial: pieces.filter(lacksStart).length,
+    pair: Number(phrase.kind === 'pair'),
+  };
 }
 
 /** Scores one placement of a phrase, unless it strays too far from the phrase. */
 function toMatch(phrase: Phrase, vocabulary: Vocabulary, pieces: Piece[], text: Word[]): Match[] {
-  if (!coversHeads(pieces) || breaksCompound(phrase, pieces, text)) return [];
+  if (!coversHeads(phrase, pieces) || breaksCompound(phrase, pieces, text)) return [];
+  if (misplacesParticle(pieces, text)) return [];
   const words = [...new Set(pieces.map(({ word }) => word))].sort((a, b) => a.position - b.position);
   const between = text
     .slice(words[0]?.position, words.at(-1)?.position)
     .filter((word) => !words.includes(word));
-  const related = pieces.filter((piece, at) => piece.text !== phrase.parts[at]?.text).length;
-  const content = between.filter(({ role }) => role === 'content').length;
-  const partial = pieces.filter(
-    ({ word, at }) => at > 0 && !pieces.some((other) => other.word === word && other.at === at - 1),
-  ).length;
+  const doubts = doubtsAbout(phrase, pieces, words, between);
+  const { related, loose, content, partial } = doubts;
+  const [isPartial, isLoose, spreadsCompound] = [partial > 0, loose > 0, words.length > phrase.words.length];
   if (content > MOST_CONTENT_BETWEEN || (related > 0 && pieces.length === 1)) return [];
   // The end of a compound is weak proof, and takes no second doubt: "Abendbrot gemacht" bakes no bread.
-  if (partial > 1 || (partial > 0 && words.length > 1 && related + content > 0)) return [];
+  if (partial > 1 || (isPartial && words.length > 1 && related + content + loose > 0)) return [];
+  if (isLoose && (phrase.kind === 'title' || loose === words.length || spreadsCompound)) return [];
+  const spansList = reachesOverList(phrase, words, between);
+  // The halves of a compound stand on one side of a comma: "aus Mehl, Wasser und Hefe mache ich" makes no flour.
+  const limits = [...CLAUSE_OPENERS, spreadsCompound && vocabulary.language.compoundJoint && 'comma'];
+  if (spansList && between.some(({ role }) => limits.includes(role))) return [];
 
   const isVerbatim = words.map((word) => word.text).join('') === phrase.words.join('').replaceAll(AND, '');
-  const isReordered = pieces.some((piece, at) => precedes(piece, pieces[at - 1] ?? piece));
-  const score =
-    pieces.length +
-    words.length * BONUS.word +
-    Number(isVerbatim) * BONUS.verbatim -
-    related * PENALTY.relatedWord -
-    content * PENALTY.content -
-    between.length * PENALTY.distance -
-    Number(isReordered) * PENALTY.reordered -
-    partial * PENALTY.partial -
-    Number(phrase.kind === 'pair') * PENALTY.pair;
-  // A bracket starts no new item: "Einräumen (Regale)" is one.
-  const spansList =
-    !(phrase.words.includes(AND) && content === 0) &&
-    between.some((word) => joinsItems(word) && word.text !== '(');
-  if (spansList && between.some(({ role }) => CLAUSE_OPENERS.includes(role))) return [];
-  return [
-    { phrase, vocabulary, pieces, words, between, score, isVerbatim, isPartial: partial > 0, spansList },
-  ];
+  const merit = pieces.length + words.length * BONUS.word + Number(isVerbatim) * BONUS.verbatim;
+  const score = DOUBTS.reduce((rest, doubt) => rest - doubts[doubt] * PENALTY[doubt], merit);
+  return [{ phrase, vocabulary, pieces, words, between, score, isVerbatim, isPartial, isLoose, spansList }];
 }
 
 function clausesOf(text: Word[]): Word[][] {
@@ -144,7 +174,7 @@ export function findMatches(text: Word[], vocabularies: Vocabulary[]): Match[] {
   const matches = clausesOf(text).flatMap((clause) =>
     vocabularies.flatMap((vocabulary) => {
       const pieces = clause.flatMap((word) =>
-        word.readings
+        [...word.readings, ...word.looseReadings]
           .filter((reading) => reading.vocabulary === vocabulary)
           .flatMap((reading) => reading.stems.map((stem, at) => ({ ...stem, word, reading, at }))),
       );

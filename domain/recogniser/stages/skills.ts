@@ -1,7 +1,9 @@
 import { withBroaderSkills } from '@/domain/catalogue/broader-skills';
 import { occupationsUsing, SKILL_OUTLINES } from '@/domain/catalogue/outline';
 import { isGeneral, type Stem } from '../vocabulary/lexicon';
-import { findMatches, type Match } from './matches';
+import { findMatches, type Match, type Piece, skillOf } from './matches';
+import { mixesStatements, withoutBystanders } from './statements';
+import { withoutStrays } from './strays';
 import type { Title } from './titles';
 import { activityReadings, hasShape, type Word } from './words';
 
@@ -15,8 +17,6 @@ export interface NamedSkill {
 const SHORTEST_HEAD = 4;
 const SHORTEST_SURE_CORRECTION = 9;
 const RIVAL_MARGIN = 0.3;
-
-const idOf = ({ phrase }: Match): string => SKILL_OUTLINES[phrase.meaning]?.id ?? '';
 
 function standsAsVerb({ position }: Word, text: Word[]): boolean {
   const before = text[position - 1];
@@ -38,9 +38,8 @@ function isChance(match: Match, text: Word[]): boolean {
   const { words, pieces, phrase, vocabulary, isVerbatim, isPartial } = match;
   const [[word], [piece]] = [words, pieces];
   const kind = SKILL_OUTLINES[phrase.meaning]?.kind;
-  if (words.every(({ role }) => role !== 'content') || (isPartial && kind === 'licence' && words.length > 1))
-    return true;
-  if (isOnlyGoods(match, text)) return true;
+  if (words.every(({ role }) => role !== 'content') || isOnlyGoods(match, text)) return true;
+  if ((isPartial || match.isLoose) && kind === 'licence' && words.length > 1) return true;
   if (!word || !piece || words.length > 1 || isVerbatim) return false;
   // An "italienisches Restaurant" says nothing of the language.
   if (word.is.everyday || (kind === 'language' && piece.reading.stems.length === 1)) return true;
@@ -70,12 +69,34 @@ function onlyEndsList({ pieces: [verb, ...more] }: Match, matches: Match[]): boo
   return matches.some(({ words }) => words.length > 1 && words.at(-1) === verb.word);
 }
 
+/** In "Lkw und Busse repariert" the lorries belong to the verb too. */
+function isSharedObject({ words: [noun, ...more], vocabulary }: Match, matches: Match[]): boolean {
+  if (!noun || more.length > 0 || noun.is.action || !vocabulary.language.putsVerbLast) return false;
+  return matches
+    .filter(({ spansList, words, phrase }) => spansList && words.includes(noun) && phrase.words.length > 1)
+    .filter(({ between }) => between.some(({ role }) => role === 'and') && !between.some(({ is }) => is.past))
+    .some(({ isLoose, isPartial }) => !isLoose && !isPartial);
+}
+
+/** A noun that names a skill as it stands is not read as a vaguer one: a Spritzgussmaschine is more than a machine. */
+function blursNoun({ words, pieces }: Match, matches: Match[]): boolean {
+  const readsWhole = ({ word, reading, at }: Piece): boolean => {
+    const isTranslated = word.readings.every(({ vocabulary }) => vocabulary !== reading.vocabulary);
+    return at === 0 && (isTranslated || word.readings.includes(reading));
+  };
+  const namesSkill = (noun: Word): boolean =>
+    matches.some((other) => other.words.every((word) => word === noun) && other.pieces.some(readsWhole));
+  return words
+    .filter(({ is }) => !is.person && !is.past)
+    .some((noun) => !pieces.some((piece) => piece.word === noun && readsWhole(piece)) && namesSkill(noun));
+}
+
 /** Words inside a title name a skill only if that job has it, as in "data entry clerk". */
 function isOnlyPartOfTitle(match: Match, titles: Title[]): boolean {
   const title = titles.find(({ words }) => match.words.every((word) => words.includes(word)));
   if (!title || title.isGuessed || (match.isVerbatim && match.words.length === title.words.length))
     return false;
-  return !withBroaderSkills(title.occupation.skills).includes(idOf(match));
+  return !withBroaderSkills(title.occupation.skills).includes(skillOf(match));
 }
 
 /**
@@ -96,9 +117,12 @@ function withoutOverlaps(matches: Match[], text: Word[]): Match[] {
     if (!pieces.some((piece) => isFree(piece.word) && piece.word.role === 'content' && !isGeneral(piece)))
       continue;
     // German dictation drops the commas of a list, but English nouns in a row are one thing.
-    const isFurtherObject = spansList || vocabulary.language.putsVerbLast;
+    const isFurtherObject = spansList || (vocabulary.language.putsVerbLast && !match.isLoose);
     const repeatsCompound = pieces.some(({ word, at }) => match.isPartial && at > 0 && !isFree(word));
-    if (words.every(isFree) || isVerbatim || (isFurtherObject && !repeatsCompound)) take(match);
+    // "Ich binde Sträuße und berate Kunden" tells of no Kundenbindung.
+    const coinsCompound = words.length > match.phrase.words.length && !words.some(({ is }) => is.past);
+    if (words.every(isFree) || isVerbatim || (isFurtherObject && !repeatsCompound && !coinsCompound))
+      take(match);
   }
   return chosen;
 }
@@ -111,14 +135,14 @@ function likeliestId(match: Match, matches: Match[], chosen: Match[], titles: Ti
       words.length === match.words.length &&
       words.every((word) => match.words.includes(word)),
   );
-  const others = chosen.filter((other) => other !== match).map(idOf);
+  const others = chosen.filter((other) => other !== match).map(skillOf);
   const named = titles.filter(({ words }) => !words.some((word) => match.words.includes(word)));
   const support = (id: string): number =>
     named.filter(({ occupation }) => occupation.skills.includes(id)).length +
     others.filter(
       (other) => other !== id && occupationsUsing(other).some(({ skills }) => skills.includes(id)),
     ).length;
-  return [idOf(match), ...rivals.map(idOf)].sort((a, b) => support(b) - support(a))[0] ?? idOf(match);
+  return [match, ...rivals].map(skillOf).sort((a, b) => support(b) - support(a))[0] ?? skillOf(match);
 }
 
 /** A Schweißer can weld: the skill that a title names when its person is read as an activity. */
@@ -130,9 +154,9 @@ export function skillInTitle({ words, occupation }: Title): NamedSkill[] {
   }));
   const vocabularies = new Set(words.flatMap(({ readings }) => readings.map(({ vocabulary }) => vocabulary)));
   const match = findMatches(asActivity, [...vocabularies]).find(
-    (found) => found.phrase.kind !== 'title' && occupation.core.includes(idOf(found)),
+    (found) => found.phrase.kind !== 'title' && occupation.core.includes(skillOf(found)),
   );
-  return match ? [{ id: idOf(match), words, isSure: false }] : [];
+  return match ? [{ id: skillOf(match), words, isSure: false }] : [];
 }
 
 /** The skills that a text names, in its order. */
@@ -142,10 +166,13 @@ export function findSkills(matches: Match[], titles: Title[], text: Word[]): Nam
       match.phrase.kind !== 'title' &&
       !isChance(match, text) &&
       !isIdleThing(match, text) &&
+      !mixesStatements(match, text) &&
       !isOnlyPartOfTitle(match, titles),
   );
-  const possible = plausible.filter((match) => !onlyEndsList(match, plausible));
-  const chosen = withoutOverlaps(possible, text);
+  const possible = plausible.filter(
+    (match) => ![onlyEndsList, blursNoun, isSharedObject].some((yields) => yields(match, plausible)),
+  );
+  const chosen = withoutStrays(withoutBystanders(withoutOverlaps(possible, text), text), titles, text);
   return chosen
     .sort((a, b) => (a.words[0]?.position ?? 0) - (b.words[0]?.position ?? 0))
     .map((match) => {

@@ -59,11 +59,9 @@ function readsAsTitle(
     !head.is.person &&
     text[first.position - 1]?.role === 'subject' &&
     text[first.position - 2]?.role !== 'auxiliary';
-  return (
-    isPlace(first, text) ||
-    (!isVerb &&
-      (isVerbatim || Boolean(head.is.person) || (isAction === Boolean(head.is.action) && !head.is.verb)))
-  );
+  const endsAsListed = isVerbatim || head.text === phrase.words.at(-1);
+  const endsInNoun = Boolean(head.is.person) || (isAction === Boolean(head.is.action) && !head.is.verb);
+  return isPlace(first, text) || (!isVerb && (endsAsListed || endsInNoun));
 }
 
 /** The occupations that a stem points to, through their titles and through the names of their skills. */
@@ -139,11 +137,13 @@ function wordsAround(head: Word, text: Word[]): Word[] {
   return text.slice(first, last + 1).filter(({ role, is }) => role === 'content' && !is.everyday);
 }
 
-function weightOf({ pieces: [first, ...more], words }: Match): number {
+function weightOf({ pieces: [first, ...more], words, isPartial }: Match): number {
   if (more.length === 0 && first?.kinds.includes('anyWorker')) return WEIGHT.anyWorker;
   if (!words.some(namesPerson)) return WEIGHT.workplace;
   const isVagueJob = more.length === 0 && first?.kinds.includes('vagueJob');
-  return isVagueJob || words.some(({ isCorrected }) => isCorrected) ? WEIGHT.vagueJob : WEIGHT.trade;
+  return isVagueJob || (!isPartial && words.some(({ isCorrected }) => isCorrected))
+    ? WEIGHT.vagueJob
+    : WEIGHT.trade;
 }
 
 /** "Koch im Pflegeheim" is a cook, and "Helfer, Lager" works in a warehouse. */
@@ -189,7 +189,12 @@ export function findTitles(matches: Match[], text: Word[], isHeading: boolean): 
     const isListed = listed.some(
       (match) => !match.isPartial && words.every((word) => match.words.includes(word)),
     );
-    const occupation = isExpected && !isListed && guessOccupation(words, head);
+    // A "Fahrer für die Kantine" drives.
+    const standsAlone =
+      text[head.position + 1]?.role === 'link' &&
+      words[0] === head &&
+      titles.some((title) => title.weight === WEIGHT.vagueJob && title.words.includes(head));
+    const occupation = isExpected && !isListed && !standsAlone && guessOccupation(words, head);
     if (occupation)
       titles.unshift({ occupation, words, namesPerson: true, isGuessed: true, weight: WEIGHT.trade });
   }

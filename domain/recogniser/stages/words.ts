@@ -12,12 +12,16 @@ export interface Reading {
 
 export interface Word extends Token {
   readings: Reading[];
+  /** Readings too bold to count alone. Another word has to complete the phrase. */
+  looseReadings: Reading[];
   is: Partial<Record<Mark, boolean>>;
   isCorrected: boolean;
 }
 
 const LONGEST_WORD = 50;
 const SHORTEST_COMPOUND = 10;
+const SHORTEST_START = 4;
+const SHORTEST_CORRECTED_HEAD = 7;
 const REACH = 8;
 
 const isKnown = ({ stems }: Reading): boolean => stems.every(({ uses }) => uses > 0);
@@ -49,6 +53,14 @@ function knownReadings(text: string, vocabularies: Vocabulary[]): Reading[] {
   return (listing.length > 0 ? listing : vocabularies).flatMap((vocabulary) => readingsOf(text, vocabulary));
 }
 
+function looseReadings({ text, readings }: Word, vocabularies: Vocabulary[]): Reading[] {
+  const knowing = readings.filter(isKnown).map(({ vocabulary }) => vocabulary);
+  const others = (knowing.length > 0 ? knowing : vocabularies).flatMap(({ lexicon }) =>
+    lexicon.standsFor(text),
+  );
+  return [...new Set(others)].flatMap((other) => knownReadings(other, vocabularies));
+}
+
 /** A "Kuchenhilfe" works in the Küche, although Kuchen is a word too. */
 function withItsUmlaut(text: string, vocabularies: Vocabulary[]): string | undefined {
   const isListed = (word: string): boolean => vocabularies.some((vocabulary) => vocabulary.isListed(word));
@@ -56,6 +68,18 @@ function withItsUmlaut(text: string, vocabularies: Vocabulary[]): string | undef
   return [...text.matchAll(/[aou]/g)]
     .map(({ index }) => `${text.slice(0, index + 1)}e${text.slice(index + 1)}`)
     .find(isListed);
+}
+
+/** The catalogue lists no Bauleitungssekretärin, but both halves of a "Bauleitungssekräterin". */
+function withCorrectedHead(text: string, vocabulary: Vocabulary): string | undefined {
+  if (!vocabulary.language.compoundJoint || !hasShape(text, 'person', vocabulary)) return undefined;
+  if (vocabulary.lexicon.stemsOf(text).length > 1) return undefined;
+  for (let cut = text.length - SHORTEST_CORRECTED_HEAD; cut >= SHORTEST_START; cut--) {
+    const [start, head] = [text.slice(0, cut), text.slice(cut)];
+    const corrected = readingsOf(start, vocabulary).length > 0 && vocabulary.correct(head);
+    if (corrected && corrected !== head) return start + corrected;
+  }
+  return undefined;
 }
 
 /** What a person does: "Walzer" as "walzen". */
@@ -66,13 +90,15 @@ export function activityReadings({ text, readings, is }: Word): Reading[] {
   });
 }
 
-/** In "ich räume Regale ein", "räume" is also read as "einräumen". */
+/** In "ich räume Regale ein", "räume" is also read as "einräumen". "Topf, ein Jahr" is no Eintopf. */
 function reuniteVerb(particle: Word, words: Word[], vocabulary: Vocabulary): void {
   for (const verb of words.slice(Math.max(0, particle.position - REACH), particle.position).reverse()) {
     if (verb.role === 'stop') return;
     const opensClause = !['content', 'link'].includes(words[verb.position - 1]?.role ?? 'stop');
     const isFinite = opensClause || words[verb.position + 1]?.role === 'subject';
-    const readings = isFinite ? readingsOf(particle.text + verb.text, vocabulary) : [];
+    const whole = particle.text + verb.text;
+    const isNoun = vocabulary.isListed(whole) && !hasShape(whole, 'action', vocabulary);
+    const readings = isFinite && !isNoun ? readingsOf(whole, vocabulary) : [];
     verb.readings.unshift(...readings);
     if (readings.length > 0) return;
   }
@@ -90,6 +116,7 @@ function completeCompound(word: Word, words: Word[]): void {
     vocabulary,
     stems: word.lacksStart ? [...shared.slice(0, -1), ...stems] : [...stems, ...shared.slice(-1)],
   }));
+  word.is.person ||= word.lacksEnd && whole?.is.person;
   word.readings = word.lacksStart ? completed : [...word.readings, ...completed];
 }
 
@@ -124,6 +151,7 @@ export function wordReader(vocabularies: Vocabulary[]): (tokens: Token[], correc
       ...token,
       text,
       readings,
+      looseReadings: [],
       is: marksOf(text, readings),
       isCorrected: text !== token.text,
     });
@@ -135,7 +163,7 @@ export function wordReader(vocabularies: Vocabulary[]): (tokens: Token[], correc
     if (known.readings.length > 0 || known.is.everyday || role !== 'content') return known;
     for (const vocabulary of correctTypos ? vocabularies : []) {
       for (const form of new Set([text, ...(vocabulary.language.baseForms?.(text) ?? [])])) {
-        const corrected = vocabulary.correct(form);
+        const corrected = vocabulary.correct(form) ?? withCorrectedHead(form, vocabulary);
         if (corrected) return as(corrected, knownReadings(corrected, vocabularies));
       }
     }
@@ -151,6 +179,7 @@ export function wordReader(vocabularies: Vocabulary[]): (tokens: Token[], correc
       vocabularies.forEach(
         (vocabulary, at) => particles[at]?.has(word.text) && reuniteVerb(word, words, vocabulary),
       );
+      if (correctTypos && word.role === 'content') word.looseReadings = looseReadings(word, vocabularies);
       if (word.lacksStart || word.lacksEnd) completeCompound(word, words);
     }
     return words;

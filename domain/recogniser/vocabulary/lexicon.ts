@@ -13,6 +13,7 @@ export interface Stem {
 
 const SHORTEST_PART = 4;
 const SHORTEST_HEAD_OF_UNKNOWN = 6;
+const SHORTEST_HEAD_OF_SHORT = 8;
 const MOST_CUTS = 3;
 const WORTH_OF_A_FURTHER_CUT = 1e-5;
 const USES_OF_UNKNOWN = 1e-9;
@@ -24,6 +25,7 @@ export function isGeneral({ kinds }: Stem): boolean {
 /** The stems that the catalogue uses in one language, and how words fall into them. */
 export class Lexicon {
   private readonly families: Map<string, string>;
+  private readonly standIns = new Map<string, string[]>();
   private readonly kinds = new Map<string, StemKind[]>();
 
   constructor(
@@ -37,6 +39,9 @@ export class Lexicon {
       for (const stem of wordList(words).map(language.stem))
         this.kinds.set(stem, [...(this.kinds.get(stem) ?? []), kind]);
     }
+    for (const [first = '', ...others] of (language.standIns ?? '').split(',').map(wordList))
+      for (const stem of others.map(language.stem))
+        this.standIns.set(stem, [...(this.standIns.get(stem) ?? []), first]);
     for (const stem of [...this.kinds.keys(), ...this.families.keys()]) uses.set(stem, uses.get(stem) ?? 1);
   }
 
@@ -48,6 +53,14 @@ export class Lexicon {
       uses: this.uses.get(text) ?? 0,
       kinds: this.kinds.get(text) ?? [],
     }));
+  }
+
+  /** The words that this one, in any of its forms, may stand for. */
+  standsFor(word: string): string[] {
+    const { stem, baseForms } = this.language;
+    return [...new Set([word, ...(baseForms?.(word) ?? [])])].flatMap(
+      (form) => this.standIns.get(stem(form)) ?? [],
+    );
   }
 
   private split(stem: string): string[] {
@@ -64,14 +77,18 @@ export class Lexicon {
       const head = stem.slice(cut);
       if (!this.usesAsPart(head)) continue;
       const start = this.stemOfStart(stem.slice(0, cut));
-      const mayBeUnknown =
-        start.length > SHORTEST_PART && (head.length >= SHORTEST_HEAD_OF_UNKNOWN || this.kinds.has(head));
+      const mayBeUnknown = cut >= SHORTEST_PART && this.isSureHead(head, start);
       const startUses =
         this.usesAsPart(start) || (this.bestCut(start, mostCuts - 1)?.uses ?? 0) * WORTH_OF_A_FURTHER_CUT;
       const uses = Math.max(startUses * this.usesAsPart(head), Number(mayBeUnknown) * USES_OF_UNKNOWN);
       if (uses > (best?.uses ?? 0)) best = { parts: [start, head], uses };
     }
     return best;
+  }
+
+  private isSureHead(head: string, start: string): boolean {
+    if (start.length > SHORTEST_PART) return head.length >= SHORTEST_HEAD_OF_UNKNOWN || this.kinds.has(head);
+    return head.length >= SHORTEST_HEAD_OF_SHORT && !this.holdsCompounds && !!this.language.compoundJoint;
   }
 
   private usesAsPart(stem: string): number {

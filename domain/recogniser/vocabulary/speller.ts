@@ -28,7 +28,7 @@ export function corrections(
       word.slice(0, -1) !== typed.slice(0, -1) &&
       Math.max(word.length, typed.length) >=
         (word.length === typed.length ? SHORTEST.withWrongLetter : SHORTEST.withGap),
-    (word) => typed.length >= SHORTEST.withTwoSlips && slips(word) === 2,
+    (word) => typed.length >= SHORTEST.withTwoSlips && slips(word) === 2 && word.length !== typed.length,
   ];
   const candidates = near.filter((word) => UMLAUT.test(word) || !UMLAUT.test(typed));
   return tests.map((test) => candidates.filter(test)).find((found) => found.length > 0) ?? [];

@@ -43,7 +43,7 @@ export class Vocabulary {
   readonly lexicon: Lexicon;
   private readonly groups: Record<'name' | 'title' | 'thing', Map<string, string>>;
   private readonly listed: Set<string>;
-  private readonly stemsByWord = new Map<string, Stem[]>();
+  private readonly stemsByWord = new Map<string, Stem[]>([[AND, []]]);
   private readonly wordsByInitial = new Map<string, string[]>();
 
   constructor(
@@ -80,13 +80,14 @@ export class Vocabulary {
 
   /** The phrases that need no other families than these. */
   phrasesWithin(families: ReadonlySet<string>): Phrase[] {
-    const isWithin = ({ parts }: Phrase): boolean => parts.every(({ family }) => families.has(family));
+    const isWithin = (text: string): boolean =>
+      text.split(' ').every((word) => this.stemsOf(word).every(({ family }) => families.has(family)));
     const filed = (kind: keyof typeof this.groups): Phrase[] =>
       [...families]
         .flatMap((family) => entriesIn(this.groups[kind].get(family)))
-        .map(([meaning, text]) => this.phrase(kind, meaning, text))
-        .filter(isWithin);
-    const activities = filed('thing').flatMap((object) => this.activitiesOf(object).filter(isWithin));
+        .filter(([, text]) => isWithin(text))
+        .map(([meaning, text]) => this.phrase(kind, meaning, text));
+    const activities = filed('thing').flatMap((object) => this.activitiesOf(object, isWithin));
     return [...filed('name'), ...filed('title'), ...activities];
   }
 
@@ -107,11 +108,11 @@ export class Vocabulary {
       .filter(({ parts }) => parts.some(({ text }) => text === stem.text));
   }
 
-  private activitiesOf(object: Phrase): Phrase[] {
+  private activitiesOf(object: Phrase, isWithin: (verb: string) => boolean): Phrase[] {
     const [skill, ...verbs] = this.compiled.verbs[object.meaning]?.split(',') ?? [];
     const meaning = Number(skill);
     if (verbs.length === 0) return [{ ...object, meaning }];
-    return verbs.map((verb) => {
+    return verbs.filter(isWithin).map((verb) => {
       const words = this.language.putsVerbLast ? [...object.words, verb] : [verb, ...object.words];
       return this.phrase('pair', meaning, words.join(' '));
     });
@@ -119,11 +120,13 @@ export class Vocabulary {
 
   private phrase(kind: Phrase['kind'], meaning: number, text: string): Phrase {
     const words = text.split(' ');
-    const parts = words.flatMap((listed, word) => {
-      const stems = this.stemsByWord.get(listed) ?? this.lexicon.stemsOf(listed);
-      this.stemsByWord.set(listed, stems);
-      return listed === AND ? [] : stems.map((stem) => ({ ...stem, word }));
-    });
+    const parts = words.flatMap((listed, word) => this.stemsOf(listed).map((stem) => ({ ...stem, word })));
     return { kind, meaning, words, parts };
+  }
+
+  private stemsOf(listed: string): Stem[] {
+    const stems = this.stemsByWord.get(listed) ?? this.lexicon.stemsOf(listed);
+    this.stemsByWord.set(listed, stems);
+    return stems;
   }
 }

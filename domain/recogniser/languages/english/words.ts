@@ -6,7 +6,7 @@ export const ROLES: Language['roles'] = {
   or: 'or nor',
   subject: 'i ive we you',
   auxiliary: 'can could have has had is are was were do does did know',
-  not: 'not never dont didnt doesnt cant cannot couldnt havent hasnt wont wasnt isnt hardly',
+  not: 'not never dont didnt doesnt cant cannot couldnt havent hasnt wont wasnt isnt hardly useless hopeless',
   none: 'no neither nothing none zero hate',
   no: 'nope expired',
   without: 'without except',
@@ -31,7 +31,8 @@ export const LISTED_MARKS: Language['marks'] = {
     sort order forward earth mess bear cost costs coast account market source received receive remove
     removed message password relationship sleeping singing singer wearing woke kept rode toilet medical
     words type types handle prefer biggest fond bleeding beaten reported picked orders germany russia
-    spelling failing nails rails dish stock`,
+    spelling failing nails rails dish stock take main cases codes pots coats stages bags bushes
+    purchases programs stamp evaluation offices`,
   ambiguous: `it word office outlook zoom python java robot polish till truck reports soup sauce dough juice plastic
     sales reservation calendar calendars pick reception complaints dishes shelves gardens brakes`,
   aboutWork:
@@ -40,6 +41,7 @@ export const LISTED_MARKS: Language['marks'] = {
   trouble: 'problem problems accident accidents trouble afraid issues',
   beforeOwnJob: 'as was been',
   beforeSomeone: 'the',
+  beforeAside: 'for about from after before against',
 };
 
 export const STEM_KINDS: Language['stemKinds'] = {
@@ -51,14 +53,16 @@ export const STEM_KINDS: Language['stemKinds'] = {
     tender operative consultant analyst designer provider processor`,
   vagueJob: 'clerk operator mechanic driver installer',
   figurative: 'polish buff',
+  broad: 'assemble repair maintain sort',
+  handling: 'sell pack deliver clean',
   whole: 'homework man bar car saw die gas',
 };
 
 export const FAMILIES = `clean wash scrub wipe, install fit mount, repair fix mend, check inspect test examine verify, cut
   chop slice dice trim, build construct, part component, machine machinery, vegetable veg veggie,
   carry haul lug, enter input, buy purchase, clothes garment, house apartment, make prepare produce
-  create do, handle process deal, change replace swap, plan organize coordinate arrange, operate run
-  use, deliver delivery, maintain maintenance, stock restock stack fill refill replenish, manage lead
+  create do, handle process deal, change replace swap, plan organize coordinate arrange, operate run,
+  deliver delivery, maintain maintenance, stock restock stack fill refill replenish, manage lead
   supervise, car vehicle auto automobile automotive, truck lorry hgv, parcel package, goods product
   merchandise item, customer client, staff employee colleague coworker, team crew, licence license
   certificate, tyre tire, mould mold, shelf shelves, child children kid, phone telephone, computer pc,

@@ -63,6 +63,8 @@ const ADJECTIVE =
   /(isch|lich|[^nt]ig|stellt|[^lst]end|beamt|iert|lernt|(?:[in]|[tsdn]u)ell|tragt|aeftigt)e[rsm]$/;
 
 export function stem(word: string): string {
+  // Or it would be the stem of Ware.
+  if (word === 'war') return 'sein';
   const noun = regularNoun(
     word.replace(FEMININE, '$1').replace(FEMININE_OF_E, '$1e').replace(ADJECTIVE, '$1e'),
   );
@@ -79,17 +81,19 @@ export function stem(word: string): string {
 
 // "je" and "g" are the dialects' "ge": jeputzt, gschweißt.
 const INFIX = new RegExp(
-  `^(${PARTICLE}|gross|instand|staub|sauber)?(?:ge|zu|je|g(?=[^aeioulr]))(?=.{3,}(?:t|e[lr]?n)$)`,
+  `^(${PARTICLE}|gross|instand|staub|sauber|leer|klein|frei|fertig|flott)?(?:ge|zu|je|g(?=[^aeioulr]))(?=.{3,}(?:t|e[lr]?n)$)`,
 );
 
 export function baseForms(word: string): string[] {
   const infinitives = [word, word.replace(INFIX, '$1')].flatMap((form) => [
     regularVerb(form),
     form.replace(/(..[^e](?=t|st)|..[^ekp])(?:e?t(?:en?)?|st)$/, '$1en'),
+    form.replace(/st$/, 'sen'),
     form.replace(/le$/, 'eln').replace(/([^i]e[lr])t$/, '$1n'),
-    form.replace(/([bdfgkpstxz]|ch)n$/, '$1en').replace(/ie?rn$/, 'ieren'),
+    form.replace(/([bdfgkpstxz]|[ce]h)n$/, '$1en').replace(/ie?rn$/, 'ieren'),
   ]);
-  return [...infinitives, word.replace(/([aou])e(u?[^aeiou]+)(?:e|er|ern)$/, '$1$2')];
+  const post = word.replace(/leitung$/, 'leiter').replace(/assistenz$/, 'assistent');
+  return [...infinitives, post, word.replace(/([aou])e(u?[^aeiou]+)(?:e|er|ern)$/, '$1$2')];
 }
 
 /** "kommisionieren" and "komissioniren" sound alike, as do "spulen" and "spuelen". */

@@ -19,7 +19,7 @@ export const ROLES: Language['roles'] = {
   filler: `auch noch sehr so ganz gar ueberhaupt leider wirklich eigentlich echt viel viele oft immer mal
     bisschen bissl etwas wenig gern gerne mich mir dir ihnen mein meine meinen meinem meiner dann da dort
     frueher zwei drei vier fuenf sechs sieben acht neun zehn zwanzig monate zuletzt vorher lang lange jahrelang
-    jahr jahre jahren seit bisher eher richtig besonders halt eben also mehr alles alle ihn ihm ihr ihre ihren
+    jahr jahre jahren seit bisher eher richtig besonders halt eben also mehr alles alle aller ihn ihm ihr ihre ihren
     uns unser unsere unseren sich selbst jede jeden taeglich manchmal hauptsaechlich danach morgens mittags
     abends lieber erfahrung erfahrungen ahnung kenntnisse lust gelernt anfangen gesucht momentan aktuell derzeit
     zurzeit jetzt damals zuvor nebenbei`,
@@ -55,7 +55,9 @@ export const LISTED_MARKS: Language['marks'] = {
     mangel kasten geschichte geschichten typen bank rueckkehr kannten aussicht aushalten beschweren
     kennzeichen eintreten einwaende absichten liefen fielen steige steuer steuern hammer code lappen
     duerfte gelaende haustuer wurst eingekauft ausbildung stau text salat rase rast geschaeftsleitung
-    geschaeftsfuehrung liste listen regal weise dokumentiert wie wer`,
+    geschaeftsfuehrung liste listen regal weise dokumentiert wie wer stellvertreter stellvertreterin weit
+    vorteile verzichten erarbeiten bewirken betraegt springer rabatt rabatte spiegel pulver krankenkassen
+    pensionskasse furchtbar dankbar verfuegbar erreichbar nachbar`,
   ambiguous: `warten gewartet telefon computer pc roboter drehen gedreht packen gepackt streichen gestrichen
     messen wiegen empfang werbung zoll einkauf budget suppen torten teig waesche garderobe massage jagd
     kran bagger traktor lkw transporter grill buffet sushi cocktails tapete wig lan mig flex ameise
@@ -75,6 +77,7 @@ export const LISTED_MARKS: Language['marks'] = {
   trouble: 'problem probleme unfall unfaelle angst scheu schwierigkeiten aerger schaden schaeden stress',
   beforeOwnJob: 'als bin war beruf gelernte gelernter ausgebildete ausgebildeter ausbildung lehre umschulung',
   beforeSomeone: 'zum zur bei beim vom dem den die herr frau familie firma',
+  beforeAside: 'fuer fuers zu zum zur vom ueber',
   surname: `mueller schneider fischer weber koch baecker bauer schmied zimmermann maurer schaefer richter
     schlosser schreiner gaertner jaeger metzger fleischer kellner foerster schuster brauer sattler glaser`,
 };
@@ -102,6 +105,9 @@ export const STEM_KINDS: Language['stemKinds'] = {
   figurative: `waschen pflegen drehen pressen trocknen mischen polieren kleben drucken reiben senken ausbauen
     verwalten fertigen fuettern zerlegen tippen steuern beschriften malen heften falzen bestuecken
     folieren grundieren abschreiben`,
+  broad:
+    'montieren zusammenbauen zusammenstecken reparieren warten sortieren programmieren einlagern transportieren',
+  handling: 'verkaufen verpacken einpacken liefern ausliefern reinigen putzen',
   whole: `kindergarten biergarten bau gas oel lkw pkw kfz bus cnc cad sps edv bar eis bad rad zug tor gut hof amt tee ton web mag mig
-    wig sap ware wesen alu see weg box`,
+    wig sap ware wesen alu see weg box koch maler`,
 };
