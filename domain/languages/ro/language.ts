@@ -64,7 +64,7 @@ export const language: Language = {
     [/\bin afara de\b|\bcu exceptia\b/g, 'fara'],
     // The register of occupations spells out what people leave unsaid.
     [/\bconducator auto\b/g, 'sofer'],
-    [/\bnecalificata?(?= (?:in|la) )/g, ''],
+    [/\bnecalificata?(?= (?:in |la |constructi|demol|depozit|agricultur|ambal))/g, ''],
     [/\b(operator|masinist) (?:la |pe |de )?(?:masin|instalati)\w+ (?:de|pentru) (?=\w)/g, '$1 '],
     // An "assistant" of nothing else is a nurse.
     [/(?:^|\b(?:ca|sunt|fost|eram) )asistenta(?= ?(?:$|[.,;]|si\b|(?:de )?\d))/g, '$& medicala'],

@@ -42,6 +42,8 @@ export const language: Language = {
     [everywhere(`(${anyOf(GERMAN_ENDS)})(?:d[ae]n?|y?[iu]m?)\\b`), '$1'],
     [everywhere(`\\bbas(?=${anyOf(PERSONS)})`), 'bas '],
     [/\bmakina/g, 'makine'],
+    [/\bacenta/g, 'acente'],
+    [/\bsoe?f(?:oe|e)r/g, 'sofoer'],
     // The register of occupations names the machine, where people name only the work.
     [/\b(?!is )(\w+) (?:makine|tezgah|tesis)(?:s?i|l[ae]ri) (?=operat)/g, '$1 '],
     // A "chief" of nothing else is a chef.

@@ -50,7 +50,7 @@ export const PERSONS = `eleman personel çalışan görevli asistan uzman usta k
   kasap kasab berber kuaför marangoz bahçıvan hemşire doktor öğretmen eğitmen sekreter resepsiyonist avukat mimar polis
   çoban bakkal manav esnaf çilingir amele makinist kaptan hostes tercüman masör dadı antrenör aşçıbaşı ustabaşı hanım
   acente koordinatör kontrolör montör mekaniker amir yetkili analist terapist laborant formen gözetmen kâtip kâtib yamak
-  yamağ çırağ`;
+  yamağ çırağ süpervizör direktör`;
 
 export const RELATIVES =
   'eşim kocam karım babam annem abim ablam kardeşim oğlum kızım amcam dayım arkadaşım patronum';
@@ -67,6 +67,8 @@ export const FAMILIES = `temizleme temizlik silme yıkama, tamir onarım onarma,
   yapma yapımı hazırlama, bakma bakımı, satma satış, kesme kesim, dağıtma dağıtım, değiştirme değişim, yönetme yönetim,
   kullanma sürme, üretim imalat üretme, ürün mal, paket koli, araba araç oto otomobil, ofis büro, belge sertifika,
   kıyafet elbise giysi, yalıtım izolasyon, şoför sürücü, işçi eleman çalışan personel görevli memur kâtip usta operatör,
-  teknisyen tekniker, müdür yönetici şef sorumlu amir yetkili, makine ekipman, tamirci onarımcı mekaniker mekanikçi,
+  teknisyen tekniker, müdür yönetici şef sorumlu amir yetkili süpervizör direktör,
+  makine ekipman, tamirci onarımcı mekaniker mekanikçi,
   montajcı montör kurulumcu, temizlikçi temizleyici, yapımcı imalatçı üretici, planlamacı planlayıcı, ayarcı ayarlayıcı,
-  kesimci kesici, kaplamacı kaplayıcı, işlemeci işleyici, cilacı cilalayıcı, yıkamacı yıkayıcı`;
+  kesimci kesici, kaplamacı kaplayıcı, işlemeci işleyici, cilacı cilalayıcı, yıkamacı yıkayıcı,
+  depo ambar, nakliye nakliyat, ulaşım ulaştırma, mağaza dükkân, yüklemeci yükleyici, taşlamacı taşlayıcı`;
