@@ -11,6 +11,8 @@ test.each([
   ['logistics', 'driving-licence-b', TRADE_SCENES.delivery],
   ['logistics', 'articulated-trucks', TRADE_SCENES.haulage],
   ['logistics', 'forklift driving-licence-b', AREA_SCENES.logistics.layers],
+  ['logistics', 'forklift cleaning', AREA_SCENES.logistics.layers],
+  ['hospitality', 'cooking cleaning', AREA_SCENES.hospitality.layers],
   ['service', 'from-a-newer-catalogue', AREA_SCENES.service.layers],
 ])(
   'a %s job that requires %s gets the picture of its trade in the hue of its area',

@@ -22,8 +22,11 @@ export const SCENES_BY_SKILLS: [Layer[], string[]][] = [
   [TRADE_SCENES.beauty, ['hair-styling', 'beauty-treatments', 'nail-care']],
   [TRADE_SCENES.hotel, ['hotel-reception', 'room-cleaning']],
   [AREA_SCENES.trades.layers, ['caretaking']],
-  [AREA_SCENES.office.layers, ['information-technology']],
-  [AREA_SCENES.hospitality.layers, ['kitchen-help']],
+  [AREA_SCENES.office.layers, ['information-technology', 'office-organisation']],
+  [AREA_SCENES.hospitality.layers, ['kitchen-help', 'cooking', 'serving']],
+  [AREA_SCENES.logistics.layers, ['warehouse-work', 'forklift']],
+  [AREA_SCENES.manufacturing.layers, ['production-work']],
+  [AREA_SCENES.retail.layers, ['selling']],
 ];
 
 /** The picture of the job's trade, going by its most important skill that has one, or else that of its area. */
