@@ -28,6 +28,17 @@ function hasInSight(line, words) {
   return part.left >= box.left && part.right <= box.right && part.bottom <= box.bottom;
 }
 
+/** Runs in the page. */
+function chipsUnder(counter) {
+  const own = counter.getBoundingClientRect();
+  const overlaps = ({ left, right, top }) =>
+    Math.abs(top - own.top) < 5 && left < own.right && right > own.left;
+  return [...counter.previousElementSibling.children]
+    .map((place) => place.firstElementChild)
+    .filter((chip) => chip.style.opacity === '1' && overlaps(chip.getBoundingClientRect()))
+    .map((chip) => chip.textContent);
+}
+
 for (const locale of ['en', ...Object.keys(PACKS)]) {
   test(`${locale}: from Welcome to an interview with a German employer`, async ({ server, open }) => {
     const pack = await addPack(i18n, locale);
@@ -36,6 +47,7 @@ for (const locale of ['en', ...Object.keys(PACKS)]) {
     const job = await postJob(employer, {
       title: 'Staplerfahrer (m/w/d)',
       requiredSkills: ['forklift'],
+      niceSkills: ['order-picking', 'packing', 'stocktaking', 'inventory-software', 'delivering', 'guarding'],
       times: ['night'],
       hoursText: '22–6 Uhr, Montag bis Freitag, Samstag nach Absprache',
     });
@@ -64,6 +76,9 @@ for (const locale of ['en', ...Object.keys(PACKS)]) {
     if (pack) await expect(topCard(page)).toContainText(t('occupations:forklift-driver'));
     const hours = topCard(page).getByText(job.hoursText);
     expect(await hours.evaluate(hasInSight, '22–6 Uhr'), 'a long text is cut at its end').toBe(true);
+    const counter = topCard(page).getByTestId('more-chips');
+    await expect(counter).toHaveCSS('opacity', '1');
+    await expect.poll(() => counter.evaluate(chipsUnder)).toEqual([]);
     await inspect(page, `${locale}-discover`);
     await tap(page, t('discover:apply'));
     const applicants = () => employer.items(`/jobs/${job.id}/applicants`);

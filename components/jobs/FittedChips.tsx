@@ -48,7 +48,12 @@ export function FittedChips({ chips, fit }: Props): ReactElement {
       <View
         aria-hidden
         testID="more-chips"
-        style={{ position: 'absolute', left: overflow?.left, top: overflow?.top, opacity: overflow ? 1 : 0 }}
+        style={{
+          position: 'absolute',
+          start: overflow?.start,
+          top: overflow?.top,
+          opacity: overflow ? 1 : 0,
+        }}
         onLayout={(event) => (overflow ? undefined : measure(':counter', event))}
       >
         <Chip fit={fit} label={`+${chips.length - (overflow?.shown ?? 0)}`} />
