@@ -2,7 +2,7 @@ import { stemmer } from '@orama/stemmers/arabic';
 import type { Language } from '@/domain/recogniser/languages/language';
 import { plainSpelling, wordGroups, wordList } from '@/domain/recogniser/spelling';
 import { ANSWER_WORDS } from './answers';
-import { OWN_AL, OWN_ENDING, OWN_WAW, VARIANTS, VERBS } from './forms';
+import { JOB_PLURALS, OWN_AL, OWN_ENDING, OWN_WAW, VARIANTS, VERBS } from './forms';
 import { TOWNS } from './towns';
 import { FAMILIES, LISTED_MARKS, MACHINES, PERSONS, RELATIVES, ROLES, STEM_KINDS, WORKPLACES } from './words';
 
@@ -11,9 +11,15 @@ const END = '(?![ء-ي])';
 /** Its first group is what stands before the word. */
 const wordStart = (pattern: string): RegExp => new RegExp(`(^|[^ء-ي])${pattern}`, 'g');
 const wholeWords = (pattern: string): RegExp => wordStart(`(?:${pattern})${END}`);
+const beforeContent = (pattern: string): RegExp =>
+  wholeWords(`(?:${pattern})(?= (?!${anyOf(Object.values(ROLES).join(' '))}${END})[ء-ي])`);
 
 const unstemmed = new Set(wordList(plainSpelling(OWN_ENDING)));
 const verbalNouns = wordGroups(plainSpelling(VERBS));
+
+const JOBS_IN_SINGULAR = [...wordGroups(plainSpelling(JOB_PLURALS))]
+  .filter(([plural, singular]) => plural !== singular)
+  .map(([plural, singular]): Language['rewrites'][number] => [wholeWords(plural), `$1${singular}`]);
 
 const SHORTEST_STEM = 4;
 
@@ -67,6 +73,7 @@ export const language: Language = {
     [wordStart(`(?!(?:بالي(?:ت|تات|ه|ات)?|عالي[ها]?|عالم(?:يه?)?|عالجت?)${END})[بفع]ال`), '$1في ال'],
     [wordStart('لل'), '$1ل ال'],
     [wordStart(`(?!${anyOf(OWN_AL)}(?:ه|ا|ات)?${END})ال`), '$1'],
+    ...JOBS_IN_SINGULAR,
     // Egyptian and Maghrebi wrap a verb in its negation.
     [
       wholeWords('(?:ما? ?)((?:با?|ا|ن|كن)?(?:عرف|قدر|حب|سوق|شتغلت?|خدمت?|تكلم)|عندي|معي|معاي?|بغيت)ش'),
@@ -76,13 +83,10 @@ export const language: Language = {
     [wholeWords('ما عدا|ماعدا|من ?غير|(?:من|ب) ?دون'), '$1بدون'],
     [wholeWords('(?:ا|ب|با|ن|كن|دا)(?:بحث|دور|قلب|حوس|فتش) (?:عن|علي|ع)'), '$1اريد'],
     [wholeWords('[اب]حمل (رخصه|شهاده)'), '$1عندي $2'],
-    // Every operator runs machines, so the word after them names the trade.
-    [
-      wholeWords(`(مشغله?) ${anyOf(MACHINES)}(?= (?!${anyOf(Object.values(ROLES).join(' '))}${END})[ء-ي])`),
-      '$1$2',
-    ],
     // Without an object these are virtues: honest, loyal, tidy.
     [wholeWords('(?:امين|مخلص|منظم)ه?(?=$|[.,]| و | في | جدا)'), '$1'],
+    // A goalkeeper is no guard.
+    [wholeWords('حارسه? مرمي'), '$1'],
     // What others do, the way to work, and a firm's nationality.
     [wholeWords(`(?:^|و |[.,] )${anyOf(RELATIVES)} .*?(?=[.,;!?]| (?:انا|لكن|بس) |$)`), '$1.'],
     [wholeWords('(?:اروح|بروح|اجي|بجي|اذهب|اتي|جيت|رحت) في (?:باص|قطار|تاكسي|سياره)'), '$1'],
@@ -91,6 +95,10 @@ export const language: Language = {
       '$1$2',
     ],
     [wholeWords(`[بف](${anyOf(WORKPLACES)})`), '$1في $2'],
+    // Many trades operate machines or fit things, so the next word names the trade.
+    [beforeContent(`(?:عامل|فني)ه? تشغيل|عامله? ${anyOf(MACHINES)}`), '$1مشغل'],
+    [beforeContent(`(مشغله?) ${anyOf(MACHINES)}`), '$1$2'],
+    [beforeContent('(?:عامل|فني)ه? تركيب'), '$1مركب'],
     // Arabic has no "am", and without it a job after "I" would be read as a verb.
     [wholeWords('انا|اني'), '$1انا اكون'],
   ],

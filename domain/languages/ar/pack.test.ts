@@ -33,6 +33,12 @@ describe('the Arabic pack', () => {
     ['مصلح تدفئة', 'heating-installer'],
     ['سائقو الشاحنات', 'truck-driver'],
     ['بواب عمارة', 'caretaker'],
+    ['صناع الخزائن', 'joiner'],
+    ['عامل تشغيل المخارط', 'turner'],
+    ['عامل تركيب المطابخ', 'furniture-fitter'],
+    ['كاتب عمومي', 'clerk'],
+    ['براد صيانة', 'industrial-mechanic'],
+    ['مصلح خزائن', 'joiner'],
   ])('finds the job in %s', (text, id) => {
     expect(arabic.recognise(text).occupations[0]?.id).toBe(id);
   });
@@ -54,6 +60,7 @@ describe('the Arabic pack', () => {
     'أنا أمين ومنظم',
     'رئيس جامعة',
     'عالم فلك',
+    'حارس مرمى',
   ])('finds no skill in %s', (text) => {
     expect(arabic.recognise(text)).toMatchObject({ stated: [], core: [] });
   });

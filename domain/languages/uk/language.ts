@@ -45,6 +45,20 @@ export const language: Language = {
     ...LATIN_CLASSES,
     // The stemmer drops "-ся", and helping someone wash is not helping to wash up.
     [wholeWords('(?:по)?м[иы]т[иь]с[яь]'), '$1купатися'],
+    // The kind of machine or vehicle does not change these jobs, and must not part the two words of their title.
+    [
+      wholeWords(
+        '(механік|ремонтник)(?:ом)? (\\S+(?:их|ого)) (машин|установок|автоматів|агрегатів|обладнання|устаткування)',
+      ),
+      '$1$2 $4 $3',
+    ],
+    [
+      wholeWords(
+        '(оператор|машиніст|воді)(ом|єм|и)? (\\S+о(?:го|і)) (крана|навантажувача|підиомника|екскаватора|вантажівки)',
+      ),
+      '$1$2$3 $5 $4',
+    ],
+    [wholeWords('технічн(?:ого|е|им) обслуговуванням?'), '$1техобслуговування'],
     [/чек[- ](?=[іи]н|аут)/g, 'чек'],
     // In Surzhyk "робив на" also means "worked at".
     [wholeWords('(роб(?:ив|ила|лю)) (на|в|у|з|зі)'), '$1$2 працював $3'],

@@ -44,6 +44,16 @@ describe('the Ukrainian pack', () => {
     ['машиніст пакувальної лінії', 'packaging-operator'],
     ['слюсар-водопровідник', 'plumber'],
     ['двірник', 'caretaker'],
+    ['оператор баштового крана', 'crane-operator'],
+    ['механік текстильних машин', 'industrial-mechanic'],
+    ['механік сільськогосподарських машин', 'farm-machinery-mechanic'],
+    ['механік холодильного обладнання', 'refrigeration-technician'],
+    ['технік з технічного обслуговування', 'maintenance-technician'],
+    ['клерк з перевезень', 'freight-forwarder'],
+    ['водій важкої вантажівки', 'truck-driver'],
+    ['водій фронтального навантажувача', 'construction-plant-operator'],
+    ['друкарка', 'typist'],
+    ['друкар', 'printer'],
     ['мій чоловік столяр, а я була касиркою', 'cashier'],
   ])('finds the job in %s', (text, id) => {
     expect(ukrainian.recognise(text).occupations[0]?.id).toBe(id);
@@ -65,6 +75,7 @@ describe('the Ukrainian pack', () => {
     'іду в магазин',
     'завідувач кафедри',
     'астроном',
+    'працював майстром',
     'я з України, готова працювати',
   ])('finds no skill in %s', (text) => {
     expect(ukrainian.recognise(text)).toMatchObject({ stated: [], core: [] });
