@@ -18,6 +18,19 @@ const i18n = createI18n({ ...namespaces, skills: { de: {}, en: { forklift: 'Fork
 const german = i18n.getFixedT('de');
 const shown = (page, text) => expect(page.getByRole('main').getByText(text).first()).toBeVisible();
 
+const MORE_THAN_FIT = [
+  'order-picking',
+  'stocktaking',
+  'inventory-software',
+  'freight-forwarding',
+  'transport-dispatching',
+  'machine-maintenance',
+  'electrical-engineering',
+  'information-technology',
+  'office-organisation',
+  'passenger-transport',
+];
+
 /** Runs in the page. */
 function hasInSight(line, words) {
   const range = new Range();
@@ -47,7 +60,7 @@ for (const locale of ['en', ...Object.keys(PACKS)]) {
     const job = await postJob(employer, {
       title: 'Staplerfahrer (m/w/d)',
       requiredSkills: ['forklift'],
-      niceSkills: ['order-picking', 'packing', 'stocktaking', 'inventory-software', 'delivering', 'guarding'],
+      niceSkills: MORE_THAN_FIT,
       times: ['night'],
       hoursText: '22–6 Uhr, Montag bis Freitag, Samstag nach Absprache',
     });
