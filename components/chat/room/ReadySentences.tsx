@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { memo, type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { Text } from '@/components/shared/content/Text';
@@ -38,7 +38,7 @@ export function SentenceChips({ conversationId, count, onSend }: SentenceChipsPr
     ));
 }
 
-export function ReadySentences({
+export const ReadySentences = memo(function ReadySentences({
   conversationId,
   onSend,
 }: {
@@ -68,4 +68,4 @@ export function ReadySentences({
       </Sheet>
     </>
   );
-}
+});

@@ -9,6 +9,7 @@ import { Opportunities } from '@/components/seeker/discover/Opportunities';
 import { DataCard } from '@/components/settings/DataCard';
 import { Button } from '@/components/shared/controls/Button';
 import { ResumedNotice } from '@/components/shared/forms/ResumedNotice';
+import { AfterPaint } from '@/components/shared/layout/AfterPaint';
 import { ScrollBody } from '@/components/shared/layout/ScrollBody';
 import { useIsWide } from '@/components/shared/layout/use-is-wide';
 import { ErrorNotice } from '@/components/shared/states/ErrorNotice';
@@ -114,13 +115,15 @@ export function ProfileScreen(): ReactElement {
             <ProfileFields form={form} pendingInput={pendingInput} />
           </View>
           <View className={wide ? 'w-[380px] gap-4' : 'gap-4'}>
-            <EmployerView control={form.control} />
-            <Opportunities
-              onAddSkill={(id) => add({ skills: [id] })}
-              onAddArea={(area) => add({ areas: [area] })}
-            />
-            <PauseCard />
-            <DataCard />
+            <AfterPaint>
+              <EmployerView control={form.control} />
+              <Opportunities
+                onAddSkill={(id) => add({ skills: [id] })}
+                onAddArea={(area) => add({ areas: [area] })}
+              />
+              <PauseCard />
+              <DataCard />
+            </AfterPaint>
           </View>
         </View>
       </ScrollBody>

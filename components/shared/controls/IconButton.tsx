@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Icon, type IconName } from '@/components/shared/content/Icon';
 import { TONES } from '@/components/shared/theme/tones';
 import { Touchable, type TouchableProps } from './Touchable';
@@ -16,7 +16,7 @@ export interface IconButtonProps extends Pick<TouchableProps, 'onPress' | 'href'
   size?: 44 | 56 | 64;
 }
 
-export function IconButton({
+export const IconButton = memo(function IconButton({
   icon,
   label,
   tone = 'plain',
@@ -34,4 +34,4 @@ export function IconButton({
       <Icon name={icon} size={size / 2} color={ink} />
     </Touchable>
   );
-}
+});
