@@ -38,7 +38,7 @@ test('the app opens without a network, on screens never visited too, and its wor
   await expectTopCard(page, 'Packer');
   await expect.poll(() => page.evaluate(() => JSON.stringify(localStorage))).toContain('Come by on Monday');
   for (const path of await cachedPaths(page))
-    expect(path).toMatch(/\.(js|css|ttf|svg|ico|html)$|^\/manifest\.json$/);
+    expect(path).toMatch(/\.(js|css|ttf|ico|html)$|^\/(manifest\.json|splash\.png)$/);
 
   await Promise.all([site.stop(), page.context().setOffline(true)]);
   await page.reload();
