@@ -1,3 +1,6 @@
+import lunr from 'lunr';
+import addPolish from 'lunr-languages/lunr.pl.js';
+import addStemmerSupport from 'lunr-languages/lunr.stemmer.support.js';
 import { plainSpelling, wordGroups } from '@/domain/recogniser/spelling';
 
 /** Forms whose root changes or is too short to cut, and words that would fall together with another. */
@@ -34,8 +37,19 @@ const ALTERNATING_ROOTS = `jazda jeżdżę jeździć, czyszczenie czyścić, nos
 
 const VERB_ENDING =
   '(?:ow|[iy]w)?a(?:c|l(?:em|am|ismy|ysmy)|ni(?:[aeu]|em))|uj(?:e|emy)|[eiy](?:c|l(?:em|am))|eni(?:[aeu]|em)|am';
-const CASE_ENDING = '(?:ow)?i?(?:ami|ach|ego|emu|ej|[iy](?:ch|mi?)|[eo]m|[aeiouy])|i?ow';
-const ENDING = new RegExp(`^(.{3,}?)(?:${VERB_ENDING}|${CASE_ENDING})$`);
+const VERB = new RegExp(`^(.{3,}?)(?:${VERB_ENDING})$`);
+/** Lunr lacks some of these, and leaves the others on a short root. */
+const LEFT_BY_LUNR = /^(.{3,}?)(?:i?(?:ami|ach|ego|ej|[iy](?:ch|m)|[eo]m|ow)|o)$/;
+
+addStemmerSupport(lunr);
+addPolish(lunr);
+const { stemmer } = (lunr as typeof lunr & { pl: { stemmer: typeof lunr.stemmer } }).pl;
+
+/** Lunr's stemmer knows nouns and adjectives, but no verbs. */
+function cutEnding(word: string): string {
+  const root = VERB.exec(word)?.[1] ?? String(stemmer(new lunr.Token(word, {})));
+  return (root === word ? word.replace(LEFT_BY_LUNR, '$1') : root).replace(/^(...)(?:am|ow|ym)$/, '$1');
+}
 
 function withoutEnding(word: string): string {
   return (
@@ -46,7 +60,7 @@ function withoutEnding(word: string): string {
       .replace(/nci$/, 'nt')
       .replace(/([^aeiouy])ce$/, '$1ka')
       .replace(/(..[aeknors])cie$/, '$1t')
-      .replace(ENDING, '$1')
+      .replace(/.+/, cutEnding)
       .replace(/(...)i$/, '$1')
       .replace(/(..)rz$/, '$1r')
       .replace(/(..)dz$/, '$1d')

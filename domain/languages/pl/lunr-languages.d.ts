@@ -1,0 +1,3 @@
+declare module 'lunr-languages/*' {
+  export default function addTo(lunr: object): void;
+}
