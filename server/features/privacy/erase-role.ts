@@ -61,6 +61,8 @@ export async function eraseEmployer(tx: Transaction, employerId: string): Promis
     .set({ ...ERASED_JOB, deletedAt: sql`coalesce(${jobs.deletedAt}, ${now})` })
     .where(eq(jobs.companyId, company.id))
     .returning({ id: jobs.id });
+  const jobIds = closed.map(({ id }) => id);
+  await db.delete(savedJobs).where(isAnyOf(savedJobs.jobId, jobIds));
   const toCompany = eq(applications.companyId, company.id);
   await resolvePending(tx, toCompany, { status: ENDINGS.deletion.pendingBecomes.employer });
   const applicants = await db
@@ -70,10 +72,7 @@ export async function eraseEmployer(tx: Transaction, employerId: string): Promis
     .returning({ id: applications.seekerId });
 
   await db.delete(companies).where(eq(companies.id, company.id));
-  await eraseUnneededTitles(
-    tx,
-    closed.map(({ id }) => id),
-  );
+  await eraseUnneededTitles(tx, jobIds);
   await dequeue(tx, company.id);
   emit([...new Set(applicants.map(({ id }) => id))], 'data:stale', { topic: 'applications' });
 }

@@ -65,10 +65,14 @@ test.each([
   expect(await seeker.call(`PUT /saved-jobs/${job.id}`)).toMatchObject({ status: 403, code: 'job_not_open' });
 });
 
-test('a paused job that is resumed is open on the list again', async () => {
-  const { employer, job, saved } = await newSavedJob();
-  for (const status of ['draft', 'open']) await employer.ok(`PATCH /jobs/${job.id}`, { status });
-  expect(await saved()).toMatchObject([{ closed: false, paused: false }]);
+test.each(['draft', 'closed'])('edits to a %s job show only once it is open again', async (status) => {
+  const { employer, job, cardBefore, saved } = await newSavedJob();
+  const edits = { title: 'Not final', payText: '99 € an hour', requiredSkills: ['welding'] };
+  await employer.ok(`PATCH /jobs/${job.id}`, { status, ...edits });
+  expect(await saved()).toEqual([{ ...cardBefore, closed: true, paused: status === 'draft' }]);
+
+  await employer.ok(`PATCH /jobs/${job.id}`, { status: 'open' });
+  expect(await saved()).toMatchObject([{ ...edits, closed: false, paused: false }]);
 });
 
 test.each([

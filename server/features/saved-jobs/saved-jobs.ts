@@ -14,10 +14,18 @@ import type { Transaction } from '@/server/transaction';
 
 const latestFirst = keyset(savedJobs.createdAt, savedJobs.jobId);
 
+const { companyName, logoUrl, replySpeed, ...jobFields } = cardFields;
+
 export async function saveJob({ db, now }: Transaction, seekerId: string, jobId: string): Promise<void> {
-  const open = await db.$count(jobs, and(eq(jobs.id, jobId), jobIsOpenTo(seekerId)));
-  if (!open) throw new Refusal('job_not_open');
-  await db.insert(savedJobs).values({ seekerId, jobId, createdAt: now }).onConflictDoNothing();
+  const [card] = await db
+    .select({ ...jobFields, ...skillFields(seekerId) })
+    .from(jobs)
+    .innerJoin(seekerProfiles, eq(seekerProfiles.userId, seekerId))
+    .where(and(eq(jobs.id, jobId), jobIsOpenTo(seekerId)))
+    // Or the card could outlive an employer who is being erased.
+    .for('share', { of: jobs });
+  if (!card) throw new Refusal('job_not_open');
+  await db.insert(savedJobs).values({ seekerId, jobId, card, createdAt: now }).onConflictDoNothing();
 }
 
 export async function unsaveJob(db: Db, seekerId: string, jobId: string): Promise<void> {
@@ -26,29 +34,29 @@ export async function unsaveJob(db: Db, seekerId: string, jobId: string): Promis
 
 /** Those that the seeker has not applied to. */
 export async function listSavedJobs(db: Db, seekerId: string, cursor?: string): Promise<Page<SavedJob>> {
-  return toPage(
-    await db
-      .select({
-        ...cardFields,
-        ...skillFields(seekerId),
-        closed: sql<boolean>`${jobs.status} <> 'open'`,
-        paused: sql<boolean>`${jobs.status} = 'draft'`,
-        cursor: latestFirst.cursor,
-      })
-      .from(savedJobs)
-      .innerJoin(jobs, eq(jobs.id, savedJobs.jobId))
-      .innerJoin(companies, eq(companies.id, jobs.companyId))
-      .innerJoin(seekerProfiles, eq(seekerProfiles.userId, seekerId))
-      .leftJoin(applications, and(eq(applications.jobId, jobs.id), eq(applications.seekerId, seekerId)))
-      .where(
-        and(
-          eq(savedJobs.seekerId, seekerId),
-          jobStaysSavedFor(seekerId),
-          isNull(applications.id),
-          latestFirst.after(cursor),
-        ),
-      )
-      .orderBy(...latestFirst.order)
-      .limit(latestFirst.limit),
-  );
+  const rows = await db
+    .select({
+      ...cardFields,
+      ...skillFields(seekerId),
+      closed: sql<boolean>`${jobs.status} <> 'open'`,
+      paused: sql<boolean>`${jobs.status} = 'draft'`,
+      asSaved: savedJobs.card,
+      cursor: latestFirst.cursor,
+    })
+    .from(savedJobs)
+    .innerJoin(jobs, eq(jobs.id, savedJobs.jobId))
+    .innerJoin(companies, eq(companies.id, jobs.companyId))
+    .innerJoin(seekerProfiles, eq(seekerProfiles.userId, seekerId))
+    .leftJoin(applications, and(eq(applications.jobId, jobs.id), eq(applications.seekerId, seekerId)))
+    .where(
+      and(
+        eq(savedJobs.seekerId, seekerId),
+        jobStaysSavedFor(seekerId),
+        isNull(applications.id),
+        latestFirst.after(cursor),
+      ),
+    )
+    .orderBy(...latestFirst.order)
+    .limit(latestFirst.limit);
+  return toPage(rows.map(({ asSaved, ...job }) => (job.closed ? { ...job, ...asSaved } : job)));
 }

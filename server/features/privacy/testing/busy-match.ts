@@ -34,6 +34,8 @@ export async function newBusyMatch(server) {
   const { seeker, employer, conversationId } = match;
   const pendingId = await applyTo(seeker, await postJob(employer, { title: 'Packer' }));
   await swipe(seeker, await postJob(employer, skippedText), 'left');
+  const savedText = { title: uniqueText('Saved') };
+  await seeker.ok(`PUT /saved-jobs/${(await postJob(employer, savedText)).id}`);
   const { logoUrl } = (await uploadLogo(employer)).body;
 
   const time = addDays(server.now(), 3).toISOString();
@@ -51,7 +53,7 @@ export async function newBusyMatch(server) {
     seeker: [seeker.email, ...Object.values(profile), answer, `${installation} seeker`],
     employer: [
       employer.email,
-      ...[company, jobText, skippedText].flatMap(Object.values),
+      ...[company, jobText, skippedText, savedText].flatMap(Object.values),
       question,
       place,
       `${installation} employer`,
