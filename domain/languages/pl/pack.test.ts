@@ -1,6 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { recogniserWith } from '@/domain/recogniser/recogniser';
 import * as pack from './compiled/pack-pl-words';
+import { stem } from './stem';
 
 const polish = recogniserWith(pack);
 
@@ -70,6 +71,16 @@ describe('the Polish pack', () => {
     ['nie wiem', 'unsure'],
   ])('takes %s as %s', (text, meaning) => {
     expect(polish.readSmallWords(text)).toBe(meaning);
+  });
+
+  it.each([
+    'system systemu systemie systemow systemami',
+    'poziom poziomu poziomem',
+    'ruchomy ruchomych',
+    'gastronomia gastronomii gastronomie',
+    'dodatkowy dodatkowo',
+  ])('gives one stem to %s', (forms) => {
+    expect(new Set(forms.split(' ').map(stem)).size).toBe(1);
   });
 
   it('reads a first name', () => {

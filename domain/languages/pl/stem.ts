@@ -39,7 +39,7 @@ const VERB_ENDING =
   '(?:ow|[iy]w)?a(?:c|l(?:em|am|ismy|ysmy)|ni(?:[aeu]|em))|uj(?:e|emy)|[eiy](?:c|l(?:em|am))|eni(?:[aeu]|em)|am';
 const VERB = new RegExp(`^(.{3,}?)(?:${VERB_ENDING})$`);
 /** Lunr lacks some of these, and leaves the others on a short root. */
-const LEFT_BY_LUNR = /^(.{3,}?)(?:i?(?:ami|ach|ego|ej|[iy](?:ch|m)|[eo]m|ow)|o)$/;
+const LEFT_BY_LUNR = /^(.{3,}?)(?:i?(?:ami|ach|ego|ej|[iy](?:ch|m)|[eo]m|owo?)|o)$/;
 
 addStemmerSupport(lunr);
 addPolish(lunr);
@@ -61,6 +61,8 @@ function withoutEnding(word: string): string {
       .replace(/([^aeiouy])ce$/, '$1ka')
       .replace(/(..[aeknors])cie$/, '$1t')
       .replace(/.+/, cutEnding)
+      // Lunr takes the end of "system" or "poziom" for a case, so every other form loses it too.
+      .replace(/(....)[eo]mi?$/, '$1')
       .replace(/(...)i$/, '$1')
       .replace(/(..)rz$/, '$1r')
       .replace(/(..)dz$/, '$1d')

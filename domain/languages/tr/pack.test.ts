@@ -37,6 +37,8 @@ describe('the Turkish pack', () => {
     ['çağrı merkezi satış temsilcisi', 'telemarketer'],
     ['teknik bakım elemanı', 'maintenance-technician'],
     ['ambar süpervizörü', 'warehouse-manager'],
+    ['okul müdürü', 'tutor'],
+    ['dış ilişkiler uzmanı', 'marketing-assistant'],
     ['dürüm ustası', 'snack-bar-worker'],
     ['eşim marangoz, ben ev hanımıyım', 'homemaker'],
   ])('finds the job in %s', (text, id) => {
