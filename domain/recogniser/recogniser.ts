@@ -12,7 +12,7 @@ import { german } from './languages/german';
 import { spelledPlainly } from './languages/spelled-plainly';
 import { mentionFinder } from './mentions';
 import { type Recognition, toRecognition } from './recognise';
-import { searchSkills } from './search';
+import { skillSearch } from './search';
 import { Vocabulary } from './vocabulary/vocabulary';
 
 /** All that the screens ask of the catalogue, apart from its labels. */
@@ -39,7 +39,7 @@ function recogniserOf(vocabularies: Vocabulary[]): Recogniser {
   return {
     ...answerReaders(languages, findMentions),
     recognise: (text) => toRecognition(findMentions(text, 'answer')),
-    searchSkills: (query) => searchSkills(query, vocabularies),
+    searchSkills: skillSearch(vocabularies),
     suggestForJob: (title, description) => suggestForJob(title, description, findInAd, inAds),
     occupationOf: (title, skills) => occupationsIn(findInAd(title, 'title')).find(agreesWith(skills)),
     occupations: OCCUPATION_OUTLINES,

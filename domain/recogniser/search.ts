@@ -1,6 +1,7 @@
 import { occupationsUsing, SKILL_OUTLINES } from '@/domain/catalogue/outline';
 import { Tally } from '@/domain/catalogue/tally';
 import { plainSpelling } from './spelling';
+import { isOptional, joinsItems, tokeniser } from './stages/tokens';
 import type { Vocabulary } from './vocabulary/vocabulary';
 
 const SHORTEST_INSIDE_A_WORD = 4;
@@ -16,25 +17,43 @@ function forgiving(word: string): string {
     );
 }
 
-/** The skills whose names hold half-typed words, best first. */
-export function searchSkills(query: string, vocabularies: Vocabulary[]): string[] {
-  const words = plainSpelling(query).match(/[a-z0-9\u00df-\u1fff]+/g) ?? [];
-  if (words.length === 0 || query.length > LONGEST_QUERY) return [];
-  const typed = words.map(forgiving).join('.*?');
+const wordsIn = (text: string): string[] => text.match(/[a-z0-9\u00df-\u1fff]+/g) ?? [];
+
+const mayBecomeSmall = (start: string, { language: { roles } }: Vocabulary): boolean =>
+  start.length <= 2 || ` ${roles.link} ${roles.place} ${roles.and} ${roles.or}`.includes(` ${start}`);
+
+function rankNames(words: string, vocabulary: Vocabulary, ranks: Tally<string>): void {
+  const typed = wordsIn(words).map(forgiving).join('.*?');
+  if (!typed) return;
   const wordStart = new RegExp(`(?:^| )${typed}`);
-  const anywhere = words.join('').length < SHORTEST_INSIDE_A_WORD ? wordStart : new RegExp(typed);
+  const anywhere = wordsIn(words).join('').length < SHORTEST_INSIDE_A_WORD ? wordStart : new RegExp(typed);
   const places: [RegExp, number][] = [
     [new RegExp(`^${typed}$`), WEIGHT.whole],
     [new RegExp(`^${typed}`), WEIGHT.start],
     [wordStart, WEIGHT.wordStart],
   ];
-
-  const ranks = new Tally<string>();
-  for (const [skill, name] of vocabularies.flatMap((vocabulary) => vocabulary.scan('name', anywhere))) {
+  for (const [skill, name] of vocabulary.scan('name', anywhere)) {
     const id = SKILL_OUTLINES[skill]?.id ?? '';
     const weight = places.find(([pattern]) => pattern.test(name))?.[1] ?? WEIGHT.inside;
     // The less of a name is left to type, the likelier it is meant.
     ranks.add(id, (weight / name.length ** 2) * (1 + occupationsUsing(id).length * WEIGHT.use));
   }
-  return ranks.ranked();
+}
+
+/** Finds the skills whose names hold half-typed words, best first. */
+export function skillSearch(vocabularies: Vocabulary[]): (query: string) => string[] {
+  const readers = vocabularies.map((vocabulary) => [vocabulary, tokeniser([vocabulary.language])] as const);
+  return (query) => {
+    const [ranks, withoutLastWord] = [new Tally<string>(), new Tally<string>()];
+    for (const [vocabulary, tokenise] of query.length > LONGEST_QUERY ? [] : readers) {
+      // Names are filed rewritten and without small words, and the last word may be on its way to one.
+      const tokens = tokenise(query);
+      const last = tokens.pop()?.text ?? '';
+      const needed = tokens.filter((token) => !isOptional(token) && !joinsItems(token));
+      const before = needed.map(({ text }) => `${text} `).join('');
+      for (const words of new Set([plainSpelling(query), before + last])) rankNames(words, vocabulary, ranks);
+      if (mayBecomeSmall(last, vocabulary)) rankNames(before, vocabulary, withoutLastWord);
+    }
+    return [...new Set([...ranks.ranked(), ...withoutLastWord.ranked()])];
+  };
 }

@@ -1,6 +1,6 @@
 import { Tally } from '@/domain/catalogue/tally';
 import type { Language } from '@/domain/recogniser/languages/language';
-import { joinsItems, tokeniser } from '@/domain/recogniser/stages/tokens';
+import { isOptional, joinsItems, tokeniser } from '@/domain/recogniser/stages/tokens';
 import { Lexicon } from '@/domain/recogniser/vocabulary/lexicon';
 import { AND, type CompiledWords, type Index } from '@/domain/recogniser/vocabulary/vocabulary';
 
@@ -31,9 +31,7 @@ export function compileWords(language: Language, wordings: Wordings): CompiledWo
   /** Articles and prepositions are optional, unless a single word would be left: "check in" is not "check". */
   function neededWords(phrase: string): string[] {
     const tokens = tokenise(phrase).filter(({ text }) => !'.()'.includes(text));
-    const needed = tokens.filter(
-      ({ role }, at) => at === tokens.length - 1 || (role !== 'link' && role !== 'place'),
-    );
+    const needed = tokens.filter((token, at) => at === tokens.length - 1 || !isOptional(token));
     return (needed.length > 1 ? needed : tokens).map((token) => (joinsItems(token) ? AND : token.text));
   }
 

@@ -18,6 +18,11 @@ export function joinsItems({ role }: Pick<Token, 'role'>): boolean {
   return role === 'and' || role === 'or' || role === 'comma';
 }
 
+/** Articles and prepositions, which the catalogue's phrases are filed without. */
+export function isOptional({ role }: Token): boolean {
+  return role === 'link' || role === 'place';
+}
+
 /** Cuts a text into words and punctuation. Where languages disagree about a word, the first one decides. */
 export function tokeniser(languages: Language[]): (text: string) => Token[] {
   const roles = new Map(
