@@ -5,7 +5,17 @@ import type { JobPosting } from './job';
 /** A job that an upload can update. */
 export type ReferencedJob = Pick<
   JobPosting,
-  'id' | 'reference' | 'clientId' | 'title' | 'placeLabel' | 'status' | 'takenDown' | 'waitingApplicants'
+  | 'id'
+  | 'reference'
+  | 'clientId'
+  | 'title'
+  | 'description'
+  | 'hoursText'
+  | 'payText'
+  | 'placeLabel'
+  | 'status'
+  | 'takenDown'
+  | 'waitingApplicants'
 >;
 
 export interface LocatedAddress extends FoundPlaces {

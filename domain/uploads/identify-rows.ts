@@ -12,6 +12,8 @@ export interface RowIdentity {
     references: string[];
     /** Of these and its own, see `spellingOf`. */
     spellings: string[];
+    /** The file gives it no reference, so its own is no surer than these. */
+    isNumbered: boolean;
   };
 }
 
@@ -78,7 +80,7 @@ export function rowIdentifier(table: JobTable): (row: TableRow, address: string)
     return {
       reference,
       clientId: clientIdOf([content, String(versionOfContent(content, row))]),
-      earlier: { references, spellings: [reference, ...references].map(spellingOf) },
+      earlier: { references, spellings: [reference, ...references].map(spellingOf), isNumbered: !given },
     };
   };
 }

@@ -67,6 +67,7 @@ describe('a second upload finds each job again', () => {
   const line = (reference, place, more = '', title = 'Koch') =>
     `${reference};${title};${TEXT}${more};${place}`;
   const [early, late, night] = [' Früh.', ' Spät.', ' Nachts.'].map((shift) => line('', 'Köln', shift));
+  const [earlyMore, lateMore] = [' Früh.', ' Spät.'].map((shift) => line('', 'Köln', `${shift} Neu.`));
   const LABELS = { Köln: 'Köln', KOELN: 'Köln', Bonn: 'Bonn', '04109 Leipzig': 'L', '4109 Leipzig': 'L' };
   const places = new Map(Object.entries(LABELS).map(([address, label]) => [address, { items: [{ label }] }]));
   const file = (lines) => rowsOf('Ref;Titel;Beschreibung;Ort', ...lines);
@@ -76,6 +77,9 @@ describe('a second upload finds each job again', () => {
     ['the first of them is gone', [early, late], [late], ['unchanged'], [0]],
     ['another comes before them', [early], [night, early], ['create', 'unchanged'], []],
     ['one of them moves up and changes', [early, late], [night, early], ['update 1', 'unchanged'], []],
+    ['they are sorted and both change', [early, late], [lateMore, earlyMore], ['update 1', 'update 0'], []],
+    ['one is gone and the other changes', [early, late], [lateMore], ['update 1'], [0]],
+    ['another comes before one that changes', [early], [night, earlyMore], ['create', 'update 0'], []],
     [
       'a job loses a place',
       [line('R', 'Bonn'), line('R', 'Köln')],
