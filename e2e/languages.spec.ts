@@ -93,6 +93,14 @@ for (const locale of ['en', ...Object.keys(PACKS)]) {
     await expect(counter).toHaveCSS('opacity', '1');
     await expect.poll(() => counter.evaluate(chipsUnder)).toEqual([]);
     await inspect(page, `${locale}-discover`);
+    await tap(page, t('discover:details'));
+    const sideOf = async (key) =>
+      (await page.getByRole('button', { name: t(key), exact: true }).boundingBox()).x;
+    await expect(page).toHaveURL(/job/);
+    expect(await sideOf('discover:apply'), 'Apply is on the right').toBeGreaterThan(
+      await sideOf('discover:skip'),
+    );
+    await page.goBack();
     await tap(page, t('discover:apply'));
     const applicants = () => employer.items(`/jobs/${job.id}/applicants`);
     await expect.poll(applicants).toHaveLength(1);

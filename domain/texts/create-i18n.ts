@@ -1,4 +1,5 @@
 import { createInstance, type i18n as I18n } from 'i18next';
+import { RIGHT_TO_LEFT_LETTERS } from '@/domain/languages/direction';
 import { packOf } from '@/domain/languages/locales';
 import type { PackTexts, Texts } from '@/domain/languages/pack';
 import { BASE_LOCALES, type BaseLocale, type Locale } from '@/domain/vocabulary';
@@ -6,8 +7,8 @@ import { formatNumber } from './format-number';
 
 const WORD_JOINER = '\u2060';
 const RIGHT_TO_LEFT_MARK = '\u200f';
-const STARTS_LEFT_TO_RIGHT = /^[^\u0590-\u08ff]*[a-z]/i;
-const IS_ALL_LEFT_TO_RIGHT = /^[^\u0590-\u08ff{]*$/;
+const STARTS_LEFT_TO_RIGHT = new RegExp(`^[^${RIGHT_TO_LEFT_LETTERS}]*[a-z]`, 'i');
+const IS_ALL_LEFT_TO_RIGHT = new RegExp(`^[^${RIGHT_TO_LEFT_LETTERS}{]*$`);
 
 /** An i18next with German and English. */
 export function createI18n(namespaces: Record<string, Record<BaseLocale, object>>, lng: BaseLocale): I18n {

@@ -1,5 +1,6 @@
-import { type ReactElement, type ReactNode, useDeferredValue, useState } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { Animated, StyleSheet } from 'react-native';
+import { AfterPaint } from '@/components/shared/layout/AfterPaint';
 import { useEaseOut } from '@/components/shared/theme/use-ease-out';
 import { useReducedMotion } from '@/components/shared/theme/use-reduced-motion';
 
@@ -19,8 +20,6 @@ interface Props {
 export function StackLayer({ depth, label, children }: Props): ReactElement {
   const still = useReducedMotion();
   const onTop = depth === 0;
-  // A card that joins at the bottom is drawn once the swipe that made room for it shows.
-  const drawn = useDeferredValue(true, false) || onTop;
   const level = useEaseOut(depth, depth, still ? 0 : 160);
   const [transform] = useState(() => [
     { translateY: Animated.multiply(level, PEEK) },
@@ -42,7 +41,7 @@ export function StackLayer({ depth, label, children }: Props): ReactElement {
         },
       ]}
     >
-      {drawn && children}
+      <AfterPaint inSight={onTop}>{children}</AfterPaint>
     </Animated.View>
   );
 }

@@ -126,7 +126,10 @@ test('the outbox is sent without a screen, and its cards do not come back offlin
   await sendOutboxInBackground(await loadCredentials());
   expect(appliedTo(server)).toEqual(['Packer', 'Loader']);
 
-  await restartApp('/seeker/discover', { 'GET /jobs/suggested': failWith('offline') });
+  await restartApp('/seeker/discover', {
+    'GET /me': failWith('offline'),
+    'GET /jobs/suggested': failWith('offline'),
+  });
   expect(await screen.findByRole('heading', { name: 'Sorter' })).toBeOnTheScreen();
   expect(appliedTo(server)).toEqual([]);
 });

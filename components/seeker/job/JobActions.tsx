@@ -7,6 +7,7 @@ import { SaveButton } from '@/components/seeker/job-lists/SaveButton';
 import { Text } from '@/components/shared/content/Text';
 import { Button } from '@/components/shared/controls/Button';
 import { ButtonRow } from '@/components/shared/controls/ButtonRow';
+import { Direction } from '@/components/shared/layout/Direction';
 import { Notice } from '@/components/shared/states/Notice';
 import { stageOf } from '@/domain/application-stage';
 import type { JobCard, JobDetail } from '@/domain/types/job';
@@ -66,8 +67,9 @@ export function JobActions({ job, onDecided }: Props): ReactElement {
     );
   }
   if (job.open === false) return <Notice kind="warning" icon="lock-closed" text={t('errors:job_not_open')} />;
+  // Apply stays on the right in every language, as under the deck.
   return (
-    <View className="flex-row items-center gap-2">
+    <Direction value="ltr" className="flex-row items-center gap-2">
       <SaveButton card={job} saved={saved} />
       <View className="flex-1">
         <ButtonRow>
@@ -86,6 +88,6 @@ export function JobActions({ job, onDecided }: Props): ReactElement {
           />
         </ButtonRow>
       </View>
-    </View>
+    </Direction>
   );
 }

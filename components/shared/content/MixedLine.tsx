@@ -1,7 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Platform, type TextProps } from 'react-native';
+import { RIGHT_TO_LEFT_LETTERS } from '@/domain/languages/direction';
 
-const RIGHT_TO_LEFT = /[\u0590-\u08ff]/;
+const RIGHT_TO_LEFT = new RegExp(`[${RIGHT_TO_LEFT_LETTERS}]`);
 const LEFT_TO_RIGHT = /[a-z\d]/i;
 
 // Far apart, so that no vowel sign of the second reaches into the first.

@@ -13,6 +13,7 @@ import { jobDetailKey } from '@/lib/features/discover/keys';
 import { noteDelivered } from '@/lib/features/discover/overtaking';
 import { applyToSavedJobs } from '@/lib/features/discover/saved-jobs';
 import { errorText } from '@/lib/translations/error-text';
+import { i18n } from '@/lib/translations/i18n';
 
 /** Moves what an outbox entry stood for into the cache, as the entry leaves the queue. */
 export function followOutbox(client: QueryClient, { entry, refusal, swipe, message }: Outcome): void {
@@ -28,7 +29,7 @@ export function followOutbox(client: QueryClient, { entry, refusal, swipe, messa
   if (refusal)
     showToast(
       'error',
-      `${entry.card.title}: ${errorText(refusal)}`,
+      i18n.t('discover:refused', { title: entry.card.title, reason: errorText(refusal) }),
       isApplication(entry) ? '/seeker/applications' : undefined,
     );
   noteDelivered(entry);

@@ -14,6 +14,7 @@ export const discover = defineTexts({
     applied: 'Beworben: {{title}}',
     skipped: 'Übersprungen: {{title}}',
     notStored: 'Dein Gerät konnte das nicht speichern. Versuche es noch einmal.',
+    refused: '{{title}}: {{reason}}',
     newCard: '{{title}} bei {{company}}, {{distance}}, passt zu {{score, number}} Prozent',
     empty: {
       title: 'Gerade keine neuen Jobs in deiner Nähe',
@@ -57,6 +58,7 @@ export const discover = defineTexts({
     applied: 'Applied: {{title}}',
     skipped: 'Skipped: {{title}}',
     notStored: 'Your device could not save that. Please try again.',
+    refused: '{{title}}: {{reason}}',
     newCard: '{{title}} at {{company}}, {{distance}}, a {{score, number}} percent fit',
     empty: {
       title: 'No new jobs in your area right now',
