@@ -48,7 +48,9 @@ export const language: Language = {
     [/\b(?!is )(\w+) (?:makine|tezgah|tesis)(?:s?i|l[ae]ri) (?=operat)/g, '$1 '],
     // A "chief" of nothing else is a chef.
     [/^sef(?:im)?$/, 'asci'],
-    [/\b(almanca|ingilizce|tue?rkce|kue?rtce|arapca|rusca|fransizca)m\b/g, '$1'],
+    // A language counts only as it is listed, and "GOZ" is a German word.
+    [/\b(tu(?=rkce)|ku(?=rtce)|go(?=z\b))/g, '$1e'],
+    [/\b(almanca|ingilizce|tuerkce|kuertce|arapca|rusca|fransizca)m\b/g, '$1'],
     [
       /\b(?:az|biraz|cat pat) (?:da )?almanca\b|\balmanca (?:cok |pek )?(?:az|biraz|zayif|iyi degil)\b/g,
       'almanca temel',
