@@ -19,12 +19,15 @@ export interface Word extends Token {
 }
 
 const LONGEST_WORD = 50;
-const SHORTEST_COMPOUND = 10;
+const SHORTEST_SURELY_DOTTED = 9;
 const SHORTEST_START = 4;
 const SHORTEST_CORRECTED_HEAD = 7;
 const REACH = 8;
 
 const isKnown = ({ stems }: Reading): boolean => stems.every(({ uses }) => uses > 0);
+
+const isListedIn = (vocabularies: Vocabulary[], word: string): boolean =>
+  vocabularies.some((vocabulary) => vocabulary.isListed(word));
 
 export function hasShape(text: string, mark: Mark, { language }: Vocabulary): boolean {
   const shape = language.marks[mark];
@@ -58,16 +61,19 @@ function looseReadings({ text, readings }: Word, vocabularies: Vocabulary[]): Re
   const others = (knowing.length > 0 ? knowing : vocabularies).flatMap(({ lexicon }) =>
     lexicon.standsFor(text),
   );
-  return [...new Set(others)].flatMap((other) => knownReadings(other, vocabularies));
+  const dotted = withItsUmlauts(text, vocabularies) ?? [];
+  return [...new Set(others.concat(dotted))].flatMap((other) => knownReadings(other, vocabularies));
 }
 
+const withOneMoreUmlaut = (text: string): string[] =>
+  [...text.matchAll(/[aou](?!e)/g)].map(
+    ({ index }) => `${text.slice(0, index + 1)}e${text.slice(index + 1)}`,
+  );
+
 /** A "Kuchenhilfe" works in the Küche, although Kuchen is a word too. */
-function withItsUmlaut(text: string, vocabularies: Vocabulary[]): string | undefined {
-  const isListed = (word: string): boolean => vocabularies.some((vocabulary) => vocabulary.isListed(word));
-  if (text.length < SHORTEST_COMPOUND || isListed(text)) return undefined;
-  return [...text.matchAll(/[aou]/g)]
-    .map(({ index }) => `${text.slice(0, index + 1)}e${text.slice(index + 1)}`)
-    .find(isListed);
+function withItsUmlauts(text: string, vocabularies: Vocabulary[]): string | undefined {
+  const once = withOneMoreUmlaut(text);
+  return [...once, ...once.flatMap(withOneMoreUmlaut)].find((word) => isListedIn(vocabularies, word));
 }
 
 /** The catalogue lists no Bauleitungssekretärin, but both halves of a "Bauleitungssekräterin". */
@@ -158,7 +164,9 @@ export function wordReader(vocabularies: Vocabulary[]): (tokens: Token[], correc
     const { text, role } = token;
     if (text.length > LONGEST_WORD) return as(text, []);
     const known = as(text, knownReadings(text, vocabularies));
-    const dotted = role === 'content' && !known.is.everyday && withItsUmlaut(text, vocabularies);
+    const isUnlistedAndLong = text.length >= SHORTEST_SURELY_DOTTED && !isListedIn(vocabularies, text);
+    const dotted =
+      role === 'content' && !known.is.everyday && isUnlistedAndLong && withItsUmlauts(text, vocabularies);
     if (dotted) return { ...as(dotted, knownReadings(dotted, vocabularies)), isCorrected: false };
     if (known.readings.length > 0 || known.is.everyday || role !== 'content') return known;
     for (const vocabulary of correctTypos ? vocabularies : []) {
