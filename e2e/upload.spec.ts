@@ -56,7 +56,7 @@ test('the employer corrects a column and a row, and then uploads an Excel file',
   const lines = jobLines(3).map((line) => line.replace(/\d{5};\p{L}+/u, ';Zentrale'));
   await chooseJobFile(page, [HEADER.replace('Stellenbezeichnung', 'Gesucht'), ...lines]);
   await press('Spalten');
-  await press(/^Gesucht .*Nicht nutzen$/);
+  await press('Gesucht: Nicht nutzen');
   await inspect(page, 'upload-columns');
   await page.getByRole('radio', { name: 'Titel' }).click();
   await press('Übernehmen');

@@ -42,6 +42,7 @@ export function ColumnsSheet({ table, onApply, onClose }: ColumnsSheetProps): Re
         return (
           <View key={at} className="gap-2">
             <Touchable
+              aria-label={`${header}: ${t(`column.${use}`)}`}
               aria-expanded={open === at}
               className="flex-row items-center gap-2 rounded-xl"
               onPress={() => setOpen(open === at ? undefined : at)}
