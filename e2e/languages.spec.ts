@@ -96,7 +96,7 @@ for (const locale of ['en', ...Object.keys(PACKS)]) {
     await tap(page, t('discover:details'));
     const sideOf = async (key) =>
       (await page.getByRole('button', { name: t(key), exact: true }).boundingBox()).x;
-    await expect(page).toHaveURL(/job/);
+    await expect(page.getByRole('heading', { name: t('jobDetail:about'), exact: true })).toBeVisible();
     expect(await sideOf('discover:apply'), 'Apply is on the right').toBeGreaterThan(
       await sideOf('discover:skip'),
     );

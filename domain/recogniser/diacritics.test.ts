@@ -2,9 +2,10 @@ import { expect, test } from 'vitest';
 import germanLabels from '@/domain/catalogue/compiled/labels.de.json';
 import { PACKS } from '@/domain/languages/packs';
 import { recogniserIn } from '@/scripts/catalogue/recogniser-in';
+import { recogniser } from './recogniser';
 
-// Alone and without its dots, "Nähen" is the everyday word "nahen".
-const AMBIGUOUS = ['Nähen'];
+// "Nahen" and "hohe" are everyday words.
+const AMBIGUOUS = ['Nähen', 'Arbeiten in der Höhe'];
 
 const withoutDiacritics = (text) =>
   text.normalize('NFD').replace(/\p{M}/gu, '').replaceAll('ı', 'i').replaceAll('ł', 'l');
@@ -21,3 +22,11 @@ test.each(['de', ...Object.keys(PACKS)])(
     expect(lost).toEqual([]);
   },
 );
+
+test.each([
+  ['hohe Motivation beim Arbeiten', []],
+  ['ich habe Kuchen verkauft', ['bakery-sales']],
+  ['a'.repeat(3000), []],
+])('no umlaut is read into case %#', (text, skills) => {
+  expect(recogniser.recognise(text).stated).toEqual(skills);
+});

@@ -56,12 +56,12 @@ function knownReadings(text: string, vocabularies: Vocabulary[]): Reading[] {
   return (listing.length > 0 ? listing : vocabularies).flatMap((vocabulary) => readingsOf(text, vocabulary));
 }
 
-function looseReadings({ text, readings }: Word, vocabularies: Vocabulary[]): Reading[] {
+function looseReadings({ text, readings, is }: Word, vocabularies: Vocabulary[]): Reading[] {
   const knowing = readings.filter(isKnown).map(({ vocabulary }) => vocabulary);
   const others = (knowing.length > 0 ? knowing : vocabularies).flatMap(({ lexicon }) =>
     lexicon.standsFor(text),
   );
-  const dotted = withItsUmlauts(text, vocabularies) ?? [];
+  const dotted = (!is.everyday && withItsUmlauts(text, vocabularies)) || [];
   return [...new Set(others.concat(dotted))].flatMap((other) => knownReadings(other, vocabularies));
 }
 
@@ -72,7 +72,7 @@ const withOneMoreUmlaut = (text: string): string[] =>
 
 /** A "Kuchenhilfe" works in the Küche, although Kuchen is a word too. */
 function withItsUmlauts(text: string, vocabularies: Vocabulary[]): string | undefined {
-  const once = withOneMoreUmlaut(text);
+  const once = text.length > LONGEST_WORD ? [] : withOneMoreUmlaut(text);
   return [...once, ...once.flatMap(withOneMoreUmlaut)].find((word) => isListedIn(vocabularies, word));
 }
 

@@ -31,7 +31,7 @@ const ABOUT_THE_DAY = `heute gestern morgen gleich nachher vorhin gerade grad mo
 export const LISTED_MARKS: Language['marks'] = {
   everyday: `${ABOUT_THE_DAY}
     puenktlich zuverlaessig freundlich fleissig motiviert flexibel belastbar teamfaehig ehrlich
-    ordentlich schnell selbststaendig selbstaendig kreativ guter gute netter nette harter schneller
+    ordentlich schnell selbststaendig selbstaendig kreativ guter gute hohe netter nette harter schneller
     fleissiger fleissige zuverlaessiger zuverlaessige ruhiger junger teamplayer allrounder hallo danke
     dankeschoen vielen bitte tschuess servus gruezi gruesse wiedersehen entschuldigung guten schoen
     schoene schoenes schoenen abend tag nacht mahlzeit feierabend wochenende montag dienstag mittwoch
