@@ -4,8 +4,8 @@ import { PACKS } from '@/domain/languages/packs';
 import { recogniserIn } from '@/scripts/catalogue/recogniser-in';
 import { recogniser } from './recogniser';
 
-// "Nahen" and "hohe" are everyday words.
-const AMBIGUOUS = ['Nähen', 'Arbeiten in der Höhe'];
+// "Nahen", "hohe" and "Kuchen" are everyday words.
+const AMBIGUOUS = ['Nähen', 'Arbeiten in der Höhe', 'Küchen planen'];
 
 const withoutDiacritics = (text) =>
   text.normalize('NFD').replace(/\p{M}/gu, '').replaceAll('ı', 'i').replaceAll('ł', 'l');
