@@ -77,11 +77,13 @@ test('an unsent message waits out a dead session, and signing out warns of one',
     (await employer.items(`/conversations/${conversationId}/messages`)).map(({ body }) => body);
 
   await writeOffline('Written in a tunnel');
+  await expect.poll(() => storedOn(page)).toContain(':outbox:');
   await seeker.ok('POST /auth/sign-out');
   cable.restore();
   await page.getByRole('link', { name: 'Sign in' }).click();
   await enterAddressAndCode(page, server, seeker.email);
   await expect.poll(bodies).toEqual(['Written in a tunnel']);
+  await expect.poll(() => storedOn(page)).not.toContain(':outbox:');
 
   await page.goto(`/chat/${conversationId}`);
   await writeOffline('Never mind');
