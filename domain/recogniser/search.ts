@@ -17,16 +17,15 @@ function forgiving(word: string): string {
     );
 }
 
-const wordsIn = (text: string): string[] => text.match(/[a-z0-9\u00df-\u1fff]+/g) ?? [];
-
 const mayBecomeSmall = (start: string, { language: { roles } }: Vocabulary): boolean =>
   start.length <= 2 || ` ${roles.link} ${roles.place} ${roles.and} ${roles.or}`.includes(` ${start}`);
 
-function rankNames(words: string, vocabulary: Vocabulary, ranks: Tally<string>): void {
-  const typed = wordsIn(words).map(forgiving).join('.*?');
-  if (!typed) return;
+function rankNames(text: string, vocabulary: Vocabulary, ranks: Tally<string>): void {
+  const words = text.match(/[a-z0-9\u00df-\u1fff]+/g);
+  if (!words) return;
+  const typed = words.map(forgiving).join('.*?');
   const wordStart = new RegExp(`(?:^| )${typed}`);
-  const anywhere = wordsIn(words).join('').length < SHORTEST_INSIDE_A_WORD ? wordStart : new RegExp(typed);
+  const anywhere = words.join('').length < SHORTEST_INSIDE_A_WORD ? wordStart : new RegExp(typed);
   const places: [RegExp, number][] = [
     [new RegExp(`^${typed}$`), WEIGHT.whole],
     [new RegExp(`^${typed}`), WEIGHT.start],
@@ -44,8 +43,9 @@ function rankNames(words: string, vocabulary: Vocabulary, ranks: Tally<string>):
 export function skillSearch(vocabularies: Vocabulary[]): (query: string) => string[] {
   const readers = vocabularies.map((vocabulary) => [vocabulary, tokeniser([vocabulary.language])] as const);
   return (query) => {
+    if (query.length > LONGEST_QUERY) return [];
     const [ranks, withoutLastWord] = [new Tally<string>(), new Tally<string>()];
-    for (const [vocabulary, tokenise] of query.length > LONGEST_QUERY ? [] : readers) {
+    for (const [vocabulary, tokenise] of readers) {
       // Names are filed rewritten and without small words, and the last word may be on its way to one.
       const tokens = tokenise(query);
       const last = tokens.pop()?.text ?? '';
